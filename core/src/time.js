@@ -1,0 +1,84 @@
+import moment from 'moment-timezone';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const WALL_CLOCK = 'YYYY-MM-DDTHH:mm';
+
+/** Every IANA zone name, for a picker. */
+export const zoneNames = () => moment.tz.names();
+
+/** " europe/madrid " → "Europe/Madrid"; null if there is no such zone. */
+export function canonicalZone(text) {
+  const wanted = text.trim().replace(/\s+/g, '_').toLowerCase();
+  return zoneNames().find((name) => name.toLowerCase() === wanted) ?? null;
+}
+
+/** The zone that this device is set to. */
+export const deviceZone = () => moment.tz.guess(true);
+
+// Below, an instant is an ISO string, a Date or milliseconds.
+
+/** "23:30" */
+export const formatClock = (instant, zone) => moment.tz(instant, zone).format('HH:mm');
+
+const yearUnlessCurrent = (local, now) =>
+  local.year() === moment.tz(now, local.tz()).year() ? '' : ' YYYY';
+
+/** "16 Jan", with the year if it is not this one. */
+export function formatDate(instant, zone, now = Date.now()) {
+  const local = moment.tz(instant, zone);
+  return local.format(`D MMM${yearUnlessCurrent(local, now)}`);
+}
+
+/** "Sat 16 Jan" */
+export const formatDay = (instant, zone, now) =>
+  `${moment.tz(instant, zone).format('ddd')} ${formatDate(instant, zone, now)}`;
+
+/** "Sat 16 Jan, 23:30" */
+export const formatDateTime = (instant, zone, now) =>
+  `${formatDay(instant, zone, now)}, ${formatClock(instant, zone)}`;
+
+/** "2026-09" → "September 2026" */
+export const formatMonth = (month) => moment.utc(month, 'YYYY-MM').format('MMMM YYYY');
+
+/** "2026-10-24" */
+export const localDate = (instant, zone) => moment.tz(instant, zone).format('YYYY-MM-DD');
+
+/** "23:30" today, "15 Jan, 23:30" on any other day. */
+export function formatRecent(instant, zone, now = Date.now()) {
+  const clock = formatClock(instant, zone);
+  const isToday = localDate(instant, zone) === localDate(now, zone);
+  return isToday ? clock : `${formatDate(instant, zone, now)}, ${clock}`;
+}
+
+/** "just now", "12 min ago", and after an hour the time itself. */
+export function formatAgo(instant, zone, now = Date.now()) {
+  const age = new Date(now) - new Date(instant);
+  if (age < MINUTE) return 'just now';
+  return age < HOUR ? `${Math.floor(age / MINUTE)} min ago` : formatRecent(instant, zone, now);
+}
+
+/** What a clock in the zone shows at that instant: "2026-10-24T23:30". */
+export const toWallClock = (instant, zone) => moment.tz(instant, zone).format(WALL_CLOCK);
+
+/**
+ * The reverse: gives `{ instant }`, or `{ error }` to show beside the field. A time that occurs
+ * twice is its first occurrence, unless `saved` shows that same time: then `saved` stands, so that
+ * saving a form unchanged moves nothing.
+ */
+export function fromWallClock(wallClock, zone, saved) {
+  if (saved && toWallClock(saved, zone) === wallClock) {
+    return { instant: new Date(saved).toISOString() };
+  }
+  const written = moment.utc(wallClock, WALL_CLOCK, true);
+  if (!written.isValid()) return { error: 'Enter a date and time' };
+
+  const local = moment.tz(wallClock, WALL_CLOCK, zone);
+  if (local.format(WALL_CLOCK) !== wallClock) {
+    const time = written.format('HH:mm [on] D MMM YYYY');
+    return { error: `${time} does not exist in ${zone}: the clocks go forward` };
+  }
+  return { instant: local.toISOString() };
+}
