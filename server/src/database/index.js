@@ -1,0 +1,91 @@
+import pg from 'pg';
+import { scheduleUpkeep } from './embedded/upkeep.js';
+import { openEngine } from './engine.js';
+import { CHANNEL, keepListening } from './listener.js';
+import { migrate } from './migrate.js';
+import { createPool } from './pool.js';
+
+export { isUnavailable } from './errors.js';
+
+const SNAPSHOT = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
+const AS_GATEWAY = 'SET ROLE event_sales_gateway';
+
+function createSubscribers(log) {
+  const subscribers = new Set();
+  const tell = (notify) => {
+    for (const subscriber of subscribers) {
+      // One subscriber's fault, or a stranger's NOTIFY, must not take the connection down.
+      (async () => notify(subscriber))().catch((err) =>
+        log?.error({ err }, 'A database notification could not be handled'),
+      );
+    }
+  };
+  return {
+    onPayload: (payload) => tell(({ onMessage }) => onMessage?.(JSON.parse(payload))),
+    onResume: () => tell(({ onResume }) => onResume?.()),
+    listen(subscriber) {
+      subscribers.add(subscriber);
+      return () => void subscribers.delete(subscriber);
+    },
+  };
+}
+
+function connectToServer(config, { onPayload, onResume }, log) {
+  const pool = createPool(config, (client) => client.query(AS_GATEWAY));
+  return { pool, start: () => keepListening(config, { onPayload, onResume, log }) };
+}
+
+// The embedded database has one connection, which therefore does the listening too.
+function connectToEmbedded(config, { onPayload }, log) {
+  const pool = createPool(config, (client) => {
+    client.on('notification', ({ payload }) => onPayload(payload));
+    return client.query(`${AS_GATEWAY}; LISTEN ${CHANNEL}`);
+  });
+  return { pool, start: () => scheduleUpkeep(pool, log) };
+}
+
+async function upgrade(config, log) {
+  const owner = createPool(config);
+  const ran = await owner.withConnection(migrate).finally(owner.close);
+  if (ran.length > 0) log?.info({ migrations: ran }, 'Upgraded the database');
+}
+
+/**
+ * Opens and migrates PostgreSQL at `databaseUrl`, or else the embedded database in `dataDir`.
+ * Inside a transaction use only the `query` it hands you: the embedded database has a single
+ * connection, so a call on the database itself would wait for that very transaction.
+ */
+export async function openDatabase({ databaseUrl, dataDir, log }) {
+  const engine = await openEngine({ databaseUrl, dataDir });
+  const subscribers = createSubscribers(log);
+  const connect = databaseUrl ? connectToServer : connectToEmbedded;
+  const { pool, start } = connect(engine.config, subscribers, log);
+  const stop = await upgrade(engine.config, log)
+    .then(start)
+    .catch(async (error) => {
+      await engine.close();
+      throw error;
+    });
+
+  const close = async () => {
+    await stop();
+    await pool.close();
+    await engine.close();
+  };
+  let closing;
+
+  return {
+    query: (statement, values) => pool.withConnection(({ query }) => query(statement, values)),
+    transaction: (work) => pool.inTransaction('BEGIN', work),
+    asMember: (sessionId, work, { snapshot } = {}) =>
+      pool.inTransaction(
+        `${snapshot ? SNAPSHOT : 'BEGIN'}; SET LOCAL ROLE event_sales_member;
+         SET LOCAL app.session_id = ${pg.escapeLiteral(String(sessionId ?? ''))}`,
+        work,
+      ),
+    asOwner: (work, { snapshot } = {}) =>
+      pool.inTransaction(`${snapshot ? SNAPSHOT : 'BEGIN'}; SET LOCAL ROLE NONE`, work),
+    listen: subscribers.listen,
+    close: () => (closing ??= close()),
+  };
+}
