@@ -19,6 +19,7 @@ export default [
     rules: {
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 300],
+      'no-duplicate-imports': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'no-var': 'error',
       'prefer-const': 'error',
@@ -27,7 +28,6 @@ export default [
       'import/named': 'error',
       'import/namespace': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-duplicates': 'error',
       'import/no-unresolved': 'error',
     },
   },

@@ -44,10 +44,9 @@ function connectToEmbedded(config, { onPayload }, log) {
   return { pool, start: () => scheduleUpkeep(pool, log) };
 }
 
-async function upgrade(config, log) {
+function upgrade(config) {
   const owner = createPool(config);
-  const ran = await owner.withConnection(migrate).finally(owner.close);
-  if (ran.length > 0) log?.info({ migrations: ran }, 'Upgraded the database');
+  return owner.withConnection(migrate).finally(owner.close);
 }
 
 /**
@@ -60,7 +59,7 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
   const subscribers = createSubscribers(log);
   const connect = databaseUrl ? connectToServer : connectToEmbedded;
   const { pool, start } = connect(engine.config, subscribers, log);
-  const stop = await upgrade(engine.config, log)
+  const stop = await upgrade(engine.config)
     .then(start)
     .catch(async (error) => {
       await engine.close();

@@ -18,7 +18,7 @@ export async function appliedMigrations({ query }) {
 
 /** Runs the pending migrations (or the next `count` of them) as the connecting role. */
 export async function migrate(connection, { count } = {}) {
-  const ran = await runner({
+  await runner({
     dbClient: connection,
     dir: directory,
     direction: 'up',
@@ -28,7 +28,7 @@ export async function migrate(connection, { count } = {}) {
     createMigrationsSchema: true,
     advisoryLockMode: 'wait',
     singleTransaction: true,
-    // A failure is thrown as well as logged, and the caller reports what ran.
+    // A failure is thrown as well as logged.
     log: () => {},
   });
   await connection.query('ALTER TABLE migrations.applied ENABLE ROW LEVEL SECURITY');
@@ -38,5 +38,4 @@ export async function migrate(connection, { count } = {}) {
   if (unknown) {
     throw new Error(`A newer release has upgraded this database (${unknown}). Run that release.`);
   }
-  return ran.map(({ name }) => name);
 }

@@ -1,0 +1,30 @@
+#!/usr/bin/env node
+import { readdirSync, readFileSync } from 'node:fs';
+import { program } from 'commander';
+
+const commands = new URL('../src/commands/', import.meta.url);
+const manifest = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
+
+program
+  .name(manifest.name)
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError('Add --help for usage.')
+  .addHelpText(
+    'after',
+    `
+Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL,
+SMTP_URL, MAIL_FROM, OPERATOR_TOKEN, TRUST_PROXY and LOG_LEVEL. See docs/operating.md.`,
+  );
+
+for (const file of readdirSync(commands).filter((name) => name.endsWith('.js'))) {
+  const { default: addCommand } = await import(new URL(file, commands));
+  addCommand(program);
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(process.env.LOG_LEVEL === 'debug' ? error : error.message);
+  process.exit(1);
+}

@@ -1,0 +1,18 @@
+import { closeOnSignal, startServer } from '../serve.js';
+import { loadSettings } from '../settings.js';
+
+async function serve() {
+  const settings = loadSettings(process.env);
+  const { app, address, close } = await startServer(settings);
+  closeOnSignal(close);
+
+  const lines = [
+    `Event Sales is listening on ${address}`,
+    `  App:  ${app.publicUrl()}/app/`,
+    `  Data: ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`,
+  ];
+  console.log(lines.join('\n'));
+}
+
+export default (program) =>
+  program.command('serve').description('serve the API, the socket and the web app').action(serve);

@@ -1,0 +1,51 @@
+import { openDatabase } from './database/index.js';
+
+const DRAIN_MS = 10_000;
+
+// Requests in flight get their answers; one that outlasts the deadline is cut off.
+async function drain(app) {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close().finally(() => {
+    clearInterval(closeIdle);
+    clearTimeout(deadline);
+  });
+}
+
+/**
+ * Opens the database and listens. Resolves to `{app, database, address, close}`, where `address`
+ * is where this process listens and `close` drains and shuts down.
+ */
+export async function startServer(settings) {
+  let app;
+  const forward =
+    (level) =>
+    (...entry) =>
+      app?.log[level](...entry);
+  const log = { warn: forward('warn'), error: forward('error') };
+
+  // The embedded database starts in its own thread, so the routes load meanwhile.
+  const opening = openDatabase({ ...settings, log });
+  const [database, { buildApp }] = await Promise.all([opening, import('./app.js')]);
+
+  const close = async () => {
+    if (app) await drain(app);
+    await database.close();
+  };
+  try {
+    app = await buildApp({ settings, database });
+    await app.listen({ port: settings.port, host: settings.host });
+  } catch (error) {
+    await close();
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.port} is in use. Stop what uses it, or set another PORT.`);
+  }
+  return { app, database, address: app.listeningOrigin, close };
+}
+
+/** Runs `close` on SIGTERM or Ctrl-C, once: npm passes on a signal that the terminal also sent. */
+export function closeOnSignal(close) {
+  let closing;
+  const stop = () => (closing ??= close().then(() => process.exit(0)));
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+}
