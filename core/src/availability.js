@@ -1,0 +1,27 @@
+import { formatCount } from './money.js';
+
+const UNKNOWN = { state: 'unknown', left: null, label: null };
+const SOLD_OUT = { state: 'soldOut', left: 0, label: 'Sold out' };
+
+function ofSeats(left) {
+  if (left > 0) return { state: 'available', left, label: `${formatCount(left)} left` };
+  if (left === 0) return SOLD_OUT;
+  return { state: 'oversold', left: 0, label: `Oversold by ${formatCount(-left)}` };
+}
+
+/** `{ state, left, label }`. A seller learns only whether the event is sold out. */
+export function availability(event) {
+  if (event.ownSales) return event.soldOut ? SOLD_OUT : UNKNOWN;
+  return ofSeats(event.capacity - event.sold);
+}
+
+/** The same for a ticket type, which never has more left than its event. */
+export function typeAvailability(ticketType, event) {
+  if (event.ownSales) return availability(event);
+  const ownLeft = (ticketType.capacity ?? Infinity) - ticketType.sold;
+  return ofSeats(Math.min(ownLeft, availability(event).left));
+}
+
+/** How many more tickets the reader may generate; null if there is no limit. */
+export const quotaLeft = ({ quota, quotaUsed }) =>
+  quota === null ? null : Math.max(0, quota - quotaUsed);

@@ -1,0 +1,31 @@
+import { byChannel, sum } from './figures.js';
+import { HOUR, MINUTE, localDate } from './time.js';
+
+/** Notes, as a reply arrives, how far this phone's clock is from the server's. */
+export const withClockOffset = (reply, phoneNow = Date.now()) => ({
+  ...reply,
+  clockOffsetMs: Date.parse(reply.updatedAt) - phoneNow,
+});
+
+/** The server's time, which is the `now` for everything below. Never earlier than the reply. */
+export const serverNow = ({ updatedAt, clockOffsetMs }, phoneNow = Date.now()) =>
+  Math.max(phoneNow + clockOffsetMs, Date.parse(updatedAt));
+
+const since = ({ minutes }, start) => minutes.filter(({ at }) => Date.parse(at) > start);
+
+function today({ days, timezone }, now) {
+  const date = localDate(now, timezone);
+  return days.filter((row) => row.date === date);
+}
+
+export const pace = (dashboard, now) => ({
+  last15Minutes: sum(since(dashboard, now - 15 * MINUTE)),
+  lastHour: sum(since(dashboard, now - HOUR)),
+  today: sum(today(dashboard, now)),
+});
+
+/** The four channels over `range`: 'all', 'today' or 'lastHour'. */
+export function channelsIn(dashboard, range, now) {
+  if (range === 'all') return dashboard.channels;
+  return byChannel(range === 'today' ? today(dashboard, now) : since(dashboard, now - HOUR));
+}

@@ -1,0 +1,99 @@
+import moment from 'moment-timezone';
+import { NOTHING, plus } from './figures.js';
+import { DAY, HOUR, MINUTE, formatClock, formatDate, formatDateTime, formatDay } from './time.js';
+
+export const TREND_POINTS = 200;
+
+/** Each step holds a whole number of the one before, so a trend can always be made coarser. */
+export const STEPS = {
+  minute: MINUTE,
+  fiveMinutes: 5 * MINUTE,
+  hour: HOUR,
+  day: DAY,
+  week: 7 * DAY,
+  fourWeeks: 28 * DAY,
+  fiftyTwoWeeks: 364 * DAY,
+};
+const STEP_NAMES = Object.keys(STEPS);
+const A_MONDAY = Date.UTC(1970, 0, 5);
+
+/** When the step that holds `time` starts, by the local clock. */
+function stepStart(time, step, timezone) {
+  const zone = moment.tz.zone(timezone);
+  const wall = time - zone.utcOffset(time) * MINUTE;
+  const elapsed = (wall - A_MONDAY) % STEPS[step];
+  if (STEPS[step] < DAY) return time - elapsed;
+  // The clocks may have changed since that midnight.
+  return wall - elapsed + zone.parse(wall - elapsed) * MINUTE;
+}
+
+function group(entries, step, timezone) {
+  const steps = new Map();
+  for (const [time, figures] of entries) {
+    const start = stepStart(time, step, timezone);
+    steps.set(start, plus(steps.get(start) ?? NOTHING, figures));
+  }
+  return [...steps].sort(([a], [b]) => a - b);
+}
+
+const fits = (steps, step) =>
+  steps.length === 0 || Math.round((steps.at(-1)[0] - steps[0][0]) / STEPS[step]) < TREND_POINTS;
+
+/**
+ * Adds `[milliseconds, figures]` entries to a trend. The result has the finest step, no finer than
+ * the trend's own, that spans it in `TREND_POINTS`.
+ */
+export function addToTrend({ cumulative, cumulativeStep, timezone }, entries) {
+  const before = cumulative.map((point, index) => {
+    const { sold, revenueCents } = cumulative[index - 1] ?? NOTHING;
+    return [Date.parse(point.at), plus(point, { sold: -sold, revenueCents: -revenueCents })];
+  });
+  let step = cumulativeStep;
+  let steps = group([...before, ...entries], step, timezone);
+  while (!fits(steps, step)) {
+    step = STEP_NAMES[STEP_NAMES.indexOf(step) + 1];
+    steps = group(steps, step, timezone);
+  }
+
+  let total = NOTHING;
+  return {
+    cumulativeStep: step,
+    cumulative: steps.map(([start, figures]) => {
+      total = plus(total, figures);
+      return { at: new Date(start).toISOString(), ...total };
+    }),
+  };
+}
+
+/**
+ * The line to draw: evenly spaced `{ at (ms), sold, revenueCents }`, from zero one step before the
+ * first sale to the headline, quiet steps included. Empty before any sale.
+ */
+export function linePoints({ cumulative, cumulativeStep: step, timezone }) {
+  if (cumulative.length === 0) return [];
+  // Aiming at the middle of the next step finds it however long this one was.
+  const after = (at) => stepStart(at + STEPS[step] * 1.5, step, timezone);
+  const points = [{ at: stepStart(Date.parse(cumulative[0].at) - 1, step, timezone), ...NOTHING }];
+  for (const point of cumulative) {
+    const at = Date.parse(point.at);
+    for (let quiet = after(points.at(-1).at); quiet < at; quiet = after(quiet)) {
+      points.push({ ...points.at(-1), at: quiet });
+    }
+    points.push({ ...point, at });
+  }
+  return points;
+}
+
+/** Names the point being scrubbed: "Tue 5 Jan, 21:05", "Tue 5 Jan" or "Week of 4 Jan". */
+export function pointLabel(at, { cumulativeStep: step, timezone }, now) {
+  if (STEPS[step] < DAY) return formatDateTime(at, timezone, now);
+  if (step === 'day') return formatDay(at, timezone, now);
+  const weeks = step === 'week' ? 'Week of' : `${STEPS[step] / STEPS.week} weeks from`;
+  return `${weeks} ${formatDate(at, timezone, now)}`;
+}
+
+/** The short form for an axis: "21:05", "Tue 21:00" or "5 Jan". */
+export function axisLabel(at, { cumulativeStep: step, timezone }, now) {
+  if (step === 'hour') return moment.tz(at, timezone).format('ddd HH:mm');
+  return STEPS[step] < HOUR ? formatClock(at, timezone) : formatDate(at, timezone, now);
+}
