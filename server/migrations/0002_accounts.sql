@@ -36,6 +36,8 @@ create table app.memberships (
   generation_quota int check (generation_quota >= 0),
   seller_code text not null default left(private.random_code(), 8),
   created_at timestamptz not null default now(),
+  -- Set when the person went of their own accord, which no organizer can undo.
+  left_at timestamptz check (left_at is null or not active),
   unique (user_id, organization_id),
   unique (organization_id, id),
   unique (organization_id, seller_code)
