@@ -1,0 +1,22 @@
+import { invalidField } from '../../http/errors.js';
+
+export const currency = {
+  type: 'string',
+  format: 'upper-case',
+  default: 'EUR',
+  description: 'An ISO 4217 code. It cannot be changed later',
+};
+
+/** What a new organization is stored with. Its currency's digits are fixed here, for good. */
+export function organizationDetails({ name, currency, timezone }) {
+  if (!Intl.supportedValuesOf('currency').includes(currency)) {
+    throw invalidField('currency', 'The currency must be a three-letter code, such as EUR');
+  }
+  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return {
+    name,
+    currency,
+    currencyDigits: format.resolvedOptions().maximumFractionDigits,
+    timezone,
+  };
+}

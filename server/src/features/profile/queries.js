@@ -1,0 +1,61 @@
+import { unauthorized } from '../../http/errors.js';
+
+/** The signed-in person's account and settings. */
+export async function readAccount({ query }) {
+  const { rows } = await query(
+    `select a.id, a.email, a.pending_email as "pendingEmail", a.created_at as "createdAt",
+       p.display_name as "displayName", p.followed_event_id as "followedEventId",
+       p.notify_sales as "notifySales", p.push_token as "pushToken"
+     from app.my_account a join app.profiles p on p.user_id = a.id`,
+  );
+  // The session ended after this request was let in.
+  if (!rows.length) throw unauthorized();
+  return rows[0];
+}
+
+export async function readProfile(db) {
+  const account = await readAccount(db);
+  const { rows } = await db.query(
+    `select m.id, o.id as "organizationId", o.name as "organizationName", o.currency,
+       o.currency_digits as "currencyDigits", o.timezone, m.role, m.seller_code as "sellerCode"
+     from app.memberships m join app.organizations o on o.id = m.organization_id
+     where m.id = any(array(select app.own_membership_ids())) order by m.created_at`,
+  );
+  return { ...account, memberships: rows };
+}
+
+const COLUMNS = {
+  displayName: 'display_name',
+  followedEventId: 'followed_event_id',
+  notifySales: 'notify_sales',
+  pushToken: 'push_token',
+};
+
+export async function updateProfile({ query }, changes) {
+  const settings = Object.keys(changes).map((field, index) => `${COLUMNS[field]} = $${index + 1}`);
+  if (!settings.length) return;
+  await query(
+    `update app.profiles set ${settings} where user_id = (select app.viewer_id())`,
+    Object.values(changes),
+  );
+}
+
+export async function listDevices({ query }) {
+  const { rows } = await query(
+    `select id, device_name as "deviceName", created_at as "createdAt",
+       last_used_at as "lastUsedAt", current
+     from app.my_devices order by current desc, last_used_at desc`,
+  );
+  return rows;
+}
+
+export async function readPersonalData(db) {
+  const { rows: memberships } = await db.query(
+    `select organization_name as "organizationName", role, active,
+       generation_quota as "generationQuota", seller_code as "sellerCode", created_at as "joinedAt",
+       left_at as "leftAt", currency, sales
+     from app.my_membership_history order by created_at`,
+  );
+  const account = await readAccount(db);
+  return { exportedAt: new Date(), account, memberships, devices: await listDevices(db) };
+}

@@ -1,0 +1,65 @@
+import { boolean, name, nullable, object, string, text, uuid } from '../../http/schemas.js';
+import { newToken } from '../../http/tokens.js';
+import { readPersonalData, readProfile, updateProfile } from './queries.js';
+import { personalData, profile } from './schemas.js';
+
+const changes = object(
+  {},
+  {
+    displayName: name,
+    followedEventId: nullable(uuid),
+    notifySales: boolean,
+    pushToken: nullable(text(4096)),
+  },
+);
+
+export default async function profileRoutes(app) {
+  app.get(
+    '/profile',
+    {
+      schema: {
+        summary: 'Who you are, and your role in each organization',
+        response: { 200: profile },
+      },
+    },
+    (request) => request.asMember(readProfile),
+  );
+
+  app.put(
+    '/profile',
+    {
+      schema: {
+        summary: 'Change the fields sent, and keep the rest',
+        body: changes,
+        response: { 200: profile },
+      },
+    },
+    (request) =>
+      request.asMember(async (db) => {
+        await updateProfile(db, request.body);
+        return readProfile(db);
+      }),
+  );
+
+  app.post(
+    '/profile/widget-token',
+    {
+      schema: {
+        summary:
+          "A token that opens only the followed event's summary. It replaces this session's last",
+        response: { 201: object({ token: string }) },
+      },
+    },
+    async (request, reply) => {
+      const { token, tokenHash } = newToken('widget_');
+      await request.sql('select app.issue_widget_token($1)', [tokenHash]);
+      return reply.code(201).send({ token });
+    },
+  );
+
+  app.get(
+    '/profile/export',
+    { schema: { summary: 'What is stored about you', response: { 200: personalData } } },
+    (request) => request.asMember(readPersonalData, { snapshot: true }),
+  );
+}

@@ -1,0 +1,71 @@
+import { oneRow } from '../../http/errors.js';
+import { pageOf, readCursor } from '../../http/paging.js';
+import { PAGE_SIZE } from './schemas.js';
+
+// Row security limits the tallies, so a promoter's sums cover only the promoter's own events.
+const withFigures = (members) => `
+  select m.id, m.organization_id as "organizationId", m.display_name as "displayName", m.email,
+    m.role, m.active, m.left_at is not null as "left", m.generation_quota as "generationQuota",
+    m.seller_code as "sellerCode", o.currency, o.currency_digits as "currencyDigits", figures.*
+  from (${members}) m
+  join app.organizations o on o.id = m.organization_id
+  cross join lateral (
+    select coalesce(sum(sold), 0) as sold, coalesce(sum(revenue_cents), 0) as "revenueCents",
+      coalesce(sum(generated), 0) as generated
+    from app.tallies where audience = m.id
+  ) figures`;
+
+export async function readMember({ query }, id) {
+  const found = await query(withFigures('select * from app.members where id = $1'), [id]);
+  return oneRow(found, 'Team member');
+}
+
+const BY_NAME = `not m.active, lower(coalesce(m.display_name, '')), m.id`;
+
+/** Active members first, by name. */
+export async function listMembers({ query }, organizationId, { cursor, search }) {
+  const members = `
+    select * from app.members m
+    where organization_id = $1
+      and ($2::text is null or strpos(lower(display_name || ' ' || email), lower($2)) > 0)
+      and ($3::boolean is null or (${BY_NAME}) > ($3, lower($4::jsonb #>> '{}'), $5::uuid))
+    order by ${BY_NAME} limit ${PAGE_SIZE + 1}`;
+  const { rows } = await query(`${withFigures(members)} order by ${BY_NAME}`, [
+    organizationId,
+    search || null,
+    ...readCursor(cursor, 3),
+  ]);
+  // As JSON, a name cannot hold the cursor's separator.
+  return pageOf(rows, PAGE_SIZE, (m) => [!m.active, JSON.stringify(m.displayName ?? ''), m.id]);
+}
+
+/** The events that a member is assigned to or has sold for, latest first. */
+export async function listMemberEvents({ query }, id, { cursor }) {
+  oneRow(await query('select from app.memberships where id = $1', [id]), 'Team member');
+  const { rows } = await query(
+    `select e.id as "eventId", e.name, e.starts_at as "startsAt", e.timezone,
+       a.event_id is not null as assigned, a.quota,
+       case when m.role = 'seller' then coalesce(a.quota, m.generation_quota) end as "quotaInForce",
+       coalesce(t.sold, 0) as sold, coalesce(t.revenue_cents, 0) as "revenueCents",
+       coalesce(t.generated, 0) as generated
+     from (select * from app.event_assignments where membership_id = $1) a
+     full join (select * from app.tallies where audience = $1) t using (event_id)
+     join app.events e on e.id = event_id
+     join app.memberships m on m.id = $1
+     where $2::timestamptz is null or (e.starts_at, e.id) < ($2, $3::uuid)
+     order by e.starts_at desc, e.id desc limit ${PAGE_SIZE + 1}`,
+    [id, ...readCursor(cursor, 2)],
+  );
+  return pageOf(rows, PAGE_SIZE, (event) => [event.startsAt, event.eventId]);
+}
+
+export async function listInvitations({ query }, organizationId, { cursor }) {
+  const { rows } = await query(
+    `select id, email, role, assignments, created_at as "createdAt", expires_at as "expiresAt"
+     from app.pending_invitations
+     where organization_id = $1 and ($2::timestamptz is null or (created_at, id) < ($2, $3::uuid))
+     order by created_at desc, id desc limit ${PAGE_SIZE + 1}`,
+    [organizationId, ...readCursor(cursor, 2)],
+  );
+  return pageOf(rows, PAGE_SIZE, (invitation) => [invitation.createdAt, invitation.id]);
+}

@@ -1,0 +1,110 @@
+import { limits } from '#core/limits';
+import {
+  boolean,
+  cursor,
+  described,
+  idParams,
+  noContent,
+  object,
+  page,
+  text,
+  uuid,
+} from '../../http/schemas.js';
+import { role } from '../auth/schemas.js';
+import { asRole } from '../organizations/queries.js';
+import { listMemberEvents, listMembers, readMember } from './queries.js';
+import { member, memberEvent, pageQuery, quota } from './schemas.js';
+
+const search = described(text(limits.emailLength, 0), 'Part of a name or an email');
+const assignmentParams = object({ id: uuid, eventId: uuid });
+
+export default async function teamRoutes(app) {
+  app.get(
+    '/organizations/:id/members',
+    {
+      schema: {
+        summary: "The team, with each member's figures over the events that you manage",
+        params: idParams,
+        querystring: object({}, { cursor, search }),
+        response: { 200: page(member) },
+      },
+    },
+    (request) =>
+      asRole(request, 'promoter', (db) => listMembers(db, request.params.id, request.query)),
+  );
+
+  app.get(
+    '/memberships/:id',
+    {
+      schema: {
+        summary: 'One member of a team that you manage, or yourself',
+        params: idParams,
+        response: { 200: member },
+      },
+    },
+    (request) => request.asMember((db) => readMember(db, request.params.id)),
+  );
+
+  app.get(
+    '/memberships/:id/events',
+    {
+      schema: {
+        summary: "A member's quota and figures for each event",
+        params: idParams,
+        querystring: pageQuery,
+        response: { 200: page(memberEvent) },
+      },
+    },
+    (request) => request.asMember((db) => listMemberEvents(db, request.params.id, request.query)),
+  );
+
+  app.patch(
+    '/memberships/:id',
+    {
+      schema: {
+        summary: 'Deactivate or reactivate a member, or change their role or default quota',
+        params: idParams,
+        body: object({}, { active: boolean, role, generationQuota: quota }),
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await request.sql('select app.change_member($1, $2)', [request.params.id, request.body]);
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    '/memberships/:id/assignments/:eventId',
+    {
+      schema: {
+        summary:
+          "Assign a member to an event, or set their quota there. With none, the member's own holds",
+        params: assignmentParams,
+        body: object({}, { quota }),
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      const { id, eventId } = request.params;
+      await request.sql('select app.assign_member($1, $2, $3)', [id, eventId, request.body.quota]);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/memberships/:id/assignments/:eventId',
+    {
+      schema: {
+        summary: 'Take a member off an event. Their sales and tickets remain',
+        params: assignmentParams,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      const { id, eventId } = request.params;
+      await request.sql('select app.unassign_member($1, $2)', [id, eventId]);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,27 @@
+const ROLE_NAMES = { organizer: 'an organizer', promoter: 'a promoter', seller: 'a seller' };
+
+const message = (subject, ...paragraphs) => ({ subject, text: `${paragraphs.join('\n\n')}\n` });
+
+export const invitationMail = ({ organizationName, role, link }) =>
+  message(
+    `Join ${organizationName} on Event Sales`,
+    `You are invited to join ${organizationName} as ${ROLE_NAMES[role]}. Open this link to accept:`,
+    link,
+    'It works once, for 7 days. If you were not expecting it, you can ignore this mail.',
+  );
+
+export const resetPasswordMail = (link) =>
+  message(
+    'Reset your Event Sales password',
+    'Open this link to choose a new password:',
+    link,
+    'It works once, for an hour. If you did not ask for it, ignore this mail: nothing has changed.',
+  );
+
+export const confirmEmailMail = (link) =>
+  message(
+    'Confirm your new email for Event Sales',
+    'Open this link to sign in with this address from now on:',
+    link,
+    'It works once, for an hour. If you did not ask for it, ignore this mail.',
+  );
