@@ -1,5 +1,5 @@
 import { oneRow } from '../../http/errors.js';
-import { pageOf, readCursor } from '../../http/paging.js';
+import { pageOf, readCursor, wholeList } from '../../http/paging.js';
 import { PAGE_SIZE } from './schemas.js';
 
 // Row security limits the tallies, so a promoter's sums cover only the promoter's own events.
@@ -22,11 +22,11 @@ export async function readMember({ query }, id) {
 
 const BY_NAME = `not m.active, lower(coalesce(m.display_name, '')), m.id`;
 
-/** Active members first, by name. */
+/** Everyone but the reader: active members first, by name. */
 export async function listMembers({ query }, organizationId, { cursor, search }) {
   const members = `
     select * from app.members m
-    where organization_id = $1
+    where organization_id = $1 and user_id is distinct from (select app.viewer_id())
       and ($2::text is null or strpos(lower(display_name || ' ' || email), lower($2)) > 0)
       and ($3::boolean is null or (${BY_NAME}) > ($3, lower($4::jsonb #>> '{}'), $5::uuid))
     order by ${BY_NAME} limit ${PAGE_SIZE + 1}`;
@@ -68,4 +68,14 @@ export async function listInvitations({ query }, organizationId, { cursor }) {
     [organizationId, ...readCursor(cursor, 2)],
   );
   return pageOf(rows, PAGE_SIZE, (invitation) => [invitation.createdAt, invitation.id]);
+}
+
+export async function listAssignableEvents({ query }, organizationId) {
+  const { rows } = await query(
+    `select id, name, starts_at as "startsAt", timezone from app.events
+     where organization_id = $1 and ends_at > now() and status <> 'cancelled'
+     order by starts_at, id`,
+    [organizationId],
+  );
+  return wholeList(rows);
 }

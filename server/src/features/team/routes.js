@@ -12,8 +12,8 @@ import {
 } from '../../http/schemas.js';
 import { role } from '../auth/schemas.js';
 import { asRole } from '../organizations/queries.js';
-import { listMemberEvents, listMembers, readMember } from './queries.js';
-import { member, memberEvent, pageQuery, quota } from './schemas.js';
+import { listAssignableEvents, listMemberEvents, listMembers, readMember } from './queries.js';
+import { assignableEvent, member, memberEvent, pageQuery, quota } from './schemas.js';
 
 const search = described(text(limits.emailLength, 0), 'Part of a name or an email');
 const assignmentParams = object({ id: uuid, eventId: uuid });
@@ -23,7 +23,7 @@ export default async function teamRoutes(app) {
     '/organizations/:id/members',
     {
       schema: {
-        summary: "The team, with each member's figures over the events that you manage",
+        summary: "The rest of the team, with each member's figures over the events that you manage",
         params: idParams,
         querystring: object({}, { cursor, search }),
         response: { 200: page(member) },
@@ -31,6 +31,18 @@ export default async function teamRoutes(app) {
     },
     (request) =>
       asRole(request, 'promoter', (db) => listMembers(db, request.params.id, request.query)),
+  );
+
+  app.get(
+    '/organizations/:id/assignable-events',
+    {
+      schema: {
+        summary: 'The upcoming events that you can put someone on',
+        params: idParams,
+        response: { 200: page(assignableEvent) },
+      },
+    },
+    (request) => asRole(request, 'promoter', (db) => listAssignableEvents(db, request.params.id)),
   );
 
   app.get(

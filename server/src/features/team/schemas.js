@@ -48,3 +48,10 @@ export const memberEvent = object({
   quotaInForce: described(quota, "This event's quota, or else the member's own. Null is no limit"),
   ...figures,
 });
+
+export const assignableEvent = object({
+  id: uuid,
+  name: string,
+  startsAt: instant,
+  timezone: string,
+});
