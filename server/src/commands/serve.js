@@ -11,6 +11,8 @@ async function serve() {
     `  App:  ${app.publicUrl()}/app/`,
     `  Data: ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`,
   ];
+  const link = await app.firstRunLink();
+  if (link) lines.push('', 'Create the first organization with this link, which works once:', link);
   console.log(lines.join('\n'));
 }
 

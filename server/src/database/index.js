@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { onCopy } from './embedded/copy.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
 import { openEngine } from './engine.js';
 import { CHANNEL, keepListening } from './listener.js';
@@ -82,8 +83,12 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
          SET LOCAL app.session_id = ${pg.escapeLiteral(String(sessionId ?? ''))}`,
         work,
       ),
-    asOwner: (work, { snapshot } = {}) =>
-      pool.inTransaction(`${snapshot ? SNAPSHOT : 'BEGIN'}; SET LOCAL ROLE NONE`, work),
+    asOwner: (work) => pool.inTransaction('BEGIN; SET LOCAL ROLE NONE', work),
+    /** A long read of everything at one instant, as the owner, that does not hold up sales. */
+    survey(work) {
+      const read = (source) => source.inTransaction(`${SNAPSHOT}; SET LOCAL ROLE NONE`, work);
+      return databaseUrl ? read(pool) : onCopy(pool, dataDir, read);
+    },
     listen: subscribers.listen,
     close: () => (closing ??= close()),
   };

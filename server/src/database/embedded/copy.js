@@ -1,0 +1,27 @@
+import { constants, cp, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { createPool } from '../pool.js';
+import { copiesFolder, databaseFolder, startEmbedded } from './index.js';
+
+/**
+ * Runs `work(pool)` on a copy of the embedded database. A long read would hold the only
+ * connection and stop all sales; this way they wait only while the files are copied.
+ */
+export async function onCopy(pool, dataDir, work) {
+  await mkdir(copiesFolder(dataDir), { recursive: true });
+  const copyDir = await mkdtemp(path.join(copiesFolder(dataDir), 'copy-'));
+  try {
+    // Nothing writes while the connection is held, and the copy replays its log when it opens.
+    await pool.withConnection(() =>
+      cp(databaseFolder(dataDir), databaseFolder(copyDir), {
+        recursive: true,
+        mode: constants.COPYFILE_FICLONE,
+      }),
+    );
+    const engine = await startEmbedded(copyDir);
+    const copy = createPool(engine.config);
+    return await work(copy).finally(() => copy.close().then(engine.close));
+  } finally {
+    await rm(copyDir, { recursive: true, force: true });
+  }
+}
