@@ -1,0 +1,144 @@
+import { CLOSE_UNAUTHORIZED, socketRules } from '#core/socket';
+import { isUnavailable } from '../database/index.js';
+import { findSession } from '../http/access.js';
+import { Follows } from './follows.js';
+import { Outlet } from './outlet.js';
+
+const CLOSE_TOO_MANY_MESSAGES = 1008;
+const CLOSE_SERVER_ERROR = 1011;
+const CLOSE_TRY_LATER = 1013;
+const MOST_MESSAGES_A_BEAT = 5000;
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+const INVALID_MESSAGE = {
+  type: 'error',
+  code: 'invalid_message',
+  message: 'Send a JSON object of type auth, follow or unfollow',
+};
+
+function parse(data) {
+  try {
+    return JSON.parse(data) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+/** One socket: who is behind it, and what they ask for. */
+export class Connection {
+  #hub;
+  #socket;
+  #outlet;
+  #follows;
+  #token;
+  #session;
+  #deadline;
+  /** The types of message to send once the token has been checked. Any at all call for a check. */
+  #afterCheck = new Set();
+  #isWorking = false;
+  #isOver = false;
+  #heardAt = performance.now();
+  #messagesThisBeat = 0;
+
+  constructor(hub, socket, stream) {
+    this.#hub = hub;
+    this.#socket = socket;
+    this.#outlet = new Outlet(socket, stream);
+    this.#follows = new Follows(hub, this.#outlet);
+    this.#expireIn(socketRules.authenticateWithinMs);
+    socket.on('message', (data) => this.#receive(data));
+    socket.on('pong', () => (this.#heardAt = performance.now()));
+    socket.on('close', () => this.#end());
+  }
+
+  /** Something about this person changed. Nothing more reaches them until it has been looked at. */
+  recheck() {
+    if (this.#token !== undefined) this.#checkThenSend('access');
+  }
+
+  beat(heartbeat) {
+    this.#messagesThisBeat = 0;
+    if (performance.now() - this.#heardAt > socketRules.silenceMs) return this.#socket.terminate();
+    this.#socket.ping();
+    if (this.#session) this.#outlet.write(heartbeat);
+  }
+
+  #receive(data) {
+    if (this.#isOver) return;
+    this.#messagesThisBeat += 1;
+    if (this.#messagesThisBeat > MOST_MESSAGES_A_BEAT) {
+      return this.#close(CLOSE_TOO_MANY_MESSAGES, 'Too many messages');
+    }
+
+    const { type, accessToken, eventId } = parse(data);
+    if (type === 'auth' && typeof accessToken === 'string') {
+      this.#token = accessToken;
+      this.#checkThenSend('ready');
+    } else if (type === 'auth' || this.#token === undefined) {
+      this.#close(CLOSE_UNAUTHORIZED, 'Send auth with an accessToken first');
+    } else if (type === 'follow' && typeof eventId === 'string') {
+      this.#follows.add(eventId);
+      this.#work();
+    } else if (type === 'unfollow' && typeof eventId === 'string') {
+      this.#follows.remove(eventId.toLowerCase());
+    } else {
+      this.#outlet.send([INVALID_MESSAGE]);
+    }
+  }
+
+  #checkThenSend(type) {
+    this.#afterCheck.add(type);
+    this.#work();
+  }
+
+  // One loop does all that needs the database, so checks and follows never overlap.
+  async #work() {
+    if (this.#isWorking) return;
+    this.#isWorking = true;
+    this.#outlet.hold();
+    try {
+      while (!this.#isOver && (this.#afterCheck.size > 0 || this.#follows.hasUnanswered)) {
+        await (this.#afterCheck.size > 0 ? this.#check() : this.#follows.answer(this.#session.id));
+      }
+    } catch (err) {
+      if (!isUnavailable(err)) this.#hub.log.error({ err }, 'A live connection failed');
+      this.#close(isUnavailable(err) ? CLOSE_TRY_LATER : CLOSE_SERVER_ERROR, 'Try again soon');
+    }
+    this.#isWorking = false;
+    this.#outlet.release();
+  }
+
+  async #check() {
+    const messages = [...this.#afterCheck].map((type) => ({ type }));
+    this.#afterCheck.clear();
+    const session = await findSession(this.#hub.database, this.#token);
+    if (this.#isOver) return;
+    if (session?.kind !== 'member' || !session.hasAccess) {
+      return this.#close(CLOSE_UNAUTHORIZED, 'The session has ended');
+    }
+
+    this.#hub.identify(this, session.userId);
+    this.#session = session;
+    this.#expireIn(session.expiresAt - Date.now());
+    await this.#follows.recheck(session.id);
+    this.#outlet.send(messages);
+  }
+
+  #expireIn(ms) {
+    clearTimeout(this.#deadline);
+    const expire = () => this.#close(CLOSE_UNAUTHORIZED, 'No valid token');
+    this.#deadline = setTimeout(expire, Math.min(ms, LONGEST_TIMER_MS));
+  }
+
+  #close(code, reason) {
+    this.#end();
+    this.#socket.close(code, reason);
+  }
+
+  #end() {
+    this.#isOver = true;
+    clearTimeout(this.#deadline);
+    this.#follows.clear();
+    this.#hub.forget(this);
+  }
+}
