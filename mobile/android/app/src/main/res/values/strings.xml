@@ -1,0 +1,6 @@
+<resources>
+    <string name="app_name">Event Sales</string>
+    <string name="widget_name">Followed event</string>
+    <string name="widget_description">Tickets sold and revenue for the event you follow.</string>
+    <string name="widget_empty">Follow an event in the app</string>
+</resources>
