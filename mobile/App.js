@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+
+import { KeyboardProvider } from './src/components/keyboard';
+import OverlayHost from './src/components/overlays/OverlayHost';
+import { features } from './src/features';
+import RootNavigator from './src/navigation/RootNavigator';
+import { createAppStore } from './src/store';
+import { watchConnection } from './src/store/watchConnection';
+import { colors } from './src/theme';
+import { paperTheme } from './src/theme/libraryThemes';
+
+const App = () => {
+  const [app] = useState(() => createAppStore(features));
+  useEffect(() => watchConnection(app), [app]);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <Provider store={app.store}>
+        <PersistGate persistor={app.persistor}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemeProvider theme={paperTheme}>
+                <RootNavigator />
+                <OverlayHost />
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </PersistGate>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+});
+
+export default App;

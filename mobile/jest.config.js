@@ -1,0 +1,31 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@notifee',
+  '@dr.pogodin',
+  '@reduxjs',
+  'expo',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  modulePaths: ['<rootDir>/node_modules'],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+});
+
+/** Every test runs once as each phone, on the native code paths. */
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

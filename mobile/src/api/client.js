@@ -1,0 +1,56 @@
+import axios from 'axios';
+
+import { NO_ACCESS, toApiError } from './errors';
+import { createTokens } from './tokens';
+
+const TIMEOUT_MS = 15_000;
+
+/**
+ * The app's one way to its server. `request` takes an axios config, resolves to the body and
+ * rejects with an API error. Calls carry the session's token unless marked `anonymous`.
+ */
+export const createClient = ({ secret, serverUrl, isSignedIn, onSessionEnded }) => {
+  const http = axios.create({ timeout: TIMEOUT_MS, headers: secret.headers });
+
+  const send = (config, accessToken) =>
+    http
+      .request({
+        baseURL: serverUrl(),
+        ...config,
+        headers: {
+          // With no body, React Native's axios would still declare a form.
+          ...(config.data === undefined && { 'Content-Type': false }),
+          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...config.headers,
+        },
+      })
+      .then(
+        (response) => response.data,
+        (error) => Promise.reject(toApiError(error)),
+      );
+
+  const tokens = createTokens({
+    secret,
+    isSignedIn,
+    requestRefresh: (data) => send({ method: 'POST', url: '/auth/refresh', data }),
+    onRefused: onSessionEnded,
+  });
+
+  const sendSignedIn = async (config) => {
+    const accessToken = await tokens.current();
+    return send(config, accessToken).catch(async (error) => {
+      if (error.status !== 401) throw error;
+      return send(config, await tokens.renew(accessToken));
+    });
+  };
+
+  const request = async ({ anonymous, ...config }) => {
+    if (anonymous) return send(config);
+    return sendSignedIn(config).catch((error) => {
+      if (error.code === NO_ACCESS) onSessionEnded(error);
+      throw error;
+    });
+  };
+
+  return { request, tokens };
+};

@@ -1,0 +1,10 @@
+import Glyph from '@react-native-vector-icons/material-design-icons/static';
+
+import { colors } from '../theme';
+
+/** Decoration only: the control or text beside an icon carries its meaning. */
+const Icon = ({ name, size = 22, tone = 'text', style }) => (
+  <Glyph aria-hidden name={name} size={size} color={colors[tone]} style={style} />
+);
+
+export default Icon;

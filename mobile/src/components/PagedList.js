@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { itemsOf } from '../api/paging';
+import { colors, space } from '../theme';
+import Button from './Button';
+import QueryView, { shownData } from './QueryView';
+import { usePullToRefresh } from './usePullToRefresh';
+
+const Gap = () => <View style={styles.gap} />;
+const Rule = () => <View style={styles.rule} />;
+const idOf = (item) => item.id;
+// New rows at the top should push the list down, in view, rather than hide above it.
+const FOLLOW_TOP = { disabled: true };
+
+const More = ({ query }) => {
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label="Loading more" style={styles.more} />;
+  }
+  if (!query.hasNextPage) return null;
+  return <Button kind="quiet" label="Show more" onPress={() => query.fetchNextPage()} />;
+};
+
+const PagedList = ({ query, renderItem, header, empty, skeleton, ruled, ...props }) => {
+  const data = shownData(query);
+  const items = useMemo(() => itemsOf(data), [data]);
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  };
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      onEndReached={loadMore}
+      refreshControl={usePullToRefresh(query.refetch)}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_TOP}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={ruled ? Rule : Gap}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListFooterComponent={data && <More query={query} />}
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryView>
+      }
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg },
+  header: { gap: space.md, marginBottom: space.md },
+  gap: { height: space.md },
+  rule: { height: 1, backgroundColor: colors.border },
+  more: { padding: space.lg },
+});
+
+export default PagedList;

@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+const Touchable = ({ label, disabled = false, style, ...props }) => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    disabled={disabled}
+    style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});
+
+export default Touchable;

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../theme';
+import Button from '../Button';
+import Notice from '../Notice';
+
+export const OFFLINE_REASON = 'You are offline. This needs a connection.';
+
+const SubmitButton = ({ form, disabled, ...button }) => (
+  <View style={styles.foot}>
+    {!!form.message && <Notice tone="error">{form.message}</Notice>}
+    {form.offline && (
+      <Notice tone="warning" icon="cloud-off-outline">
+        {OFFLINE_REASON}
+      </Notice>
+    )}
+    <Button
+      busy={form.busy}
+      disabled={disabled || form.offline}
+      onPress={form.submit}
+      {...button}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  foot: { gap: space.md, marginTop: space.xs },
+});
+
+export default SubmitButton;

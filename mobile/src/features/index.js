@@ -1,0 +1,36 @@
+import alerts from './alerts';
+import auth from './auth';
+import billing from './billing';
+import dashboard from './dashboard';
+import editor from './editor';
+import events from './events';
+import live from './live';
+import prices from './prices';
+import profile from './profile';
+import report from './report';
+import statistics from './statistics';
+import team from './team';
+import tickets from './tickets';
+import widget from './widget';
+
+/** What each feature adds to the app. docs/app.md describes the shape. */
+export const features = [
+  auth,
+  events,
+  dashboard,
+  live,
+  alerts,
+  widget,
+  editor,
+  prices,
+  tickets,
+  team,
+  statistics,
+  report,
+  billing,
+  profile,
+];
+
+export const screens = features.flatMap((feature) => feature.screens ?? []);
+
+export const signedInComponents = features.flatMap((feature) => feature.whileSignedIn ?? []);

@@ -1,0 +1,7 @@
+/** The header asks the server to keep the refresh token in a cookie that scripts cannot read. */
+export const sessionSecret = {
+  headers: { 'X-Session-Cookie': '1' },
+  read: async () => ({}),
+  save: async () => {},
+  clear: async () => {},
+};

@@ -1,0 +1,77 @@
+export const colors = {
+  page: '#000000',
+  card: '#111111',
+  raised: '#161616',
+  sheet: '#1A1A1A',
+  track: '#262626',
+  border: 'rgba(255, 255, 255, 0.15)',
+  scrim: 'rgba(0, 0, 0, 0.72)',
+  clear: 'transparent',
+  accent: '#FFCC00',
+  onAccent: '#000000',
+  text: '#FFFFFF',
+  muted: '#A0AAB5',
+  faint: '#8A95A5',
+  good: '#2ED573',
+  warning: '#FF8F00',
+  // Light enough to keep a contrast of 4.5 on its own tint over a sheet.
+  error: '#FF6459',
+  online: '#FFCC00',
+  link: '#2196F3',
+  generated: '#FF8F00',
+  guest: '#E6E9ED',
+};
+
+/** One of the six-digit colours above at an opacity from 0 to 1. */
+export const tint = (tone, opacity = 0.15) =>
+  colors[tone] +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+
+export const channelLooks = {
+  online: { label: 'Online', icon: 'web', color: colors.online },
+  link: { label: 'Link', icon: 'link-variant', color: colors.link },
+  generated: { label: 'Generated', icon: 'ticket-confirmation', color: colors.generated },
+  guest: { label: 'Guests', icon: 'account-heart', color: colors.guest },
+};
+
+export const fonts = {
+  regular: 'Outfit-Regular',
+  medium: 'Outfit-Medium',
+  semiBold: 'Outfit-SemiBold',
+  bold: 'Outfit-Bold',
+  extraBold: 'Outfit-ExtraBold',
+};
+
+const face = (weight, fontSize, lineHeight) => ({
+  fontFamily: fonts[weight],
+  fontSize,
+  lineHeight,
+});
+
+export const typeScale = {
+  hero: { ...face('extraBold', 36, 44), fontVariant: ['tabular-nums'] },
+  title: face('bold', 24, 30),
+  figure: { ...face('bold', 20, 26), fontVariant: ['tabular-nums'] },
+  heading: face('bold', 18, 24),
+  strong: face('semiBold', 16, 22),
+  body: face('regular', 16, 22),
+  label: face('semiBold', 14, 20),
+  detail: face('regular', 14, 20),
+  badge: face('semiBold', 12, 16),
+  caption: face('regular', 12, 16),
+  overline: { ...face('semiBold', 12, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export const radius = { xs: 6, sm: 10, md: 14, lg: 20, xl: 28, round: 999 };
+
+export const size = { target: 44, control: 52, column: 480 };
+
+export const outline = { borderWidth: 1, borderColor: colors.border };
+
+export const centered = { alignItems: 'center', justifyContent: 'center' };
+
+export const inline = { flexDirection: 'row', alignItems: 'center' };

@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { files } from './mocks/fs';
+import { entries } from './mocks/keychain';
+import { resetPhone } from './phone';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fs'));
+jest.mock('react-native-keychain', () => require('./mocks/keychain'));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => require('react').createElement('ExpoImage', props), {
+    clearDiskCache: jest.fn(async () => true),
+    clearMemoryCache: jest.fn(async () => true),
+  }),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-crop-picker', () => ({
+  openCropper: jest.fn(),
+  openPicker: jest.fn(),
+  clean: jest.fn(async () => {}),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  entries.clear();
+  files.clear();
+  resetPhone();
+  await AsyncStorage.clear();
+});
