@@ -23,7 +23,7 @@ const More = ({ query }) => {
   return <Button kind="quiet" label="Show more" onPress={() => query.fetchNextPage()} />;
 };
 
-const PagedList = ({ query, renderItem, header, empty, skeleton, ruled, ...props }) => {
+const PagedList = ({ query, renderItem, header, empty, skeleton, ruled, onRefresh, ...props }) => {
   const data = shownData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const loadMore = () => {
@@ -35,7 +35,7 @@ const PagedList = ({ query, renderItem, header, empty, skeleton, ruled, ...props
       keyExtractor={idOf}
       renderItem={renderItem}
       onEndReached={loadMore}
-      refreshControl={usePullToRefresh(query.refetch)}
+      refreshControl={usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]))}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}
       contentContainerStyle={styles.content}

@@ -1,0 +1,71 @@
+import { formatDateTime } from '@event-sales/core/time';
+import { attempt, Button, confirm, EmptyState, PagedList, Pill, Row } from '../../../components';
+import { useOffline } from '../../../store/connectionSlice';
+import { channelLooks } from '../../../theme';
+import { useTeamMemberTicketsInfiniteQuery, useVoidMemberTicketMutation } from '../teamApi';
+
+const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Void', tone: 'muted' } };
+
+const describe = ({ channel, ticketTypeName, eventName, createdAt, timezone }) =>
+  [
+    channel === 'guest' ? `${ticketTypeName} invitation` : ticketTypeName,
+    eventName,
+    formatDateTime(createdAt, timezone),
+  ].join(' · ');
+
+const MemberTickets = ({ member, header, onRefresh }) => {
+  const query = useTeamMemberTicketsInfiniteQuery(member.id);
+  const [voidTicket] = useVoidMemberTicketMutation();
+  const offline = useOffline();
+
+  const askToVoid = async ({ id, code, holderName }) => {
+    const confirmed = await confirm({
+      title: `Void ticket ${code}?`,
+      message: `It will no longer admit ${holderName}, and its seat is freed. This cannot be undone.`,
+      action: 'Void',
+      danger: true,
+    });
+    if (confirmed) await attempt(voidTicket(id).unwrap(), 'Ticket voided');
+  };
+
+  return (
+    <PagedList
+      ruled
+      query={query}
+      onRefresh={onRefresh}
+      header={header}
+      skeleton={[64, 64, 64]}
+      renderItem={({ item }) => (
+        <Row
+          icon={channelLooks[item.channel].icon}
+          tone={item.channel}
+          title={`${item.code} · ${item.holderName}`}
+          subtitle={describe(item)}
+          right={
+            item.status === 'valid' ? (
+              <Button
+                compact
+                kind="danger"
+                label="Void"
+                aria-label={`Void ticket ${item.code}`}
+                disabled={offline}
+                onPress={() => askToVoid(item)}
+              />
+            ) : (
+              <Pill {...SPENT[item.status]} />
+            )
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="ticket-confirmation-outline"
+          title="No generated tickets"
+          message="Tickets and invitations that they make in the app show here."
+        />
+      }
+    />
+  );
+};
+
+export default MemberTickets;

@@ -1,0 +1,27 @@
+import { object } from 'yup';
+import { Sheet, SubmitButton, TextField, toast, useSubmitForm } from '../../../components';
+import { countRule } from '../../../utils/rules';
+
+const schema = object({ quota: countRule() });
+
+/** Edits one quota. `onSave` gets a number, or null for none. */
+const QuotaSheet = ({ quota, hint, onSave, children, ...sheet }) => {
+  const form = useSubmitForm({
+    schema,
+    values: { quota: String(quota ?? '') },
+    onSubmit: async (values) => {
+      await onSave(values.quota);
+      sheet.onClose();
+      toast('Quota saved');
+    },
+  });
+  return (
+    <Sheet dirty={form.dirty} onClosed={() => form.reset()} {...sheet}>
+      <TextField last form={form} name="quota" label="Quota" kind="count" hint={hint} />
+      <SubmitButton form={form} label="Save" />
+      {children}
+    </Sheet>
+  );
+};
+
+export default QuotaSheet;

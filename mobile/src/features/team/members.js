@@ -1,0 +1,30 @@
+import { membershipsAs, useProfile } from '../../api/profileApi';
+
+export const ROLE_OPTIONS = [
+  {
+    value: 'seller',
+    label: 'Seller',
+    detail: 'Sells for their events and sees only their own sales',
+  },
+  {
+    value: 'promoter',
+    label: 'Promoter',
+    detail: 'Manages their events and sellers, without billing',
+  },
+  { value: 'organizer', label: 'Organizer', detail: 'Manages every event, the team and billing' },
+];
+
+export const roleOf = ({ role }) => ROLE_OPTIONS.find(({ value }) => value === role);
+
+export const nameOf = (member) => member.displayName ?? 'Deleted account';
+
+export const standingOf = ({ active, left }) => {
+  if (active) return { label: 'Active', tone: 'good' };
+  return left ? { label: 'Left', tone: 'muted' } : { label: 'Deactivated', tone: 'warning' };
+};
+
+/** The signed-in person's memberships that have a team to manage. */
+export const useManagedMemberships = () => membershipsAs(useProfile(), 'organizer', 'promoter');
+
+export const useManager = (organizationId) =>
+  useManagedMemberships().find((membership) => membership.organizationId === organizationId);

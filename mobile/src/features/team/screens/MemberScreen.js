@@ -1,0 +1,63 @@
+import { formatCount } from '@event-sales/core/money';
+import { useState } from 'react';
+import { Card, QueryView, Screen, Segment, shownData, Text } from '../../../components';
+import Figures from '../components/Figures';
+import { MemberIdentity } from '../components/MemberCard';
+import MemberEvents from '../components/MemberEvents';
+import MemberOptions from '../components/MemberOptions';
+import MemberTickets from '../components/MemberTickets';
+import { nameOf, roleOf, useManager } from '../members';
+import { useTeamMemberQuery } from '../teamApi';
+import { useRefreshOnReturn } from '../useRefreshOnReturn';
+
+const LISTS = [
+  { value: 'events', label: 'Events' },
+  { value: 'tickets', label: 'Generated tickets' },
+];
+
+const termsOf = ({ sellerCode, generationQuota }) =>
+  `Seller code ${sellerCode} · ${generationQuota === null ? 'No default quota' : `Default quota ${formatCount(generationQuota)}`}`;
+
+const MemberScreen = ({ route }) => {
+  const query = useTeamMemberQuery(route.params.membershipId);
+  const member = shownData(query);
+  const isOrganizer = useManager(member?.organizationId)?.role === 'organizer';
+  const [list, setList] = useState('events');
+  useRefreshOnReturn();
+
+  if (!member) {
+    return (
+      <Screen title="Team member">
+        <QueryView query={query} skeleton={[150, 44, 116]} />
+      </Screen>
+    );
+  }
+
+  const List = list === 'events' ? MemberEvents : MemberTickets;
+  const header = (
+    <>
+      <Card hero>
+        <MemberIdentity member={member} subtitle={member.email} />
+        <Figures of={member} currency={member} />
+      </Card>
+      {member.role === 'seller' && !member.left && (
+        <Text selectable variant="detail" tone="muted">
+          {termsOf(member)}
+        </Text>
+      )}
+      <Segment label="Show" options={LISTS} value={list} onChange={setList} />
+    </>
+  );
+  return (
+    <Screen
+      title={nameOf(member)}
+      subtitle={roleOf(member).label}
+      scroll={false}
+      actions={isOrganizer && !member.left && <MemberOptions member={member} />}
+    >
+      <List member={member} header={header} isOrganizer={isOrganizer} onRefresh={query.refetch} />
+    </Screen>
+  );
+};
+
+export default MemberScreen;

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { IconButton, PickerSheet, Screen, Segment, SelectBox } from '../../../components';
+import { useOffline } from '../../../store/connectionSlice';
+import InvitationList from '../components/InvitationList';
+import MemberList from '../components/MemberList';
+import { roleOf, useManagedMemberships } from '../members';
+import { useRefreshOnReturn } from '../useRefreshOnReturn';
+
+const LISTS = [
+  { value: 'members', label: 'Members' },
+  { value: 'invited', label: 'Invited' },
+];
+
+const TeamScreen = ({ navigation }) => {
+  const managed = useManagedMemberships();
+  const [chosenId, setChosenId] = useState(null);
+  const [choosing, setChoosing] = useState(false);
+  const [list, setList] = useState('members');
+  const offline = useOffline();
+  useRefreshOnReturn();
+
+  const manager = managed.find(({ organizationId }) => organizationId === chosenId) ?? managed[0];
+  // The role was just lost, and this tab is about to go.
+  if (!manager) return null;
+
+  const { organizationId, organizationName } = manager;
+  const invite = {
+    label: 'Invite',
+    disabled: offline,
+    onPress: () => navigation.navigate('Invite', { organizationId }),
+  };
+  const List = list === 'members' ? MemberList : InvitationList;
+  const header = (
+    <>
+      {managed.length > 1 && (
+        <SelectBox label="Organization" text={organizationName} onPress={() => setChoosing(true)} />
+      )}
+      <Segment label="Show" options={LISTS} value={list} onChange={setList} />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Team"
+      scroll={false}
+      actions={<IconButton icon="plus" kind="accent" {...invite} />}
+    >
+      <List key={organizationId} manager={manager} header={header} invite={invite} />
+      <PickerSheet
+        visible={choosing}
+        title="Organization"
+        options={managed.map((membership) => ({
+          value: membership.organizationId,
+          label: membership.organizationName,
+          detail: roleOf(membership).label,
+        }))}
+        value={organizationId}
+        onChange={setChosenId}
+        onClose={() => setChoosing(false)}
+      />
+    </Screen>
+  );
+};
+
+export default TeamScreen;
