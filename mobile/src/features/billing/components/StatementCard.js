@@ -1,0 +1,42 @@
+import { formatMoney } from '@event-sales/core/money';
+import { formatMonth } from '@event-sales/core/time';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Pill, Text } from '../../../components';
+import { inline, space } from '../../../theme';
+import Amounts from '../../report/components/Amounts';
+
+const STATUSES = {
+  open: { label: 'Open', tone: 'accent' },
+  invoiced: { label: 'Invoiced', tone: 'warning' },
+  paid: { label: 'Paid', tone: 'good' },
+};
+
+const StatementCard = ({ statement, onPress, children }) => {
+  const month = formatMonth(statement.month);
+  const status = STATUSES[statement.status];
+  const payout = formatMoney(statement.netCents, statement);
+  const look = onPress
+    ? { onPress, stripe: status.tone, label: `${month}, ${status.label}, net payout ${payout}` }
+    : { hero: true, role: 'group', 'aria-label': month };
+  return (
+    <Card {...look}>
+      <View style={styles.head}>
+        <Text variant="strong" style={styles.month}>
+          {month}
+        </Text>
+        <Pill {...status} />
+        {onPress && <Icon name="chevron-right" size={20} tone="muted" />}
+      </View>
+      <Amounts amounts={statement} money={statement} netLabel="Net payout" />
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: { ...inline, gap: space.sm },
+  month: { flex: 1 },
+});
+
+export default StatementCard;

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { membershipsAs, useProfile } from '../../../api/profileApi';
+import { EmptyState, PagedList, PickerSheet, Screen, SelectBox } from '../../../components';
+import { useStatementsInfiniteQuery } from '../billingApi';
+import StatementCard from '../components/StatementCard';
+
+const BillingScreen = ({ navigation }) => {
+  const organizations = membershipsAs(useProfile(), 'organizer').map((membership) => ({
+    value: membership.organizationId,
+    label: membership.organizationName,
+  }));
+  const [chosen, setChosen] = useState();
+  const [choosing, setChoosing] = useState(false);
+  const organization = organizations.find(({ value }) => value === chosen) ?? organizations[0];
+  const query = useStatementsInfiniteQuery(organization?.value, { skip: !organization });
+
+  return (
+    <Screen title="Billing" scroll={false}>
+      <PagedList
+        query={query}
+        skeleton={[180, 180, 180]}
+        header={
+          organizations.length > 1 && (
+            <SelectBox
+              label="Organization"
+              text={organization.label}
+              onPress={() => setChoosing(true)}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <StatementCard
+            statement={item}
+            onPress={() => navigation.navigate('Statement', { statementId: item.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="receipt-text"
+            title="No statements yet"
+            message="Put an event on sale. A month’s statement opens with its first sale."
+          />
+        }
+      />
+      <PickerSheet
+        visible={choosing}
+        title="Organization"
+        options={organizations}
+        value={organization?.value}
+        onChange={setChosen}
+        onClose={() => setChoosing(false)}
+      />
+    </Screen>
+  );
+};
+
+export default BillingScreen;

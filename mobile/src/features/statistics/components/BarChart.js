@@ -1,0 +1,109 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { BarChart as SvgBars } from 'react-native-svg-charts';
+
+import { IconButton, Text } from '../../../components';
+import { colors, inline, space, tint } from '../../../theme';
+
+const MOST_SHOWN = 31;
+const FEWEST_SLOTS = 7;
+
+const valueOf = ({ item }) => item.value;
+
+/**
+ * `bars` are `{ value, name, tick, reading }`. One is selected and read out above the chart, and
+ * a long run shows the stretch that holds it.
+ */
+const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
+  const end = bars.length - Math.floor((bars.length - 1 - selected) / MOST_SHOWN) * MOST_SHOWN;
+  const start = Math.max(0, end - MOST_SHOWN);
+  const shown = bars.slice(start, end);
+  const highest = Math.max(...shown.map(({ value }) => value));
+  const data = shown.map(({ value }, index) => ({
+    value,
+    svg: { fill: start + index === selected ? colors.accent : tint('accent', 0.45) },
+  }));
+  const ticks = new Set([shown[0], shown.at(-1)]);
+  const spoken = shown.map(({ name, value }) => `${name}: ${formatValue(value)}`).join('; ');
+
+  return (
+    <>
+      <View style={inline}>
+        <IconButton
+          icon="chevron-left"
+          label={`Previous ${step}`}
+          disabled={selected === 0}
+          onPress={() => onSelect(selected - 1)}
+        />
+        <View accessible aria-live="polite" style={styles.fill}>
+          <Text variant="caption" tone="muted" align="center">
+            {bars[selected].name}
+          </Text>
+          <Text variant="strong" align="center">
+            {bars[selected].reading}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label={`Next ${step}`}
+          disabled={selected === bars.length - 1}
+          onPress={() => onSelect(selected + 1)}
+        />
+      </View>
+      <View accessible role="img" aria-label={`${title}. ${spoken}`} style={styles.figure}>
+        <Text variant="caption" tone="muted">
+          {formatValue(highest)}
+        </Text>
+        <View style={styles.frame}>
+          <View
+            style={[styles.plot, { width: `${Math.min(1, shown.length / FEWEST_SLOTS) * 100}%` }]}
+          >
+            <SvgBars
+              style={styles.fill}
+              data={data}
+              yAccessor={valueOf}
+              yMin={0}
+              yMax={highest || 1}
+              spacingInner={0.25}
+              spacingOuter={0.125}
+            />
+            <View aria-hidden style={[StyleSheet.absoluteFill, styles.columns]}>
+              {shown.map((_bar, index) => (
+                <Pressable
+                  key={index}
+                  tabIndex={-1}
+                  style={[styles.fill, start + index === selected && styles.selected]}
+                  onPress={() => onSelect(start + index)}
+                />
+              ))}
+            </View>
+          </View>
+        </View>
+        <View style={[styles.ticks, shown.length < FEWEST_SLOTS && styles.fewTicks]}>
+          {[...ticks].map(({ name, tick }, index) => (
+            <Text key={name} variant="caption" tone="muted">
+              {index > 0 && shown.length < FEWEST_SLOTS ? ` – ${tick}` : tick}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  figure: { gap: space.xs },
+  frame: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  plot: { height: 140 },
+  columns: { flexDirection: 'row' },
+  selected: { backgroundColor: tint('accent', 0.1) },
+  ticks: { ...inline, justifyContent: 'space-between' },
+  fewTicks: { justifyContent: 'center' },
+});
+
+export default BarChart;
