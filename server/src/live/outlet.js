@@ -24,17 +24,17 @@ export class Outlet {
     if (messages.length > 0) this.write(framed(messages));
   }
 
-  /** Gives the stream, for the caller to uncork. */
-  cork() {
+  /** Writes `{topic, bytes}` parcels in one go, less any of a topic that the reader has left. */
+  deliver(parcels) {
+    if (this.#held) {
+      this.#held.push(...parcels);
+      for (const { bytes } of parcels) this.#heldBytes += bytes.length;
+      if (this.#heldBytes > MOST_UNREAD_BYTES) this.#socket.terminate();
+      return;
+    }
     this.#stream.cork();
-    return this.#stream;
-  }
-
-  deliver(topic, bytes) {
-    if (!this.#held) return this.write(bytes);
-    this.#held.push({ topic, bytes });
-    this.#heldBytes += bytes.length;
-    if (this.#heldBytes > MOST_UNREAD_BYTES) this.#socket.terminate();
+    for (const { topic, bytes } of parcels) if (topic.outlets.has(this)) this.write(bytes);
+    this.#stream.uncork();
   }
 
   /** Keeps sales back while the reader's rights are in doubt. */
@@ -43,10 +43,9 @@ export class Outlet {
     this.#heldBytes = 0;
   }
 
-  /** Sends what was kept back, from the topics that the reader is still in. */
   release() {
     const held = this.#held;
     this.#held = null;
-    for (const { topic, bytes } of held) if (topic.outlets.has(this)) this.write(bytes);
+    this.deliver(held);
   }
 }

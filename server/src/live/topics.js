@@ -1,8 +1,11 @@
-import { framed } from './frames.js';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { Topic } from './topic.js';
 
 /** The audience of organizers and promoters. A seller's audience is their membership. */
 const WHOLE_EVENT = '00000000-0000-0000-0000-000000000000';
 const TICK_MS = 50;
+/** A few milliseconds of writing, after which requests get their turn. */
+const WRITES_A_TURN = 100;
 
 const messageOf = (eventId, change, seq) => ({
   type: change.type,
@@ -20,8 +23,8 @@ const messageOf = (eventId, change, seq) => ({
 });
 
 /**
- * Who listens to what. A topic is one audience of one event. Its messages go out at once after a
- * quiet spell, and otherwise together once a tick, so a rush costs one write per socket per tick.
+ * Who listens to what. Messages go out at once after a quiet spell, and otherwise together
+ * once a tick, so a rush costs one write per socket per tick.
  */
 export class Topics {
   #byEvent = new Map();
@@ -31,11 +34,10 @@ export class Topics {
   join(eventId, audience, outlet) {
     if (!this.#byEvent.has(eventId)) this.#byEvent.set(eventId, new Map());
     const topics = this.#byEvent.get(eventId);
-    if (!topics.has(audience)) {
-      topics.set(audience, { eventId, audience, outlets: new Set(), messages: [] });
-    }
-    topics.get(audience).outlets.add(outlet);
-    return topics.get(audience);
+    if (!topics.has(audience)) topics.set(audience, new Topic(eventId, audience));
+    const topic = topics.get(audience);
+    topic.outlets.set(outlet, topic.count);
+    return topic;
   }
 
   leave({ eventId, audience, outlets }, outlet) {
@@ -61,9 +63,7 @@ export class Topics {
     for (const topic of this.#byEvent.get(eventId)?.values() ?? []) {
       const isForSellers = audience === 'sellers' && topic.audience !== WHOLE_EVENT;
       const isMeant = !audience || audience === topic.audience || isForSellers;
-      if (isMeant && topic.messages.at(-1)?.type !== 'resync') {
-        this.#queue(topic, { type: 'resync', eventId });
-      }
+      if (isMeant) this.#queue(topic, { type: 'resync', eventId });
     }
   }
 
@@ -72,29 +72,37 @@ export class Topics {
   }
 
   #queue(topic, message) {
-    topic.messages.push(message);
+    topic.add(message);
     this.#waiting.add(topic);
-    if (this.#isTicking) return;
-    this.#isTicking = true;
-    setImmediate(this.#tick);
+    if (!this.#isTicking) this.#tickUntilQuiet();
   }
 
-  #tick = () => {
-    this.#isTicking = this.#waiting.size > 0;
-    if (!this.#isTicking) return;
+  async #tickUntilQuiet() {
+    this.#isTicking = true;
+    await nextTurn();
+    while (this.#waiting.size > 0) {
+      await Promise.all([this.#writeRound(), sleep(TICK_MS)]);
+    }
+    this.#isTicking = false;
+  }
 
-    // A socket that follows several of these topics still gets a single write.
-    const corked = [];
-    const isShared = this.#waiting.size > 1;
-    for (const topic of this.#waiting) {
-      const bytes = framed(topic.messages.splice(0));
-      for (const outlet of topic.outlets) {
-        if (isShared) corked.push(outlet.cork());
-        outlet.deliver(topic, bytes);
+  async #writeRound() {
+    const counts = new Map([...this.#waiting].map((topic) => [topic, topic.count]));
+    this.#waiting.clear();
+    const topicsByOutlet = new Map();
+    for (const topic of counts.keys()) {
+      for (const outlet of topic.outlets.keys()) {
+        if (!topicsByOutlet.has(outlet)) topicsByOutlet.set(outlet, []);
+        topicsByOutlet.get(outlet).push(topic);
       }
     }
-    this.#waiting.clear();
-    for (const stream of corked) stream.uncork();
-    setTimeout(this.#tick, TICK_MS).unref();
-  };
+
+    let writes = 0;
+    for (const [outlet, topics] of topicsByOutlet) {
+      outlet.deliver(topics.flatMap((topic) => topic.take(outlet) ?? []));
+      writes += 1;
+      if (writes % WRITES_A_TURN === 0) await nextTurn();
+    }
+    for (const [topic, count] of counts) topic.forget(count);
+  }
 }
