@@ -8,4 +8,13 @@ const { style } = document.documentElement;
 ['page', 'track', 'accent', 'text'].forEach((tone) => style.setProperty(`--${tone}`, colors[tone]));
 style.setProperty('--column', `${size.column}px`);
 
+// Tabs share one cookie and one cache, so each follows a sign-in or sign-out made in another.
+const personIn = (stored) => {
+  const { signedIn, owner = 'null' } = JSON.parse(stored ?? '{}');
+  return signedIn === 'true' && JSON.parse(owner)?.userId;
+};
+window.addEventListener('storage', ({ key, oldValue, newValue }) => {
+  if (key === 'persist:session' && personIn(oldValue) !== personIn(newValue)) location.reload();
+});
+
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

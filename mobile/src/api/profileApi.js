@@ -1,17 +1,19 @@
 import { api } from './api';
 
+export const storeReplyAsProfile = (_changes, { dispatch, queryFulfilled }) =>
+  queryFulfilled.then(
+    ({ data }) => dispatch(storeProfile(data)),
+    // The caller shows the failure.
+    () => {},
+  );
+
 /** The signed-in person and their roles, which navigation and most features read. */
 export const profileApi = api.enhanceEndpoints({ addTagTypes: ['Profile'] }).injectEndpoints({
   endpoints: (build) => ({
     profile: build.query({ query: () => '/profile', providesTags: ['Profile'] }),
     updateProfile: build.mutation({
       query: (data) => ({ method: 'PUT', url: '/profile', data }),
-      onQueryStarted: (_changes, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          ({ data }) => dispatch(storeProfile(data)),
-          // The caller shows the failure.
-          () => {},
-        ),
+      onQueryStarted: storeReplyAsProfile,
     }),
   }),
 });

@@ -10,4 +10,5 @@ export const device = {
   name: Platform.OS === 'ios' ? (Platform.isPad ? 'iPad' : 'iPhone') : Platform.constants.Model,
   defaultServer: __DEV__ ? DEVELOPMENT_SERVER : null,
   choosesServer: true,
+  openPhoneApp: null,
 };

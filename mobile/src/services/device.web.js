@@ -16,4 +16,5 @@ export const device = {
   name: [browser ?? 'Browser', system].filter(Boolean).join(' on '),
   defaultServer: window.location.origin,
   choosesServer: false,
+  openPhoneApp: (path) => window.location.assign(`eventsales://${path}`),
 };

@@ -1,15 +1,17 @@
 import { api } from '../api/api';
-import { NO_ACCESS } from '../api/errors';
+import { isUnreachable, NO_ACCESS } from '../api/errors';
 import { storeProfile } from '../api/profileApi';
+import { device } from '../services/device';
 import { sessionSecret } from '../services/sessionSecret';
 import { removeSharedFiles } from '../services/share';
 import { syncForgotten } from './connectionSlice';
 import {
   cacheWiped,
-  selectServerUrl,
   selectSignedIn,
   sessionEnded,
   sessionStarted,
+  signedOut,
+  signOutReported,
 } from './sessionSlice';
 
 /** Gives `{ current(), renew(expired), subscribe(listener) }`, for sockets and images. */
@@ -24,37 +26,56 @@ const wipe = () => async (dispatch, _getState, extra) => {
   await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
 };
 
-// Nobody waits for this: signing out has to work offline.
-const revoke = (extra, baseURL, data) =>
-  extra.client
-    .request({ method: 'POST', url: '/auth/logout', anonymous: true, baseURL, data })
-    .catch(() => {});
+/** Calls a route that needs no session, outside the cache: its reply may hold tokens. */
+export const postAnonymously = (url, data, config) => (_dispatch, _getState, extra) =>
+  extra.client.request({ method: 'POST', url, data, anonymous: true, ...config });
 
-/** Takes up the tokens from any sign-in route. Another person's data goes before anything shows. */
-export const startSession = (tokens, serverUrl) => async (dispatch, getState, extra) => {
-  const profile = await extra.client.request({
-    url: '/profile',
-    baseURL: serverUrl,
-    anonymous: true,
-    headers: { Authorization: `Bearer ${tokens.accessToken}` },
-  });
+/** Resolves to whether the server heard. A refusal means that the session was over already. */
+const revoke = (proof, config) => (dispatch) =>
+  dispatch(postAnonymously('/auth/logout', proof, config)).then(
+    () => true,
+    (error) => !isUnreachable(error),
+  );
+
+const bearer = (accessToken) => ({ Authorization: `Bearer ${accessToken}` });
+
+/** Signs in through any route that gives tokens. Another person's data goes before anything shows. */
+export const startSession = (url, body, serverUrl) => async (dispatch, getState, extra) => {
   const { owner, signedIn } = getState().session;
-  const replaced = signedIn && (await sessionSecret.read());
-  if (replaced?.refreshToken) revoke(extra, owner.serverUrl, replaced);
+  const at = { baseURL: serverUrl, anonymous: true };
+  const tokens = await dispatch(postAnonymously(url, { ...body, deviceName: device.name }, at));
+  const profile = await extra.client.request({
+    ...at,
+    url: '/profile',
+    headers: bearer(tokens.accessToken),
+  });
+  const oldProof = signedIn && (await sessionSecret.read());
   if (owner?.userId !== profile.id || owner.serverUrl !== serverUrl) {
-    dispatch(sessionEnded());
+    if (signedIn) dispatch(sessionEnded());
     await dispatch(wipe());
   }
-  await extra.client.tokens.start(tokens);
+  const oldAccessToken = await extra.client.tokens.start(tokens);
   dispatch(storeProfile(profile));
   dispatch(sessionStarted({ serverUrl, userId: profile.id, email: profile.email }));
+  if (oldProof) {
+    // A browser's cookie already belongs to the new session, so it must not be sent along.
+    const headers = { ...bearer(oldAccessToken), 'X-Session-Cookie': false };
+    dispatch(revoke(oldProof, { baseURL: owner.serverUrl, headers }));
+  }
   await extra.flush();
 };
 
-export const signOut = (notice) => async (dispatch, getState, extra) => {
+/** Tells the server of a sign-out. Only it can remove a browser's cookie, so this is retried. */
+export const reportSignOut = (proof) => async (dispatch) => {
+  const remaining = proof ?? (await sessionSecret.read());
+  if (!remaining || (await dispatch(revoke(remaining)))) dispatch(signOutReported());
+};
+
+export const signOut = () => async (dispatch, _getState, extra) => {
   const proof = await sessionSecret.read().catch(() => null);
-  if (proof) revoke(extra, selectServerUrl(getState()), proof);
-  dispatch(sessionEnded(notice));
+  dispatch(signedOut());
+  // Not awaited: signing out works offline.
+  dispatch(reportSignOut(proof));
   await Promise.all([extra.client.tokens.end(), dispatch(wipe())]);
 };
 
@@ -62,6 +83,7 @@ export const signOut = (notice) => async (dispatch, getState, extra) => {
 export const endSession = (error) => async (dispatch, getState, extra) => {
   if (!selectSignedIn(getState())) return;
   const lostAccess = error.code === NO_ACCESS;
-  dispatch(sessionEnded(lostAccess ? error.message : 'Your session has ended. Sign in again.'));
+  const message = lostAccess ? error.message : 'Your session has ended. Sign in again.';
+  dispatch(sessionEnded({ message }));
   await Promise.all([extra.client.tokens.end(), lostAccess ? dispatch(wipe()) : extra.flush()]);
 };

@@ -1,5 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 
+import { profileApi } from '../api/profileApi';
 import { device } from '../services/device';
 
 /** Returns every feature's slice to its initial state. */
@@ -7,17 +8,31 @@ export const cacheWiped = createAction('session/cacheWiped');
 
 const sessionSlice = createSlice({
   name: 'session',
-  // `owner` is whose data the phone holds: { serverUrl, userId, email }. It outlives an expiry.
-  initialState: { server: null, signedIn: false, owner: null, notice: null },
+  initialState: {
+    server: null,
+    signedIn: false,
+    // Whose data the phone holds: { serverUrl, userId, email }. It outlives an expiry.
+    owner: null,
+    signOutUnreported: false,
+    // What Sign in opens with: { message, tone?, email? }.
+    notice: null,
+  },
   reducers: {
     serverChosen: (state, { payload }) => {
       state.server = payload;
     },
     sessionStarted: (state, { payload: owner }) => {
-      Object.assign(state, { server: owner.serverUrl, signedIn: true, owner, notice: null });
+      Object.assign(state, { server: owner.serverUrl, signedIn: true, owner });
+      Object.assign(state, { notice: null, signOutUnreported: false });
     },
     sessionEnded: (state, { payload: notice = null }) => {
       Object.assign(state, { signedIn: false, notice });
+    },
+    signedOut: (state) => {
+      Object.assign(state, { signedIn: false, signOutUnreported: true });
+    },
+    signOutReported: (state) => {
+      state.signOutUnreported = false;
     },
   },
   extraReducers: (builder) =>
@@ -25,16 +40,13 @@ const sessionSlice = createSlice({
       .addCase(cacheWiped, (state) => {
         state.owner = null;
       })
-      .addMatcher(
-        ({ type, meta }) =>
-          type === 'api/executeQuery/fulfilled' && meta.arg.endpointName === 'profile',
-        (state, { payload }) => {
-          if (state.owner) state.owner.email = payload.email;
-        },
-      ),
+      .addMatcher(profileApi.endpoints.profile.matchFulfilled, (state, { payload }) => {
+        if (state.owner) state.owner.email = payload.email;
+      }),
 });
 
-export const { serverChosen, sessionEnded, sessionStarted } = sessionSlice.actions;
+export const { serverChosen, sessionEnded, sessionStarted, signedOut, signOutReported } =
+  sessionSlice.actions;
 
 export const selectSignedIn = (state) => state.session.signedIn;
 

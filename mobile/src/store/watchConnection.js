@@ -2,6 +2,7 @@ import { api } from '../api/api';
 import { watchForeground } from '../services/foreground';
 import { watchNetwork } from '../services/network';
 import { networkChanged, selectOffline, serverAnswered } from './connectionSlice';
+import { reportSignOut } from './sessionActions';
 
 const PROBE_EVERY_MS = 2000;
 
@@ -19,14 +20,15 @@ export const watchConnection = ({ store, persistor }) => {
   let probing = false;
   let inForeground = true;
 
-  const probeIfDown = async () => {
+  const retryServer = async () => {
     const { hasNetwork, reachable } = store.getState().connection;
-    if (probing || reachable || !hasNetwork || !inForeground) return;
+    if (probing || !hasNetwork || !inForeground) return;
     probing = true;
-    await store.dispatch(probe());
+    if (!reachable) await store.dispatch(probe());
+    if (store.getState().session.signOutUnreported) await store.dispatch(reportSignOut());
     probing = false;
   };
-  const timer = setInterval(probeIfDown, PROBE_EVERY_MS);
+  const timer = setInterval(retryServer, PROBE_EVERY_MS);
 
   const stops = [
     () => clearInterval(timer),
@@ -37,7 +39,7 @@ export const watchConnection = ({ store, persistor }) => {
     }),
     watchNetwork((hasNetwork) => {
       store.dispatch(networkChanged(hasNetwork));
-      probeIfDown();
+      retryServer();
     }),
     watchForeground((foreground) => {
       inForeground = foreground;

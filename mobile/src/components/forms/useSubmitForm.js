@@ -9,10 +9,10 @@ import { useOffline } from '../../store/connectionSlice';
  * react-hook-form with a yup schema and the sending around it. `onSubmit` gets the cast values
  * and throws `{ message, fields? }` to refuse, as an unwrapped mutation does.
  */
-export const useSubmitForm = ({ schema, onSubmit, triesOffline = false, ...options }) => {
+export const useSubmitForm = ({ schema, onSubmit, ...options }) => {
   const form = useForm({ resolver: yupResolver(schema), mode: 'onTouched', ...options });
   const [message, setMessage] = useState(null);
-  const offline = useOffline() && !triesOffline;
+  const offline = useOffline();
   const sending = useRef(false);
   const { isDirty, isSubmitting } = form.formState;
 

@@ -1,1 +1,25 @@
-export default {};
+import { LINK_PATHS } from './links';
+import ConfirmEmailScreen from './screens/ConfirmEmailScreen';
+import FirstRunScreen from './screens/FirstRunScreen';
+import ForgotPasswordScreen from './screens/ForgotPasswordScreen';
+import InvitationScreen from './screens/InvitationScreen';
+import ResetPasswordScreen from './screens/ResetPasswordScreen';
+import SignInScreen from './screens/SignInScreen';
+
+const openedByLink = (name, component) => ({
+  name,
+  component,
+  path: LINK_PATHS[name],
+  anyone: true,
+});
+
+export default {
+  screens: [
+    { name: 'SignIn', path: 'sign-in', component: SignInScreen },
+    { name: 'ForgotPassword', path: 'forgot-password', component: ForgotPasswordScreen },
+    openedByLink('FirstRun', FirstRunScreen),
+    openedByLink('Invitation', InvitationScreen),
+    openedByLink('ResetPassword', ResetPasswordScreen),
+    openedByLink('ConfirmEmail', ConfirmEmailScreen),
+  ],
+};

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { after, afterEach, before } from 'node:test';
+import { chromium } from 'playwright-core';
+import { startTestServer } from '../../server/test/support/server.js';
+import { phoneOn } from './phone.js';
+
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/Madrid',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
+export const launchBrowser = () =>
+  chromium.launch({
+    executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+  });
+
+/** A phone-sized page with storage of its own. Its uncaught errors gather in `errors`. */
+export async function newPhone(browser, serverUrl, options) {
+  const context = await browser.newContext({ ...PHONE, ...options });
+  context.setDefaultTimeout(Number(process.env.E2E_TIMEOUT_MS ?? 60_000));
+  const page = await context.newPage();
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  return { ...phoneOn(page, serverUrl), errors };
+}
+
+/**
+ * The real server and Chromium for one test file. `env` is the server's settings, or a function
+ * that resolves to them. `openPhone(person?, {path, url, …browser options})` opens the app, signed
+ * in if given a person. Phones close after each test, which fails if a page threw.
+ */
+export function useApp({ env, setUp } = {}) {
+  const server = {};
+  const phones = [];
+  let browser;
+
+  before(async () => {
+    Object.assign(server, await startTestServer(typeof env === 'function' ? await env() : env));
+    browser = await launchBrowser();
+    await setUp?.(server);
+  });
+  afterEach(async () => {
+    const used = phones.splice(0);
+    await Promise.all(used.map(({ page }) => page.context().close()));
+    assert.deepEqual(
+      used.flatMap(({ errors }) => errors),
+      [],
+    );
+  });
+  after(() => Promise.all([browser?.close(), server.close()]));
+
+  async function openPhone(person, { path, url = server.url, ...options } = {}) {
+    const phone = await newPhone(browser, url, options);
+    phones.push(phone);
+    if (person) {
+      await phone.open();
+      await phone.signIn(person);
+    }
+    if (path || !person) await phone.open(path);
+    return phone;
+  }
+
+  return { server, openPhone };
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { object } from 'yup';
+
+import { profileApi } from '../../../api/profileApi';
+import { EmptyState, SubmitButton, useSubmitForm } from '../../../components';
+import { postAnonymously } from '../../../store/sessionActions';
+import LinkScreen from '../components/LinkScreen';
+import { useGoHome } from '../useGoHome';
+
+const schema = object();
+
+// It waits for a tap, because mail scanners open links and would use this one up.
+const Confirmation = ({ token, serverUrl }) => {
+  const dispatch = useDispatch();
+  const goHome = useGoHome();
+  const [confirmed, setConfirmed] = useState(null);
+  const form = useSubmitForm({
+    schema,
+    onSubmit: async () => {
+      setConfirmed(
+        await dispatch(postAnonymously('/auth/confirm-email', { token }, { baseURL: serverUrl })),
+      );
+      dispatch(profileApi.util.invalidateTags(['Profile']));
+    },
+  });
+  return confirmed ? (
+    <EmptyState
+      icon="email-check-outline"
+      tone="good"
+      title="Email confirmed"
+      message={`From now on, sign in with ${confirmed.email}.`}
+      action={{ label: 'Done', onPress: goHome }}
+    />
+  ) : (
+    <>
+      <EmptyState
+        icon="email-outline"
+        title="Switch to this address?"
+        message="Your account will use the address that this link was sent to."
+      />
+      <SubmitButton form={form} label="Confirm" />
+    </>
+  );
+};
+
+const ConfirmEmailScreen = () => (
+  <LinkScreen title="Confirm your email">{(link) => <Confirmation {...link} />}</LinkScreen>
+);
+
+export default ConfirmEmailScreen;

@@ -1,0 +1,89 @@
+import { deviceZone } from '@event-sales/core/time';
+import { useDispatch } from 'react-redux';
+import { object, string } from 'yup';
+
+import {
+  SectionHead,
+  SubmitButton,
+  TextField,
+  TimeZoneField,
+  useSubmitForm,
+} from '../../../components';
+import { startSession } from '../../../store/sessionActions';
+import { emailRule, NEW_PASSWORD_HINT, newPasswordRule, requiredText } from '../../../utils/rules';
+import LinkScreen from '../components/LinkScreen';
+
+const schema = object({
+  organizationName: requiredText("Enter the organization's name"),
+  currency: string()
+    .trim()
+    .uppercase()
+    .matches(/^[A-Z]{3}$/, 'Enter a three-letter code, such as EUR'),
+  timezone: string().required('Choose a time zone'),
+  displayName: requiredText('Enter your name'),
+  email: emailRule(),
+  password: newPasswordRule(),
+});
+
+const FirstRunForm = ({ token, serverUrl }) => {
+  const dispatch = useDispatch();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: {
+      organizationName: '',
+      currency: 'EUR',
+      timezone: deviceZone(),
+      displayName: '',
+      email: '',
+      password: '',
+    },
+    onSubmit: (values) =>
+      dispatch(startSession('/auth/first-run', { ...values, token }, serverUrl)),
+  });
+  return (
+    <>
+      <SectionHead icon="domain" title="Your organization" />
+      <TextField
+        form={form}
+        name="organizationName"
+        label="Organization name"
+        kind="name"
+        next="currency"
+      />
+      <TextField
+        form={form}
+        name="currency"
+        label="Currency"
+        hint="Such as EUR, USD or GBP. It cannot be changed later."
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TimeZoneField form={form} />
+      <SectionHead icon="account" title="Your account" />
+      <TextField
+        form={form}
+        name="displayName"
+        label="Your name"
+        kind="name"
+        autoComplete="name"
+        next="email"
+      />
+      <TextField form={form} name="email" label="Email" kind="username" next="password" />
+      <TextField
+        form={form}
+        name="password"
+        label="Password"
+        kind="newPassword"
+        hint={NEW_PASSWORD_HINT}
+        last
+      />
+      <SubmitButton form={form} label="Create the organization" />
+    </>
+  );
+};
+
+const FirstRunScreen = () => (
+  <LinkScreen title="Set up Event Sales">{(link) => <FirstRunForm {...link} />}</LinkScreen>
+);
+
+export default FirstRunScreen;

@@ -1,0 +1,56 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { object } from 'yup';
+
+import { SubmitButton, Text, TextField, toast, useSubmitForm } from '../../../components';
+import { endSession, postAnonymously } from '../../../store/sessionActions';
+import { serverChosen, sessionEnded } from '../../../store/sessionSlice';
+import { NEW_PASSWORD_HINT, newPasswordRule } from '../../../utils/rules';
+import LinkScreen from '../components/LinkScreen';
+import { useGoHome } from '../useGoHome';
+
+const schema = object({ password: newPasswordRule() });
+
+const ResetForm = ({ token, serverUrl }) => {
+  const dispatch = useDispatch();
+  const goHome = useGoHome();
+  const { signedIn, owner } = useSelector((state) => state.session);
+  const form = useSubmitForm({
+    schema,
+    defaultValues: { password: '' },
+    onSubmit: async ({ password }) => {
+      const { email } = await dispatch(
+        postAnonymously('/auth/reset-password', { token, password }, { baseURL: serverUrl }),
+      );
+      goHome();
+      if (signedIn && (owner.email !== email || owner.serverUrl !== serverUrl)) {
+        toast(`The password of ${email} has been changed`);
+        return;
+      }
+      await dispatch(endSession({}));
+      dispatch(serverChosen(serverUrl));
+      dispatch(
+        sessionEnded({ email, tone: 'good', message: 'Password changed. Sign in with it.' }),
+      );
+    },
+  });
+  return (
+    <>
+      <Text tone="muted">Saving a new password signs the account out on every device.</Text>
+      <TextField
+        form={form}
+        name="password"
+        label="New password"
+        kind="newPassword"
+        hint={NEW_PASSWORD_HINT}
+        last
+      />
+      <SubmitButton form={form} label="Save the password" />
+    </>
+  );
+};
+
+const ResetPasswordScreen = () => (
+  <LinkScreen title="Choose a new password">{(link) => <ResetForm {...link} />}</LinkScreen>
+);
+
+export default ResetPasswordScreen;

@@ -1,0 +1,112 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { object, string } from 'yup';
+
+import {
+  Button,
+  FormScreen,
+  Notice,
+  SubmitButton,
+  TextField,
+  useSubmitForm,
+} from '../../../components';
+import { device } from '../../../services/device';
+import { startSession } from '../../../store/sessionActions';
+import { selectServerUrl, serverChosen } from '../../../store/sessionSlice';
+import { space } from '../../../theme';
+import { emailRule, passwordRule } from '../../../utils/rules';
+import PasteLinkSheet from '../components/PasteLinkSheet';
+import Welcome from '../components/Welcome';
+import { hostOf, parsedBy, parseServerAddress } from '../serverAddress';
+
+const schema = object({
+  server: device.choosesServer ? parsedBy(parseServerAddress) : string(),
+  email: emailRule(),
+  password: passwordRule(),
+});
+
+const SignInScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const knownServer = useSelector(selectServerUrl);
+  const notice = useSelector(({ session }) => session.notice);
+  const knownEmail = useSelector(({ session }) => notice?.email ?? session.owner?.email);
+  const [pasting, setPasting] = useState(false);
+
+  const urlOf = (typed) => (device.choosesServer ? parseServerAddress(typed).url : knownServer);
+  const form = useSubmitForm({
+    schema,
+    defaultValues: { server: '', email: '', password: '' },
+    onSubmit: ({ server, ...credentials }) =>
+      dispatch(startSession('/auth/login', credentials, urlOf(server))),
+  });
+  const { setValue } = form;
+  useEffect(() => {
+    if (knownServer) setValue('server', hostOf(knownServer));
+  }, [knownServer, setValue]);
+  useEffect(() => {
+    if (knownEmail) setValue('email', knownEmail);
+  }, [knownEmail, setValue]);
+
+  const forgotPassword = async () => {
+    if (!(await form.trigger('server', { shouldFocus: true }))) return;
+    dispatch(serverChosen(urlOf(form.getValues('server'))));
+    navigation.navigate('ForgotPassword');
+  };
+
+  return (
+    <FormScreen>
+      <Welcome />
+      {notice && <Notice tone={notice.tone ?? 'warning'}>{notice.message}</Notice>}
+      {device.choosesServer && (
+        <TextField
+          form={form}
+          name="server"
+          label="Server address"
+          kind="url"
+          icon="server-network"
+          placeholder="sales.example.com"
+          next="email"
+        />
+      )}
+      <TextField
+        form={form}
+        name="email"
+        label="Email"
+        kind="username"
+        icon="email-outline"
+        next="password"
+      />
+      <TextField
+        form={form}
+        name="password"
+        label="Password"
+        kind="password"
+        icon="lock-outline"
+        last
+      />
+      <SubmitButton form={form} label="Sign in" />
+      <View style={styles.others}>
+        <Button compact kind="quiet" label="Forgot your password?" onPress={forgotPassword} />
+        <Button
+          kind="secondary"
+          icon="link-variant"
+          label="I have a link"
+          onPress={() => setPasting(true)}
+        />
+      </View>
+      <PasteLinkSheet
+        title="Use a link"
+        hint="An invitation, a password reset or a new server's set-up link"
+        visible={pasting}
+        onClose={() => setPasting(false)}
+      />
+    </FormScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  others: { flexGrow: 1, justifyContent: 'space-between', gap: space.lg },
+});
+
+export default SignInScreen;
