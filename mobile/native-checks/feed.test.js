@@ -13,9 +13,11 @@ const shownLater = [...shown.slice(0, 3), '1,300/1,500 sold', 'Updated 25 Oct, 0
 const json = (status, body) => (response) =>
   response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 
-/** A widget showing the first sample, behind a proxy that gives these answers in turn. */
+/** A widget showing the first sample, behind a proxy that gives these answers in turn, then the last again. */
 async function widgetAnswered(t, ...answers) {
-  const proxy = createServer((_request, response) => answers.shift()(response));
+  const proxy = createServer((_request, response) =>
+    (answers.length > 1 ? answers.shift() : answers[0])(response),
+  );
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   t.after(() => proxy.close());
   const address = `http://127.0.0.1:${proxy.address().port}`;
@@ -57,7 +59,8 @@ test('a reply about one event is never shown for another', async (t) => {
 test('keeps the last value and its time through every kind of failure', async (t) => {
   const page = (status) => (response) =>
     response.writeHead(status, { 'content-type': 'text/html' }).end('<h1>Back soon</h1>');
-  const failures = [json(500, {}), json(429, {}), json(200, {}), page(200), page(404)];
+  const hangUp = (response) => response.destroy();
+  const failures = [json(500, {}), json(429, {}), json(200, {}), page(200), page(404), hangUp];
   const widget = await widgetAnswered(t, json(200, later), ...failures);
   await widget.refresh();
   for (const failure of failures.keys()) {

@@ -64,3 +64,19 @@ test('no signing key is committed', async () => {
   const keys = ['jks', 'keystore', 'mobileprovision', 'p12', 'p8'].map((ending) => `*.${ending}`);
   assert.equal(await run('git', ['ls-files', ...keys]), '');
 });
+
+test('JavaScript calls exactly the methods that each platform’s bridge has', () => {
+  const service = read('src/services/widget.js');
+  const calledIn = (source) => new Set(captures(source, /SalesWidget\.(\w+)\(/g));
+  const without = (platform) =>
+    service.replace(new RegExp(`^ {2}${platform}: \\{.*?^ {2}\\},`, 'ms'), '');
+  const kotlin = read('android/app/src/main/java/app/eventsales/widget/SalesWidgetModule.kt');
+  assert.deepEqual(
+    calledIn(without('android')),
+    new Set(captures(read('ios/EventSales/SalesWidgetExports.m'), /RCT_EXTERN_METHOD\((\w+)/g)),
+  );
+  assert.deepEqual(
+    calledIn(without('ios').replace(/^const keychainEntry.*?^\}\);/ms, '')),
+    new Set(captures(kotlin, /@ReactMethod\s+fun (\w+)/g)),
+  );
+});

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 import { files } from './mocks/fs';
 import { entries } from './mocks/keychain';
+import { SalesWidget } from './mocks/salesWidget';
 import { resetPhone } from './phone';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fs'));
@@ -37,6 +39,8 @@ jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
   clean: jest.fn(async () => {}),
 }));
+
+NativeModules.SalesWidget = SalesWidget;
 
 configure({ asyncUtilTimeout: 20_000 });
 

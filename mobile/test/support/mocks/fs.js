@@ -12,3 +12,7 @@ export const writeFile = jest.fn(async (path, text) => {
   files.set(path, text);
 });
 export const unlink = jest.fn(async (path) => under(path).forEach((file) => files.delete(file)));
+export const readFile = jest.fn(async (path) => {
+  if (!files.has(path)) throw new Error(`ENOENT: ${path}`);
+  return files.get(path);
+});

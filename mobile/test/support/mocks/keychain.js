@@ -14,3 +14,5 @@ export const setGenericPassword = jest.fn(async (username, password, options) =>
 export const getGenericPassword = jest.fn(async ({ service }) => entries.get(service) ?? false);
 
 export const resetGenericPassword = jest.fn(async ({ service }) => entries.delete(service));
+
+export const hasGenericPassword = jest.fn(async ({ service }) => entries.has(service));
