@@ -15,6 +15,10 @@ begin
   return viewer;
 end $$;
 
+-- What a name is sorted and searched by: no case and no accents.
+create function app.plain_name(name text) returns text language sql immutable
+return lower(regexp_replace(normalize(name, nfd), '[\u0300-\u036f]', '', 'g'));
+
 create function private.visible_member(membership uuid) returns app.memberships
 language plpgsql as $$
 declare
@@ -72,7 +76,8 @@ begin
   return member;
 end $$;
 
-create function app.assign_member(membership uuid, event uuid, event_quota int) returns void
+-- Assigning someone twice must not lift their quota, so it changes only if the key is present.
+create function app.assign_member(membership uuid, event uuid, changes jsonb) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
   member app.memberships := private.assignable_member(membership, event);
@@ -80,8 +85,9 @@ begin
   if member.left_at is not null then
     perform private.refuse_departed();
   end if;
-  insert into app.event_assignments values (member.organization_id, event, membership, event_quota)
-  on conflict (event_id, membership_id) do update set quota = excluded.quota;
+  insert into app.event_assignments
+  values (member.organization_id, event, membership, (changes ->> 'quota')::int)
+  on conflict (event_id, membership_id) do update set quota = excluded.quota where changes ? 'quota';
 end $$;
 
 create function app.unassign_member(membership uuid, event uuid) returns void
@@ -131,6 +137,6 @@ create policy member_update on app.profiles for update to event_sales_member
 grant update (name, timezone) on app.organizations to event_sales_member;
 grant update (display_name, followed_event_id, notify_sales, push_token) on app.profiles
   to event_sales_member;
-grant execute on function app.require_role, app.change_member, app.assign_member,
+grant execute on function app.require_role, app.plain_name, app.change_member, app.assign_member,
   app.unassign_member, app.leave_organization, app.create_shop_key, app.revoke_shop_key
   to event_sales_member;

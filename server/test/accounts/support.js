@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { PASSWORD, uniqueEmail } from '../support/world.js';
+import { createOrganization, PASSWORD, uniqueEmail } from '../support/world.js';
 
 export const tokenIn = (text) => /#token=([\w-]+)/.exec(text)[1];
 
@@ -43,3 +43,18 @@ export const tryAccept = (server, { invitationToken }, fields) =>
 
 export const statusesOf = async (replies) =>
   (await Promise.all(replies)).map(({ status }) => status).sort();
+
+/** An organization with events named A and B. */
+export async function twoEvents(server) {
+  const organization = await createOrganization(server);
+  const a = await organization.createEvent({ name: 'A' });
+  const b = await organization.createEvent({ name: 'B' });
+  return { organization, organizer: organization.organizer, a, b };
+}
+
+/** The quota in force for each event that a member is assigned to, by the event's name. */
+export async function quotasOf(viewer, membershipId) {
+  const { items } = await viewer.ok.get(`/memberships/${membershipId}/events`);
+  const assigned = items.filter((event) => event.assigned);
+  return Object.fromEntries(assigned.map((event) => [event.name, event.quotaInForce]));
+}

@@ -1,17 +1,22 @@
 import { membershipsAs, useProfile } from '../../api/profileApi';
+import { roleNames } from '../../utils/roles';
 
 export const ROLE_OPTIONS = [
   {
     value: 'seller',
-    label: 'Seller',
+    label: roleNames.seller,
     detail: 'Sells for their events and sees only their own sales',
   },
   {
     value: 'promoter',
-    label: 'Promoter',
+    label: roleNames.promoter,
     detail: 'Manages their events and sellers, without billing',
   },
-  { value: 'organizer', label: 'Organizer', detail: 'Manages every event, the team and billing' },
+  {
+    value: 'organizer',
+    label: roleNames.organizer,
+    detail: 'Manages every event, the team and billing',
+  },
 ];
 
 export const roleOf = ({ role }) => ROLE_OPTIONS.find(({ value }) => value === role);

@@ -20,15 +20,17 @@ export async function readMember({ query }, id) {
   return oneRow(found, 'Team member');
 }
 
-const BY_NAME = `not m.active, lower(coalesce(m.display_name, '')), m.id`;
+const BY_NAME = `not m.active, app.plain_name(coalesce(m.display_name, '')), m.id`;
 
 /** Everyone but the reader: active members first, by name. */
 export async function listMembers({ query }, organizationId, { cursor, search }) {
   const members = `
     select * from app.members m
     where organization_id = $1 and user_id is distinct from (select app.viewer_id())
-      and ($2::text is null or strpos(lower(display_name || ' ' || email), lower($2)) > 0)
-      and ($3::boolean is null or (${BY_NAME}) > ($3, lower($4::jsonb #>> '{}'), $5::uuid))
+      and ($2::text is null
+        or strpos(app.plain_name(display_name || ' ' || email), app.plain_name($2)) > 0)
+      and ($3::boolean is null
+        or (${BY_NAME}) > ($3, app.plain_name($4::jsonb #>> '{}'), $5::uuid))
     order by ${BY_NAME} limit ${PAGE_SIZE + 1}`;
   const { rows } = await query(`${withFigures(members)} order by ${BY_NAME}`, [
     organizationId,
@@ -43,7 +45,7 @@ export async function listMembers({ query }, organizationId, { cursor, search })
 export async function listMemberEvents({ query }, id, { cursor }) {
   oneRow(await query('select from app.memberships where id = $1', [id]), 'Team member');
   const { rows } = await query(
-    `select e.id as "eventId", e.name, e.starts_at as "startsAt", e.timezone,
+    `select e.id as "eventId", e.name, e.starts_at::timestamptz(3) as "startsAt", e.timezone,
        a.event_id is not null as assigned, a.quota,
        case when m.role = 'seller' then coalesce(a.quota, m.generation_quota) end as "quotaInForce",
        coalesce(t.sold, 0) as sold, coalesce(t.revenue_cents, 0) as "revenueCents",
@@ -52,8 +54,8 @@ export async function listMemberEvents({ query }, id, { cursor }) {
      full join (select * from app.tallies where audience = $1) t using (event_id)
      join app.events e on e.id = event_id
      join app.memberships m on m.id = $1
-     where $2::timestamptz is null or (e.starts_at, e.id) < ($2, $3::uuid)
-     order by e.starts_at desc, e.id desc limit ${PAGE_SIZE + 1}`,
+     where $2::timestamptz is null or (e.starts_at::timestamptz(3), e.id) < ($2, $3::uuid)
+     order by e.starts_at::timestamptz(3) desc, e.id desc limit ${PAGE_SIZE + 1}`,
     [id, ...readCursor(cursor, 2)],
   );
   return pageOf(rows, PAGE_SIZE, (event) => [event.startsAt, event.eventId]);

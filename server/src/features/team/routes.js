@@ -91,7 +91,7 @@ export default async function teamRoutes(app) {
     {
       schema: {
         summary:
-          "Assign a member to an event, or set their quota there. With none, the member's own holds",
+          'Assign a member to an event, or set their quota there. With null, their default holds',
         params: assignmentParams,
         body: object({}, { quota }),
         response: { 204: noContent },
@@ -99,7 +99,7 @@ export default async function teamRoutes(app) {
     },
     async (request, reply) => {
       const { id, eventId } = request.params;
-      await request.sql('select app.assign_member($1, $2, $3)', [id, eventId, request.body.quota]);
+      await request.sql('select app.assign_member($1, $2, $3)', [id, eventId, request.body]);
       return reply.code(204).send();
     },
   );

@@ -5,7 +5,7 @@ import { countRule } from '../../../utils/rules';
 const schema = object({ quota: countRule() });
 
 /** Edits one quota. `onSave` gets a number, or null for none. */
-const QuotaSheet = ({ quota, hint, onSave, children, ...sheet }) => {
+const QuotaSheet = ({ quota, hint, onSave, ...sheet }) => {
   const form = useSubmitForm({
     schema,
     values: { quota: String(quota ?? '') },
@@ -19,7 +19,6 @@ const QuotaSheet = ({ quota, hint, onSave, children, ...sheet }) => {
     <Sheet dirty={form.dirty} onClosed={() => form.reset()} {...sheet}>
       <TextField last form={form} name="quota" label="Quota" kind="count" hint={hint} />
       <SubmitButton form={form} label="Save" />
-      {children}
     </Sheet>
   );
 };

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { quotasOf, twoEvents } from '../server/test/accounts/support.js';
+import { useApp } from './support/app.js';
+
+const { server, openPhone } = useApp();
+
+async function teamWithAna() {
+  const world = await twoEvents(server);
+  const details = { events: [world.a], quota: 5, displayName: 'Ana Soler' };
+  const ana = await world.organization.invite('seller', details);
+  return { ...world, ana, path: `team/members/${ana.membershipId}` };
+}
+
+async function chooseOption(phone, title) {
+  await phone.tap('Options');
+  await phone.tapRow(title);
+}
+
+test('voiding a seller’s ticket lowers their figures on every screen', async () => {
+  const { organizer, a, ana } = await teamWithAna();
+  await a.sell({ quantity: 3, sellerCode: ana.sellerCode });
+  const [{ code }] = (await a.generate(ana, { quantity: 2 })).tickets;
+  const phone = await openPhone(organizer, { path: 'team' });
+  await phone.sees('€75.00');
+  await phone.assertAccessible();
+
+  await phone.tapRow('Ana Soler');
+  await phone.sees('2 of 5');
+  await phone.tap('Generated tickets', 'radio');
+  await phone.tap(`Void ticket ${code}`);
+  await phone.tap('Void');
+  await phone.sees('€60.00');
+  await phone.role('button', `Void ticket ${code}`).waitFor({ state: 'detached' });
+  await phone.screenshot('team-tickets');
+
+  await phone.tap('Events', 'radio');
+  await phone.sees('1 of 5');
+  await phone.tap('Back');
+  await phone.role('heading', 'Team').waitFor();
+  await phone.sees('€60.00');
+});
+
+test('an organizer changes a seller’s events and quotas', async () => {
+  const { organizer, ana, path } = await teamWithAna();
+  const phone = await openPhone(organizer, { path });
+  await phone.tap('Edit the quota for A');
+  await phone.fill({ Quota: '1,200' });
+  await phone.screenshot('team-quota');
+  await phone.tap('Save');
+  await phone.sees('0 of 1,200');
+
+  await chooseOption(phone, 'Default quota');
+  await phone.fill({ Quota: '8' });
+  await phone.tap('Save');
+  await phone.tap('Add to an event');
+  await phone.page.getByRole('radio', { name: /^B / }).click();
+  await phone.role('group', 'B').getByText('0 of 8').waitFor();
+  await phone.screenshot('team-member');
+
+  await phone.tap('Remove from A');
+  await phone.tap('Remove');
+  await phone.lacks('0 of 1,200');
+  assert.deepEqual(await quotasOf(ana, ana.membershipId), { B: 8 });
+});
+
+test('an organizer deactivates, reactivates and promotes a seller', async () => {
+  const { organizer, ana, path } = await teamWithAna();
+  const phone = await openPhone(organizer, { path });
+  await phone.sees('0 of 5');
+  await phone.assertAccessible();
+  await chooseOption(phone, 'Deactivate');
+  await phone.sees('Deactivate Ana Soler?');
+  await phone.tap('Deactivate');
+  await phone.sees('Deactivated');
+  assert.equal((await ana.get('/profile')).status, 403);
+
+  await chooseOption(phone, 'Reactivate');
+  await phone.sees('Active');
+  await chooseOption(phone, 'Make promoter');
+  await phone.tap('Change role');
+  await phone.sees('Promoter');
+  assert.equal((await ana.ok.get('/profile')).memberships[0].role, 'promoter');
+});
+
+test('a promoter sets quotas but has no options, and offline the figures stay readable', async () => {
+  const { organization, a, path } = await teamWithAna();
+  const phone = await openPhone(await organization.invite('promoter', { events: [a] }), { path });
+  await phone.role('button', 'Edit the quota for A').waitFor();
+  assert.equal(await phone.role('button', 'Options').count(), 0);
+
+  await phone.setOffline(true);
+  await phone.sees(/^Offline/);
+  await phone.sees('0 of 5');
+  assert.ok(await phone.role('button', 'Edit the quota for A').isDisabled());
+});
+
+test('a large team can be searched, on a narrow phone too', async () => {
+  const { organization, organizer } = await teamWithAna();
+  const names = ['María del Carmen Fernández-Villaverde de la Torre', ...'BCDEFGHI'];
+  await Promise.all(names.map((displayName) => organization.invite('seller', { displayName })));
+  const phone = await openPhone(organizer, { path: 'team', viewport: { width: 320, height: 640 } });
+  await phone.sees('Ana Soler');
+  await phone.screenshot('team-list');
+
+  await phone.field('Search by name or email').pressSequentially('maria', { delay: 100 });
+  await phone.lacks('Ana Soler');
+  await phone.sees(names[0]);
+  await phone.screenshot('team-search');
+  await phone.fill({ 'Search by name or email': 'nobody' });
+  await phone.sees('Nobody matches');
+});
