@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import { pathToFileURL } from 'node:url';
+import { spawnCommand } from '../server/test/support/process.js';
+import { npm, root } from './run.js';
+
+function tarball(scratch) {
+  npm(['pack', '--silent', '--pack-destination', scratch], { stdio: ['ignore', 'ignore', 2] });
+  return path.join(scratch, readdirSync(scratch)[0]);
+}
+
+// A repository of the files as they are now, so that uncommitted changes are tried too.
+function gitUrl(scratch) {
+  const copy = path.join(scratch, 'repository');
+  const git = (cwd, ...args) => execFileSync('git', args, { cwd, encoding: 'utf8' });
+  const files = git(root, 'ls-files', '-z', '--cached', '--others', '--exclude-standard');
+  for (const file of files.split('\0').filter((name) => name && existsSync(root + name))) {
+    cpSync(root + file, path.join(copy, file));
+  }
+  const author = ['-c', 'user.name=Test', '-c', 'user.email=test@example.com'];
+  git(copy, 'init', '--quiet');
+  git(copy, 'add', '--all');
+  git(copy, ...author, 'commit', '--quiet', '--no-verify', '--no-gpg-sign', '-m', 'Test');
+  return `git+${pathToFileURL(copy)}`;
+}
+
+async function assertServes(url) {
+  const fetched = async (address) => {
+    const response = await fetch(new URL(address, url));
+    assert.equal(response.status, 200, address);
+    return response;
+  };
+  await fetched('/health');
+  const [, script] = (await (await fetched('/')).text()).match(/<script[^>]* src="([^"]+)"/);
+  assert.match((await fetched(script)).headers.get('content-type'), /javascript/);
+}
+
+for (const [name, source] of [
+  ['npm pack', tarball],
+  ['a git URL', gitUrl],
+]) {
+  test(`installed from ${name}, serve and demo serve the API and the web app`, async (t) => {
+    const scratch = mkdtempSync(path.join(tmpdir(), 'event-sales-package-'));
+    t.after(() => rmSync(scratch, { recursive: true }));
+    const spec = source(scratch);
+    const HOME = path.join(scratch, 'home');
+    mkdirSync(HOME);
+    npm(['install', '--prefix', HOME, '--no-audit', '--no-fund', '--prefer-offline', spec]);
+    const bin = path.join(HOME, 'node_modules/.bin/event-sales');
+
+    for (const command of ['serve', 'demo']) {
+      const running = spawnCommand([command], { HOME }, { bin });
+      const [url] = await running.printed(/http:\/\/127\.0\.0\.1:\d+/);
+      await assertServes(url).finally(running.stop);
+      assert.equal((await running.ended).code, 0, running.output());
+    }
+    assert.ok(existsSync(path.join(HOME, '.event-sales/database')), 'data outlives the package');
+  });
+}

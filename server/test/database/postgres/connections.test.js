@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
+import { after, before, test } from 'node:test';
+import { isUnavailable, openDatabase } from '../../../src/database/index.js';
+import { keepListening } from '../../../src/database/listener.js';
+import { runSql, scratchDatabase } from '../../support/database.js';
+import { until } from '../../support/until.js';
+
+let scratch, database, databaseUrl;
+before(async () => {
+  scratch = await scratchDatabase();
+  databaseUrl = scratch.env.DATABASE_URL;
+  database = await openDatabase({ databaseUrl });
+});
+after(async () => {
+  await database.close();
+  await scratch.remove();
+});
+
+const pidOf = async ({ query }) => (await query('SELECT pg_backend_pid() AS pid')).rows[0].pid;
+const drop = (pid) => runSql(databaseUrl, 'SELECT pg_terminate_backend($1, 30000)', [pid]);
+
+test('a connection dropped while idle is replaced, in the weak role', async () => {
+  await drop(await pidOf(database));
+  const { rows } = await database.query('SELECT current_user');
+  assert.deepEqual(rows, [{ current_user: 'event_sales_gateway' }]);
+});
+
+test('a connection dropped between or during statements makes them unavailable', async () => {
+  const between = database.transaction(async (connection) => drop(await pidOf(connection)));
+  await assert.rejects(between, isUnavailable);
+  const during = database.transaction(async (connection) => {
+    const pid = await pidOf(connection);
+    await Promise.all([connection.query('SELECT pg_sleep(60)'), drop(pid)]);
+  });
+  await assert.rejects(during, isUnavailable);
+  assert.ok(await pidOf(database));
+});
+
+// Passes bytes on until `goSilent`, which swallows them with both ends left open.
+async function relayTo(t, { hostname, port }) {
+  const sockets = [];
+  const relay = net.createServer((near) => {
+    const far = net.connect(port || 5432, hostname);
+    sockets.push(near, far);
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => {
+    for (const socket of sockets) socket.destroy();
+    relay.close();
+  });
+  return { port: relay.address().port, goSilent: () => sockets.forEach((s) => s.unpipe()) };
+}
+
+test('a listener whose connection dies without a word comes back and says so', async (t) => {
+  const url = new URL(databaseUrl);
+  const relay = await relayTo(t, new URL(databaseUrl));
+  url.host = `127.0.0.1:${relay.port}`;
+  const heard = [];
+  const stop = await keepListening(
+    { connectionString: url.href },
+    { onPayload: (payload) => heard.push(payload), onResume: () => heard.push('resumed') },
+    2000,
+  );
+  try {
+    relay.goSilent();
+    await until(() => heard.length > 0);
+    await database.query(`NOTIFY event_sales, '{}'`);
+    await until(() => heard.length > 1);
+  } finally {
+    await stop();
+  }
+  assert.deepEqual(heard, ['resumed', '{}']);
+});

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
+import { test } from 'node:test';
+import { freePort } from '../support/cluster.js';
+import { scratchDeployment } from '../support/deployment.js';
+import { openDashboard } from '../support/open-dashboard.js';
+import { runCommand } from '../support/process.js';
+import { until } from '../support/until.js';
+import { createOrganization } from '../support/world.js';
+
+async function assertStartRefused(env, reason) {
+  const { code, stderr } = await runCommand(['serve'], env);
+  assert.equal(code, 1);
+  assert.match(stderr, reason);
+  assert.doesNotMatch(stderr, /^\s+at /m);
+}
+
+test('a second start on the same folder is refused, and the first carries on', async (t) => {
+  const deployment = await scratchDeployment(t, { serverUrl: null });
+  const first = await deployment.start();
+  await assertStartRefused(deployment.env, /^Another Event Sales process is using .+ DATA_DIR/);
+  await first.anonymous.ok.get('/health');
+});
+
+test('a start that cannot work says why', async (t) => {
+  const { url } = await (await scratchDeployment(t)).start();
+  const { env } = await scratchDeployment(t);
+  const nowhere = `postgres://sales:hunter2@127.0.0.1:${await freePort()}/sales`;
+
+  await assertStartRefused({ ...env, PORT: new URL(url).port }, /^Port \d+ is in use/);
+  await assertStartRefused({ ...env, PORT: 'eighty' }, /^PORT must be a whole number/);
+  await assertStartRefused(
+    { ...env, DATABASE_URL: nowhere },
+    /^The database is unavailable: connect ECONNREFUSED [\d.:]+\n$/,
+  );
+});
+
+test('SIGTERM lets a sale in flight finish, closes sockets and exits cleanly', async (t) => {
+  const deployment = await scratchDeployment(t);
+  const server = await deployment.start();
+  const organization = await createOrganization(server);
+  const event = await organization.createEvent();
+  const screen = await openDashboard(t, server, organization.organizer, event);
+
+  // "Continue" shows that the server has begun the request; its body follows the signal.
+  const request = http.request(`${server.url}/shop/sales`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${organization.shop.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(request, 'continue');
+  const ended = server.stop('SIGTERM');
+  const refusesNewCalls = () =>
+    server.anonymous.get('/health').then(
+      () => false,
+      () => true,
+    );
+  await until(refusesNewCalls);
+  server.stop('SIGINT');
+  const [response] = await once(request.end(JSON.stringify(event.sale())), 'response');
+
+  assert.equal(response.resume().statusCode, 201);
+  assert.equal((await ended).code, 0, server.output());
+  assert.notEqual(screen.closeCodes[0], 1006, 'the socket was cut, not closed');
+  const sales = await deployment.inspect(({ query }) => query('SELECT FROM app.sales'));
+  assert.equal(sales.rowCount, 1);
+});
