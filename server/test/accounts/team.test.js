@@ -170,7 +170,7 @@ test('someone who left keeps their sales, and returns only by accepting an invit
   assertRefused(await organizer.put(`${pathOf(seller)}/assignments/${a.id}`), 409, /has left/);
 
   await tryAccept(server, await invite(organizer, organization, { email: seller.email }));
-  const member = await seller.ok.get(pathOf(seller));
+  const member = await organizer.ok.get(pathOf(seller));
   assert.deepEqual([member.active, member.left, member.sold], [true, false, 2]);
   assert.deepEqual(await quotasOf(seller, seller.membershipId), {});
 });
