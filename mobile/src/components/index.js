@@ -28,7 +28,7 @@ export { default as OptionsMenu } from './overlays/OptionsMenu';
 export { default as PickerSheet } from './overlays/PickerSheet';
 export { default as Sheet } from './overlays/Sheet';
 export { default as QueryView, shownData } from './QueryView';
-export { default as SubmitButton, OFFLINE_REASON } from './forms/SubmitButton';
+export { default as SubmitButton, OFFLINE_REASON, OfflineNote } from './forms/SubmitButton';
 export { FormScreen, Screen } from './Screen';
 export { attempt } from './attempt';
 export { useLeaveGuard } from './forms/useLeaveGuard';

@@ -1,19 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useOffline } from '../../store/connectionSlice';
 import { space } from '../../theme';
 import Button from '../Button';
 import Notice from '../Notice';
 
 export const OFFLINE_REASON = 'You are offline. This needs a connection.';
 
+/** Says why the buttons near it are disabled. */
+export const OfflineNote = () =>
+  useOffline() && (
+    <Notice tone="warning" icon="cloud-off-outline">
+      {OFFLINE_REASON}
+    </Notice>
+  );
+
 const SubmitButton = ({ form, disabled, ...button }) => (
   <View style={styles.foot}>
     {!!form.message && <Notice tone="error">{form.message}</Notice>}
-    {form.offline && (
-      <Notice tone="warning" icon="cloud-off-outline">
-        {OFFLINE_REASON}
-      </Notice>
-    )}
+    <OfflineNote />
     <Button
       busy={form.busy}
       disabled={disabled || form.offline}

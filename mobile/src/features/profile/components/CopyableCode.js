@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { attempt, IconButton, Text } from '../../../components';
+import { copyText } from '../../../services/clipboard';
+import { colors, inline, outline, radius, space } from '../../../theme';
+
+const CopyableCode = ({ name, code, variant = 'figure' }) => (
+  <View style={styles.box}>
+    <Text selectable variant={variant} tone="accent" style={styles.code}>
+      {code}
+    </Text>
+    <IconButton
+      icon="content-copy"
+      label={`Copy the ${name}`}
+      onPress={() => attempt(copyText(code), 'Copied')}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  box: {
+    ...inline,
+    ...outline,
+    padding: space.xs,
+    paddingLeft: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.page,
+  },
+  code: { flex: 1, minWidth: 0, letterSpacing: 1 },
+});
+
+export default CopyableCode;

@@ -1,0 +1,53 @@
+import { object } from 'yup';
+
+import { Button, Notice, Sheet, SubmitButton, TextField, useSubmitForm } from '../../../components';
+import { requiredText } from '../../../utils/rules';
+import { useCreateShopKeyMutation } from '../accountApi';
+import CopyableCode from './CopyableCode';
+
+const schema = object({ name: requiredText('Give the key a name') });
+
+const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
+  const [create, { data: created, reset }] = useCreateShopKeyMutation();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: { name: '' },
+    onSubmit: ({ name }) => create({ id: organizationId, name }).unwrap(),
+  });
+  const forget = () => {
+    reset();
+    form.reset();
+  };
+  return (
+    <Sheet
+      visible={visible}
+      title="New shop key"
+      dirty={form.dirty && !created}
+      onClose={onClose}
+      onClosed={forget}
+    >
+      {created ? (
+        <>
+          <Notice tone="warning">
+            Copy the key now: it is shown only once. Whoever has it can record sales and refunds.
+          </Notice>
+          <CopyableCode name="key" code={created.key} variant="label" />
+          <Button label="Done" onPress={onClose} />
+        </>
+      ) : (
+        <>
+          <TextField
+            form={form}
+            name="name"
+            label="Key name"
+            hint="The shop that will use it"
+            last
+          />
+          <SubmitButton form={form} label="Create the key" />
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+export default NewShopKeySheet;

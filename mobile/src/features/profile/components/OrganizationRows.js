@@ -1,0 +1,57 @@
+import { formatCount, formatMoney } from '@event-sales/core/money';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Row, RowGroup } from '../../../components';
+import PasteLinkSheet from '../../auth/components/PasteLinkSheet';
+import { useMyTotalsQuery } from '../accountApi';
+import RolePill from './RolePill';
+
+export const settingsOf = ({ currency, timezone }) =>
+  `${currency} · ${timezone.replace(/_/g, ' ')}`;
+
+const MembershipRow = ({ membership }) => {
+  const navigation = useNavigation();
+  const { id, role, organizationName } = membership;
+  const { currentData: totals } = useMyTotalsQuery(id, { skip: role !== 'seller' });
+  return (
+    <Row
+      icon="domain"
+      title={organizationName}
+      subtitle={
+        totals
+          ? `You sold ${formatCount(totals.sold)} · ${formatMoney(totals.revenueCents, totals)}`
+          : settingsOf(membership)
+      }
+      right={<RolePill role={role} />}
+      onPress={() => navigation.navigate('Organization', { membershipId: id })}
+    />
+  );
+};
+
+const OrganizationRows = ({ memberships }) => {
+  const [pasting, setPasting] = useState(false);
+  return (
+    <>
+      <RowGroup title="Organizations">
+        {memberships.map((membership) => (
+          <MembershipRow key={membership.id} membership={membership} />
+        ))}
+        <Row
+          icon="plus"
+          title="Join another"
+          subtitle="With an invitation link"
+          onPress={() => setPasting(true)}
+        />
+      </RowGroup>
+      <PasteLinkSheet
+        title="Join an organization"
+        hint="Paste the invitation that its organizer sent you"
+        visible={pasting}
+        onClose={() => setPasting(false)}
+      />
+    </>
+  );
+};
+
+export default OrganizationRows;

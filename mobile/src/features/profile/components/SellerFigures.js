@@ -1,0 +1,104 @@
+import { formatCount, formatMoney } from '@event-sales/core/money';
+import { formatDateTime } from '@event-sales/core/time';
+import { StyleSheet, View } from 'react-native';
+
+import { itemsOf } from '../../../api/paging';
+import { Button, Card, ProgressBar, QueryView, SectionHead, Text, Tile } from '../../../components';
+import { openInTab } from '../../../services/navigation';
+import { space } from '../../../theme';
+import { useMyEventsInfiniteQuery, useMyTotalsQuery } from '../accountApi';
+import CopyableCode from './CopyableCode';
+
+const quotaWords = ({ assigned, generated, quotaInForce }) => {
+  const used = formatCount(generated);
+  if (!assigned) return `${used} generated · no longer assigned`;
+  if (quotaInForce === null) return `${used} generated · no limit`;
+  const left = formatCount(Math.max(quotaInForce - generated, 0));
+  return `${used} of ${formatCount(quotaInForce)} generated · ${left} left`;
+};
+
+const EventCard = ({ event, money }) => {
+  const { eventId, assigned, quotaInForce } = event;
+  return (
+    <Card
+      stripe={assigned ? 'accent' : 'faint'}
+      onPress={assigned ? () => openInTab('Events', 'Dashboard', { eventId }) : undefined}
+      style={styles.event}
+    >
+      <View>
+        <Text variant="strong" numberOfLines={2}>
+          {event.name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {formatDateTime(event.startsAt, event.timezone)}
+        </Text>
+      </View>
+      <Text variant="label">
+        {formatCount(event.sold)} sold · {formatMoney(event.revenueCents, money)}
+      </Text>
+      {assigned && quotaInForce !== null && (
+        <ProgressBar value={event.generated} max={quotaInForce} />
+      )}
+      <Text variant="caption" tone="muted">
+        {quotaWords(event)}
+      </Text>
+    </Card>
+  );
+};
+
+const SellerFigures = ({ membership }) => {
+  const totals = useMyTotalsQuery(membership.id);
+  const events = useMyEventsInfiniteQuery(membership.id);
+  return (
+    <>
+      <SectionHead icon="chart-line" title="Your sales" />
+      <QueryView query={totals} skeleton={[[70, 70]]}>
+        {({ sold, revenueCents }) => (
+          <View style={styles.tiles}>
+            <Tile value={formatCount(sold)} caption="Tickets" style={styles.tile} />
+            <Tile
+              value={formatMoney(revenueCents, membership)}
+              caption="Revenue"
+              style={styles.tile}
+            />
+          </View>
+        )}
+      </QueryView>
+      <SectionHead icon="link-variant" title="Your seller code" />
+      <CopyableCode name="seller code" code={membership.sellerCode} />
+      <Text variant="caption" tone="muted">
+        Shop sales that carry this code count as yours, and use none of your quota.
+      </Text>
+      <SectionHead icon="calendar-star" title="Your events" />
+      <QueryView query={events} skeleton={[112, 112]}>
+        {(data) =>
+          itemsOf(data).length > 0 ? (
+            itemsOf(data).map((event) => (
+              <EventCard key={event.eventId} event={event} money={membership} />
+            ))
+          ) : (
+            <Text variant="detail" tone="muted">
+              No events yet. Ask your organizer to assign you to one.
+            </Text>
+          )
+        }
+      </QueryView>
+      {events.hasNextPage && (
+        <Button
+          kind="quiet"
+          label="Show more"
+          busy={events.isFetchingNextPage}
+          onPress={() => events.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: { flexBasis: 'auto' },
+  event: { gap: space.sm },
+});
+
+export default SellerFigures;

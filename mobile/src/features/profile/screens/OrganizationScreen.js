@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { profileApi, useProfile } from '../../../api/profileApi';
+import { Card, EmptyState, IconButton, Row, Screen, Text, OfflineNote } from '../../../components';
+import { space } from '../../../theme';
+import { roleRights } from '../../../utils/roles';
+import { useLeaveOrganizationMutation } from '../accountApi';
+import OnlineButton from '../components/OnlineButton';
+import { settingsOf } from '../components/OrganizationRows';
+import OrganizationSheet from '../components/OrganizationSheet';
+import RolePill from '../components/RolePill';
+import SellerFigures from '../components/SellerFigures';
+import ShopKeys from '../components/ShopKeys';
+
+const OrganizationScreen = ({ route, navigation }) => {
+  const dispatch = useDispatch();
+  const memberships = useProfile()?.memberships ?? [];
+  const membership = memberships.find(({ id }) => id === route.params.membershipId);
+  const [leave] = useLeaveOrganizationMutation();
+  const [editing, setEditing] = useState(false);
+  if (!membership) {
+    return (
+      <Screen title="Organization">
+        <EmptyState
+          icon="domain-off"
+          title="You are not a member"
+          message="To join this organization again, ask its organizer for an invitation."
+        />
+      </Screen>
+    );
+  }
+  const { organizationId, organizationName, role } = membership;
+  const isOrganizer = role === 'organizer';
+  const consequence =
+    memberships.length === 1
+      ? 'It is your only organization, so you cannot sign in until you are invited again.'
+      : 'You lose its events until you are invited again.';
+  return (
+    <Screen
+      title={organizationName}
+      subtitle={settingsOf(membership)}
+      onRefresh={() => dispatch(profileApi.util.invalidateTags(['Profile', 'ShopKeys']))}
+      actions={
+        isOrganizer && (
+          <IconButton icon="pencil" label="Edit organization" onPress={() => setEditing(true)} />
+        )
+      }
+    >
+      <Card style={styles.role}>
+        <Row icon="badge-account" title="Your role" right={<RolePill role={role} />} />
+        <Text variant="detail" tone="muted">
+          {roleRights[role]}
+        </Text>
+      </Card>
+      {role === 'seller' && <SellerFigures membership={membership} />}
+      {isOrganizer && <ShopKeys organizationId={organizationId} />}
+      <View style={styles.foot}>
+        <OfflineNote />
+        <OnlineButton
+          icon="exit-run"
+          label="Leave this organization"
+          question={{
+            title: `Leave ${organizationName}?`,
+            message: `${consequence} Your sales stay in its books.`,
+            action: 'Leave',
+          }}
+          run={() =>
+            leave(organizationId)
+              .unwrap()
+              .then(() => navigation.goBack())
+          }
+          done={`You have left ${organizationName}`}
+        />
+      </View>
+      {isOrganizer && (
+        <OrganizationSheet
+          membership={membership}
+          visible={editing}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  role: { gap: 0, paddingTop: space.sm },
+  foot: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md, marginTop: space.lg },
+});
+
+export default OrganizationScreen;
