@@ -1,6 +1,6 @@
 // A backup is gzipped JSON lines: a header, then batches of `{table, rows}`. Each row is
 // PostgreSQL's own text form of the record, which every version reads back exactly.
-import { compose, Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 export const FORMAT = 'event-sales backup 1';
@@ -9,9 +9,11 @@ const damaged = (cause) =>
   new Error('This is not a complete Event Sales backup: it is cut short or damaged.', { cause });
 
 async function* entriesOf(bytes) {
+  // A failure on either side comes out of the loop below.
+  const unzipped = pipeline(bytes, createGunzip(), () => {});
   let pending = '';
   try {
-    for await (const text of compose(Readable.from(bytes), createGunzip()).setEncoding('utf8')) {
+    for await (const text of unzipped.setEncoding('utf8')) {
       const lines = text.split('\n');
       lines[0] = pending + lines[0];
       pending = lines.pop();

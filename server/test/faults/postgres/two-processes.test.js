@@ -81,7 +81,7 @@ test('two processes on one PostgreSQL', async (t) => {
     );
     await organizer.ok.patch(`/memberships/${seller.membershipId}`, { active: false });
 
-    assert.equal((await other.client(seller.token).get('/events')).status, 403);
+    assert.equal((await other.client(seller.token).get(`/events/${event.id}/summary`)).status, 403);
     await until(() => screens.every(({ closeCodes }) => closeCodes[0] === CLOSE_UNAUTHORIZED));
   });
 
