@@ -20,7 +20,7 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
   const highest = Math.max(...shown.map(({ value }) => value));
   const data = shown.map(({ value }, index) => ({
     value,
-    svg: { fill: start + index === selected ? colors.accent : tint('accent', 0.45) },
+    svg: { fill: start + index === selected ? colors.accent : tint('accent', 0.55) },
   }));
   const ticks = new Set([shown[0], shown.at(-1)]);
   const spoken = shown.map(({ name, value }) => `${name}: ${formatValue(value)}`).join('; ');

@@ -1,0 +1,67 @@
+import { CHANNELS } from '#core/channels';
+import { pageOf, readCursor } from '../../http/paging.js';
+import { cursor, idParams, object, page, uuid } from '../../http/schemas.js';
+import { eventFields } from './event.js';
+import { readScope, withScope } from './queries.js';
+import { readChannel, readDashboard } from './replies.js';
+import { readSales } from './sales.js';
+import { channel, channelDetail, dashboardFields, sale, summary } from './schemas.js';
+
+const SALES_A_PAGE = 50;
+
+export default async function dashboardRoutes(app) {
+  app.get(
+    '/events/:id/summary',
+    {
+      config: { access: ['member', 'widget'] },
+      schema: { summary: 'The headline figures', params: idParams, response: { 200: summary } },
+    },
+    (request) => request.asMember(({ query }) => readScope(query, request.params.id)),
+  );
+
+  app.get(
+    '/events/:id/dashboard',
+    {
+      schema: {
+        summary: 'Everything on the dashboard, holding exactly the changes up to its seq',
+        params: idParams,
+        response: { 200: object({ ...eventFields, ...dashboardFields }) },
+      },
+    },
+    (request) => withScope(request, readDashboard),
+  );
+
+  app.get(
+    '/events/:id/channels/:channel',
+    {
+      schema: {
+        summary: "One channel's trend, ticket types and sellers",
+        params: object({ id: uuid, channel }),
+        response: { 200: channelDetail },
+      },
+    },
+    (request) =>
+      withScope(request, (query, scope) => readChannel(query, scope, request.params.channel)),
+  );
+
+  app.get(
+    '/events/:id/sales',
+    {
+      schema: {
+        summary: 'Sales, newest first',
+        params: idParams,
+        querystring: object({}, { channel, cursor }),
+        response: { 200: page(sale) },
+      },
+    },
+    async (request) => {
+      const wanted = {
+        channels: request.query.channel ? [request.query.channel] : CHANNELS,
+        before: readCursor(request.query.cursor, 2),
+        limit: SALES_A_PAGE + 1,
+      };
+      const rows = await withScope(request, (query, scope) => readSales(query, scope, wanted));
+      return pageOf(rows, SALES_A_PAGE, ({ createdAt, id }) => [createdAt, id]);
+    },
+  );
+}
