@@ -42,13 +42,10 @@ export const createTokens = ({ secret, requestRefresh, isSignedIn, onRefused }) 
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    /** Resolves to the access token that was in use before, if any. */
     start: async ({ accessToken, refreshToken }) => {
-      const replaced = session.accessToken;
       session = { accessToken };
       await secret.save(refreshToken);
       listeners.forEach((listener) => listener(accessToken));
-      return replaced;
     },
     end: async () => {
       session = {};

@@ -42,6 +42,7 @@ const bearer = (accessToken) => ({ Authorization: `Bearer ${accessToken}` });
 /** Signs in through any route that gives tokens. Another person's data goes before anything shows. */
 export const startSession = (url, body, serverUrl) => async (dispatch, getState, extra) => {
   const { owner, signedIn } = getState().session;
+  const oldAccessToken = signedIn && (await extra.client.tokens.current().catch(() => null));
   const at = { baseURL: serverUrl, anonymous: true };
   const tokens = await dispatch(postAnonymously(url, { ...body, deviceName: device.name }, at));
   const profile = await extra.client.request({
@@ -49,18 +50,17 @@ export const startSession = (url, body, serverUrl) => async (dispatch, getState,
     url: '/profile',
     headers: bearer(tokens.accessToken),
   });
-  const oldProof = signedIn && (await sessionSecret.read());
   if (owner?.userId !== profile.id || owner.serverUrl !== serverUrl) {
     if (signedIn) dispatch(sessionEnded());
     await dispatch(wipe());
   }
-  const oldAccessToken = await extra.client.tokens.start(tokens);
+  await extra.client.tokens.start(tokens);
   dispatch(storeProfile(profile));
   dispatch(sessionStarted({ serverUrl, userId: profile.id, email: profile.email }));
-  if (oldProof) {
+  if (oldAccessToken) {
     // A browser's cookie already belongs to the new session, so it must not be sent along.
     const headers = { ...bearer(oldAccessToken), 'X-Session-Cookie': false };
-    dispatch(revoke(oldProof, { baseURL: owner.serverUrl, headers }));
+    dispatch(revoke({}, { baseURL: owner.serverUrl, headers }));
   }
   await extra.flush();
 };

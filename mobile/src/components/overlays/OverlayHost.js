@@ -2,11 +2,11 @@ import ConfirmDialog from './ConfirmDialog';
 import { useOverlays } from './overlayState';
 import Toast from './Toast';
 
-const OverlayHost = () => {
+const OverlayHost = ({ overSheet }) => {
   const { dialog, toast } = useOverlays();
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast toast={toast} atTop={overSheet} />}
       {dialog && <ConfirmDialog {...dialog} />}
     </>
   );

@@ -60,7 +60,7 @@ const Sheet = ({ visible, title, onClose, onClosed, dirty, scroll = true, childr
           )}
         </View>
       </KeyboardAvoidingView>
-      <OverlayHost />
+      <OverlayHost overSheet />
     </Modal>
   );
 };

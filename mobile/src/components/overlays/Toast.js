@@ -9,15 +9,17 @@ import { hideToast } from './overlayState';
 
 const ABOVE_TAB_BAR = 76;
 
-const Toast = ({ toast }) => {
-  const { bottom } = useSafeAreaInsets();
+const Toast = ({ toast, atTop }) => {
+  const { top, bottom } = useSafeAreaInsets();
   const isGood = toast.tone === 'good';
   useEffect(() => {
     const timer = setTimeout(hideToast, isGood ? 3000 : 6000);
     return () => clearTimeout(timer);
   }, [toast, isGood]);
   return (
-    <View style={[styles.place, { bottom: bottom + ABOVE_TAB_BAR }]}>
+    <View
+      style={[styles.place, atTop ? { top: top + space.lg } : { bottom: bottom + ABOVE_TAB_BAR }]}
+    >
       <View role="status" style={styles.toast}>
         <Icon name={isGood ? 'check-circle' : 'alert-circle'} size={20} tone={toast.tone} />
         <Text variant="label" style={styles.words}>

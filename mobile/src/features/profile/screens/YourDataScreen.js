@@ -1,7 +1,6 @@
 import { useSelector } from 'react-redux';
 
 import { Button, Notice, Row, RowGroup, Screen, OfflineNote } from '../../../components';
-import { device } from '../../../services/device';
 import { shareFile } from '../../../services/share';
 import { selectServerUrl } from '../../../store/sessionSlice';
 import { hostOf } from '../../auth/serverAddress';
@@ -45,7 +44,7 @@ const YourDataScreen = ({ navigation }) => {
           <Row key={row.title} {...row} />
         ))}
       </RowGroup>
-      <RowGroup title={`On this ${device.noun}`}>
+      <RowGroup title="On this device">
         <Row
           icon="cloud-off-outline"
           title="A copy for offline use"

@@ -1,0 +1,30 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+/** The real server for one test file: `url`, `createOrganization(options)` and `call(…)`. */
+export const useServer = () => {
+  let child;
+  const reply = async () => (await once(child, 'message'))[0];
+  const server = {
+    createOrganization: (options = {}) => {
+      child.send(options);
+      return reply();
+    },
+    call: (token, method, route, body = {}) =>
+      fetch(server.url + route, {
+        method,
+        headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+        body: method === 'GET' ? undefined : JSON.stringify(body),
+      }),
+  };
+  beforeAll(async () => {
+    child = fork(path.join(__dirname, 'serverProcess.mjs'), { execArgv: [] });
+    server.url = await reply();
+  });
+  afterAll(async () => {
+    child.disconnect();
+    await once(child, 'exit');
+  });
+  return server;
+};

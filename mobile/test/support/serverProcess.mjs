@@ -1,0 +1,20 @@
+// The server is ES modules and needs real Node, so it runs beside Jest and takes orders over IPC.
+import { startTestServer } from '../../../server/test/support/server.js';
+import { createOrganization, PASSWORD } from '../../../server/test/support/world.js';
+
+const server = await startTestServer();
+
+const plain = ({ email, token, membershipId }) => ({
+  email,
+  token,
+  membershipId,
+  password: PASSWORD,
+});
+
+process.on('message', async (options) => {
+  const { id, organizer, shop, invite } = await createOrganization(server, options);
+  const seller = await invite('seller');
+  process.send({ id, shopKey: shop.token, organizer: plain(organizer), seller: plain(seller) });
+});
+process.on('disconnect', () => server.close());
+process.send(server.url);
