@@ -11,7 +11,10 @@ export const type = async (label, text) => {
 /** Of two controls with one name, the later is the one in the dialog or sheet on top. */
 export const tap = async (name, role = 'button') => {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  // The handler's promise is not awaited: it may be waiting for an answer to a dialog.
+  await act(async () => {
+    fireEvent.press(controls.at(-1));
+  });
 };
 
 /** Starts the whole app with whatever the phone has stored. */
