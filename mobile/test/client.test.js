@@ -1,8 +1,8 @@
 import { createClient } from '../src/api/client';
 import { sessionSecret } from '../src/services/sessionSecret';
-import { useServer } from './support/server';
+import { withServer } from './support/server';
 
-const server = useServer();
+const server = withServer();
 const realFetch = fetch;
 
 afterEach(() => jest.restoreAllMocks());

@@ -6,9 +6,9 @@ import { launch, signIn, storedText, tap, type } from './support/app';
 import { files } from './support/mocks/fs';
 import { entries } from './support/mocks/keychain';
 import { setAppState, setConnected } from './support/phone';
-import { useServer } from './support/server';
+import { withServer } from './support/server';
 
-const server = useServer();
+const server = withServer();
 
 const openProfile = async () => {
   const { organizer } = await server.createOrganization();

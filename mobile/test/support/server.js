@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 /** The real server for one test file: `url`, `createOrganization(options)` and `call(…)`. */
-export const useServer = () => {
+export const withServer = () => {
   let child;
   const reply = async () => (await once(child, 'message'))[0];
   const server = {
