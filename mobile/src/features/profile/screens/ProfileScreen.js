@@ -1,4 +1,8 @@
-import { useProfileQuery } from '../../../api/profileApi';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { profileApi, useProfileQuery } from '../../../api/profileApi';
 import { Notice, QueryView, Screen } from '../../../components';
 import AccountRows from '../components/AccountRows';
 import IdentityCard from '../components/IdentityCard';
@@ -6,8 +10,14 @@ import OrganizationRows from '../components/OrganizationRows';
 
 const ProfileScreen = ({ navigation }) => {
   const query = useProfileQuery();
+  const dispatch = useDispatch();
+  // A tab stays mounted, and a seller's totals move while another one is open.
+  const refresh = useCallback(() => {
+    dispatch(profileApi.util.invalidateTags(['Profile', 'Devices']));
+  }, [dispatch]);
+  useFocusEffect(refresh);
   return (
-    <Screen title="Profile" onRefresh={query.refetch}>
+    <Screen title="Profile" onRefresh={refresh}>
       <QueryView query={query} skeleton={[98, 56, 56]}>
         {(profile) => (
           <>

@@ -1,0 +1,35 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { OptionsMenu, QueryView, Text } from '../src/components';
+import { tap } from './support/app';
+import { renderScreen } from './support/renderScreen';
+
+const unreachable = { code: 'unreachable', message: 'Cannot reach the server' };
+const gone = { status: 404, message: 'Event not found' };
+
+test.each([
+  ['cached data while it cannot be fetched', 'cached', unreachable, 'cached'],
+  ['the failure when there is no cache', undefined, unreachable, unreachable.message],
+  ['the refusal in place of data that was withdrawn', 'cached', gone, gone.message],
+])('a query shows %s', async (_name, currentData, error, shown) => {
+  await renderScreen(() => (
+    <QueryView query={{ currentData, error, isError: true }}>
+      {(data) => <Text>{data}</Text>}
+    </QueryView>
+  ));
+  expect(screen.getByText(shown)).toBeVisible();
+});
+
+test('a query shows a skeleton until its first reply', async () => {
+  await renderScreen(() => <QueryView query={{}}>{() => null}</QueryView>);
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('a menu runs the chosen option once, after its sheet has closed', async () => {
+  const onPress = jest.fn();
+  await renderScreen(() => <OptionsMenu options={[false, { title: 'Duplicate', onPress }]} />);
+  await tap('Options');
+  await tap('Duplicate');
+  await waitFor(() => expect(onPress).toHaveBeenCalledTimes(1));
+  expect(screen.queryByText('Duplicate')).toBeNull();
+});
