@@ -2,7 +2,12 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-/** The real server for one test file: `url`, `createOrganization(options)` and `call(…)`. */
+import { createClient } from '../../../server/test/support/client';
+
+/**
+ * The real server for one test file: `url`, `createOrganization(options)` and `call(…)`. It also
+ * has the clients that server/test/support/world.js needs to make events and sales.
+ */
 export const withServer = () => {
   let child;
   const reply = async () => (await once(child, 'message'))[0];
@@ -20,7 +25,9 @@ export const withServer = () => {
   };
   beforeAll(async () => {
     child = fork(path.join(__dirname, 'serverProcess.mjs'), { execArgv: [] });
-    server.url = await reply();
+    const { url, operatorToken } = await reply();
+    const client = (token) => createClient(url, token);
+    Object.assign(server, { url, client, anonymous: client(), operator: client(operatorToken) });
   });
   afterAll(async () => {
     child.disconnect();

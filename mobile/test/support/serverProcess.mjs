@@ -17,4 +17,4 @@ process.on('message', async (options) => {
   process.send({ id, shopKey: shop.token, organizer: plain(organizer), seller: plain(seller) });
 });
 process.on('disconnect', () => server.close());
-process.send(server.url);
+process.send({ url: server.url, operatorToken: server.operator.token });
