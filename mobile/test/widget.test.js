@@ -30,8 +30,10 @@ beforeEach(async () => {
 });
 afterEach(() => stopWatching());
 
-const signIn = ({ email }) =>
-  app.run(startSession('/auth/login', { email, password: PASSWORD }, server.url));
+const signIn = async ({ email }) => {
+  await app.run(startSession('/auth/login', { email, password: PASSWORD }, server.url));
+  await app.run((dispatch) => Promise.all(dispatch(profileApi.util.getRunningQueriesThunk())));
+};
 const follow = (event) =>
   app.run(profileApi.endpoints.updateProfile.initiate({ followedEventId: event?.id ?? null }));
 const reopen = async () => {
