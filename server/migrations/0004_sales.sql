@@ -1,4 +1,6 @@
-create type app.channel as enum ('online', 'link', 'generated', 'guest');
+-- Index columns are domains over text: under row security, enum equality cannot use an index.
+create domain app.channel as text collate "C"
+  check (value in ('online', 'link', 'generated', 'guest'));
 create type app.device as enum ('ios', 'android', 'desktop', 'other');
 create type app.sale_status as enum ('paid', 'refunded');
 create type app.ticket_status as enum ('valid', 'used', 'void');

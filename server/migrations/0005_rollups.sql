@@ -4,8 +4,10 @@ create function app.whole_event() returns uuid language sql immutable
 return '00000000-0000-0000-0000-000000000000'::uuid;
 grant execute on function app.whole_event to event_sales_member;
 
-create type app.grain as enum ('minute', 'hour', 'day');
-create type app.facet as enum ('hour_of_day', 'device', 'province');
+create domain app.grain as text collate "C"
+  check (value in ('minute', 'hour', 'day'));
+create domain app.facet as text collate "C"
+  check (value in ('hour_of_day', 'device', 'province'));
 create type app.statement_status as enum ('open', 'invoiced', 'paid');
 
 -- seq counts the sales and reversals that the audience may see. generated is the quota used.

@@ -1,0 +1,44 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import Fastify, { LogController } from 'fastify';
+import { guardRoutes } from './http/access.js';
+import { handleError, handleNotFound } from './http/errors.js';
+import { readInput } from './http/input.js';
+import { loggerOptions } from './http/logging.js';
+import { describeRoutes } from './http/openapi.js';
+import { limitSignInRate } from './http/rate-limit.js';
+import { serveWebApp } from './http/web-app.js';
+import { allowJobs } from './jobs.js';
+
+const BODY_BYTES = 256 * 1024;
+const REQUEST_MS = 120_000;
+
+/** The whole API, not yet listening. Every `routes.js` or `*-routes.js` under features/ is loaded. */
+export async function buildApp({ settings, database }) {
+  const app = Fastify({
+    logger: loggerOptions(settings),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_MS,
+    frameworkErrors: handleError,
+  });
+  app.decorate('settings', settings);
+  app.decorate('database', database);
+  app.decorate('publicUrl', () => settings.publicUrl ?? app.listeningOrigin);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
+
+  readInput(app);
+  allowJobs(app);
+  guardRoutes(app);
+  await limitSignInRate(app);
+  await describeRoutes(app);
+  await app.register(serveWebApp);
+  await app.register(autoload, {
+    dir: fileURLToPath(new URL('features', import.meta.url)),
+    matchFilter: /routes\.js$/,
+    dirNameRoutePrefix: false,
+  });
+  return app;
+}

@@ -1,0 +1,38 @@
+import moment from 'moment-timezone';
+import { canonicalZone } from '#core/time';
+
+const INSTANT =
+  /^2\d{3}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3])(:?[0-5]\d)?)$/;
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const EMAIL = /^[^\s\p{C}@<>(),;:"\\[\]]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
+const lowerCaseMatching = (pattern) => (text) => pattern.exec(text.toLowerCase())?.[0];
+
+function instant(text) {
+  const written = text.toUpperCase();
+  return INSTANT.test(written) ? moment.utc(written, moment.ISO_8601, true).toISOString() : null;
+}
+
+function webAddress(text) {
+  const url = URL.parse(text);
+  return /^https?:$/.test(url?.protocol) ? url.href : null;
+}
+
+/**
+ * The `format`s that input schemas may name. `clean` takes the trimmed text and gives its one
+ * spelling, or nothing if it is not of that form.
+ */
+export const formats = {
+  text: { clean: (text) => text },
+  'lower-case': { clean: (text) => text.toLowerCase() },
+  'upper-case': { clean: (text) => text.toUpperCase() },
+  uuid: { clean: lowerCaseMatching(UUID), expected: 'an id' },
+  email: { clean: lowerCaseMatching(EMAIL), expected: 'an email address' },
+  uri: { clean: webAddress, expected: 'a web address, such as https://example.com/tickets' },
+  'time-zone': { clean: canonicalZone, expected: 'a time zone, such as Europe/Madrid' },
+  'date-time': {
+    clean: instant,
+    expected:
+      'a date and time from the year 2000 on, with its offset, such as 2027-01-16T23:30+01:00',
+  },
+};

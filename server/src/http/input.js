@@ -1,0 +1,99 @@
+import Ajv from 'ajv';
+import { ApiError } from './errors.js';
+import { formats } from './formats.js';
+
+const MOST_FIELDS_NAMED = 20;
+
+// Replaces JSON Schema's `format`: it also rewrites the value, ahead of the length and enum checks.
+const cleaningFormat = {
+  keyword: 'format',
+  before: 'const',
+  modifying: true,
+  errors: false,
+  compile(name) {
+    const { clean } = formats[name];
+    return (value, { parentData, parentDataProperty }) => {
+      if (typeof value !== 'string') return true;
+      const cleaned = value.includes('\0') ? null : clean(value.toWellFormed().trim());
+      if (typeof cleaned !== 'string') return false;
+      parentData[parentDataProperty] = cleaned;
+      return true;
+    };
+  },
+};
+
+const createAjv = (coerceTypes) =>
+  new Ajv({
+    meta: false,
+    validateSchema: false,
+    coerceTypes,
+    useDefaults: true,
+    allErrors: true,
+    allowUnionTypes: true,
+    verbose: true,
+  })
+    .removeKeyword('format')
+    .addKeyword(cleaningFormat);
+
+const count = (number) => number.toLocaleString('en');
+const TYPE_NAMES = {
+  integer: 'a whole number',
+  string: 'text',
+  boolean: 'true or false',
+  array: 'a list',
+  object: 'a JSON object',
+};
+const complaints = {
+  required: () => 'is required',
+  additionalProperties: () => 'is not a field of this request',
+  type: ({ schema }) => `must be ${TYPE_NAMES[[schema].flat()[0]] ?? schema}`,
+  minimum: ({ schema }) => `must be at least ${count(schema)}`,
+  maximum: ({ schema }) => `must be at most ${count(schema)}`,
+  minLength: ({ schema }) => (schema > 1 ? `needs at least ${schema} characters` : 'is required'),
+  maxLength: ({ schema }) => `can have at most ${count(schema)} characters`,
+  minItems: ({ schema }) => `needs at least ${schema}`,
+  maxItems: ({ schema }) => `can hold at most ${count(schema)}`,
+  uniqueItems: () => 'lists the same thing twice',
+  enum: ({ schema }) => `must be one of ${schema.filter(Boolean).join(', ')}`,
+  format: ({ schema }) => `must be ${formats[schema].expected ?? 'text with no NUL character'}`,
+};
+
+function refusalOf(errors, part) {
+  const problems = new Map();
+  for (const error of errors.slice(0, MOST_FIELDS_NAMED)) {
+    const { missingProperty, additionalProperty } = error.params;
+    const path = [...error.instancePath.split('/'), missingProperty ?? additionalProperty];
+    const field = path.filter(Boolean).join('.') || part;
+    if (!problems.has(field))
+      problems.set(field, complaints[error.keyword]?.(error) ?? error.message);
+  }
+  const message = [...problems].map((problem) => problem.join(' ')).join('; ');
+  const fields = Object.fromEntries(
+    [...problems].map(([field, text]) => [field, text[0].toUpperCase() + text.slice(1)]),
+  );
+  return errors.some(({ keyword }) => keyword === 'maxItems')
+    ? new ApiError(413, 'too_large', message, fields)
+    : new ApiError(400, 'invalid_input', message, fields);
+}
+
+/** Parses, checks and cleans what routes take in, by their schemas. */
+export function readInput(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+
+  // A body is never coerced: `"amountCents": null` must not become a free sale.
+  const forBodies = createAjv(false);
+  const forText = createAjv(true);
+  app.setValidatorCompiler(({ schema, httpPart }) => {
+    let validate;
+    return (input) => {
+      // Compiled on first use, which keeps the start quick.
+      validate ??= (httpPart === 'body' ? forBodies : forText).compile(schema);
+      const value = input ?? {};
+      return validate(value) ? { value } : { error: refusalOf(validate.errors, httpPart) };
+    };
+  });
+}

@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
+import files from '@fastify/static';
+
+const root = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
+const hidden = { config: { access: 'public' }, schema: { hide: true } };
+
+/** Serves the app's web build under /app/. The page may contact no other server. */
+export async function serveWebApp(app) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(files, { root, serve: false, preCompressed: true, suppressWarning: true });
+
+  for (const url of ['/', '/app'])
+    app.get(url, hidden, (_request, reply) => reply.redirect('/app/'));
+
+  app.get('/app/*', hidden, (request, reply) => {
+    const file = request.params['*'];
+    // Files in assets/ are named by their content; any path that is no file is a screen.
+    if (file.startsWith('assets/')) return reply.sendFile(file, { maxAge: '1y', immutable: true });
+    return reply.sendFile(path.extname(file) ? file : 'index.html');
+  });
+}
