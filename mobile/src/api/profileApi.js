@@ -1,11 +1,21 @@
 import { api } from './api';
 
-export const storeReplyAsProfile = (_changes, { dispatch, queryFulfilled }) =>
-  queryFulfilled.then(
-    ({ data }) => dispatch(storeProfile(data)),
-    // The caller shows the failure.
-    () => {},
-  );
+export const storeReplyAsProfile = async (_changes, { dispatch, getState, queryFulfilled }) => {
+  // The caller shows a failure.
+  const reply = await queryFulfilled.catch(() => null);
+  if (!reply) return;
+  // The person may have signed out while waiting.
+  const store = () =>
+    selectProfile(getState())?.id === reply.data.id && dispatch(storeProfile(reply.data));
+  store();
+
+  // A fetch under way may have been read before this save, and its reply would undo it on screen.
+  const fetching = dispatch(profileApi.util.getRunningQueryThunk('profile'));
+  if (!fetching) return;
+  await fetching;
+  store();
+  dispatch(profileApi.util.invalidateTags(['Profile']));
+};
 
 /** The signed-in person and their roles, which navigation and most features read. */
 export const profileApi = api.enhanceEndpoints({ addTagTypes: ['Profile'] }).injectEndpoints({

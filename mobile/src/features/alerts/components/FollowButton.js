@@ -1,0 +1,20 @@
+import { IconButton } from '../../../components';
+import { useFollowing } from '../useFollowing';
+
+const FollowButton = ({ eventId }) => {
+  const { followedId, disabled, follow } = useFollowing();
+  const following = followedId === eventId;
+  return (
+    <IconButton
+      role="switch"
+      label="Follow"
+      aria-checked={following}
+      icon={following ? 'bell-ring' : 'bell-outline'}
+      kind={following ? 'accent' : 'raised'}
+      disabled={disabled}
+      onPress={() => follow(following ? null : eventId)}
+    />
+  );
+};
+
+export default FollowButton;

@@ -1,0 +1,22 @@
+import { useProfile, useUpdateProfileMutation } from '../../api/profileApi';
+import { attempt } from '../../components';
+import { useOffline } from '../../store/connectionSlice';
+
+/** The one event that the widget and the alerts are about. `follow(null)` clears it. */
+export const useFollowing = () => {
+  const profile = useProfile();
+  const offline = useOffline();
+  const [save, { isLoading }] = useUpdateProfileMutation();
+  const followed = profile?.notifySales
+    ? 'Following. Its sales will alert you.'
+    : 'Following. Turn on sale alerts in Profile.';
+  return {
+    followedId: profile?.followedEventId,
+    disabled: offline || isLoading,
+    follow: (followedEventId) =>
+      attempt(
+        save({ followedEventId }).unwrap(),
+        followedEventId ? followed : 'No longer following.',
+      ),
+  };
+};
