@@ -36,6 +36,18 @@ export const channelLooks = {
   guest: { label: 'Guests', icon: 'account-heart', color: colors.guest },
 };
 
+export const coverGradients = {
+  draft: ['#262626', '#444444'],
+  bright: [
+    ['#7B2FF7', '#F107A3'],
+    ['#134E80', '#35C4C0'],
+    ['#FF8F00', '#C2185B'],
+    ['#1A2980', '#8E54E9'],
+    ['#0B6E4F', '#B5D33D'],
+    ['#B31217', '#F7B733'],
+  ],
+};
+
 export const fonts = {
   regular: 'Outfit-Regular',
   medium: 'Outfit-Medium',

@@ -1,0 +1,85 @@
+import { availability } from '@event-sales/core/availability';
+import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
+import { formatDateTime } from '@event-sales/core/time';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, Icon, Pill, ProgressBar, Text } from '../../../components';
+import { openInTab } from '../../../services/navigation';
+import { inline, space } from '../../../theme';
+import EventCover from './EventCover';
+
+const NARROW_WIDTH = 360;
+
+const STATUSES = {
+  draft: { label: 'Draft', tone: 'muted' },
+  on_sale: { label: 'On sale', tone: 'good' },
+  ended: { label: 'Ended', tone: 'muted' },
+  cancelled: { label: 'Cancelled', tone: 'error' },
+};
+const FULL_TONES = { soldOut: 'accent', oversold: 'warning' };
+
+const badgeOf = (event) => {
+  const { state, label } = availability(event);
+  const tone = event.status === 'on_sale' && FULL_TONES[state];
+  return tone ? { label, tone } : STATUSES[event.status];
+};
+
+const EventRow = ({ event, followed, showOrganization }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const badge = badgeOf(event);
+  const place = showOrganization ? event.organizationName : event.venue;
+  const when = [formatDateTime(event.startsAt, event.timezone), place].filter(Boolean).join(' · ');
+  const revenue = formatMoney(event.revenueCents, event);
+  const sold = event.ownSales
+    ? `Your sales: ${formatTickets(event.sold)}`
+    : `${formatCount(event.sold)} of ${formatCount(event.capacity)} sold`;
+  const spoken = [event.name, followed && 'followed', badge.label, when, sold, revenue];
+  return (
+    <Card
+      stripe={badge.tone}
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => openInTab('Events', 'Dashboard', { eventId: event.id })}
+      style={styles.card}
+    >
+      <EventCover event={event} size={width / fontScale < NARROW_WIDTH ? 56 : 80} />
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <View style={styles.name}>
+            <Text variant="strong" numberOfLines={2} style={styles.shrink}>
+              {event.name}
+            </Text>
+            {followed && <Icon name="bell-ring" size={16} tone="accent" />}
+          </View>
+          <Pill {...badge} />
+        </View>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {when}
+        </Text>
+        <View style={[styles.line, styles.figures]}>
+          {event.ownSales ? (
+            <Text variant="label">{sold}</Text>
+          ) : (
+            <Text variant="label">
+              {formatCount(event.sold)}
+              <Text variant="detail" tone="muted">{`/${formatCount(event.capacity)}`}</Text>
+            </Text>
+          )}
+          <Text variant="label">{revenue}</Text>
+        </View>
+        {!event.ownSales && <ProgressBar value={event.sold} max={event.capacity} />}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { ...inline, padding: space.sm, paddingRight: space.md },
+  body: { flex: 1, gap: 3 },
+  line: { ...inline, justifyContent: 'space-between', columnGap: space.sm },
+  name: { ...inline, flex: 1, gap: space.xs },
+  shrink: { flexShrink: 1 },
+  figures: { flexWrap: 'wrap' },
+});
+
+export default memo(EventRow);

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import { membershipsAs, useProfile } from '../../../api/profileApi';
+import { EmptyState, IconButton, PagedList, Screen, Segment } from '../../../components';
+import { useOffline } from '../../../store/connectionSlice';
+import EventRow from '../components/EventRow';
+import { useLiveEvents } from '../eventsApi';
+
+const PERIODS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+const SKELETON = [98, 98, 98, 98];
+
+const NoEvents = ({ when, create }) => {
+  if (when === 'past') {
+    return (
+      <EmptyState icon="history" title="No past events" message="Events move here once they end." />
+    );
+  }
+  return (
+    <EmptyState
+      icon="calendar-star"
+      title="No events yet"
+      message={create ? 'Create your first event.' : 'Ask your organizer to assign you to one.'}
+      action={create && { ...create, label: 'Create event' }}
+    />
+  );
+};
+
+const EventsScreen = ({ navigation }) => {
+  const [when, setWhen] = useState('upcoming');
+  const query = useLiveEvents(when);
+  const profile = useProfile();
+  const offline = useOffline();
+  const create =
+    membershipsAs(profile, 'organizer', 'promoter').length > 0
+      ? { icon: 'plus', disabled: offline, onPress: () => navigation.navigate('EventEditor') }
+      : undefined;
+  return (
+    <Screen
+      title="Events"
+      scroll={false}
+      actions={create && <IconButton {...create} kind="accent" label="New event" />}
+    >
+      <PagedList
+        query={query}
+        skeleton={SKELETON}
+        header={
+          <Segment label="Events to show" options={PERIODS} value={when} onChange={setWhen} />
+        }
+        empty={<NoEvents when={when} create={create} />}
+        renderItem={({ item }) => (
+          <EventRow
+            event={item}
+            followed={item.id === profile?.followedEventId}
+            showOrganization={profile?.memberships.length > 1}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default EventsScreen;

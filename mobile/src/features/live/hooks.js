@@ -1,0 +1,46 @@
+import { mergeChannel, mergeDashboard } from '@event-sales/core/merge';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectStale } from '../../store/connectionSlice';
+import { feed } from './feed';
+import { liveApi } from './liveApi';
+import { useKeptLive } from './useKeptLive';
+
+const { liveChannel, liveDashboard } = liveApi.endpoints;
+const mapFigures = (data, update) => update(data);
+const DASHBOARD = { endpoint: liveDashboard, merge: mergeDashboard, mapFigures };
+const CHANNEL = { endpoint: liveChannel, merge: mergeChannel, mapFigures };
+
+/** The query of an event's dashboard, kept current. With no `eventId` it is skipped. */
+export const useLiveDashboard = (eventId) => {
+  const query = liveDashboard.useQuery(eventId, { skip: !eventId });
+  return useKeptLive(DASHBOARD, eventId, [eventId], query);
+};
+
+export const useLiveChannel = (eventId, channel) => {
+  const arg = useMemo(() => ({ eventId, channel }), [eventId, channel]);
+  return useKeptLive(CHANNEL, arg, [eventId], liveChannel.useQuery(arg));
+};
+
+const selectStatus = (state) => {
+  if (selectStale(state)) return 'down';
+  return state.live.connected ? 'live' : 'connecting';
+};
+
+export const useLiveStatus = () => useSelector(selectStatus);
+
+/**
+ * Follows an event, and calls `onChanges` with each batch of `sale` and `reversal` messages.
+ * `onStale` is called when some may have been missed.
+ */
+export const useLiveChanges = (eventId, onChanges, onStale) => {
+  const handleBatch = useEffectEvent(({ changes, stale }) => {
+    if (changes.length > 0) onChanges(changes);
+    if (stale) onStale?.();
+  });
+  useEffect(
+    () => (eventId ? feed.follow([eventId], (batch) => handleBatch(batch)) : undefined),
+    [eventId],
+  );
+};

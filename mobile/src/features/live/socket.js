@@ -1,0 +1,92 @@
+import { CLOSE_UNAUTHORIZED, socketRules } from '@event-sales/core/socket';
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+/**
+ * Keeps a signed-in connection to `/live` until `close()`. `onReady` is called once for each new
+ * connection, `onDown` when one is lost, and `onRefused` when the server turns the token away.
+ */
+export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, onMessage }) => {
+  let socket = null;
+  let isReady = false;
+  let isClosed = false;
+  let failures = 0;
+  let sentToken = null;
+  let refusedToken = null;
+  // Waits either for the next attempt or for the next sign of life.
+  let timer;
+
+  const after = (ms, action) => {
+    clearTimeout(timer);
+    timer = setTimeout(action, ms);
+  };
+
+  const send = (message) => {
+    if (socket?.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
+  };
+
+  const authenticate = (accessToken) => {
+    sentToken = accessToken;
+    send({ type: 'auth', accessToken });
+  };
+
+  const discard = () => {
+    clearTimeout(timer);
+    if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    socket = null;
+    isReady = false;
+  };
+
+  const retryLater = () => {
+    discard();
+    onDown();
+    after(Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS), connect);
+    failures += 1;
+  };
+
+  const receive = ({ data }) => {
+    after(socketRules.silenceMs, retryLater);
+    const message = JSON.parse(data);
+    if (message.type !== 'ready') return onMessage(message);
+    if (isReady) return;
+    isReady = true;
+    failures = 0;
+    onReady();
+  };
+
+  const handleClose = ({ code }) => {
+    if (code !== CLOSE_UNAUTHORIZED) return retryLater();
+    refusedToken = sentToken;
+    onRefused();
+    if (!isReady) return retryLater();
+    // A token that ran out on a working connection is routine, not an outage.
+    discard();
+    connect();
+  };
+
+  async function connect() {
+    const accessToken = await tokens.renew(refusedToken).catch(() => null);
+    if (isClosed) return;
+    if (!accessToken) return retryLater();
+    sentToken = accessToken;
+    socket = Object.assign(new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/live`), {
+      onopen: () => authenticate(sentToken),
+      onmessage: receive,
+      onclose: handleClose,
+    });
+    after(socketRules.silenceMs, retryLater);
+  }
+
+  const stopRenewing = tokens.subscribe(authenticate);
+  connect();
+
+  return {
+    send,
+    close: () => {
+      isClosed = true;
+      stopRenewing();
+      discard();
+    },
+  };
+};
