@@ -2,7 +2,7 @@ import { CHANNELS } from '#core/channels';
 import { sum } from '#core/figures';
 import { LATEST_SALES } from '#core/merge';
 import { rankSellers } from '#core/split';
-import { findEvent } from './event.js';
+import { findEvent } from '../events/event.js';
 import { readChannels, readRecent, readSellers, readTicketTypes, readTrend } from './queries.js';
 import { readSales } from './sales.js';
 

@@ -1,7 +1,7 @@
 import { CHANNELS } from '#core/channels';
 import { pageOf, readCursor } from '../../http/paging.js';
 import { cursor, idParams, object, page, uuid } from '../../http/schemas.js';
-import { eventFields } from './event.js';
+import { eventFields } from '../events/event.js';
 import { readScope, withScope } from './queries.js';
 import { readChannel, readDashboard } from './replies.js';
 import { readSales } from './sales.js';

@@ -1,0 +1,54 @@
+import { oneRow, forbidden } from '../../http/errors.js';
+import { boolean, instant, integer, listOf, nullable, string, uuid } from '../../http/schemas.js';
+
+/** An event as its reader may see it: a seller's figures are their own sales. */
+export const eventFields = {
+  id: uuid,
+  organizationId: uuid,
+  organizationName: string,
+  name: string,
+  venue: string,
+  status: string,
+  startsAt: instant,
+  endsAt: instant,
+  timezone: string,
+  capacity: integer,
+  sold: integer,
+  revenueCents: integer,
+  seq: integer,
+  currency: string,
+  currencyDigits: integer,
+  role: string,
+  ownSales: boolean,
+  soldOut: boolean,
+  quota: nullable(integer),
+  quotaUsed: nullable(integer),
+  sellerCode: nullable(string),
+  shopUrl: nullable(string),
+  imagePaths: listOf(string),
+};
+
+export const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+export const eventColumns = Object.keys(eventFields)
+  .map((field) => `${columnOf(field)} as "${field}"`)
+  .join(', ');
+
+export async function findEvent(query, id) {
+  const text = `select ${eventColumns}, description from app.my_events where id = $1`;
+  return oneRow(await query({ name: 'find-event', text, values: [id] }), 'Event');
+}
+
+/** Row security would ignore a seller's change in silence; this tells them why. */
+export async function findManagedEvent(query, id) {
+  const event = await findEvent(query, id);
+  if (event.role === 'seller') throw forbidden();
+  return event;
+}
+
+/** Sets the given fields of one row. Their names have passed the route's schema. */
+export async function updateRow(query, table, id, changes) {
+  const settings = Object.keys(changes).map((field, index) => `${columnOf(field)} = $${index + 2}`);
+  if (!settings.length) return;
+  await query(`update ${table} set ${settings} where id = $1`, [id, ...Object.values(changes)]);
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { limits } from '#core/limits';
+import { oneRow } from '../../http/errors.js';
+import { pageOf, readCursor } from '../../http/paging.js';
+import * as is from '../../http/schemas.js';
+import { eventColumns, eventFields, findEvent, findManagedEvent, updateRow } from './event.js';
+
+const PAGE_SIZE = 50;
+const DUE_CHANGES_EVERY_MS = 1000;
+
+const essentials = {
+  name: is.text(limits.eventNameLength),
+  startsAt: is.instant,
+  endsAt: is.instant,
+  capacity: is.between(1, limits.capacity),
+};
+const details = {
+  venue: is.text(limits.venueLength, 0),
+  description: is.text(limits.descriptionLength, 0),
+  timezone: is.timezone,
+  shopUrl: is.nullable({ ...is.string, format: 'uri', maxLength: limits.urlLength }),
+};
+const wholeEvent = is.object({ ...eventFields, description: is.string });
+
+async function listEvents(request) {
+  const { when = null, cursor } = request.query;
+  const [direction, beyond] = when === 'past' ? ['desc', '<'] : ['asc', '>'];
+  const { rows } = await request.sql(
+    `select ${eventColumns} from app.my_events
+     where ($1::text is null or ($1 = 'upcoming') = (ends_at > now()))
+       and ($2::timestamptz is null or (starts_at, id) ${beyond} ($2, $3::uuid))
+     order by starts_at ${direction}, id ${direction} limit ${PAGE_SIZE + 1}`,
+    [when, ...readCursor(cursor, 2)],
+  );
+  return pageOf(rows, PAGE_SIZE, ({ startsAt, id }) => [startsAt, id]);
+}
+
+async function createEvent(query, event) {
+  const id = randomUUID();
+  const { organizationId, duplicatedFrom } = event;
+  const organization = oneRow(
+    await query('select timezone from app.organizations where id = $1', [organizationId]),
+    'Organization',
+  );
+  if (duplicatedFrom) {
+    const original = 'select from app.events where id = $1 and organization_id = $2';
+    oneRow(await query(original, [duplicatedFrom, organizationId]), 'Event to duplicate');
+  }
+  await query(
+    `insert into app.events (id, organization_id, name, venue, description, starts_at, ends_at,
+       timezone, capacity, shop_url, duplicated_from)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+    [
+      ...[id, organizationId, event.name, event.venue ?? '', event.description ?? ''],
+      ...[event.startsAt, event.endsAt, event.timezone ?? organization.timezone],
+      ...[event.capacity, event.shopUrl, duplicatedFrom],
+    ],
+  );
+  await query(
+    `insert into app.ticket_types (organization_id, event_id, name, price_cents, capacity, active, sort)
+     select organization_id, $1, name, price_cents, capacity, active, sort
+     from app.priced_ticket_types where event_id = $2`,
+    [id, duplicatedFrom],
+  );
+  return { id };
+}
+
+export default async function eventRoutes(app) {
+  app.repeat(DUE_CHANGES_EVERY_MS, () => app.database.query('select private.apply_due_changes()'));
+
+  app.get('/events', {
+    schema: {
+      summary: 'The events I can see, by start: soonest first, or latest first for past ones',
+      querystring: is.object({}, { when: is.oneOf(['upcoming', 'past']), cursor: is.cursor }),
+      response: { 200: is.page(is.object(eventFields)) },
+    },
+    handler: listEvents,
+  });
+
+  app.get('/events/:id', {
+    schema: { summary: 'One event', params: is.idParams, response: { 200: wholeEvent } },
+    handler: (request) => request.asMember(({ query }) => findEvent(query, request.params.id)),
+  });
+
+  app.post('/events', {
+    schema: {
+      summary: 'Create a draft event',
+      body: is.object(
+        { organizationId: is.uuid, ...essentials },
+        { ...details, duplicatedFrom: is.described(is.uuid, 'Copies its ticket types') },
+      ),
+      response: { 201: is.created },
+    },
+    handler: async (request, reply) =>
+      reply.code(201).send(await request.asMember(({ query }) => createEvent(query, request.body))),
+  });
+
+  app.patch('/events/:id', {
+    schema: {
+      summary: 'Edit an event, put it on sale, close it or cancel it',
+      params: is.idParams,
+      body: is.object(
+        {},
+        {
+          ...essentials,
+          ...details,
+          status: is.oneOf(['draft', 'on_sale', 'closed', 'cancelled']),
+        },
+      ),
+      response: { 200: wholeEvent },
+    },
+    handler: (request) =>
+      request.asMember(async ({ query }) => {
+        const { id } = await findManagedEvent(query, request.params.id);
+        await updateRow(query, 'app.events', id, request.body);
+        return findEvent(query, id);
+      }),
+  });
+}

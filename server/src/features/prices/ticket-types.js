@@ -1,0 +1,17 @@
+import { limits } from '#core/limits';
+import { oneRow } from '../../http/errors.js';
+import { between } from '../../http/schemas.js';
+import { findManagedEvent } from '../events/event.js';
+
+export const price = between(0, limits.priceCents);
+
+export const SELECT_TICKET_TYPES = `
+  select id, organization_id as "organizationId", event_id as "eventId", name,
+    price_cents as "priceCents", capacity, active
+  from app.priced_ticket_types`;
+
+export async function findManagedType(query, id) {
+  const type = oneRow(await query(`${SELECT_TICKET_TYPES} where id = $1`, [id]), 'Ticket type');
+  await findManagedEvent(query, type.eventId);
+  return type;
+}
