@@ -14,7 +14,7 @@ const NARROW_WIDTH = 360;
 const STATUSES = {
   draft: { label: 'Draft', tone: 'muted' },
   on_sale: { label: 'On sale', tone: 'good' },
-  ended: { label: 'Ended', tone: 'muted' },
+  closed: { label: 'Closed', tone: 'muted' },
   cancelled: { label: 'Cancelled', tone: 'error' },
 };
 const FULL_TONES = { soldOut: 'accent', oversold: 'warning' };
