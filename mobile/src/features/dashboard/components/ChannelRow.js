@@ -1,0 +1,46 @@
+import { formatCount, formatMoney } from '@event-sales/core/money';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../../components';
+import { channelLooks, inline, size, space } from '../../../theme';
+import { describe } from '../measures';
+
+/** `stacked` puts the amount under the count, where one line cannot hold both. */
+const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {
+  const { label, icon } = channelLooks[row.channel];
+  const tone = row.sold > 0 ? 'text' : 'muted';
+  return (
+    <Touchable
+      label={`${label}: ${describe(row, money)}, ${row.share}%`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon name={icon} size={20} tone={row.channel} />
+      <View style={styles.figures}>
+        <Text variant="label">{label}</Text>
+        <View style={stacked ? styles.stack : styles.pair}>
+          <Text variant="label" tone={tone}>
+            {formatCount(row.sold)}
+          </Text>
+          <Text variant="detail" tone={tone} align="right" style={{ minWidth: amountWidth }}>
+            {formatMoney(row.revenueCents, money)}
+          </Text>
+        </View>
+      </View>
+      <Text variant="caption" tone="muted" align="right" style={styles.share}>
+        {row.share}%
+      </Text>
+      <Icon name="chevron-right" size={16} tone="muted" />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { ...inline, gap: space.sm, minHeight: size.control, paddingVertical: space.xs },
+  figures: { ...inline, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
+  pair: { ...inline, gap: space.sm },
+  stack: { alignItems: 'flex-end', flexGrow: 1 },
+  share: { minWidth: 30 },
+});
+
+export default ChannelRow;

@@ -1,0 +1,74 @@
+import { formatCount, formatMoney } from '@event-sales/core/money';
+import { channelsIn } from '@event-sales/core/pace';
+import { split } from '@event-sales/core/split';
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { Card, RowGroup, SectionHead, Segment, Text } from '../../../components';
+import { inline, space } from '../../../theme';
+import { MEASURES } from '../measures';
+import ChannelRow from './ChannelRow';
+import Chips from './Chips';
+import Donut from './Donut';
+
+const RANGES = [
+  { value: 'all', label: 'All time' },
+  { value: 'today', label: 'Today' },
+  { value: 'lastHour', label: 'Last hour' },
+];
+const NO_SALES = {
+  all: 'No sales yet. Each one shows here as it happens.',
+  today: 'No sales today.',
+  lastHour: 'No sales in the last hour.',
+};
+const CHARACTER_WIDTH = 8;
+// The margins, icon, name, share and chevron of a row.
+const WIDTH_BESIDE_FIGURES = 232;
+
+const ChannelSplit = ({ event, now, onOpen }) => {
+  const [measure, setMeasure] = useState('sold');
+  const [range, setRange] = useState('all');
+  const { width, fontScale } = useWindowDimensions();
+  const { total, rows } = split(channelsIn(event, range, now), measure);
+  const widthOf = (text) => text.length * CHARACTER_WIDTH * fontScale;
+  const amountWidth = widthOf(formatMoney(total.revenueCents, event));
+  const stacked = amountWidth + widthOf(formatCount(total.sold)) > width - WIDTH_BESIDE_FIGURES;
+
+  return (
+    <>
+      <SectionHead title="Channels" icon="chart-donut">
+        <Segment label="Split by" options={MEASURES} value={measure} onChange={setMeasure} />
+      </SectionHead>
+      <Card style={styles.card}>
+        <View style={styles.top}>
+          <Donut rows={rows} total={total} measure={measure} money={event} onOpen={onOpen} />
+          <Chips label="Period" options={RANGES} value={range} onChange={setRange} />
+        </View>
+        {total[measure] === 0 && (
+          <Text variant="detail" tone="muted" align="center">
+            {total.sold > 0 ? 'All of these tickets were free.' : NO_SALES[range]}
+          </Text>
+        )}
+        <RowGroup>
+          {rows.map((row) => (
+            <ChannelRow
+              key={row.channel}
+              row={row}
+              money={event}
+              amountWidth={stacked ? 0 : amountWidth}
+              stacked={stacked}
+              onPress={() => onOpen(row.channel)}
+            />
+          ))}
+        </RowGroup>
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingBottom: space.xs },
+  top: { ...inline, flexWrap: 'wrap', justifyContent: 'space-around' },
+});
+
+export default ChannelSplit;

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { OptionsMenu } from '../../../components';
+import { useOffline } from '../../../store/connectionSlice';
+import { useEventStatus } from '../useEventStatus';
+
+const DashboardMenu = ({ event }) => {
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const statusOptions = useEventStatus(event);
+  const manages = event.role !== 'seller';
+  const opens = (title, icon, screen, params = { eventId: event.id }) => ({
+    title,
+    icon,
+    onPress: () => navigation.navigate(screen, params),
+  });
+  const online = (option) =>
+    offline ? { ...option, disabled: true, subtitle: 'Needs a connection' } : option;
+
+  return (
+    <OptionsMenu
+      options={[
+        manages && online(opens('Edit', 'pencil', 'EventEditor')),
+        manages &&
+          online(opens('Duplicate', 'content-copy', 'EventEditor', { duplicateOf: event.id })),
+        manages && opens('Prices', 'tag', 'Prices'),
+        event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
+        online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
+        opens('Statistics', 'chart-bar', 'Statistics'),
+        ...statusOptions.map(online),
+      ]}
+    />
+  );
+};
+
+export default DashboardMenu;

@@ -1,0 +1,16 @@
+import { api } from '../../api/api';
+import { paged } from '../../api/paging';
+
+const dashboardApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).injectEndpoints({
+  endpoints: (build) => ({
+    eventSales: build.infiniteQuery(
+      paged(({ eventId, channel }) => ({ url: `/events/${eventId}/sales`, params: { channel } })),
+    ),
+    changeEventStatus: build.mutation({
+      query: ({ id, status }) => ({ method: 'PATCH', url: `/events/${id}`, data: { status } }),
+      invalidatesTags: (result, error, { id }) => (error ? [] : ['Events', { type: 'Event', id }]),
+    }),
+  }),
+});
+
+export const { useEventSalesInfiniteQuery, useChangeEventStatusMutation } = dashboardApi;

@@ -1,0 +1,54 @@
+import { formatTickets } from '@event-sales/core/money';
+
+import { Button, QueryView, Row, Screen, shownData } from '../../../components';
+import { channelLooks } from '../../../theme';
+import { useLiveChannel } from '../../live/hooks';
+import RevenueCard from '../components/RevenueCard';
+import SellerRanking from '../components/SellerRanking';
+import TicketTypes from '../components/TicketTypes';
+import Trend from '../components/Trend';
+
+const MEANINGS = {
+  online: 'Bought in the web shop, with no seller’s link',
+  link: 'Bought in the web shop through a seller’s link',
+  generated: 'Made in the app. Whoever made them holds the money',
+  guest: 'Free invitations made in the app',
+};
+
+const ChannelScreen = ({ navigation, route }) => {
+  const { eventId, channel } = route.params;
+  const query = useLiveChannel(eventId, channel);
+
+  return (
+    <Screen
+      title={channelLooks[channel]?.label ?? 'Channel'}
+      subtitle={shownData(query)?.name}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={[164, 44, 240, 120]}>
+        {(figures) => (
+          <>
+            <RevenueCard figures={figures}>
+              <Row
+                icon={channelLooks[channel].icon}
+                tone={channel}
+                title={formatTickets(figures.sold)}
+                subtitle={MEANINGS[channel]}
+              />
+            </RevenueCard>
+            {channel !== 'online' && !figures.ownSales && <SellerRanking figures={figures} />}
+            <Trend figures={figures} />
+            <TicketTypes figures={figures} />
+            <Button
+              kind="secondary"
+              label="See these sales"
+              onPress={() => navigation.navigate('Sales', { eventId, channel })}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default ChannelScreen;

@@ -1,0 +1,51 @@
+import { attempt, confirm } from '../../components';
+import { useOffline } from '../../store/connectionSlice';
+import { useChangeEventStatusMutation } from './dashboardApi';
+
+const MOVES = [
+  { from: ['draft'], to: 'on_sale', icon: 'play', title: 'Put on sale', done: 'Now on sale' },
+  {
+    from: ['on_sale'],
+    to: 'closed',
+    icon: 'lock',
+    title: 'Close sales',
+    done: 'Sales closed',
+    question: {
+      title: 'Close sales?',
+      message: 'No more tickets can be sold or generated, and sales cannot be reopened.',
+      cancel: 'Keep selling',
+    },
+  },
+  {
+    from: ['draft', 'on_sale'],
+    to: 'cancelled',
+    icon: 'cancel',
+    tone: 'error',
+    title: 'Cancel event',
+    done: 'Event cancelled',
+    question: {
+      title: 'Cancel this event?',
+      message: 'This cannot be undone. It refunds nothing: make any refunds in your shop.',
+      cancel: 'Keep event',
+    },
+  },
+];
+
+/** The changes of status open to the reader, each as a menu option. */
+export const useEventStatus = (event) => {
+  const offline = useOffline();
+  const [changeStatus, { isLoading }] = useChangeEventStatusMutation();
+  if (event.role === 'seller') return [];
+  return MOVES.filter(({ from }) => from.includes(event.status)).map(
+    ({ to, icon, tone, title, done, question }) => ({
+      icon,
+      tone,
+      title,
+      disabled: offline || isLoading,
+      onPress: async () => {
+        if (question && !(await confirm({ ...question, action: title, danger: true }))) return;
+        await attempt(changeStatus({ id: event.id, status: to }).unwrap(), done);
+      },
+    }),
+  );
+};
