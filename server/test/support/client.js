@@ -18,7 +18,7 @@ export function createClient(url, token) {
       },
       body: JSON.stringify(body),
     });
-    const isJson = response.headers.get('content-type')?.includes('json');
+    const isJson = response.headers.get('content-type')?.startsWith('application/json');
     return {
       status: response.status,
       headers: response.headers,

@@ -66,6 +66,7 @@ async function createEvent({ id: organizationId, organizer, shop }, options = {}
     id,
     types,
     sale,
+    order,
     async sell(details) {
       const body = sale(details);
       return { reference: body.reference, ...(await shop.ok.post('/shop/sales', body)) };

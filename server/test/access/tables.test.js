@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core/time';
-import { useTestServer } from './support/server.js';
-import { createOrganization, fromNow } from './support/world.js';
+import { useTestServer } from '../support/server.js';
+import { createOrganization, fromNow } from '../support/world.js';
 
 const world = {};
 const server = useTestServer({

@@ -1,0 +1,107 @@
+import { DAY } from '#core/time';
+import { fromNow, PASSWORD, uniqueEmail } from '../support/world.js';
+
+const ORGANIZER = ['organizer'];
+const MANAGERS = [...ORGANIZER, 'promoter'];
+const TEAM = [...MANAGERS, 'seller'];
+const ANY_PERSON = [...TEAM, 'stranger'];
+
+const currentPassword = PASSWORD;
+const newEvent = ({ organizationId }) => ({
+  organizationId,
+  name: 'New',
+  startsAt: fromNow(DAY),
+  endsAt: fromNow(2 * DAY),
+  capacity: 1,
+});
+
+export const publicRoutes = [
+  'get /openapi.json',
+  'get /health',
+  'get /auth/options',
+  'post /auth/login',
+  'post /auth/refresh',
+  'post /auth/logout',
+  'post /auth/invitation-preview',
+  'post /auth/accept-invitation',
+  'post /auth/first-run',
+  'post /auth/forgot-password',
+  'post /auth/reset-password',
+  'post /auth/confirm-email',
+];
+
+/** Every other route: who may call it and, where it takes one, a valid body for the fixture. */
+export const rights = {
+  'post /operator/organizations': [['operator']],
+  'post /operator/reset-links': [['operator']],
+  'get /operator/statements': [['operator']],
+  'patch /operator/statements/{id}': [['operator']],
+  'get /operator/backup': [['operator']],
+  'get /operator/verification': [['operator']],
+
+  'get /shop/events': [['shop']],
+  'post /shop/sales': [['shop']],
+  'post /shop/sales/batch': [['shop']],
+  'post /shop/refunds': [['shop']],
+  'post /shop/tickets/{code}/use': [['shop']],
+
+  'get /profile': [ANY_PERSON],
+  'put /profile': [ANY_PERSON, () => ({ displayName: 'Renamed' })],
+  'put /profile/password': [ANY_PERSON, () => ({ currentPassword, newPassword: PASSWORD })],
+  'put /profile/email': [ANY_PERSON, () => ({ currentPassword, email: uniqueEmail() })],
+  'post /profile/delete': [ANY_PERSON, () => ({ currentPassword })],
+  'post /profile/widget-token': [ANY_PERSON],
+  'get /profile/export': [ANY_PERSON],
+  'get /profile/devices': [ANY_PERSON],
+  'delete /profile/devices': [ANY_PERSON],
+  'delete /profile/devices/{id}': [['seller']],
+
+  'patch /organizations/{id}': [ORGANIZER, () => ({ name: 'Renamed' })],
+  'post /organizations/{id}/leave': [TEAM],
+  'get /organizations/{id}/shop-keys': [ORGANIZER],
+  'post /organizations/{id}/shop-keys': [ORGANIZER, () => ({ name: 'Second' })],
+  'delete /shop-keys/{id}': [ORGANIZER],
+  'get /organizations/{id}/statements': [ORGANIZER],
+  'get /statements/{id}': [ORGANIZER],
+
+  'get /organizations/{id}/members': [MANAGERS],
+  'get /organizations/{id}/assignable-events': [MANAGERS],
+  'get /organizations/{id}/invitations': [MANAGERS],
+  'post /organizations/{id}/invitations': [
+    MANAGERS,
+    ({ event }) => ({ email: uniqueEmail(), role: 'seller', assignments: [{ eventId: event.id }] }),
+  ],
+  'delete /invitations/{id}': [MANAGERS],
+  'get /memberships/{id}': [TEAM],
+  'get /memberships/{id}/events': [TEAM],
+  'get /memberships/{id}/tickets': [TEAM],
+  'patch /memberships/{id}': [ORGANIZER, () => ({ active: false })],
+  'put /memberships/{id}/assignments/{eventId}': [MANAGERS, () => ({ quota: 9 })],
+  'delete /memberships/{id}/assignments/{eventId}': [MANAGERS],
+
+  'get /events': [ANY_PERSON],
+  'post /events': [MANAGERS, newEvent],
+  'get /events/{id}': [TEAM],
+  'patch /events/{id}': [MANAGERS, () => ({ venue: 'Sala Norte' })],
+  'get /events/{id}/summary': [[...TEAM, 'widget']],
+  'get /events/{id}/dashboard': [TEAM],
+  'get /events/{id}/channels/{channel}': [TEAM],
+  'get /events/{id}/sales': [TEAM],
+  'get /events/{id}/statistics': [TEAM],
+  'get /events/{id}/report': [ORGANIZER],
+  'get /events/{id}/report.csv': [ORGANIZER],
+
+  'get /events/{id}/ticket-types': [TEAM],
+  'post /events/{id}/ticket-types': [MANAGERS, () => ({ name: 'VIP', priceCents: 1 })],
+  'patch /ticket-types/{id}': [MANAGERS, () => ({ priceCents: 1500 })],
+  'get /ticket-types/{id}/price-changes': [MANAGERS],
+  'post /ticket-types/{id}/price-changes': [
+    MANAGERS,
+    () => ({ newPriceCents: 1, effectiveAt: fromNow(DAY) }),
+  ],
+  'delete /price-changes/{id}': [MANAGERS],
+
+  'get /events/{id}/tickets': [TEAM],
+  'post /events/{id}/tickets': [TEAM, ({ event }) => event.order()],
+  'post /tickets/{id}/void': [MANAGERS],
+};
