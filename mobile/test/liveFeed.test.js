@@ -1,0 +1,53 @@
+import { createFeed } from '../src/features/live/feed';
+
+let feed;
+let send;
+let batches;
+
+const sale = (seq, eventId = 'gig') => ({ type: 'sale', eventId, seq });
+const delivered = () => batches.flatMap(({ changes }) => changes.map(({ seq }) => seq));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  feed = createFeed();
+  send = jest.fn();
+  batches = [];
+  feed.follow(['gig'], (batch) => batches.push(batch));
+  feed.attach(send);
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('the first sale is handed out at once, and 200 a second in ten batches', () => {
+  feed.receive(sale(1));
+  expect(delivered()).toEqual([1]);
+  for (let seq = 2; seq <= 201; seq += 1) {
+    feed.receive(sale(seq));
+    jest.advanceTimersByTime(5);
+  }
+  expect(batches).toHaveLength(11);
+  expect(delivered()).toEqual(Array.from({ length: 201 }, (_, index) => index + 1));
+});
+
+test('repeats and other events are left out', () => {
+  [sale(1), sale(1), sale(2, 'other'), sale(2)].forEach(feed.receive);
+  jest.runAllTimers();
+  expect(delivered()).toEqual([1, 2]);
+});
+
+test('a resync empties the backlog and marks the figures stale', () => {
+  [sale(1), { type: 'resync', eventId: 'gig' }].forEach(feed.receive);
+  jest.runAllTimers();
+  expect(feed.backlogOf('gig')).toEqual([]);
+  expect(batches.map(({ stale }) => stale)).toEqual([false, true]);
+});
+
+test('an event is followed once for all, until the last follower leaves', async () => {
+  feed.follow(['gig', 'fair'], () => {})();
+  await jest.runAllTimersAsync();
+  expect(send.mock.calls.flat()).toEqual([
+    { type: 'follow', eventId: 'gig' },
+    { type: 'follow', eventId: 'fair' },
+    { type: 'unfollow', eventId: 'fair' },
+  ]);
+});
