@@ -121,7 +121,7 @@ begin
   end if;
   return new;
 end $$;
-create trigger check_price_change before insert or update on app.scheduled_price_changes
+create trigger check_price_change before insert or update of status on app.scheduled_price_changes
   for each row execute function app.check_price_change();
 
 -- Stores what the clock has already decided. Rows in use are left for the next run.

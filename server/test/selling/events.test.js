@@ -58,8 +58,7 @@ test('a due price holds before the timed job stores it, and earlier sales keep t
   const { id } = await organizer.ok.post(path, { newPriceCents: 2000, effectiveAt: fromNow(DAY) });
 
   await server.database.asOwner(async ({ query }) => {
-    // Moves the clock past both changes; the rules' triggers would refuse that.
-    await query('set local session_replication_role = replica');
+    // Both changes fall due inside this transaction, where the timed job cannot see them.
     await query(
       `update app.scheduled_price_changes set effective_at = effective_at - interval '2 days'
        where event_id = $1`,
