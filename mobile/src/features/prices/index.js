@@ -1,1 +1,8 @@
-export default {};
+import PricesScreen from './screens/PricesScreen';
+
+export default {
+  screens: [
+    { name: 'Prices', tab: 'Events', path: 'events/:eventId/prices', component: PricesScreen },
+  ],
+  keptEndpoints: ['ticketTypes', 'priceChanges'],
+};

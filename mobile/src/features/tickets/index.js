@@ -1,1 +1,19 @@
-export default {};
+import GeneratedTicketsScreen from './screens/GeneratedTicketsScreen';
+import GenerateTicketScreen from './screens/GenerateTicketScreen';
+
+export default {
+  screens: [
+    {
+      name: 'GenerateTicket',
+      tab: 'Events',
+      path: 'events/:eventId/generate',
+      component: GenerateTicketScreen,
+    },
+    {
+      name: 'GeneratedTickets',
+      tab: 'Events',
+      path: 'events/:eventId/tickets',
+      component: GeneratedTicketsScreen,
+    },
+  ],
+};

@@ -1,17 +1,7 @@
-import { formatDateTime } from '@event-sales/core/time';
-import { attempt, Button, confirm, EmptyState, PagedList, Pill, Row } from '../../../components';
+import { attempt, Button, confirm, EmptyState, PagedList } from '../../../components';
 import { useOffline } from '../../../store/connectionSlice';
-import { channelLooks } from '../../../theme';
+import TicketRow from '../../tickets/components/TicketRow';
 import { useTeamMemberTicketsInfiniteQuery, useVoidMemberTicketMutation } from '../teamApi';
-
-const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Void', tone: 'muted' } };
-
-const describe = ({ channel, ticketTypeName, eventName, createdAt, timezone }) =>
-  [
-    channel === 'guest' ? `${ticketTypeName} invitation` : ticketTypeName,
-    eventName,
-    formatDateTime(createdAt, timezone),
-  ].join(' · ');
 
 const MemberTickets = ({ member, header, onRefresh }) => {
   const query = useTeamMemberTicketsInfiniteQuery(member.id);
@@ -36,24 +26,18 @@ const MemberTickets = ({ member, header, onRefresh }) => {
       header={header}
       skeleton={[64, 64, 64]}
       renderItem={({ item }) => (
-        <Row
-          icon={channelLooks[item.channel].icon}
-          tone={item.channel}
-          title={`${item.code} · ${item.holderName}`}
-          subtitle={describe(item)}
-          right={
-            item.status === 'valid' ? (
-              <Button
-                compact
-                kind="danger"
-                label="Void"
-                aria-label={`Void ticket ${item.code}`}
-                disabled={offline}
-                onPress={() => askToVoid(item)}
-              />
-            ) : (
-              <Pill {...SPENT[item.status]} />
-            )
+        <TicketRow
+          withEvent
+          ticket={item}
+          actions={
+            <Button
+              compact
+              kind="danger"
+              label="Void"
+              aria-label={`Void ticket ${item.code}`}
+              disabled={offline}
+              onPress={() => askToVoid(item)}
+            />
           }
         />
       )}

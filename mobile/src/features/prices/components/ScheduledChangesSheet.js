@@ -1,0 +1,68 @@
+import { formatMoney, parsePrice } from '@event-sales/core/money';
+import { fromWallClock } from '@event-sales/core/time';
+import {
+  DateTimeField,
+  QueryView,
+  RowGroup,
+  Sheet,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+  useSubmitForm,
+} from '../../../components';
+import { usePriceChanges, useSchedulePriceMutation } from '../pricesApi';
+import { priceChangeSchema } from '../schemas';
+import PriceChangeRow from './PriceChangeRow';
+
+const ScheduledChangesSheet = ({ event, type, ...sheet }) => {
+  const changes = usePriceChanges(type.id, { skip: !sheet.visible });
+  const [schedule] = useSchedulePriceMutation();
+  const form = useSubmitForm({
+    schema: priceChangeSchema(event),
+    defaultValues: { newPriceCents: '', effectiveAt: '' },
+    onSubmit: async (typed) => {
+      await schedule({
+        typeId: type.id,
+        newPriceCents: parsePrice(typed.newPriceCents, event).cents,
+        effectiveAt: fromWallClock(typed.effectiveAt, event.timezone).instant,
+      }).unwrap();
+      form.reset();
+      toast('Change scheduled');
+    },
+  });
+
+  return (
+    <Sheet title="Scheduled changes" dirty={form.dirty} {...sheet}>
+      <Text variant="strong">{`${type.name} · ${formatMoney(type.priceCents, event)} now`}</Text>
+      <QueryView query={changes} skeleton={[56]}>
+        {({ items }) =>
+          items.length ? (
+            <RowGroup>
+              {items.map((change) => (
+                <PriceChangeRow key={change.id} change={change} event={event} />
+              ))}
+            </RowGroup>
+          ) : (
+            <Text tone="muted">No changes yet. Schedule one below.</Text>
+          )
+        }
+      </QueryView>
+      <TextField
+        form={form}
+        name="newPriceCents"
+        label={`New price (${event.currency})`}
+        kind="price"
+      />
+      <DateTimeField
+        form={form}
+        name="effectiveAt"
+        label="Takes effect"
+        hint={`In the event's time zone, ${event.timezone}`}
+      />
+      <SubmitButton form={form} label="Schedule change" />
+    </Sheet>
+  );
+};
+
+export default ScheduledChangesSheet;

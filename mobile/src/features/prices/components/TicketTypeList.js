@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { Button, EmptyState, OfflineNote } from '../../../components';
+import { useOffline } from '../../../store/connectionSlice';
+import ScheduledChangesSheet from './ScheduledChangesSheet';
+import TicketTypeCard from './TicketTypeCard';
+import TicketTypeSheet from './TicketTypeSheet';
+
+const TicketTypeList = ({ event, types }) => {
+  const offline = useOffline();
+  // Each opening has its own key, so its form starts afresh while a closing sheet can slide away.
+  const [sheet, setSheet] = useState({ key: 0 });
+  const open = (kind, type) => setSheet({ key: sheet.key + 1, kind, type, visible: true });
+  const shared = {
+    event,
+    visible: sheet.visible,
+    onClose: () => setSheet((current) => ({ ...current, visible: false })),
+  };
+  const add = {
+    icon: 'plus',
+    label: 'Add ticket type',
+    disabled: offline,
+    onPress: () => open('type'),
+  };
+
+  return (
+    <>
+      {types.map((type) => (
+        <TicketTypeCard
+          key={type.id}
+          type={type}
+          event={event}
+          onEdit={() => open('type', type)}
+          onSchedule={() => open('changes', type)}
+        />
+      ))}
+      {types.length ? (
+        <Button {...add} />
+      ) : (
+        <EmptyState
+          icon="tag-outline"
+          title="No ticket types yet"
+          message="Add one so that the event can go on sale."
+          action={add}
+        />
+      )}
+      <OfflineNote />
+      {sheet.kind === 'type' && <TicketTypeSheet key={sheet.key} type={sheet.type} {...shared} />}
+      {sheet.kind === 'changes' && (
+        <ScheduledChangesSheet
+          key={sheet.key}
+          type={types.find(({ id }) => id === sheet.type.id)}
+          {...shared}
+        />
+      )}
+    </>
+  );
+};
+
+export default TicketTypeList;

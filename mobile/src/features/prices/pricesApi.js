@@ -1,0 +1,49 @@
+import { api } from '../../api/api';
+
+// A scheduled price takes over by the clock, with no sale or edit to announce it.
+const FOLLOW_THE_CLOCK = { pollingInterval: 10_000, skipPollingIfUnfocused: true };
+
+const typesOf = (eventId) => [{ type: 'TicketTypes', id: eventId }];
+const providesTags = ['PriceChanges'];
+
+const pricesApi = api
+  .enhanceEndpoints({ addTagTypes: ['TicketTypes', 'PriceChanges'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      ticketTypes: build.query({
+        query: (eventId) => `/events/${eventId}/ticket-types`,
+        providesTags: (_result, _error, eventId) => typesOf(eventId),
+      }),
+      saveTicketType: build.mutation({
+        query: ({ eventId, id, ...data }) =>
+          id
+            ? { method: 'PATCH', url: `/ticket-types/${id}`, data }
+            : { method: 'POST', url: `/events/${eventId}/ticket-types`, data },
+        invalidatesTags: (_result, _error, { eventId }) => typesOf(eventId),
+      }),
+      priceChanges: build.query({
+        query: (typeId) => `/ticket-types/${typeId}/price-changes`,
+        providesTags,
+      }),
+      schedulePrice: build.mutation({
+        query: ({ typeId, ...data }) => ({
+          method: 'POST',
+          url: `/ticket-types/${typeId}/price-changes`,
+          data,
+        }),
+        invalidatesTags: providesTags,
+      }),
+      cancelPriceChange: build.mutation({
+        query: (id) => ({ method: 'DELETE', url: `/price-changes/${id}` }),
+        invalidatesTags: providesTags,
+      }),
+    }),
+  });
+
+export const useTicketTypes = (eventId) => pricesApi.useTicketTypesQuery(eventId, FOLLOW_THE_CLOCK);
+
+export const usePriceChanges = (typeId, { skip }) =>
+  pricesApi.usePriceChangesQuery(typeId, { ...FOLLOW_THE_CLOCK, skip });
+
+export const { useCancelPriceChangeMutation, useSaveTicketTypeMutation, useSchedulePriceMutation } =
+  pricesApi;

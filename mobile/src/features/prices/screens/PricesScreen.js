@@ -1,0 +1,36 @@
+import { EmptyState, QueryView, Screen, shownData } from '../../../components';
+import { useEventQuery } from '../../events/eventsApi';
+import TicketTypeList from '../components/TicketTypeList';
+import { useTicketTypes } from '../pricesApi';
+
+const SKELETON = [160, 160];
+
+const PricesScreen = ({ route }) => {
+  const eventQuery = useEventQuery(route.params.eventId);
+  const types = useTicketTypes(route.params.eventId);
+  return (
+    <Screen
+      title="Prices"
+      subtitle={shownData(eventQuery)?.name}
+      onRefresh={() => Promise.all([eventQuery.refetch(), types.refetch()])}
+    >
+      <QueryView query={eventQuery} skeleton={SKELETON}>
+        {(event) =>
+          event.ownSales ? (
+            <EmptyState
+              icon="lock-outline"
+              title="Organizers and promoters set prices"
+              message="You see the current prices when you generate a ticket."
+            />
+          ) : (
+            <QueryView query={types} skeleton={SKELETON}>
+              {({ items }) => <TicketTypeList event={event} types={items} />}
+            </QueryView>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default PricesScreen;

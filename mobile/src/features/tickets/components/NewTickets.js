@@ -1,0 +1,31 @@
+import { formatCount } from '@event-sales/core/money';
+import { Button, Notice } from '../../../components';
+import CopyableCode from '../../profile/components/CopyableCode';
+import { copyCodes, shareCodes } from '../sharing';
+
+const NewTickets = ({ event, made: { codes, ...ticket }, onMore }) => {
+  const several = codes.length > 1;
+  const noun = `${ticket.channel === 'guest' ? 'invitation' : 'ticket'}${several ? 's' : ''}`;
+  return (
+    <>
+      <Notice tone="good" icon="check-circle-outline">
+        {`${formatCount(codes.length)} ${ticket.ticketTypeName} ${noun} for ${ticket.holderName}`}
+      </Notice>
+      {codes.map((code) => (
+        <CopyableCode key={code} name={`code ${code}`} code={code} />
+      ))}
+      <Button icon="share-variant" label="Share" onPress={() => shareCodes(event, ticket, codes)} />
+      {several && (
+        <Button
+          kind="secondary"
+          icon="content-copy"
+          label="Copy all"
+          onPress={() => copyCodes(codes)}
+        />
+      )}
+      <Button kind="quiet" label="Generate more" onPress={onMore} />
+    </>
+  );
+};
+
+export default NewTickets;

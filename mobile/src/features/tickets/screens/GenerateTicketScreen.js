@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { FormScreen, IconButton, Notice, QueryView, shownData } from '../../../components';
+import { useEventQuery } from '../../events/eventsApi';
+import { useTicketTypes } from '../../prices/pricesApi';
+import NewTickets from '../components/NewTickets';
+import OrderForm from '../components/OrderForm';
+
+const SKELETON = [44, 72, 72, 72, 72];
+
+const GenerateTicketScreen = ({ navigation, route }) => {
+  const { eventId } = route.params;
+  const eventQuery = useEventQuery(eventId);
+  const types = useTicketTypes(eventId);
+  const [made, setMade] = useState(null);
+
+  const order = (event) => (
+    <>
+      {event.status !== 'on_sale' && (
+        <Notice tone="warning">Tickets can be generated only while the event is on sale.</Notice>
+      )}
+      <QueryView query={types} skeleton={SKELETON}>
+        {({ items }) =>
+          items.some(({ active }) => active) ? (
+            <OrderForm event={event} types={items} onMade={setMade} />
+          ) : (
+            <Notice tone="warning">
+              No ticket type is active. An organizer or promoter can add one in Prices.
+            </Notice>
+          )
+        }
+      </QueryView>
+    </>
+  );
+
+  return (
+    <FormScreen
+      title="Generate ticket"
+      subtitle={shownData(eventQuery)?.name}
+      actions={
+        <IconButton
+          icon="history"
+          label="Generated tickets"
+          onPress={() => navigation.navigate('GeneratedTickets', { eventId })}
+        />
+      }
+    >
+      <QueryView query={eventQuery} skeleton={SKELETON}>
+        {(event) =>
+          made ? (
+            <NewTickets event={event} made={made} onMore={() => setMade(null)} />
+          ) : (
+            order(event)
+          )
+        }
+      </QueryView>
+    </FormScreen>
+  );
+};
+
+export default GenerateTicketScreen;

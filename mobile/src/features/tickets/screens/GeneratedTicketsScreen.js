@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { EmptyState, IconButton, PagedList, Screen, shownData } from '../../../components';
+import { inline } from '../../../theme';
+import { useEventQuery } from '../../events/eventsApi';
+import TicketRow from '../components/TicketRow';
+import { copyCodes, shareCodes } from '../sharing';
+import { useEventTicketsInfiniteQuery } from '../ticketsApi';
+
+const Actions = ({ event, ticket }) => (
+  <View style={inline}>
+    <IconButton
+      icon="content-copy"
+      label={`Copy ticket ${ticket.code}`}
+      onPress={() => copyCodes([ticket.code])}
+    />
+    <IconButton
+      icon="share-variant"
+      label={`Share ticket ${ticket.code}`}
+      disabled={!event}
+      onPress={() => shareCodes(event, ticket, [ticket.code])}
+    />
+  </View>
+);
+
+const GeneratedTicketsScreen = ({ route }) => {
+  const eventQuery = useEventQuery(route.params.eventId);
+  const tickets = useEventTicketsInfiniteQuery(route.params.eventId);
+  const event = shownData(eventQuery);
+  return (
+    <Screen title="Generated tickets" subtitle={event?.name} scroll={false}>
+      <PagedList
+        ruled
+        query={tickets}
+        onRefresh={eventQuery.refetch}
+        skeleton={[64, 64, 64]}
+        renderItem={({ item }) => (
+          <TicketRow ticket={item} actions={<Actions event={event} ticket={item} />} />
+        )}
+        empty={
+          <EmptyState
+            icon="ticket-confirmation-outline"
+            title="No generated tickets"
+            message="Generate a ticket or an invitation, and you can share it again from here."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default GeneratedTicketsScreen;
