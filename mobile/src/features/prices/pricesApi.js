@@ -7,7 +7,7 @@ const typesOf = (eventId) => [{ type: 'TicketTypes', id: eventId }];
 const providesTags = ['PriceChanges'];
 
 const pricesApi = api
-  .enhanceEndpoints({ addTagTypes: ['TicketTypes', 'PriceChanges'] })
+  .enhanceEndpoints({ addTagTypes: ['TicketTypes', 'PriceChanges', 'Event'] })
   .injectEndpoints({
     endpoints: (build) => ({
       ticketTypes: build.query({
@@ -19,7 +19,10 @@ const pricesApi = api
           id
             ? { method: 'PATCH', url: `/ticket-types/${id}`, data }
             : { method: 'POST', url: `/events/${eventId}/ticket-types`, data },
-        invalidatesTags: (_result, _error, { eventId }) => typesOf(eventId),
+        invalidatesTags: (_result, _error, { eventId }) => [
+          ...typesOf(eventId),
+          { type: 'Event', id: eventId },
+        ],
       }),
       priceChanges: build.query({
         query: (typeId) => `/ticket-types/${typeId}/price-changes`,

@@ -1,12 +1,12 @@
 import { EmptyState, QueryView, Screen, shownData } from '../../../components';
-import { useEventQuery } from '../../events/eventsApi';
+import { useLiveDashboard } from '../../live/hooks';
 import TicketTypeList from '../components/TicketTypeList';
 import { useTicketTypes } from '../pricesApi';
 
 const SKELETON = [160, 160];
 
 const PricesScreen = ({ route }) => {
-  const eventQuery = useEventQuery(route.params.eventId);
+  const eventQuery = useLiveDashboard(route.params.eventId);
   const types = useTicketTypes(route.params.eventId);
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FormScreen, IconButton, Notice, QueryView, shownData } from '../../../components';
-import { useEventQuery } from '../../events/eventsApi';
+import { useLiveDashboard } from '../../live/hooks';
 import { useTicketTypes } from '../../prices/pricesApi';
 import NewTickets from '../components/NewTickets';
 import OrderForm from '../components/OrderForm';
@@ -9,7 +9,7 @@ const SKELETON = [44, 72, 72, 72, 72];
 
 const GenerateTicketScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
-  const eventQuery = useEventQuery(eventId);
+  const eventQuery = useLiveDashboard(eventId);
   const types = useTicketTypes(eventId);
   const [made, setMade] = useState(null);
 

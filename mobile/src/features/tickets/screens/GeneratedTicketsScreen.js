@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { EmptyState, IconButton, PagedList, Screen, shownData } from '../../../components';
 import { inline } from '../../../theme';
-import { useEventQuery } from '../../events/eventsApi';
+import { useLiveDashboard } from '../../live/hooks';
 import TicketRow from '../components/TicketRow';
 import { copyCodes, shareCodes } from '../sharing';
 import { useEventTicketsInfiniteQuery } from '../ticketsApi';
@@ -23,7 +23,7 @@ const Actions = ({ event, ticket }) => (
 );
 
 const GeneratedTicketsScreen = ({ route }) => {
-  const eventQuery = useEventQuery(route.params.eventId);
+  const eventQuery = useLiveDashboard(route.params.eventId);
   const tickets = useEventTicketsInfiniteQuery(route.params.eventId);
   const event = shownData(eventQuery);
   return (
