@@ -26,7 +26,7 @@ const withAccessAndRefusals = ({ schema, url, route }) => ({
   schema: {
     tags: [url.split('/')[1]],
     ...schema,
-    response: { ...schema?.response, '4xx': refusal },
+    response: { ...(schema?.response ?? { 200: { description: 'Done' } }), '4xx': refusal },
     security: accessOf(route.config)
       .filter((kind) => kind !== 'public')
       .map((kind) => ({ [kind]: [] })),
