@@ -11,5 +11,7 @@ export const limits = {
   capacity: 10_000_000,
   priceCents: 100_000_000,
   eventImages: 5,
+  imageBytes: 3 * 1024 * 1024,
+  imageEdge: 1200,
   generatedAtOnce: 20,
 };

@@ -83,6 +83,8 @@ export const rights = {
   'post /events': [MANAGERS, newEvent],
   'get /events/{id}': [TEAM],
   'patch /events/{id}': [MANAGERS, () => ({ venue: 'Sala Norte' })],
+  'put /events/{id}/images': [MANAGERS, () => ({ images: [] })],
+  'get /events/{id}/images/{imageId}': [TEAM],
   'get /events/{id}/summary': [[...TEAM, 'widget']],
   'get /events/{id}/dashboard': [TEAM],
   'get /events/{id}/channels/{channel}': [TEAM],

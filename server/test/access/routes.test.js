@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { DAY } from '#core/time';
 import { useTestServer } from '../support/server.js';
 import { createOrganization, fromNow, uniqueEmail } from '../support/world.js';
@@ -25,6 +26,9 @@ async function createFixture() {
     role: 'seller',
     assignments: [{ eventId: event.id }],
   });
+  const pixel = sharp({ create: { width: 1, height: 1, channels: 3, background: 'red' } });
+  const images = [{ data: (await pixel.png().toBuffer()).toString('base64') }];
+  const { imagePaths } = await organizer.ok.put(`/events/${event.id}/images`, { images });
   const firstOf = async (person, path) => (await person.ok.get(path)).items[0].id;
   const { operator, anonymous: nobody } = server;
   return {
@@ -35,6 +39,7 @@ async function createFixture() {
       organizations: id,
       events: event.id,
       assignments: event.id,
+      images: imagePaths[0].split('/').pop(),
       channels: 'link',
       memberships: seller.membershipId,
       'shop-keys': shop.keyId,

@@ -1,1 +1,10 @@
-export default {};
+import { Image } from 'expo-image';
+
+import EventEditorScreen from './screens/EventEditorScreen';
+
+export default {
+  screens: [
+    { name: 'EventEditor', tab: 'Events', path: 'event-editor', component: EventEditorScreen },
+  ],
+  onSignOut: [() => Image.clearMemoryCache(), () => Image.clearDiskCache()],
+};

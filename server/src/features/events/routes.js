@@ -3,6 +3,7 @@ import { limits } from '#core/limits';
 import { oneRow } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
+import { copyImages } from '../images/queries.js';
 import { eventColumns, eventFields, findEvent, findManagedEvent, updateRow } from './event.js';
 
 const PAGE_SIZE = 50;
@@ -62,6 +63,7 @@ async function createEvent(query, event) {
      from app.priced_ticket_types where event_id = $2`,
     [id, duplicatedFrom],
   );
+  if (duplicatedFrom) await copyImages(query, duplicatedFrom, { id, organizationId });
   return { id };
 }
 
@@ -87,7 +89,7 @@ export default async function eventRoutes(app) {
       summary: 'Create a draft event',
       body: is.object(
         { organizationId: is.uuid, ...essentials },
-        { ...details, duplicatedFrom: is.described(is.uuid, 'Copies its ticket types') },
+        { ...details, duplicatedFrom: is.described(is.uuid, 'Copies its ticket types and images') },
       ),
       response: { 201: is.created },
     },

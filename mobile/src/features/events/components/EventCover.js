@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { coverGradients, radius } from '../../../theme';
+import EventImage from '../../editor/components/EventImage';
 
 const gradientOf = ({ id, status }) =>
   status === 'draft'
     ? coverGradients.draft
     : coverGradients.bright[parseInt(id.slice(-4), 16) % coverGradients.bright.length];
 
-/** An event's square picture. Each event keeps the same gradient wherever it shows. */
+/** An event's square picture. Without an image, it keeps the same gradient wherever it shows. */
 const EventCover = ({ event, size = 80 }) => {
   const gradientId = useId();
   const [from, to] = gradientOf(event);
+  const path = event.imagePaths?.[0];
   return (
     <View aria-hidden style={[styles.cover, { width: size, height: size }]}>
       <Svg width={size} height={size}>
@@ -24,6 +26,7 @@ const EventCover = ({ event, size = 80 }) => {
         </Defs>
         <Rect width={size} height={size} fill={`url(#${gradientId})`} />
       </Svg>
+      {path && <EventImage key={path} path={path} style={StyleSheet.absoluteFill} />}
     </View>
   );
 };

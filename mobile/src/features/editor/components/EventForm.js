@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  ChoiceField,
+  DateTimeField,
+  SubmitButton,
+  TextField,
+  TimeZoneField,
+  toast,
+  useLeaveGuard,
+  useSubmitForm,
+} from '../../../components';
+import { blankValues, copiedValues, eventSchema, savedValues } from '../eventForm';
+import { useSaveEvent } from '../useSaveEvent';
+import CopiedTypes from './CopiedTypes';
+import ImagesField from './ImagesField';
+
+const firstValues = ({ saved, original, memberships }) => {
+  if (saved) return savedValues(saved);
+  return original ? copiedValues(original) : blankValues(memberships[0]);
+};
+
+/** Edits `saved`, duplicates `original`, or creates an event in one of `memberships`. */
+const EventForm = (props) => {
+  const navigation = useNavigation();
+  // Changes are measured from the event as it was when the form opened.
+  const [start] = useState(props);
+  const { saved, original, memberships = [] } = start;
+  const save = useSaveEvent(start);
+  const form = useSubmitForm({
+    schema: eventSchema(saved),
+    defaultValues: firstValues(start),
+    onSubmit: async (values) => {
+      await save(values);
+      release();
+      toast(saved ? 'Event saved' : 'Draft created');
+      if (saved) navigation.goBack();
+      else navigation.popToTop();
+    },
+  });
+  const release = useLeaveGuard(form.dirty);
+  const startsAt = useWatch({ control: form.control, name: 'startsAt' });
+
+  return (
+    <>
+      {memberships.length > 1 && (
+        <ChoiceField
+          form={form}
+          name="organizationId"
+          label="Organization"
+          options={memberships.map(({ organizationId, organizationName }) => ({
+            value: organizationId,
+            label: organizationName,
+          }))}
+        />
+      )}
+      <TextField form={form} name="name" label="Name" kind="name" next="venue" />
+      <TextField form={form} name="venue" label="Venue" kind="name" />
+      <DateTimeField form={form} name="startsAt" label="Starts" />
+      <DateTimeField form={form} name="endsAt" label="Ends" near={startsAt} />
+      <TimeZoneField form={form} hint="The start and end are the times at the venue." />
+      <TextField form={form} name="capacity" label="Total capacity" kind="count" />
+      <ImagesField form={form} />
+      <TextField form={form} name="description" label="Description" multiline />
+      <TextField
+        form={form}
+        name="shopUrl"
+        label="Shop address"
+        kind="url"
+        hint="Optional. The page that sellers' links lead to."
+      />
+      {original && <CopiedTypes original={original} />}
+      <SubmitButton form={form} label="Save" />
+    </>
+  );
+};
+
+export default EventForm;

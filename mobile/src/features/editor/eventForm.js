@@ -1,0 +1,94 @@
+import { limits } from '@event-sales/core/limits';
+import { fromWallClock, toWallClock } from '@event-sales/core/time';
+import { array, object, string } from 'yup';
+
+import { countRule, optionalText, requiredText } from '../../utils/rules';
+
+const COPY = ' (copy)';
+
+const instantOf = (field, values, saved) =>
+  fromWallClock(values[field], values.timezone, saved?.[field]);
+
+const dateProblem = (field, values, saved) => {
+  const { instant, error } = instantOf(field, values, saved);
+  if (error || field === 'startsAt') return error;
+  const endsTooSoon = instant <= instantOf('startsAt', values, saved).instant;
+  return endsTooSoon && 'The end must be later than the start';
+};
+
+const dateRule = (saved) =>
+  string().test((_value, { path, parent, createError }) => {
+    const message = dateProblem(path, parent, saved);
+    return !message || createError({ message });
+  });
+
+/** `saved` is the event being edited, if there is one. */
+export const eventSchema = (saved) =>
+  object({
+    organizationId: string().required('Choose an organization'),
+    name: requiredText("Enter the event's name", limits.eventNameLength),
+    venue: optionalText(limits.venueLength),
+    description: optionalText(limits.descriptionLength),
+    timezone: string().required('Choose a time zone'),
+    startsAt: dateRule(saved),
+    endsAt: dateRule(saved),
+    capacity: countRule({ min: 1 }).required('Enter the total capacity'),
+    shopUrl: optionalText(limits.urlLength).matches(/^https?:\/\/\S+$/i, {
+      message: 'Enter an address like https://example.com/tickets',
+      excludeEmptyString: true,
+    }),
+    images: array(),
+  });
+
+export const blankValues = ({ organizationId, timezone }) => ({
+  organizationId,
+  timezone,
+  name: '',
+  venue: '',
+  description: '',
+  startsAt: '',
+  endsAt: '',
+  capacity: '',
+  shopUrl: '',
+  images: [],
+});
+
+export const savedValues = (event) => ({
+  ...blankValues(event),
+  name: event.name,
+  venue: event.venue,
+  description: event.description,
+  startsAt: toWallClock(event.startsAt, event.timezone),
+  endsAt: toWallClock(event.endsAt, event.timezone),
+  capacity: String(event.capacity),
+  shopUrl: event.shopUrl ?? '',
+  images: event.imagePaths.map((path) => ({ path })),
+});
+
+const shortened = (name) =>
+  name
+    .slice(0, limits.eventNameLength - COPY.length)
+    // Half of an emoji that the cut went through.
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
+
+/** The shop address stays behind: it sells the original's tickets. */
+export const copiedValues = (event) => ({
+  ...savedValues(event),
+  name: shortened(event.name) + COPY,
+  startsAt: '',
+  endsAt: '',
+  shopUrl: '',
+});
+
+/** The form's cast values as the server takes them. */
+export const detailsOf = (values, saved) => ({
+  name: values.name,
+  venue: values.venue,
+  description: values.description,
+  timezone: values.timezone,
+  startsAt: instantOf('startsAt', values, saved).instant,
+  endsAt: instantOf('endsAt', values, saved).instant,
+  capacity: values.capacity,
+  shopUrl: values.shopUrl || null,
+});

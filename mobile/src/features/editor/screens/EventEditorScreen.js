@@ -1,0 +1,40 @@
+import { membershipsAs, useProfile } from '../../../api/profileApi';
+import { EmptyState, FormScreen, QueryView } from '../../../components';
+import EventForm from '../components/EventForm';
+import { useEventToEditQuery } from '../editorApi';
+
+const NotAllowed = () => (
+  <EmptyState
+    icon="lock-outline"
+    title="For organizers and promoters"
+    message="Ask your organizer to create or change an event."
+  />
+);
+
+const NewEvent = () => {
+  const memberships = membershipsAs(useProfile(), 'organizer', 'promoter');
+  return (
+    <FormScreen title="New event">
+      {memberships.length > 0 ? <EventForm memberships={memberships} /> : <NotAllowed />}
+    </FormScreen>
+  );
+};
+
+const StoredEvent = ({ id, copying }) => (
+  <FormScreen title={copying ? 'Duplicate event' : 'Edit event'}>
+    <QueryView query={useEventToEditQuery(id)} skeleton={[72, 72, 72, 72, 72]}>
+      {(event) => {
+        if (event.role === 'seller') return <NotAllowed />;
+        return copying ? <EventForm original={event} /> : <EventForm saved={event} />;
+      }}
+    </QueryView>
+  </FormScreen>
+);
+
+const EventEditorScreen = ({ route }) => {
+  const { eventId, duplicateOf } = route.params ?? {};
+  const id = duplicateOf ?? eventId;
+  return id ? <StoredEvent key={id} id={id} copying={!!duplicateOf} /> : <NewEvent />;
+};
+
+export default EventEditorScreen;

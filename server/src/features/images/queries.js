@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { invalidField, oneRow } from '../../http/errors.js';
+
+const pathOf = (eventId, id) => `/events/${eventId}/images/${id}`;
+const IMAGE_PATH = /^\/events\/([\da-f-]{36})\/images\/([\da-f-]{36})$/;
+
+export async function readImage(query, eventId, id) {
+  const text = 'select jpeg from app.event_images where event_id = $1 and id = $2';
+  return oneRow(await query(text, [eventId, id]), 'Image').jpeg;
+}
+
+async function addImage(query, event, jpeg) {
+  const id = randomUUID();
+  await query(
+    'insert into app.event_images (organization_id, event_id, id, jpeg) values ($1, $2, $3, $4)',
+    [event.organizationId, event.id, id, jpeg],
+  );
+  return id;
+}
+
+/** A copy keeps its id, so naming the same path again copies nothing. */
+async function keepImage(query, event, path) {
+  const [, sourceId, id] = IMAGE_PATH.exec(path) ?? [];
+  await query(
+    `insert into app.event_images (organization_id, event_id, id, jpeg)
+     select organization_id, $1::uuid, id, jpeg from app.event_images
+     where organization_id = $2 and event_id = $3 and id = $4 on conflict do nothing`,
+    [event.id, event.organizationId, sourceId, id],
+  );
+  const held = 'select id from app.event_images where event_id = $1 and id = $2';
+  const { rows } = await query(held, [event.id, id]);
+  if (!rows.length) {
+    throw invalidField('images', 'One of these images no longer exists. Remove it and save again');
+  }
+  return id;
+}
+
+/** Makes `images`, each a `{jpeg}` or a stored image's `{path}`, the event's only ones. */
+export async function replaceImages(query, event, images) {
+  await query('select id from app.events where id = $1 for no key update', [event.id]);
+  const ids = new Set();
+  for (const { jpeg, path } of images) {
+    ids.add(await (jpeg ? addImage(query, event, jpeg) : keepImage(query, event, path)));
+  }
+  const imagePaths = [...ids].map((id) => pathOf(event.id, id));
+  await query('delete from app.event_images where event_id = $1 and id <> all($2::uuid[])', [
+    event.id,
+    [...ids],
+  ]);
+  await query('update app.events set image_paths = $2 where id = $1', [event.id, imagePaths]);
+  return { imagePaths };
+}
+
+export async function copyImages(query, originalId, event) {
+  const { rows } = await query('select unnest(image_paths) as path from app.events where id = $1', [
+    originalId,
+  ]);
+  await replaceImages(query, event, rows);
+}

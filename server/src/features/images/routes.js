@@ -1,0 +1,58 @@
+import { limits } from '#core/limits';
+import { invalidField } from '../../http/errors.js';
+import { described, idParams, listOf, object, string, text, uuid } from '../../http/schemas.js';
+import { findManagedEvent } from '../events/event.js';
+import { cleanImage } from './clean.js';
+import { readImage, replaceImages } from './queries.js';
+
+// Base64 adds a third, and the rest is room for the JSON around it.
+const BODY_BYTES = limits.eventImages * limits.imageBytes * 1.5;
+
+const image = object(
+  {},
+  {
+    path: described(text(200), 'A stored image to keep, or to copy from another event'),
+    data: described(string, 'A new JPEG, PNG or WebP picture in base64, up to 3 MB'),
+  },
+);
+
+async function prepare({ path, data }, position) {
+  if ((path === undefined) === (data === undefined)) {
+    throw invalidField('images', `Image ${position} needs either a path or data`);
+  }
+  return path ? { path } : { jpeg: await cleanImage(data, position) };
+}
+
+async function setImages(request) {
+  const event = await request.asMember(({ query }) => findManagedEvent(query, request.params.id));
+  // Outside the transaction, so that no sale waits for a picture to be decoded.
+  const images = [];
+  for (const sent of request.body.images) images.push(await prepare(sent, images.length + 1));
+  return request.asMember(({ query }) => replaceImages(query, event, images));
+}
+
+export default async function imageRoutes(app) {
+  app.put('/events/:id/images', {
+    bodyLimit: BODY_BYTES,
+    schema: {
+      summary: "Replace an event's images, all or nothing. The first is its cover",
+      params: idParams,
+      body: object({ images: listOf(image, { maxItems: limits.eventImages }) }),
+      response: { 200: object({ imagePaths: listOf(string) }) },
+    },
+    handler: setImages,
+  });
+
+  app.get('/events/:id/images/:imageId', {
+    schema: {
+      summary: 'An image, for those who can see its event',
+      params: object({ id: uuid, imageId: uuid }),
+      response: { 200: { description: 'A JPEG', content: { 'image/jpeg': { schema: string } } } },
+    },
+    async handler(request, reply) {
+      const { id, imageId } = request.params;
+      const jpeg = await request.asMember(({ query }) => readImage(query, id, imageId));
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  });
+}
