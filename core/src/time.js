@@ -6,8 +6,11 @@ export const DAY = 24 * HOUR;
 
 const WALL_CLOCK = 'YYYY-MM-DDTHH:mm';
 
-/** Every IANA zone name, for a picker. */
-export const zoneNames = () => moment.tz.names();
+// PostgreSQL reads these names as abbreviations, with no summer time.
+const AMBIGUOUS_ZONES = ['CET', 'EET', 'MET', 'WET'];
+
+/** The IANA zone names that an event or organization may have. */
+export const zoneNames = () => moment.tz.names().filter((name) => !AMBIGUOUS_ZONES.includes(name));
 
 /** " europe/madrid " → "Europe/Madrid"; null if there is no such zone. */
 export function canonicalZone(text) {
