@@ -27,7 +27,7 @@ test('ages are in minutes for an hour, and never negative', () => {
 test('zones are found in any spelling', () => {
   assert.equal(time.canonicalZone(' america/new york '), 'America/New_York');
   assert.equal(time.canonicalZone('utc'), 'UTC');
-  for (const text of ['Madrid', '', '+02:00', '__proto__']) {
+  for (const text of ['Madrid', '', '+02:00', '__proto__', 'CET']) {
     assert.equal(time.canonicalZone(text), null);
   }
 });
