@@ -23,7 +23,7 @@ const NO_SALES = {
 };
 const CHARACTER_WIDTH = 8;
 // The margins, icon, name, share and chevron of a row.
-const WIDTH_BESIDE_FIGURES = 232;
+const WIDTH_BESIDE_FIGURES = 240;
 
 const ChannelSplit = ({ event, now, onOpen }) => {
   const [measure, setMeasure] = useState('sold');

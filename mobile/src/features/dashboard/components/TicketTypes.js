@@ -1,5 +1,5 @@
 import { typeAvailability } from '@event-sales/core/availability';
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 
 import { Card, SectionHead } from '../../../components';
 import { describe } from '../measures';
@@ -12,7 +12,7 @@ const seatsView = (type, event) => {
   const counts = type.capacity === null ? [type.sold] : [type.sold, type.capacity];
   return {
     note,
-    figure: counts.map(formatCount).join('/'),
+    figure: `${counts.map(formatCount).join('/')} sold`,
     max: type.capacity ?? type.sold + left,
     label: `${type.name}: ${counts.map(formatCount).join(' of ')} sold, ${note}`,
   };
@@ -21,7 +21,7 @@ const seatsView = (type, event) => {
 /** As a part of one channel's or one seller's sales, which say nothing of seats left. */
 const partView = (type, figures) => ({
   note: formatMoney(type.revenueCents, figures),
-  figure: formatCount(type.sold),
+  figure: formatTickets(type.sold),
   max: figures.sold,
   tone: figures.channel,
   label: `${type.name}: ${describe(type, figures)}`,

@@ -7,12 +7,15 @@ import { inline, space } from '../../../theme';
 import { MEASURES, describe, formatMeasure } from '../measures';
 import TrendLine from './TrendLine';
 
+// With fewer steps, the nearest point may lie visibly off the middle.
+const FEWEST_FOR_MIDDLE_TICK = 12;
+
 const Chart = ({ figures, points, measure }) => {
   const [scrubbed, setScrubbed] = useState(null);
   const last = points.length - 1;
   const selected = Math.min(scrubbed ?? last, last);
   const when = pointLabel(points[selected].at, figures);
-  const ticks = last > 1 && last % 2 === 0 ? [0, last / 2, last] : [0, last];
+  const ticks = last >= FEWEST_FOR_MIDDLE_TICK ? [0, Math.round(last / 2), last] : [0, last];
 
   return (
     <>
