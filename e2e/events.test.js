@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core/time';
+import { until } from '../server/test/support/until.js';
 import { createOrganization, fromNow } from '../server/test/support/world.js';
 import { useApp } from './support/app.js';
 
@@ -63,4 +64,42 @@ test('a seller sees only assigned events, and only their own sales', async () =>
   await phone.screenshot('events-seller');
   assert.equal(await phone.text('Private Party').count(), 0);
   assert.equal(await phone.role('button', 'New event').count(), 0);
+});
+
+test('with only past events, Upcoming does not claim that there are none', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  await createEvent({ status: 'draft', startsAt: fromNow(-2 * DAY), endsAt: fromNow(-DAY) });
+  const phone = await openPhone(organizer);
+  await phone.sees('No upcoming events');
+});
+
+test('a row of the second page is live too', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  for (let count = 0; count < 50; count += 1) {
+    await createEvent({ status: 'draft', ticketTypes: [] });
+  }
+  const nextMonth = { startsAt: fromNow(30 * DAY), endsAt: fromNow(31 * DAY) };
+  const name = 'Closing party '.repeat(8).trim();
+  const last = await createEvent({ name, ...nextMonth });
+  const phone = await openPhone(organizer);
+  await phone.text('Draft').first().hover();
+  await until(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    return phone.text(name).count();
+  });
+  await last.sell({ quantity: 7 });
+  await phone.sees('7/100');
+  await phone.page.mouse.wheel(0, 2000);
+  await phone.screenshot('events-long');
+});
+
+test('an edit still shows when the first fetch after it fails', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  const event = await createEvent();
+  const phone = await openPhone(organizer);
+  await event.sell();
+  await phone.sees('1/100');
+  await phone.page.route(/\/events\?/, (route) => route.fulfill({ status: 500 }), { times: 2 });
+  await organizer.ok.patch(`/events/${event.id}`, { capacity: 120 });
+  await phone.sees('1/120');
 });

@@ -13,6 +13,9 @@ const eventsApi = liveApi.injectEndpoints({
   }),
 });
 
+export const useHasPastEvents = () =>
+  itemsOf(eventsApi.useEventListInfiniteQuery('past').data).length > 0;
+
 const LIST = {
   endpoint: eventsApi.endpoints.eventList,
   merge: mergeEvent,

@@ -3,9 +3,11 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import { api } from '../../api/api';
+import { isRefusal, isUnreachable } from '../../api/errors';
 import { feed } from './feed';
 
 const BETWEEN_FETCHES_MS = 500;
+const AFTER_FAILURE_MS = 3000;
 
 const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, arg) => {
   let isWanted = false;
@@ -21,8 +23,14 @@ const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, a
       await dispatch(api.util.getRunningQueryThunk(endpoint.name, arg));
       isWanted = false;
       if (!isActive) break;
-      await dispatch(endpoint.initiate(arg, { subscribe: false, forceRefetch: true }));
-      if (isWanted) await new Promise((resolve) => setTimeout(resolve, BETWEEN_FETCHES_MS));
+      const { error } = await dispatch(
+        endpoint.initiate(arg, { subscribe: false, forceRefetch: true }),
+      );
+      // An unreachable server shows the banner, and its return fetches everything again.
+      const failed = !!error && !isRefusal(error) && !isUnreachable(error);
+      isWanted ||= failed;
+      const pause = failed ? AFTER_FAILURE_MS : BETWEEN_FETCHES_MS;
+      if (isWanted) await new Promise((resolve) => setTimeout(resolve, pause));
     }
     isFetching = false;
   };

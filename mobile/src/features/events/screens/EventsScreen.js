@@ -4,7 +4,7 @@ import { membershipsAs, useProfile } from '../../../api/profileApi';
 import { EmptyState, IconButton, PagedList, Screen, Segment } from '../../../components';
 import { useOffline } from '../../../store/connectionSlice';
 import EventRow from '../components/EventRow';
-import { useLiveEvents } from '../eventsApi';
+import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -12,17 +12,18 @@ const PERIODS = [
 ];
 const SKELETON = [98, 98, 98, 98];
 
-const NoEvents = ({ when, create }) => {
-  if (when === 'past') {
-    return (
-      <EmptyState icon="history" title="No past events" message="Events move here once they end." />
-    );
-  }
+const NO_PAST_EVENTS = (
+  <EmptyState icon="history" title="No past events" message="Events move here once they end." />
+);
+
+const NoUpcomingEvents = ({ create }) => {
+  const hasPast = useHasPastEvents();
+  const advice = `Create your ${hasPast ? 'next' : 'first'} event.`;
   return (
     <EmptyState
       icon="calendar-star"
-      title="No events yet"
-      message={create ? 'Create your first event.' : 'Ask your organizer to assign you to one.'}
+      title={hasPast ? 'No upcoming events' : 'No events yet'}
+      message={create ? advice : 'Ask your organizer to assign you to one.'}
       action={create && { ...create, label: 'Create event' }}
     />
   );
@@ -49,7 +50,7 @@ const EventsScreen = ({ navigation }) => {
         header={
           <Segment label="Events to show" options={PERIODS} value={when} onChange={setWhen} />
         }
-        empty={<NoEvents when={when} create={create} />}
+        empty={when === 'past' ? NO_PAST_EVENTS : <NoUpcomingEvents create={create} />}
         renderItem={({ item }) => (
           <EventRow
             event={item}
