@@ -30,7 +30,12 @@ async function openOrder({ quota, ...details } = {}) {
 const clipboardOf = ({ page }) => page.evaluate(() => navigator.clipboard.readText());
 
 test('a double tap makes one set, whose codes can be shared then and later', async () => {
-  const { phone, codes } = await openOrder({ quota: 5 });
+  const { phone, codes } = await openOrder({
+    quota: 5,
+    venue: 'Sala Norte',
+    startsAt: '2099-01-16T22:30Z',
+    endsAt: '2099-01-17T05:00Z',
+  });
   await phone.sees('€30.00');
   await phone.assertAccessible();
   await phone.screenshot('generate');
@@ -42,7 +47,13 @@ test('a double tap makes one set, whose codes can be shared then and later', asy
 
   await phone.tap('Share');
   await phone.sees('Copied');
-  assert.ok((await clipboardOf(phone)).endsWith(`General · Inés Soto\n\n${made.join('\n')}`));
+  assert.deepEqual((await clipboardOf(phone)).split('\n'), [
+    'Noche Eléctrica',
+    'Fri 16 Jan 2099, 23:30 · Sala Norte',
+    'General · Inés Soto',
+    '',
+    ...made,
+  ]);
 
   await phone.tap('Generated tickets');
   await phone.tap(`Copy ticket ${made[1]}`);

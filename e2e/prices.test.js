@@ -14,11 +14,18 @@ async function openPrices(details, browser) {
 }
 
 test('an event can go on sale once General is added at €15', async () => {
-  const { organizer, event, phone } = await openPrices({ status: 'draft', ticketTypes: [] });
-  const putOnSale = () => organizer.patch(`/events/${event.id}`, { status: 'on_sale' });
-  await phone.sees('No ticket types yet');
-  assert.equal((await putOnSale()).status, 409);
+  const { organizer, createEvent } = await createOrganization(server);
+  const event = await createEvent({ status: 'draft', ticketTypes: [] });
+  const phone = await openPhone(organizer, { path: `events/${event.id}` });
+  const putOnSale = async () => {
+    await phone.tap('Options');
+    await phone.role('dialog').getByRole('button', { name: 'Put on sale' }).click();
+  };
+  await putOnSale();
+  await phone.sees('Add an active ticket type before going on sale');
 
+  await phone.tap('Set prices');
+  await phone.sees('No ticket types yet');
   await phone.tap('Add ticket type');
   await phone.fill({ Name: 'General', 'Price (EUR)': '1.500' });
   await phone.tap('Save');
@@ -30,7 +37,10 @@ test('an event can go on sale once General is added at €15', async () => {
   await phone.lacks('New ticket type');
   await phone.screenshot('prices');
   await phone.assertAccessible();
-  assert.equal((await putOnSale()).status, 200);
+
+  await phone.tap('Back');
+  await putOnSale();
+  await phone.sees('Now on sale');
 });
 
 test('editing a type keeps its capacity above its sales, and a price set meanwhile', async () => {

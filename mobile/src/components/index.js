@@ -1,6 +1,7 @@
 export { default as Avatar } from './Avatar';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
+export { default as CopyableCode } from './CopyableCode';
 export { default as DateTimeField } from './DateTimeField';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';

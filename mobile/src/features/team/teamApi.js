@@ -7,7 +7,7 @@ const invalidatesTags = (_result, error) => (error ? [] : ['Team']);
 const assignmentUrl = ({ membershipId, eventId }) =>
   `/memberships/${membershipId}/assignments/${eventId}`;
 
-export const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team'] }).injectEndpoints({
+export const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team', 'Tickets'] }).injectEndpoints({
   endpoints: (build) => {
     const list = (request) => build.infiniteQuery({ ...paged(request), providesTags });
     const change = (query) => build.mutation({ query, invalidatesTags });
@@ -39,7 +39,10 @@ export const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team'] }).injectEnd
         data: { quota },
       })),
       unassignMember: change((ids) => ({ method: 'DELETE', url: assignmentUrl(ids) })),
-      voidMemberTicket: change((id) => ({ method: 'POST', url: `/tickets/${id}/void` })),
+      voidMemberTicket: build.mutation({
+        query: (id) => ({ method: 'POST', url: `/tickets/${id}/void` }),
+        invalidatesTags: ['Team', 'Tickets'],
+      }),
     };
   },
 });

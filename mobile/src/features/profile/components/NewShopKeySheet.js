@@ -1,9 +1,16 @@
 import { object } from 'yup';
 
-import { Button, Notice, Sheet, SubmitButton, TextField, useSubmitForm } from '../../../components';
+import {
+  Button,
+  CopyableCode,
+  Notice,
+  Sheet,
+  SubmitButton,
+  TextField,
+  useSubmitForm,
+} from '../../../components';
 import { requiredText } from '../../../utils/rules';
 import { useCreateShopKeyMutation } from '../accountApi';
-import CopyableCode from './CopyableCode';
 
 const schema = object({ name: requiredText('Give the key a name') });
 

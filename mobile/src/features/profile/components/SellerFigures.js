@@ -3,11 +3,19 @@ import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
 import { itemsOf } from '../../../api/paging';
-import { Button, Card, ProgressBar, QueryView, SectionHead, Text, Tile } from '../../../components';
+import {
+  Button,
+  Card,
+  CopyableCode,
+  ProgressBar,
+  QueryView,
+  SectionHead,
+  Text,
+  Tile,
+} from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { space } from '../../../theme';
 import { useMyEventsInfiniteQuery, useMyTotalsQuery } from '../accountApi';
-import CopyableCode from './CopyableCode';
 
 const quotaWords = ({ assigned, generated, quotaInForce }) => {
   const used = formatCount(generated);

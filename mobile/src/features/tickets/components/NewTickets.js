@@ -1,6 +1,5 @@
 import { formatCount } from '@event-sales/core/money';
-import { Button, Notice } from '../../../components';
-import CopyableCode from '../../profile/components/CopyableCode';
+import { Button, CopyableCode, Notice } from '../../../components';
 import { copyCodes, shareCodes } from '../sharing';
 
 const NewTickets = ({ event, made: { codes, ...ticket }, onMore }) => {

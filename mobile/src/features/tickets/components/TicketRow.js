@@ -3,7 +3,7 @@ import { Pill, Row } from '../../../components';
 import { channelLooks } from '../../../theme';
 import { typeLabel } from '../sharing';
 
-const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Void', tone: 'muted' } };
+const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Voided', tone: 'muted' } };
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 

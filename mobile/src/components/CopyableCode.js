@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { attempt, IconButton, Text } from '../../../components';
-import { copyText } from '../../../services/clipboard';
-import { colors, inline, outline, radius, space } from '../../../theme';
+import { copyText } from '../services/clipboard';
+import { colors, inline, outline, radius, space } from '../theme';
+import { attempt } from './attempt';
+import IconButton from './IconButton';
+import Text from './Text';
 
 const CopyableCode = ({ name, code, variant = 'figure' }) => (
   <View style={styles.box}>
