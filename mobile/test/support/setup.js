@@ -5,6 +5,7 @@ import { NativeModules } from 'react-native';
 import { files } from './mocks/fs';
 import { entries } from './mocks/keychain';
 import { SalesWidget } from './mocks/salesWidget';
+import { PhoneWebSocket } from './mocks/webSocket';
 import { resetPhone } from './phone';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fs'));
@@ -41,6 +42,7 @@ jest.mock('react-native-image-crop-picker', () => ({
 }));
 
 NativeModules.SalesWidget = SalesWidget;
+global.WebSocket = PhoneWebSocket;
 
 configure({ asyncUtilTimeout: 20_000 });
 
