@@ -1,23 +1,28 @@
 import { limits } from '@event-sales/core/limits';
-import ImagePicker from 'react-native-image-crop-picker';
+import ImageCropper from 'react-native-image-crop-picker';
+import { launchImageLibrary } from 'react-native-image-picker';
 
-/** Lets the person choose and crop a photo. Gives a compressed square as a data URI, or null. */
+const crop = (path) =>
+  ImageCropper.openCropper({
+    path,
+    mediaType: 'photo',
+    width: limits.imageEdge,
+    height: limits.imageEdge,
+    compressImageQuality: 0.8,
+    forceJpg: true,
+    includeBase64: true,
+  });
+
+/**
+ * Lets the person choose and crop a photo. Gives a compressed square as a data URI, or null if
+ * they cancel. The error has `denied` when the app may not read photos.
+ */
 export const pickPhoto = async () => {
-  try {
-    const { mime, data } = await ImagePicker.openPicker({
-      mediaType: 'photo',
-      cropping: true,
-      width: limits.imageEdge,
-      height: limits.imageEdge,
-      compressImageQuality: 0.8,
-      forceJpg: true,
-      includeBase64: true,
-      writeTempFile: false,
-    });
-    return `data:${mime};base64,${data}`;
-  } catch (error) {
-    if (error.code === 'E_PICKER_CANCELLED') return null;
-    const denied = error.code === 'E_NO_LIBRARY_PERMISSION';
-    throw Object.assign(error, { denied });
-  }
+  const { didCancel, errorCode, assets } = await launchImageLibrary({ mediaType: 'photo' });
+  if (didCancel) return null;
+  if (errorCode) throw Object.assign(new Error(errorCode), { denied: errorCode === 'permission' });
+  return crop(assets[0].uri).then(
+    ({ mime, data }) => `data:${mime};base64,${data}`,
+    (error) => (error.code === 'E_PICKER_CANCELLED' ? null : Promise.reject(error)),
+  );
 };

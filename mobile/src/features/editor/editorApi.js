@@ -7,12 +7,10 @@ const invalidatesTags = (_result, error, { id }) =>
 
 const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).injectEndpoints({
   endpoints: (build) => {
-    // Dropped with the editor, so that a form never starts from an old copy.
-    const fresh = (query) => build.query({ query, keepUnusedDataFor: 0 });
     const change = (query) => build.mutation({ query, invalidatesTags });
     return {
-      eventToEdit: fresh((id) => `/events/${id}`),
-      typesToCopy: fresh((id) => `/events/${id}/ticket-types`),
+      // Dropped with the editor, so that a form never starts from an old copy.
+      eventToEdit: build.query({ query: (id) => `/events/${id}`, keepUnusedDataFor: 0 }),
       createEvent: change((data) => ({ method: 'POST', url: '/events', data })),
       editEvent: change(({ id, ...data }) => ({ method: 'PATCH', url: `/events/${id}`, data })),
       setEventImages: change(({ id, ...data }) => ({
@@ -30,5 +28,4 @@ export const {
   useEditEventMutation,
   useEventToEditQuery,
   useSetEventImagesMutation,
-  useTypesToCopyQuery,
 } = editorApi;

@@ -1,10 +1,10 @@
 import { formatMoney } from '@event-sales/core/money';
 
 import { QueryView, Row, RowGroup } from '../../../components';
-import { useTypesToCopyQuery } from '../editorApi';
+import { useTicketTypes } from '../../prices/pricesApi';
 
 const CopiedTypes = ({ original }) => (
-  <QueryView query={useTypesToCopyQuery(original.id)} skeleton={[64]}>
+  <QueryView query={useTicketTypes(original.id)} skeleton={[64]}>
     {({ items }) =>
       items.length > 0 && (
         <RowGroup title="Ticket types to copy">
