@@ -1,1 +1,14 @@
-export default {};
+import { notifications } from '../../services/notifications';
+import AlertFeed from './AlertFeed';
+import alerts from './alertsSlice';
+import FollowingScreen from './screens/FollowingScreen';
+
+export default {
+  screens: [
+    { name: 'Following', tab: 'Profile', path: 'profile/following', component: FollowingScreen },
+  ],
+  reducers: { alerts },
+  keptSlices: ['alerts'],
+  whileSignedIn: [AlertFeed],
+  onSignOut: [notifications.clear],
+};

@@ -1,0 +1,92 @@
+import { pace, serverNow } from '@event-sales/core/pace';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useProfile, useUpdateProfileMutation } from '../../api/profileApi';
+import { useForeground } from '../../services/foreground';
+import { openInTab } from '../../services/navigation';
+import { notifications } from '../../services/notifications';
+import { useOffline } from '../../store/connectionSlice';
+import { useLiveChanges, useLiveDashboard } from '../live/hooks';
+import { changesHeard, permissionRead, unfollowed } from './alertsSlice';
+import { createAnnouncer } from './announcer';
+import { createLocalPushGateway } from './pushGateway';
+import { useAlertsOn } from './useAlertSetting';
+import { useMissedSales } from './useMissedSales';
+
+const show = (alert) =>
+  notifications.show(alert).catch((error) => console.warn(`Alert: ${error.message}`));
+
+const openDashboard = (eventId) => openInTab('Events', 'Dashboard', { eventId });
+
+/** The gateway, registered while alerts are on, with its token saved to the profile. */
+const usePushGateway = (on) => {
+  const [gateway] = useState(createLocalPushGateway);
+  const [save] = useUpdateProfileMutation();
+  const tokenMissing = !useProfile()?.pushToken;
+  const offline = useOffline();
+  useEffect(() => {
+    if (!on) {
+      gateway.unregister();
+      return;
+    }
+    gateway.register().then((pushToken) => tokenMissing && !offline && save({ pushToken }));
+  }, [gateway, offline, on, save, tokenMissing]);
+  return gateway;
+};
+
+const EventAlerts = ({ eventId, gateway, on }) => {
+  const dispatch = useDispatch();
+  const [announcer] = useState(() => createAnnouncer(show));
+  const query = useLiveDashboard(eventId);
+  const event = query.currentData;
+
+  useEffect(() => gateway.onMessage(announcer.sale), [announcer, gateway]);
+  useEffect(() => announcer.stop, [announcer]);
+
+  // A sale can arrive before the dashboard, which gives the event's name and currency.
+  const waiting = useRef([]);
+  const deliver = () => {
+    if (event) gateway.deliver(waiting.current.splice(0), event);
+  };
+  useEffect(deliver);
+  useLiveChanges(eventId, (changes) => {
+    dispatch(changesHeard(changes));
+    waiting.current.push(...changes);
+    deliver();
+  });
+
+  const onMissed = useCallback(
+    (dashboard, missed, wasAway) => {
+      if (!on) return;
+      // A large batch comes with no messages. More than was sold lately is imported history.
+      const lately = pace(dashboard, serverNow(dashboard)).last15Minutes;
+      if (wasAway) announcer.away(dashboard, missed);
+      else if (missed.sold <= lately.sold) announcer.fold(dashboard, missed);
+    },
+    [announcer, on],
+  );
+  useMissedSales(query, onMissed);
+  return null;
+};
+
+/** Draws nothing: it alerts of the followed event's sales, whichever screen is open. */
+const AlertFeed = () => {
+  const dispatch = useDispatch();
+  const eventId = useProfile()?.followedEventId;
+  const foreground = useForeground();
+  const on = useAlertsOn();
+  const gateway = usePushGateway(on);
+
+  useEffect(() => notifications.onPress(openDashboard), []);
+  useEffect(() => {
+    if (foreground) notifications.permission().then((now) => dispatch(permissionRead(now)));
+  }, [dispatch, foreground]);
+  useEffect(() => {
+    if (eventId === null) dispatch(unfollowed());
+  }, [dispatch, eventId]);
+
+  return eventId ? <EventAlerts key={eventId} eventId={eventId} gateway={gateway} on={on} /> : null;
+};
+
+export default AlertFeed;

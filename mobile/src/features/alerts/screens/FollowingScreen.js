@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import {
+  OfflineNote,
+  PickerSheet,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHead,
+  Text,
+} from '../../../components';
+import { openInTab } from '../../../services/navigation';
+import { widget } from '../../../services/widget';
+import { useLiveDashboard } from '../../live/hooks';
+import { useEventOptions } from '../../statistics/useEventOptions';
+import WidgetPreview from '../components/WidgetPreview';
+import { useFollowing } from '../useFollowing';
+
+const FollowingScreen = () => {
+  const { followedId, disabled, follow } = useFollowing();
+  const query = useLiveDashboard(followedId);
+  const [choosing, setChoosing] = useState(false);
+  const options = useEventOptions(choosing);
+  return (
+    <Screen title="Following">
+      <SectionHead title="Your widget" icon="widgets" />
+      {followedId ? (
+        <QueryView query={query} skeleton={[160]}>
+          {(event) => <WidgetPreview event={event} />}
+        </QueryView>
+      ) : (
+        <WidgetPreview />
+      )}
+      <Text variant="detail" tone="muted">
+        {widget.isOffered
+          ? 'To add it, touch and hold your home screen and choose Event Sales among the widgets.'
+          : 'The widget comes with the Android and iPhone apps.'}
+      </Text>
+      <RowGroup>
+        <Row
+          icon="calendar-star"
+          title={followedId ? 'Follow another event' : 'Choose an event'}
+          subtitle="The widget and alerts follow one event at a time"
+          disabled={disabled}
+          onPress={() => setChoosing(true)}
+        />
+        {!!followedId && (
+          <Row
+            icon="chart-line"
+            title="Open its dashboard"
+            onPress={() => openInTab('Events', 'Dashboard', { eventId: followedId })}
+          />
+        )}
+        {!!followedId && (
+          <Row
+            icon="bell-off"
+            tone="error"
+            title="Stop following"
+            chevron={false}
+            disabled={disabled}
+            onPress={() => follow(null)}
+          />
+        )}
+      </RowGroup>
+      <OfflineNote />
+      <PickerSheet
+        visible={choosing}
+        title="Event to follow"
+        options={options}
+        value={followedId}
+        onChange={follow}
+        onClose={() => setChoosing(false)}
+      />
+    </Screen>
+  );
+};
+
+export default FollowingScreen;

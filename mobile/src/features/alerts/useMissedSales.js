@@ -1,0 +1,39 @@
+import { useEffect, useRef } from 'react';
+import { useStore } from 'react-redux';
+
+import { useForeground } from '../../services/foreground';
+import { useLiveStatus } from '../live/hooks';
+import { caughtUp, selectHeard } from './alertsSlice';
+
+// A reply can overtake the message of a sale that it counts.
+const SETTLE_MS = 1000;
+
+/** Calls `onMissed(event, figures, wasAway)` with what the dashboard counts and no message told. */
+export const useMissedSales = ({ currentData: event, isFetching, isError }, onMissed) => {
+  const store = useStore();
+  const foreground = useForeground();
+  const listening = useLiveStatus() === 'live' && foreground;
+  const wasAway = useRef(true);
+
+  useEffect(() => {
+    if (!listening) wasAway.current = true;
+    if (!listening || !event || isFetching || isError) return undefined;
+
+    const readHeard = () => selectHeard(store.getState());
+    if (readHeard()?.id !== event.id || readHeard().ownSales !== event.ownSales) {
+      store.dispatch(caughtUp(event));
+    }
+    const timer = setTimeout(() => {
+      const heard = readHeard();
+      if (!heard || event.seq < heard.seq) return;
+      const missed = {
+        sold: event.sold - heard.sold,
+        revenueCents: event.revenueCents - heard.revenueCents,
+      };
+      store.dispatch(caughtUp(event));
+      if (missed.sold > 0) onMissed(event, missed, wasAway.current);
+      wasAway.current = false;
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [event, isError, isFetching, listening, onMissed, store]);
+};

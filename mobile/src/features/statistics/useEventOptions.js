@@ -1,0 +1,23 @@
+import { formatDateTime } from '@event-sales/core/time';
+import { useEffect, useMemo } from 'react';
+
+import { itemsOf } from '../../api/paging';
+import { useEventChoicesInfiniteQuery } from './statisticsApi';
+
+const optionOf = (event) => ({
+  value: event.id,
+  label: event.name,
+  detail: `${formatDateTime(event.startsAt, event.timezone)} · ${event.organizationName}`,
+});
+
+/** The person's events as the options of a `PickerSheet`. */
+export const useEventOptions = (open) => {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useEventChoicesInfiniteQuery();
+
+  // The sheet searches only what it has been given, so it is given every page.
+  useEffect(() => {
+    if (open && hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [open, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return useMemo(() => itemsOf(data).map(optionOf), [data]);
+};

@@ -1,0 +1,9 @@
+import { hideToast, toast } from '../components/overlays/overlayState';
+
+/** Alerts come only while the page is in view, so it shows them itself and needs no permission. */
+export const notifications = {
+  permission: async () => 'granted',
+  show: async ({ body }) => toast(body),
+  clear: hideToast,
+  onPress: () => () => {},
+};
