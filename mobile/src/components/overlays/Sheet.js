@@ -60,7 +60,8 @@ const Sheet = ({ visible, title, onClose, onClosed, dirty, scroll = true, childr
           )}
         </View>
       </KeyboardAvoidingView>
-      <OverlayHost overSheet />
+      {/* A closing sheet hosts nothing, or a dialog would remount under the finger as it goes. */}
+      {visible && <OverlayHost overSheet />}
     </Modal>
   );
 };
