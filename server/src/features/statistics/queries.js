@@ -18,16 +18,17 @@ export async function readBars(query, scope, period) {
 }
 
 // Whole days, then the last day's whole hours, then the last hour's minutes.
+// The grains are cast in the list: under row security, a cast in the condition loses the index.
 async function readRange(query, { id, audience, timezone }, { from, lastMidnight, to }) {
   const { rows } = await query({
     name: 'statistics-range',
     text: `select ${SUMS} from (values
-             ('day', $3::timestamptz, $4::timestamptz),
-             ('hour', $4, date_trunc('hour', $5::timestamptz, $6)),
-             ('minute', date_trunc('hour', $5, $6), $5)
+             ('day'::app.grain, $3::timestamptz, $4::timestamptz),
+             ('hour'::app.grain, $4, date_trunc('hour', $5::timestamptz, $6)),
+             ('minute'::app.grain, date_trunc('hour', $5, $6), $5)
            ) part (grain, since, until), lateral (
              select sum(sold) as sold, sum(revenue_cents) as revenue_cents from app.sales_buckets
-             where event_id = $1 and audience = $2 and grain = part.grain::app.grain
+             where event_id = $1 and audience = $2 and grain = part.grain
                and starts_at >= part.since and starts_at < part.until
            ) sums`,
     values: [id, audience, from, lastMidnight, to, timezone],
