@@ -23,15 +23,14 @@ const openDashboard = (eventId) => openInTab('Events', 'Dashboard', { eventId })
 const usePushGateway = (on) => {
   const [gateway] = useState(createLocalPushGateway);
   const [save] = useUpdateProfileMutation();
-  const tokenMissing = !useProfile()?.pushToken;
   const offline = useOffline();
   useEffect(() => {
     if (!on) {
       gateway.unregister();
       return;
     }
-    gateway.register().then((pushToken) => tokenMissing && !offline && save({ pushToken }));
-  }, [gateway, offline, on, save, tokenMissing]);
+    gateway.register().then((pushToken) => !offline && save({ pushToken }));
+  }, [gateway, offline, on, save]);
   return gateway;
 };
 
