@@ -37,7 +37,13 @@ const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {
 
 const styles = StyleSheet.create({
   row: { ...inline, gap: space.sm, minHeight: size.control, paddingVertical: space.xs },
-  figures: { ...inline, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
+  figures: {
+    ...inline,
+    flex: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   pair: { ...inline, gap: space.lg },
   stack: { alignItems: 'flex-end', flexGrow: 1 },
   share: { minWidth: 30 },
