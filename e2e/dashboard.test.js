@@ -124,3 +124,13 @@ test('the line reads out the point under a finger, and a slice opens its channel
     .click({ position: { x: 74, y: 8 } });
   await hears(phone, 'Online', 'heading');
 });
+
+test('yen show no decimals, and an all-free event still splits by tickets', async () => {
+  const { organizer, createEvent } = await createOrganization(server, { currency: 'JPY' });
+  const event = await createEvent();
+  await event.generate(organizer, { kind: 'invitation', quantity: 3 });
+  const phone = await openDashboard(organizer, event);
+  await hears(phone, 'Guests: 3 tickets, ¥0, 100%', 'button');
+  await event.sell();
+  await hears(phone, 'Revenue: ¥1,500');
+});
