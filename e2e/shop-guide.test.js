@@ -3,10 +3,10 @@ import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
-import { useTestServer } from './support/server.js';
-import { createOrganization } from './support/world.js';
+import { useTestServer } from '../server/test/support/server.js';
+import { createOrganization } from '../server/test/support/world.js';
 
-const guide = readFileSync(new URL('../../docs/shop.md', import.meta.url), 'utf8');
+const guide = readFileSync(new URL('../docs/shop.md', import.meta.url), 'utf8');
 const examples = [...guide.matchAll(/```sh\n(.*?)```/gs)].map(([, script]) => script);
 const CURL_WITH_STATUS = `curl() { command curl -sS -w '\\n%{http_code}' "$@"; }\n`;
 
