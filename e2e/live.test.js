@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { test } from 'node:test';
+import { promisify } from 'node:util';
 import { formatCount, formatMoney } from '#core/money';
 import { DAY } from '#core/time';
 import { scratchDeployment } from '../server/test/support/deployment.js';
@@ -54,7 +56,10 @@ test('from the first-run link to a shop sale on the open dashboard', async (t) =
   await seesHeadline(phone, '0 of 100 sold', '€0.00');
   await phone.sees('Live');
   const sale = { reference: 'order-1', eventId, ticketTypeId, quantity: 2, amountCents: 3000 };
-  await fresh.client(key).ok.post('/shop/sales', sale);
+  await promisify(execFile)('curl', [
+    ...['--fail', `${fresh.url}/shop/sales`, '-d', JSON.stringify(sale)],
+    ...['-H', `Authorization: Bearer ${key}`, '-H', 'Content-Type: application/json'],
+  ]);
   await seesHeadline(phone, '2 of 100 sold', '€30.00');
   await phone.role('button', 'Online: 2 tickets, €30.00, 100%').waitFor();
   await phone.role('img', /^2 tickets: Online 100%/).waitFor();
