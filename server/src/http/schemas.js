@@ -37,6 +37,7 @@ export const object = (required, optional = {}) => ({
 
 export const idParams = object({ id: uuid });
 export const created = object({ id: uuid });
+export const createdOrRepeated = (schema) => ({ 200: schema, 201: schema });
 export const noContent = { type: 'null', description: 'Done' };
 
 export const cursor = described(text(500), 'The `next` of the page before');

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { limits } from '#core/limits';
+import { createOnce, repeatHeaders } from '../../http/create-once.js';
 import { oneRow } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
@@ -36,8 +36,7 @@ async function listEvents(request) {
   return pageOf(rows, PAGE_SIZE, ({ startsAt, id }) => [startsAt, id]);
 }
 
-async function createEvent(query, event) {
-  const id = randomUUID();
+async function createEvent(query, id, { body: event }) {
   const { organizationId, duplicatedFrom } = event;
   const organization = oneRow(
     await query('select timezone from app.organizations where id = $1', [organizationId]),
@@ -64,7 +63,6 @@ async function createEvent(query, event) {
     [id, duplicatedFrom],
   );
   if (duplicatedFrom) await copyImages(query, duplicatedFrom, { id, organizationId });
-  return { id };
 }
 
 export default async function eventRoutes(app) {
@@ -87,14 +85,14 @@ export default async function eventRoutes(app) {
   app.post('/events', {
     schema: {
       summary: 'Create a draft event',
+      headers: repeatHeaders,
       body: is.object(
         { organizationId: is.uuid, ...essentials },
         { ...details, duplicatedFrom: is.described(is.uuid, 'Copies its ticket types and images') },
       ),
-      response: { 201: is.created },
+      response: is.createdOrRepeated(is.created),
     },
-    handler: async (request, reply) =>
-      reply.code(201).send(await request.asMember(({ query }) => createEvent(query, request.body))),
+    handler: createOnce(createEvent),
   });
 
   app.patch('/events/:id', {

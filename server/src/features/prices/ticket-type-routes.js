@@ -1,4 +1,5 @@
 import { limits } from '#core/limits';
+import { createOnce, repeatHeaders } from '../../http/create-once.js';
 import { wholeList } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
 import { findEvent, findManagedEvent, updateRow } from '../events/event.js';
@@ -7,6 +8,17 @@ import { findManagedType, price, SELECT_TICKET_TYPES } from './ticket-types.js';
 const essentials = { name: is.name, priceCents: price };
 const details = { capacity: is.nullable(is.between(0, limits.capacity)), active: is.boolean };
 const ticketType = is.object({ id: is.uuid, ...essentials, ...details });
+
+async function addTicketType(query, id, { params, body }) {
+  const { name, priceCents, capacity, active = true } = body;
+  const event = await findManagedEvent(query, params.id);
+  await query(
+    `insert into app.ticket_types
+       (id, organization_id, event_id, name, price_cents, capacity, active, sort)
+     select $1, $2, $3, $4, $5, $6, $7, count(*) from app.ticket_types where event_id = $3`,
+    [id, event.organizationId, event.id, name, priceCents, capacity, active],
+  );
+}
 
 export default async function ticketTypeRoutes(app) {
   app.get('/events/:id/ticket-types', {
@@ -29,22 +41,11 @@ export default async function ticketTypeRoutes(app) {
     schema: {
       summary: 'Add a ticket type',
       params: is.idParams,
+      headers: repeatHeaders,
       body: is.object(essentials, details),
-      response: { 201: is.created },
+      response: is.createdOrRepeated(is.created),
     },
-    async handler(request, reply) {
-      const { name, priceCents, capacity, active = true } = request.body;
-      const { rows } = await request.asMember(async ({ query }) => {
-        const event = await findManagedEvent(query, request.params.id);
-        return query(
-          `insert into app.ticket_types (organization_id, event_id, name, price_cents, capacity, active, sort)
-           select $1, $2, $3, $4, $5, $6, count(*) from app.ticket_types where event_id = $2
-           returning id`,
-          [event.organizationId, event.id, name, priceCents, capacity, active],
-        );
-      });
-      return reply.code(201).send(rows[0]);
-    },
+    handler: createOnce(addTicketType),
   });
 
   app.patch('/ticket-types/:id', {

@@ -38,13 +38,12 @@ export const refund = is.object(
 );
 
 const recorded = { id: is.uuid, tickets: is.listOf(is.object({ code: is.string })) };
-const createdOrRepeated = (schema) => ({ 200: schema, 201: schema });
 
-export const saleReplies = createdOrRepeated(is.object(recorded));
-export const batchReplies = createdOrRepeated(
+export const saleReplies = is.createdOrRepeated(is.object(recorded));
+export const batchReplies = is.createdOrRepeated(
   is.object({ sales: is.listOf(is.object({ ...recorded, repeated: is.boolean })) }),
 );
-export const refundReplies = createdOrRepeated(is.object({ codes: is.listOf(is.string) }));
+export const refundReplies = is.createdOrRepeated(is.object({ codes: is.listOf(is.string) }));
 
 export const catalogueEvent = is.object({
   id: is.uuid,

@@ -1,5 +1,6 @@
 import { limits } from '#core/limits';
 import { retryRaces } from '../../database/retry.js';
+import { repeatHeaders } from '../../http/create-once.js';
 import { oneRow } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
@@ -71,7 +72,7 @@ export default async function ticketRoutes(app) {
     schema: {
       summary: 'Generate tickets or invitations',
       params: is.idParams,
-      headers: { type: 'object', properties: { 'idempotency-key': is.text(200) } },
+      headers: repeatHeaders,
       body: is.object(
         {
           kind: is.oneOf(['ticket', 'invitation']),
@@ -82,7 +83,7 @@ export default async function ticketRoutes(app) {
         },
         { expectedPriceCents: is.described(price, 'Refused with 409 if the price has moved') },
       ),
-      response: { 200: issued, 201: issued },
+      response: is.createdOrRepeated(issued),
     },
     async handler(request, reply) {
       const made = await retryRaces(() =>
