@@ -28,6 +28,8 @@ export const publicRoutes = [
   'post /auth/forgot-password',
   'post /auth/reset-password',
   'post /auth/confirm-email',
+  'post /auth/export-data',
+  'post /auth/delete-account',
 ];
 
 /** Every other route: who may call it and, where it takes one, a valid body for the fixture. */
