@@ -6,7 +6,8 @@ import { handleError, handleNotFound } from './http/errors.js';
 import { readInput } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
-import { limitSignInRate } from './http/rate-limit.js';
+import { limitRates } from './http/rate-limit.js';
+import { takeTurns } from './http/turns.js';
 import { serveWebApp } from './http/web-app.js';
 import { allowJobs } from './jobs.js';
 
@@ -31,8 +32,9 @@ export async function buildApp({ settings, database }) {
 
   readInput(app);
   allowJobs(app);
+  takeTurns(app);
   guardRoutes(app);
-  await limitSignInRate(app);
+  await limitRates(app);
   await describeRoutes(app);
   await app.register(serveWebApp);
   await app.register(autoload, {

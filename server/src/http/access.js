@@ -39,7 +39,7 @@ function createGuards({ database, settings }) {
   });
 
   async function person(request, token, kinds) {
-    const session = await findSession(database, token);
+    const session = await request.inTurn(() => findSession(database, token));
     if (!kinds.includes(session?.kind)) throw unauthorized();
     if (!session.hasAccess)
       throw session.kind === 'widget' ? unauthorized() : noProfessionalAccess();
@@ -73,7 +73,7 @@ export function guardRoutes(app) {
   app.decorateRequest('session', null);
   app.decorateRequest('shopKeyId', null);
   app.decorateRequest('asMember', function (work, options) {
-    return app.database.asMember(this.session.id, work, options);
+    return this.inTurn(() => app.database.asMember(this.session.id, work, options));
   });
   app.decorateRequest('sql', function (statement, values) {
     return this.asMember(({ query }) => query(statement, values));

@@ -15,6 +15,8 @@ export const unauthorized = () =>
 export const forbidden = (message = 'Your role does not allow this') =>
   new ApiError(403, 'forbidden', message);
 export const notFound = (thing) => new ApiError(404, 'not_found', `${thing} not found`);
+export const tooManyRequests = (limit, wait) =>
+  new ApiError(429, 'too_many_requests', `Too many requests: ${limit}. Try again in ${wait}`);
 
 /** The first row of a result. Row security hides rows, so "not yours" is a 404 as well. */
 export function oneRow({ rows }, thing) {
@@ -25,7 +27,7 @@ export function oneRow({ rows }, thing) {
 const INSUFFICIENT_PRIVILEGE = '42501';
 // Values that PostgreSQL cannot read, such as a doctored cursor's.
 const UNREADABLE_VALUE = /^22(P02|P05|003|007|008|009|021)$/;
-const FRAMEWORK_CODES = { 404: 'not_found', 413: 'too_large', 429: 'too_many_requests' };
+const FRAMEWORK_CODES = { 404: 'not_found', 413: 'too_large' };
 
 function refusalFor(error, request) {
   if (error instanceof ApiError) return error;
@@ -57,7 +59,8 @@ function refusalFor(error, request) {
 
 export function handleError(error, request, reply) {
   const { status, code, message, fields } = refusalFor(error, request);
-  if (status === 503) reply.header('retry-after', 1);
+  const clearsSoon = status === 503 || code === 'too_many_requests';
+  if (clearsSoon && !reply.hasHeader('retry-after')) reply.header('retry-after', 1);
   reply.code(status).send({ code, message, fields });
 }
 

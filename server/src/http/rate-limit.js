@@ -1,18 +1,33 @@
 import rateLimit from '@fastify/rate-limit';
-import { ApiError } from './errors.js';
+import { formatCount } from '#core/money';
+import { HOUR, MINUTE } from '#core/time';
+import { tooManyRequests } from './errors.js';
 
 // Far above a whole team behind one address. Password guesses have their own, per-account limit.
 export const SIGN_IN_CALLS_A_MINUTE = 1800;
+export const COSTLY_CALLS_AN_HOUR = 2000;
 
-/** The routes under /auth/ need no token, so they share one limit for each address. */
-export async function limitSignInRate(app) {
+const atMost = (max, timeWindow, scope) => ({
+  max,
+  timeWindow,
+  errorResponseBuilder: (_request, { after }) =>
+    tooManyRequests(`${formatCount(max)} ${scope}`, after),
+});
+
+/** The `config` of a person's route that sends mail, decodes pictures or hashes a password. */
+export const costly = {
+  rateLimit: {
+    ...atMost(COSTLY_CALLS_AN_HOUR, HOUR, 'of this kind are allowed in an hour'),
+    keyGenerator: (request) => request.session.userId,
+  },
+};
+
+/** Enforces `costly`. The routes under /auth/ need no token, so they share a limit by address. */
+export async function limitRates(app) {
   await app.register(rateLimit, { global: false });
-  const limit = app.rateLimit({
-    max: SIGN_IN_CALLS_A_MINUTE,
-    timeWindow: 60_000,
-    errorResponseBuilder: (_request, { after }) =>
-      new ApiError(429, 'too_many_requests', `Too many requests. Try again in ${after}`),
-  });
+  const limit = app.rateLimit(
+    atMost(SIGN_IN_CALLS_A_MINUTE, MINUTE, 'are allowed in a minute from one address'),
+  );
   app.addHook('onRoute', (route) => {
     if (route.url.startsWith('/auth/')) route.onRequest = [limit, route.onRequest ?? []].flat();
   });

@@ -1,5 +1,6 @@
 import { limits } from '#core/limits';
 import { invalidField } from '../../http/errors.js';
+import { costly } from '../../http/rate-limit.js';
 import { described, idParams, listOf, object, string, text, uuid } from '../../http/schemas.js';
 import { findManagedEvent } from '../events/event.js';
 import { cleanImage } from './clean.js';
@@ -33,6 +34,7 @@ async function setImages(request) {
 
 export default async function imageRoutes(app) {
   app.put('/events/:id/images', {
+    config: costly,
     bodyLimit: BODY_BYTES,
     schema: {
       summary: "Replace an event's images, all or nothing. The first is its cover",

@@ -1,4 +1,5 @@
 import { ApiError, invalidField } from '../../http/errors.js';
+import { costly } from '../../http/rate-limit.js';
 import { email, noContent, object } from '../../http/schemas.js';
 import { confirmEmailMail } from '../../mail/messages.js';
 import { newLink } from '../auth/links.js';
@@ -38,6 +39,7 @@ export default async function accountRoutes(app) {
   app.put(
     '/profile/password',
     {
+      config: costly,
       schema: {
         summary: 'Change your password. Other sessions end, and this one goes on',
         body: object({ currentPassword, newPassword }),
@@ -57,6 +59,7 @@ export default async function accountRoutes(app) {
   app.put(
     '/profile/email',
     {
+      config: costly,
       schema: {
         summary: 'Change your email. On a server with mail it stays pending until it is confirmed',
         body: object({ email, currentPassword }),
@@ -76,6 +79,7 @@ export default async function accountRoutes(app) {
   app.post(
     '/profile/delete',
     {
+      config: costly,
       schema: {
         summary: 'Delete your account. Your sales stay in the books without your name',
         body: object({ currentPassword }),

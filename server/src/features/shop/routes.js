@@ -28,6 +28,8 @@ function checkedSale(sale, fieldPrefix = '') {
 export default async function shopRoutes(app) {
   const { database } = app;
   const { recordSale, recordBatch } = createRecorder(database);
+  // Single sales take no turns: the recorder already sends a shop's one statement at a time.
+  const queryInTurn = (request, text, values) => request.inTurn(() => database.query(text, values));
 
   app.post('/shop/sales', {
     config,
@@ -46,14 +48,15 @@ export default async function shopRoutes(app) {
       body: schemas.batch,
       response: schemas.batchReplies,
     },
-    async handler({ shopKeyId, body }, reply) {
+    async handler(request, reply) {
+      const { shopKeyId, body } = request;
       const { batchTickets } = schemas.shopLimits;
       if (body.sales.reduce((total, { quantity }) => total + quantity, 0) > batchTickets) {
         const message = `A batch can hold at most ${formatCount(batchTickets)} tickets`;
         throw new ApiError(413, 'too_large', message);
       }
       const checked = body.sales.map((sale, index) => checkedSale(sale, `sales.${index}.`));
-      const sales = await recordBatch(shopKeyId, checked);
+      const sales = await request.inTurn(() => recordBatch(shopKeyId, checked));
       return reply.code(sales.every(({ repeated }) => repeated) ? 200 : 201).send({ sales });
     },
   });
@@ -65,7 +68,8 @@ export default async function shopRoutes(app) {
       body: schemas.refund,
       response: schemas.refundReplies,
     },
-    async handler({ shopKeyId, body }, reply) {
+    async handler(request, reply) {
+      const { shopKeyId, body } = request;
       const { reference, saleReference, quantity, codes, refundedAt } = body;
       refuseFuture(refundedAt, 'refundedAt');
       if (quantity && codes && quantity !== codes.length) {
@@ -73,7 +77,7 @@ export default async function shopRoutes(app) {
       }
       const values = [shopKeyId, reference, saleReference, quantity, codes, refundedAt];
       const { rows } = await retryRaces(() =>
-        database.query('select * from private.record_refund($1, $2, $3, $4, $5, $6)', values),
+        queryInTurn(request, 'select * from private.record_refund($1, $2, $3, $4, $5, $6)', values),
       );
       return reply.code(rows[0].repeated ? 200 : 201).send(rows[0]);
     },
@@ -85,8 +89,10 @@ export default async function shopRoutes(app) {
       summary: 'What is on sale, with current prices and seats left',
       response: { 200: page(schemas.catalogueEvent) },
     },
-    async handler({ shopKeyId }) {
-      const { rows } = await database.query('select private.catalogue($1) as event', [shopKeyId]);
+    async handler(request) {
+      const { rows } = await queryInTurn(request, 'select private.catalogue($1) as event', [
+        request.shopKeyId,
+      ]);
       return wholeList(rows.map(({ event }) => event));
     },
   });
@@ -98,8 +104,9 @@ export default async function shopRoutes(app) {
       params: object({ code: schemas.code }),
       response: { 204: noContent },
     },
-    async handler({ shopKeyId, params }, reply) {
-      await database.query('select private.use_ticket($1, $2)', [shopKeyId, params.code]);
+    async handler(request, reply) {
+      const { shopKeyId, params } = request;
+      await queryInTurn(request, 'select private.use_ticket($1, $2)', [shopKeyId, params.code]);
       return reply.code(204).send();
     },
   });

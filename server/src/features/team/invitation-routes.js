@@ -1,3 +1,4 @@
+import { costly } from '../../http/rate-limit.js';
 import {
   email,
   idParams,
@@ -31,6 +32,7 @@ export default async function invitationRoutes(app) {
   app.post(
     '/organizations/:id/invitations',
     {
+      config: costly,
       schema: {
         summary: 'Invite someone. The invitation works once, for 7 days',
         params: idParams,
