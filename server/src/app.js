@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './http/access.js';
+import { handleBrokenRequest } from './http/broken-requests.js';
 import { handleError, handleNotFound } from './http/errors.js';
 import { readInput } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
@@ -23,6 +24,7 @@ export async function buildApp({ settings, database }) {
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_MS,
     frameworkErrors: handleError,
+    clientErrorHandler: handleBrokenRequest,
   });
   app.decorate('settings', settings);
   app.decorate('database', database);

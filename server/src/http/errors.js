@@ -26,8 +26,10 @@ export function oneRow({ rows }, thing) {
 
 const INSUFFICIENT_PRIVILEGE = '42501';
 // Values that PostgreSQL cannot read, such as a doctored cursor's.
-const UNREADABLE_VALUE = /^22(P02|P05|003|007|008|009|021)$/;
+const UNREADABLE_VALUE = /^22(P02|P05|003|007|008|009|021|023)$/;
 const FRAMEWORK_CODES = { 404: 'not_found', 413: 'too_large' };
+
+const sizeOf = (bytes) => (bytes < 1024 ** 2 ? `${bytes / 1024} KB` : `${bytes / 1024 ** 2} MB`);
 
 function refusalFor(error, request) {
   if (error instanceof ApiError) return error;
@@ -43,11 +45,18 @@ function refusalFor(error, request) {
     return new ApiError(400, 'invalid_input', 'The request holds a value that cannot be read');
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    const limit = `${request.routeOptions.bodyLimit / 1024} KB`;
+    const limit = sizeOf(request.routeOptions.bodyLimit);
     return new ApiError(413, 'too_large', `The request is over this route's limit of ${limit}`);
   }
   if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
     return new ApiError(400, 'invalid_input', 'Send JSON, with Content-Type: application/json');
+  }
+  if (error.code === 'FST_ERR_MAX_PARAM_LENGTH') {
+    return new ApiError(
+      400,
+      'invalid_input',
+      'A part of the path is too long to be an id or a code',
+    );
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const code = FRAMEWORK_CODES[error.statusCode] ?? 'invalid_input';

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import Ajv from 'ajv';
 import { ApiError } from './errors.js';
 import { formats } from './formats.js';
@@ -22,6 +23,16 @@ const cleaningFormat = {
   },
 };
 
+// Replaces `maxItems`: it also drops the excess, so that a huge list is not checked entry by entry.
+const cuttingMaxItems = {
+  keyword: 'maxItems',
+  type: 'array',
+  before: 'minItems',
+  modifying: true,
+  errors: false,
+  compile: (most) => (list) => list.splice(most).length === 0,
+};
+
 const createAjv = (coerceTypes) =>
   new Ajv({
     meta: false,
@@ -33,7 +44,9 @@ const createAjv = (coerceTypes) =>
     verbose: true,
   })
     .removeKeyword('format')
-    .addKeyword(cleaningFormat);
+    .addKeyword(cleaningFormat)
+    .removeKeyword('maxItems')
+    .addKeyword(cuttingMaxItems);
 
 const count = (number) => number.toLocaleString('en');
 const TYPE_NAMES = {
@@ -80,9 +93,11 @@ function refusalOf(errors, part) {
 export function readInput(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null),
-  );
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    if (body.length === 0) done(null);
+    else if (isUtf8(body)) parseJson(request, body.toString(), done);
+    else done(new ApiError(400, 'invalid_input', 'Send JSON as uncompressed UTF-8 text'));
+  });
 
   // A body is never coerced: `"amountCents": null` must not become a free sale.
   const forBodies = createAjv(false);
