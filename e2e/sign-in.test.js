@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { createOrganization, PASSWORD, uniqueEmail } from '../server/test/support/world.js';
 import { useApp } from './support/app.js';
@@ -46,13 +47,29 @@ test('a wrong password is refused, and the right one lasts through a restart', a
   await phone.sees('Marta Ruiz');
 });
 
-test('an account with no active membership is told so', async () => {
+test('an account with no active membership is told so, and can export and delete its data', async () => {
   const organization = await createOrganization(server);
   const seller = await organization.invite('seller');
   await organization.organizer.ok.patch(`/memberships/${seller.membershipId}`, { active: false });
   const phone = await openPhone();
   await phone.submitSignIn(seller);
   await phone.sees('This account has no professional access');
+  await phone.assertAccessible();
+  await phone.screenshot('sign-in-no-access');
+
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Export my data');
+  const { account } = await json(await (await download).createReadStream());
+  assert.equal(account.email, seller.email);
+
+  await phone.tap('Delete my account');
+  await phone.screenshot('sign-in-delete');
+  await phone.tap('Delete');
+  await phone.sees('Your account has been deleted.');
+  await phone.lacks('This account has no professional access');
+  await phone.screenshot('sign-in-deleted');
+  await phone.submitSignIn(seller);
+  await phone.sees('Email or password incorrect');
 });
 
 test('a pasted invitation makes an account, once, and its token stays out of addresses', async () => {

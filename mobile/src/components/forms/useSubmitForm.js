@@ -34,5 +34,7 @@ export const useSubmitForm = ({ schema, onSubmit, ...options }) => {
     sending.current = false;
   };
 
-  return { ...form, submit, message, offline, busy: isSubmitting, dirty: isDirty };
+  const clearMessage = () => setMessage(null);
+
+  return { ...form, submit, message, clearMessage, offline, busy: isSubmitting, dirty: isDirty };
 };

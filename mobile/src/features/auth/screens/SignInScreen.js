@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { object, string } from 'yup';
 
+import { NO_ACCESS } from '../../../api/errors';
 import {
   Button,
   FormScreen,
@@ -16,6 +17,7 @@ import { startSession } from '../../../store/sessionActions';
 import { selectServerUrl, serverChosen } from '../../../store/sessionSlice';
 import { space } from '../../../theme';
 import { emailRule, passwordRule } from '../../../utils/rules';
+import DataWithoutAccess from '../components/DataWithoutAccess';
 import PasteLinkSheet from '../components/PasteLinkSheet';
 import Welcome from '../components/Welcome';
 import { hostOf, parsedBy, parseServerAddress } from '../serverAddress';
@@ -32,13 +34,20 @@ const SignInScreen = ({ navigation }) => {
   const notice = useSelector(({ session }) => session.notice);
   const knownEmail = useSelector(({ session }) => notice?.email ?? session.owner?.email);
   const [pasting, setPasting] = useState(false);
+  const [withoutAccess, setWithoutAccess] = useState(null);
 
   const urlOf = (typed) => (device.choosesServer ? parseServerAddress(typed).url : knownServer);
   const form = useSubmitForm({
     schema,
     defaultValues: { server: '', email: '', password: '' },
-    onSubmit: ({ server, ...credentials }) =>
-      dispatch(startSession('/auth/login', credentials, urlOf(server))),
+    onSubmit: async ({ server, ...credentials }) => {
+      const serverUrl = urlOf(server);
+      setWithoutAccess(null);
+      await dispatch(startSession('/auth/login', credentials, serverUrl)).catch((error) => {
+        if (error.code === NO_ACCESS) setWithoutAccess({ credentials, serverUrl });
+        throw error;
+      });
+    },
   });
   const { setValue } = form;
   useEffect(() => {
@@ -47,6 +56,12 @@ const SignInScreen = ({ navigation }) => {
   useEffect(() => {
     if (knownEmail) setValue('email', knownEmail);
   }, [knownEmail, setValue]);
+
+  const forgetAccount = () => {
+    form.reset({ ...form.getValues(), email: '', password: '' });
+    form.clearMessage();
+    setWithoutAccess(null);
+  };
 
   const forgotPassword = async () => {
     if (!(await form.trigger('server', { shouldFocus: true }))) return;
@@ -86,6 +101,7 @@ const SignInScreen = ({ navigation }) => {
         last
       />
       <SubmitButton form={form} label="Sign in" />
+      {withoutAccess && <DataWithoutAccess {...withoutAccess} onDeleted={forgetAccount} />}
       <View style={styles.others}>
         <Button compact kind="quiet" label="Forgot your password?" onPress={forgotPassword} />
         <Button

@@ -14,6 +14,7 @@ import { sessionEnded } from '../../../store/sessionSlice';
 import { passwordRule } from '../../../utils/rules';
 import { useDeleteAccountMutation } from '../accountApi';
 import CurrentPasswordField from '../components/CurrentPasswordField';
+import { DELETED_NOTICE } from '../personalData';
 
 const schema = object({ currentPassword: passwordRule() });
 
@@ -33,9 +34,7 @@ const DeleteAccountScreen = () => {
       if (!confirmed) return;
       await deleteAccount(values).unwrap();
       await dispatch(signOut());
-      dispatch(
-        sessionEnded({ tone: 'good', email: '', message: 'Your account has been deleted.' }),
-      );
+      dispatch(sessionEnded(DELETED_NOTICE));
     },
   });
   return (

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
 import { Button, Notice, Row, RowGroup, Screen, OfflineNote } from '../../../components';
-import { shareFile } from '../../../services/share';
 import { selectServerUrl } from '../../../store/sessionSlice';
 import { hostOf } from '../../auth/serverAddress';
 import { useExportPersonalDataMutation } from '../accountApi';
 import OnlineButton from '../components/OnlineButton';
+import { sharePersonalData } from '../personalData';
 
 const ON_THE_SERVER = [
   {
@@ -30,10 +30,7 @@ const ON_THE_SERVER = [
 const YourDataScreen = ({ navigation }) => {
   const host = hostOf(useSelector(selectServerUrl));
   const [fetchExport] = useExportPersonalDataMutation();
-  const exportData = async () => {
-    const text = JSON.stringify(await fetchExport().unwrap(), null, 2);
-    await shareFile({ name: 'my-event-sales-data.json', type: 'application/json', text });
-  };
+  const exportData = () => fetchExport().unwrap().then(sharePersonalData);
   return (
     <Screen title="Your data">
       <Notice tone="good" icon="shield-check">

@@ -1,0 +1,14 @@
+import { shareFile } from '../../services/share';
+
+export const DELETED_NOTICE = {
+  tone: 'good',
+  email: '',
+  message: 'Your account has been deleted.',
+};
+
+export const sharePersonalData = (data) =>
+  shareFile({
+    name: 'my-event-sales-data.json',
+    type: 'application/json',
+    text: JSON.stringify(data, null, 2),
+  });
