@@ -59,6 +59,24 @@ test('a first event is listed as one draft with 0/100, even if its upload is ret
   assert.equal((await organizer.ok.get('/events')).items.length, 1);
 });
 
+test('saving again after a lost reply leaves one draft, with what was typed since', async () => {
+  const { organizer } = await createOrganization(server);
+  const phone = await openPhone(organizer);
+  await phone.tap('New event');
+  await phone.fill({ Name: 'Verbena', ...DATES, 'Total capacity': '100' });
+  await phone.loseReply('**/events');
+  await phone.tap('Save');
+  await phone.sees('Cannot reach the server. Check your connection and try again.');
+  await phone.fill({ 'Total capacity': '120' });
+  await phone.tap('Save');
+  await phone.lacks('Total capacity');
+  const { items } = await organizer.ok.get('/events');
+  assert.deepEqual(
+    items.map(({ capacity }) => capacity),
+    [120],
+  );
+});
+
 test('a duplicate has "(copy)", the types and images, no dates and no sales', async () => {
   const { organizer, createEvent } = await createOrganization(server);
   const event = await createEvent({

@@ -105,8 +105,7 @@ test('a price that moves during the tap is refused, and the new total shows', as
 
 test('a retry after a lost reply gives the same tickets, though the price has moved', async () => {
   const { phone, codes, setPrice } = await openOrder();
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await phone.page.route('**/tickets', loseReply, { times: 1 });
+  await phone.loseReply('**/tickets');
   await phone.tap('Generate');
   await phone.sees('Cannot reach the server. Check your connection and try again.');
   const first = await codes();

@@ -99,3 +99,20 @@ test('when a change falls due the type shows €20, and earlier sales keep €15
   await event.generate(organizer);
   assert.equal((await organizer.ok.get(`/events/${event.id}/summary`)).revenueCents, 3500);
 });
+
+test('saving again after a lost reply leaves one type, at the price typed since', async () => {
+  const { organizer, event, phone } = await openPrices();
+  await phone.tap('Add ticket type');
+  await phone.fill({ Name: 'VIP', 'Price (EUR)': '40' });
+  await phone.loseReply('**/ticket-types');
+  await phone.tap('Save');
+  await phone.sees('Cannot reach the server. Check your connection and try again.');
+  await phone.fill({ 'Price (EUR)': '45' });
+  await phone.tap('Save');
+  await phone.lacks('New ticket type');
+  const { items } = await organizer.ok.get(`/events/${event.id}/ticket-types`);
+  assert.deepEqual(
+    items.map(({ priceCents }) => priceCents),
+    [1500, 4500],
+  );
+});

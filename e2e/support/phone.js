@@ -33,6 +33,17 @@ export function phoneOn(page, serverUrl) {
     setOffline: (offline) => page.context().setOffline(offline),
     stored: () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])),
 
+    /** The server gets the next POST to a matching address, but its reply never arrives. */
+    async loseReply(pattern) {
+      let lost = false;
+      await page.route(pattern, async (route) => {
+        if (lost || route.request().method() !== 'POST') return route.fallback();
+        lost = true;
+        await route.fetch();
+        await route.abort();
+      });
+    },
+
     async fill(values) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },

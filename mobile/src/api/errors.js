@@ -8,6 +8,9 @@ export const isUnreachable = (error) => error?.code === UNREACHABLE;
 /** The server answered that this person may not see the thing, or that it is gone. */
 export const isRefusal = (error) => error?.status === 403 || error?.status === 404;
 
+/** A repeat of this request would be refused too, so no earlier try of it can have been stored. */
+export const isFinal = ({ status }) => status >= 400 && status < 500 && status !== 429;
+
 /** Any failure as plain `{ status, code, message, fields }`, free of the request and its tokens. */
 export const toApiError = (error) => {
   if (!error.isAxiosError)

@@ -11,7 +11,12 @@ const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).inj
     return {
       // Dropped with the editor, so that a form never starts from an old copy.
       eventToEdit: build.query({ query: (id) => `/events/${id}`, keepUnusedDataFor: 0 }),
-      createEvent: change((data) => ({ method: 'POST', url: '/events', data })),
+      createEvent: change(({ key, ...data }) => ({
+        method: 'POST',
+        url: '/events',
+        headers: { 'Idempotency-Key': key },
+        data,
+      })),
       editEvent: change(({ id, ...data }) => ({ method: 'PATCH', url: `/events/${id}`, data })),
       setEventImages: change(({ id, ...data }) => ({
         method: 'PUT',

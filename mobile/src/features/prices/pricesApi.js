@@ -15,10 +15,15 @@ const pricesApi = api
         providesTags: (_result, _error, eventId) => typesOf(eventId),
       }),
       saveTicketType: build.mutation({
-        query: ({ eventId, id, ...data }) =>
+        query: ({ eventId, id, key, ...data }) =>
           id
             ? { method: 'PATCH', url: `/ticket-types/${id}`, data }
-            : { method: 'POST', url: `/events/${eventId}/ticket-types`, data },
+            : {
+                method: 'POST',
+                url: `/events/${eventId}/ticket-types`,
+                headers: { 'Idempotency-Key': key },
+                data,
+              },
         invalidatesTags: (_result, _error, { eventId }) => [
           ...typesOf(eventId),
           { type: 'Event', id: eventId },

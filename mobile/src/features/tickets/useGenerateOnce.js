@@ -1,8 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef } from 'react';
+import { isFinal } from '../../api/errors';
 import { useGenerateTicketsMutation } from './ticketsApi';
-
-const wasRefused = ({ status }) => status >= 400 && status < 500;
 
 /**
  * Sends an order. While its outcome is unknown, sending it again repeats the very same request,
@@ -21,7 +20,7 @@ export const useGenerateOnce = (eventId) => {
     };
     unanswered.current.set(identity, request);
     const { data, error } = await generate(request);
-    if (!error || wasRefused(error)) unanswered.current.delete(identity);
+    if (!error || isFinal(error)) unanswered.current.delete(identity);
     if (error) throw error;
     return data.tickets;
   };

@@ -1,5 +1,8 @@
 import { formatDecimal, parsePrice } from '@event-sales/core/money';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
+import { useCreateOnce } from '../../../api/useCreateOnce';
 import {
   Row,
   Sheet,
@@ -24,6 +27,8 @@ const toFields = ({ name, priceCents, capacity, active }, event) => ({
 /** Edits `type`, or adds a ticket type when there is none. */
 const TicketTypeSheet = ({ event, type, ...sheet }) => {
   const [save] = useSaveTicketTypeMutation();
+  const createOnce = useCreateOnce(save);
+  const added = useRef(null);
   const form = useSubmitForm({
     schema: ticketTypeSchema(event),
     defaultValues: type ? toFields(type, event) : BLANK,
@@ -31,7 +36,9 @@ const TicketTypeSheet = ({ event, type, ...sheet }) => {
       const { cents } = parsePrice(typed, event);
       // An untouched price is left out: a scheduled one may have taken over since the sheet opened.
       const price = cents === type?.priceCents ? {} : { priceCents: cents };
-      await save({ eventId: event.id, id: type?.id, ...fields, ...price }).unwrap();
+      const wanted = { eventId: event.id, ...fields, ...price };
+      const { id, ...stored } = type ?? (added.current ??= await createOnce(wanted));
+      if (!shallowEqual(stored, wanted)) await save({ id, ...wanted }).unwrap();
       sheet.onClose();
       toast('Ticket type saved');
     },
