@@ -27,8 +27,11 @@ export function createRecorder(database) {
       const group = waiting.splice(0, LARGEST_GROUP);
       const sales = group.map(({ sale }) => sale);
       const answers = record(shopKeyId, sales, false);
-      group.forEach(({ resolve }, index) => resolve(answers.then((all) => all[index])));
       await Promise.allSettled([answers]);
+      // The next group sets off first, so that the database works while these replies are written.
+      setImmediate(() => {
+        group.forEach(({ resolve }, index) => resolve(answers.then((all) => all[index])));
+      });
     }
     waitingByShop.delete(shopKeyId);
   }
