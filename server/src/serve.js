@@ -1,4 +1,4 @@
-import { openDatabase } from './database/index.js';
+import { startDatabase } from './database/index.js';
 
 const DRAIN_MS = 10_000;
 
@@ -24,16 +24,20 @@ export async function startServer(settings) {
       app?.log[level](...entry);
   const log = { warn: forward('warn'), error: forward('error') };
 
-  // The embedded database starts in its own thread, so the routes load meanwhile.
-  const opening = openDatabase({ ...settings, log });
-  const [database, { buildApp }] = await Promise.all([opening, import('./app.js')]);
+  // The embedded database starts in its own thread, so the routes are made ready meanwhile.
+  const database = startDatabase({ ...settings, log });
+  const building = import('./app.js').then(async ({ buildApp }) => {
+    app = await buildApp({ settings, database });
+    await app.ready();
+  });
 
   const close = async () => {
+    await Promise.allSettled([database.opened, building]);
     if (app) await drain(app);
     await database.close();
   };
   try {
-    app = await buildApp({ settings, database });
+    await Promise.all([database.opened, building]);
     await app.listen({ port: settings.port, host: settings.host });
   } catch (error) {
     await close();

@@ -50,14 +50,8 @@ function upgrade(config) {
   return owner.withConnection(migrate).finally(owner.close);
 }
 
-/**
- * Opens and migrates PostgreSQL at `databaseUrl`, or else the embedded database in `dataDir`.
- * Inside a transaction use only the `query` it hands you: the embedded database has a single
- * connection, so a call on the database itself would wait for that very transaction.
- */
-export async function openDatabase({ databaseUrl, dataDir, log }) {
+async function open({ databaseUrl, dataDir, log }, subscribers) {
   const engine = await openEngine({ databaseUrl, dataDir });
-  const subscribers = createSubscribers(log);
   const connect = databaseUrl ? connectToServer : connectToEmbedded;
   const { pool, start } = connect(engine.config, subscribers, log);
   const stop = await upgrade(engine.config)
@@ -67,14 +61,30 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
       throw error;
     });
 
-  const close = async () => {
+  async function close() {
     await stop();
     await pool.close();
     await engine.close();
-  };
-  let closing;
+  }
+  return { pool, close };
+}
+
+/**
+ * Begins to open and migrate PostgreSQL at `databaseUrl`, or else the embedded database in
+ * `dataDir`. Until `opened` resolves, only `listen` may be called.
+ *
+ * Inside a transaction use only the `query` it hands you: the embedded database has a single
+ * connection, so a call on the database itself would wait for that very transaction.
+ */
+export function startDatabase({ databaseUrl, dataDir, log }) {
+  const subscribers = createSubscribers(log);
+  let pool, close, closing;
+  const opened = open({ databaseUrl, dataDir, log }, subscribers).then((parts) => {
+    ({ pool, close } = parts);
+  });
 
   return {
+    opened,
     query: (statement, values) => pool.withConnection(({ query }) => query(statement, values)),
     transaction: (work) => pool.inTransaction('BEGIN', work),
     asMember: (sessionId, work, { snapshot } = {}) =>
@@ -90,6 +100,13 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
       return databaseUrl ? read(pool) : onCopy(pool, dataDir, read);
     },
     listen: subscribers.listen,
-    close: () => (closing ??= close()),
+    close: () => (closing ??= close?.()),
   };
+}
+
+/** The same, once it is open. */
+export async function openDatabase(options) {
+  const database = startDatabase(options);
+  await database.opened;
+  return database;
 }
