@@ -9,6 +9,7 @@ import { loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
 import { limitRates } from './http/rate-limit.js';
 import { takeTurns } from './http/turns.js';
+import { UpgradesOnlyToWebSocket } from './http/upgrades.js';
 import { serveWebApp } from './http/web-app.js';
 import { allowJobs } from './jobs.js';
 
@@ -18,6 +19,7 @@ const REQUEST_MS = 120_000;
 /** The whole API, not yet listening. Every `routes.js` or `*-routes.js` under features/ is loaded. */
 export async function buildApp({ settings, database }) {
   const app = Fastify({
+    http: { IncomingMessage: UpgradesOnlyToWebSocket },
     logger: loggerOptions(settings),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { socketRules } from '#core/socket';
 import { hashToken } from '../../src/http/tokens.js';
@@ -134,4 +136,18 @@ test('a client that never reads is dropped, and the others hear everything', asy
   assert.equal(stalledAtServer.destroyed, true);
   assert.ok(reader.unread.every(({ seq }, index) => seq === index + 1));
   stalled.socket.terminate();
+});
+
+test('a sale that offers an upgrade to HTTP/2 is recorded, not taken for a socket', async () => {
+  const headers = {
+    authorization: `Bearer ${norte.shop.token}`,
+    'content-type': 'application/json',
+    connection: 'Upgrade, HTTP2-Settings',
+    upgrade: 'h2c',
+    'http2-settings': '',
+  };
+  const sending = request(`${server.url}/shop/sales`, { method: 'POST', headers });
+  const [reply] = await once(sending.end(JSON.stringify(event.sale({ quantity: 2 }))), 'response');
+  assert.equal(reply.statusCode, 201);
+  assert.equal((await json(reply)).tickets.length, 2);
 });
