@@ -2,6 +2,7 @@ import { CLOSE_UNAUTHORIZED, socketRules } from '#core/socket';
 import { isUnavailable } from '../database/index.js';
 import { findSession } from '../http/access.js';
 import { Follows } from './follows.js';
+import { framed } from './frames.js';
 import { Outlet } from './outlet.js';
 
 const CLOSE_TOO_MANY_MESSAGES = 1008;
@@ -10,6 +11,7 @@ const CLOSE_TRY_LATER = 1013;
 const MOST_MESSAGES_A_BEAT = 5000;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
+const HEARTBEAT = framed([{ type: 'heartbeat' }]);
 const INVALID_MESSAGE = {
   type: 'error',
   code: 'invalid_message',
@@ -33,6 +35,7 @@ export class Connection {
   #token;
   #session;
   #deadline;
+  #heartbeat;
   /** The types of message to send once the token has been checked. Any at all call for a check. */
   #afterCheck = new Set();
   #isWorking = false;
@@ -46,6 +49,8 @@ export class Connection {
     this.#outlet = new Outlet(socket, stream);
     this.#follows = new Follows(hub, this.#outlet);
     this.#expireIn(socketRules.authenticateWithinMs);
+    // Each socket keeps its own time: thousands beating at once would hold up sales.
+    this.#heartbeat = setInterval(() => this.#beat(), socketRules.heartbeatMs);
     socket.on('message', (data) => this.#receive(data));
     socket.on('pong', () => (this.#heardAt = performance.now()));
     socket.on('close', () => this.#end());
@@ -56,11 +61,11 @@ export class Connection {
     if (this.#token !== undefined) this.#checkThenSend('access');
   }
 
-  beat(heartbeat) {
+  #beat() {
     this.#messagesThisBeat = 0;
     if (performance.now() - this.#heardAt > socketRules.silenceMs) return this.#socket.terminate();
     this.#socket.ping();
-    if (this.#session) this.#outlet.write(heartbeat);
+    if (this.#session) this.#outlet.write(HEARTBEAT);
   }
 
   #receive(data) {
@@ -137,6 +142,7 @@ export class Connection {
 
   #end() {
     this.#isOver = true;
+    clearInterval(this.#heartbeat);
     clearTimeout(this.#deadline);
     this.#follows.clear();
     this.#hub.forget(this);

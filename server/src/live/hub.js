@@ -1,23 +1,15 @@
-import { socketRules } from '#core/socket';
 import { Connection } from './connection.js';
-import { framed } from './frames.js';
 import { Topics } from './topics.js';
-
-const HEARTBEAT = framed([{ type: 'heartbeat' }]);
 
 /** This process's sockets, fed by the database's notifications. */
 export class Hub {
   topics = new Topics();
   /** Every open connection → whose it is, once known. */
   #userIds = new Map();
-  #heartbeat;
   #stopListening;
 
   constructor({ database, log }) {
     Object.assign(this, { database, log });
-    this.#heartbeat = setInterval(() => {
-      for (const connection of this.#userIds.keys()) connection.beat(HEARTBEAT);
-    }, socketRules.heartbeatMs).unref();
     this.#stopListening = database.listen({
       onMessage: (notification) => this.#hear(notification),
       onResume: () => this.#assumeAnythingChanged(),
@@ -37,7 +29,6 @@ export class Hub {
   }
 
   close() {
-    clearInterval(this.#heartbeat);
     this.#stopListening();
   }
 

@@ -1,4 +1,4 @@
-import websocket from '@fastify/websocket';
+import { WebSocketServer } from 'ws';
 import { socketRules } from '#core/socket';
 import { Hub } from '../../live/hub.js';
 
@@ -7,16 +7,26 @@ const CLOSE_WITHIN_MS = 1000;
 
 export default async function liveRoutes(app) {
   const hub = new Hub(app);
-  app.addHook('onClose', async () => hub.close());
-
-  await app.register(websocket, {
-    options: { maxPayload: socketRules.messageBytes, closeTimeout: CLOSE_WITHIN_MS },
-    // These are the peer's faults, and `ws` has already closed with the code that says so.
-    errorHandler: (err) => app.log.debug({ err }, 'A socket broke the protocol'),
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/live',
+    maxPayload: socketRules.messageBytes,
+    closeTimeout: CLOSE_WITHIN_MS,
   });
+  // These are the peer's faults, and `ws` has already closed with the code that says so.
+  const noteFault = (err) => app.log.debug({ err }, 'A socket broke the protocol');
 
+  // Straight to `ws`: through the router, every socket would keep its request and reply in memory.
   // The token comes in the first message, since a URL ends up in logs.
-  app.get('/live', { websocket: true, config: { access: 'public' } }, (socket, request) =>
-    hub.accept(socket, request.raw.socket),
+  app.server.on('upgrade', (request, stream, head) =>
+    sockets.handleUpgrade(request, stream, head, (socket) =>
+      hub.accept(socket.on('error', noteFault), stream),
+    ),
   );
+
+  app.addHook('preClose', async () => {
+    hub.close();
+    sockets.close();
+    for (const socket of sockets.clients) socket.close();
+  });
 }
