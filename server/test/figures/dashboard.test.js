@@ -5,7 +5,7 @@ import { sum } from '#core/figures';
 import { pace } from '#core/pace';
 import { DAY, HOUR, MINUTE } from '#core/time';
 import { readChannel, readDashboard } from '../../src/features/dashboard/replies.js';
-import { readScope } from '../../src/features/dashboard/queries.js';
+import { findEvent } from '../../src/features/events/event.js';
 import { findSession } from '../../src/http/access.js';
 import { assertRefused } from '../support/client.js';
 import { sellLedger } from '../support/ledger.js';
@@ -161,7 +161,7 @@ test('a dashboard reads a small part of the rows that its sales made', async () 
       return rows[0].count;
     };
     const before = await counted();
-    const scope = await readScope(query, long.id);
+    const scope = await findEvent(query, long.id);
     await readDashboard(query, scope);
     await readChannel(query, scope, 'guest');
     return (await counted()) - before;

@@ -2,27 +2,14 @@
 import { byChannel } from '#core/figures';
 import { DAY, HOUR, localDate } from '#core/time';
 import { STEPS, TREND_POINTS, addToTrend } from '#core/trend';
-import { oneRow } from '../../http/errors.js';
+import { findEvent } from '../events/event.js';
 
 export const SUMS = `coalesce(sum(sold), 0) as sold, coalesce(sum(revenue_cents), 0) as "revenueCents"`;
 export const FORMER_MEMBER = 'Former member';
 
-/** The event as this person sees it. The reads below take it as their `scope`. */
-export async function readScope(query, eventId) {
-  const result = await query({
-    name: 'figures-scope',
-    text: `select id, organization_id as "organizationId", audience, own_sales as "ownSales",
-             name, timezone, currency, currency_digits as "currencyDigits", ends_at as "endsAt",
-             capacity, seq, sold, revenue_cents as "revenueCents", now() as "updatedAt"
-           from app.my_events where id = $1`,
-    values: [eventId],
-  });
-  return oneRow(result, 'Event');
-}
-
-/** Runs `read(query, scope)` for the route's event in one snapshot, so figures and `seq` agree. */
+/** Runs `read(query, scope)`, the scope being the route's event, in one snapshot: figures and `seq` agree. */
 export const withScope = (request, read) =>
-  request.asMember(async ({ query }) => read(query, await readScope(query, request.params.id)), {
+  request.asMember(async ({ query }) => read(query, await findEvent(query, request.params.id)), {
     snapshot: true,
   });
 

@@ -2,13 +2,11 @@ import { CHANNELS } from '#core/channels';
 import { sum } from '#core/figures';
 import { LATEST_SALES } from '#core/merge';
 import { rankSellers } from '#core/split';
-import { findEvent } from '../events/event.js';
 import { readChannels, readRecent, readSellers, readTicketTypes, readTrend } from './queries.js';
 import { readSales } from './sales.js';
 
 export const readDashboard = async (query, scope) => ({
   ...scope,
-  ...(await findEvent(query, scope.id)),
   ...(await readTrend(query, scope, CHANNELS)),
   ...(await readRecent(query, scope)),
   channels: await readChannels(query, scope),

@@ -1,8 +1,8 @@
 import { CHANNELS } from '#core/channels';
 import { pageOf, readCursor } from '../../http/paging.js';
 import { cursor, idParams, object, page, uuid } from '../../http/schemas.js';
-import { eventFields } from '../events/event.js';
-import { readScope, withScope } from './queries.js';
+import { eventFields, findEvent } from '../events/event.js';
+import { withScope } from './queries.js';
 import { readChannel, readDashboard } from './replies.js';
 import { readSales } from './sales.js';
 import { channel, channelDetail, dashboardFields, sale, summary } from './schemas.js';
@@ -16,7 +16,7 @@ export default async function dashboardRoutes(app) {
       config: { access: ['member', 'widget'] },
       schema: { summary: 'The headline figures', params: idParams, response: { 200: summary } },
     },
-    (request) => request.asMember(({ query }) => readScope(query, request.params.id)),
+    (request) => request.asMember(({ query }) => findEvent(query, request.params.id)),
   );
 
   app.get(

@@ -34,8 +34,13 @@ export const eventColumns = Object.keys(eventFields)
   .map((field) => `${columnOf(field)} as "${field}"`)
   .join(', ');
 
+/**
+ * The event as this person sees it, with the `audience` whose rollups are theirs. The rest of the
+ * transaction must be about this event alone: row security may hide the others from it.
+ */
 export async function findEvent(query, id) {
-  const text = `select ${eventColumns}, description from app.my_events where id = $1`;
+  const text = `select ${eventColumns}, description, audience, now() as "updatedAt"
+    from app.open_event($1)`;
   return oneRow(await query({ name: 'find-event', text, values: [id] }), 'Event');
 }
 

@@ -26,11 +26,16 @@ const wholeEvent = is.object({ ...eventFields, description: is.string });
 async function listEvents(request) {
   const { when = null, cursor } = request.query;
   const [direction, beyond] = when === 'past' ? ['desc', '<'] : ['asc', '>'];
+  const order = `order by starts_at ${direction}, id ${direction}`;
+  // The page is picked first, so that only its events are joined to their figures.
   const { rows } = await request.sql(
-    `select ${eventColumns} from app.my_events
-     where ($1::text is null or ($1 = 'upcoming') = (ends_at > now()))
-       and ($2::timestamptz is null or (starts_at, id) ${beyond} ($2, $3::uuid))
-     order by starts_at ${direction}, id ${direction} limit ${PAGE_SIZE + 1}`,
+    `select ${eventColumns} from app.my_events where id = any(array(
+       select id from app.events
+       where organization_id = any(array(select app.organization_ids('seller')))
+         and ($1::text is null or ($1 = 'upcoming') = (ends_at > now()))
+         and ($2::timestamptz is null or (starts_at, id) ${beyond} ($2, $3::uuid))
+       ${order} limit ${PAGE_SIZE + 1}))
+     ${order}`,
     [when, ...readCursor(cursor, 2)],
   );
   return pageOf(rows, PAGE_SIZE, ({ startsAt, id }) => [startsAt, id]);

@@ -1,12 +1,9 @@
 import { limits } from '#core/limits';
 import { retryRaces } from '../../database/retry.js';
 import { repeatHeaders } from '../../http/create-once.js';
-import { oneRow } from '../../http/errors.js';
-import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
 import { price } from '../prices/ticket-types.js';
-
-const PAGE_SIZE = 50;
+import { listEventTickets, listMemberTickets } from './queries.js';
 
 const issued = is.object({ tickets: is.listOf(is.object({ id: is.uuid, code: is.string })) });
 const ticket = is.object({
@@ -37,7 +34,7 @@ async function generate(query, { params, body, headers }) {
   return { repeated: rows[0].repeated, tickets: tickets.rows };
 }
 
-const listRoute = ({ summary, thing, table, column }) => ({
+const listRoute = (summary, list) => ({
   schema: {
     summary,
     params: is.idParams,
@@ -45,26 +42,7 @@ const listRoute = ({ summary, thing, table, column }) => ({
     response: { 200: is.page(ticket) },
   },
   handler: (request) =>
-    request.asMember(async ({ query }) => {
-      oneRow(await query(`select from ${table} where id = $1`, [request.params.id]), thing);
-      const { rows } = await query(
-        `select t.id, t.code, t.status, s.channel, t.holder_name as "holderName",
-           y.name as "ticketTypeName", e.id as "eventId", e.name as "eventName", e.timezone,
-           s.created_at as "createdAt", s.id as "saleId", t.position
-         from (
-           select id, event_id, ticket_type_id, channel, created_at from app.sales
-           where ${column} = $1 and channel in ('generated', 'guest')
-             and ($2::timestamptz is null or (created_at, id) <= ($2, $3::uuid))
-           order by created_at desc, id desc limit ${PAGE_SIZE + 2}
-         ) s
-         join app.tickets t on t.sale_id = s.id and (s.id is distinct from $3 or t.position > $4)
-         join app.ticket_types y on y.id = s.ticket_type_id
-         join app.events e on e.id = s.event_id
-         order by s.created_at desc, s.id desc, t.position limit ${PAGE_SIZE + 1}`,
-        [request.params.id, ...readCursor(request.query.cursor, 3)],
-      );
-      return pageOf(rows, PAGE_SIZE, (row) => [row.createdAt, row.saleId, row.position]);
-    }),
+    request.asMember(({ query }) => list(query, request.params.id, request.query.cursor)),
 });
 
 export default async function ticketRoutes(app) {
@@ -107,20 +85,13 @@ export default async function ticketRoutes(app) {
 
   app.get(
     '/events/:id/tickets',
-    listRoute({
-      summary: "An event's tickets made in the app, newest first. A seller gets their own",
-      thing: 'Event',
-      table: 'app.events',
-      column: 'event_id',
-    }),
+    listRoute(
+      "An event's tickets made in the app, newest first. A seller gets their own",
+      listEventTickets,
+    ),
   );
   app.get(
     '/memberships/:id/tickets',
-    listRoute({
-      summary: 'The tickets that a member made in the app, newest first',
-      thing: 'Member',
-      table: 'app.memberships',
-      column: 'seller_membership_id',
-    }),
+    listRoute('The tickets that a member made in the app, newest first', listMemberTickets),
   );
 }
