@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
+import { DAY } from '#core/time';
 import { freePort } from '../support/cluster.js';
 import { scratchDeployment } from '../support/deployment.js';
 import { openDashboard } from '../support/open-dashboard.js';
 import { runCommand } from '../support/process.js';
 import { until } from '../support/until.js';
-import { createOrganization } from '../support/world.js';
+import { createOrganization, fromNow } from '../support/world.js';
 
 async function assertStartRefused(env, reason) {
   const { code, stderr } = await runCommand(['serve'], env);
@@ -68,4 +69,23 @@ test('SIGTERM lets a sale in flight finish, closes sockets and exits cleanly', a
   assert.notEqual(screen.closeCodes[0], 1006, 'the socket was cut, not closed');
   const sales = await deployment.inspect(({ query }) => query('SELECT FROM app.sales'));
   assert.equal(sales.rowCount, 1);
+});
+
+test('a price that falls due while the server is down holds from the first request', async (t) => {
+  const deployment = await scratchDeployment(t);
+  const before = await deployment.start();
+  const { organizer, shop, createEvent } = await createOrganization(before);
+  const event = await createEvent();
+  await organizer.ok.post(`/ticket-types/${event.types.General.id}/price-changes`, {
+    newPriceCents: 2000,
+    effectiveAt: fromNow(DAY),
+  });
+  await before.stop('SIGKILL');
+  await deployment.inspect(({ query }) =>
+    query(`UPDATE app.scheduled_price_changes SET effective_at = now() - interval '1 hour'`),
+  );
+
+  const after = await deployment.start();
+  const { items } = await after.client(shop.token).ok.get('/shop/events');
+  assert.equal(items[0].ticketTypes[0].priceCents, 2000);
 });
