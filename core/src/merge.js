@@ -1,6 +1,6 @@
 // Each merge takes figures as the API gave them and the next changes in order, and gives new
 // figures. They are called through `catchUp`, which picks those changes.
-import { NOTHING, effectOf, plus, totalEffect } from './figures.js';
+import { effectOf, plus, totalEffect } from './figures.js';
 import { HOUR, MINUTE, localDate } from './time.js';
 import { addToTrend } from './trend.js';
 
@@ -8,55 +8,65 @@ export const LATEST_SALES = 10;
 
 const takesQuota = ({ channel }) => channel === 'generated' || channel === 'guest';
 
-/** Adds each change to its row. `rowFor` describes that row, for finding it and for a new one. */
-function addToRows(rows, changes, keyOf, rowFor) {
+/** Adds each of `additions` to the row with its key, or makes it a row. Other rows stay as they are. */
+function addToRows(rows, additions, keyOf) {
   const merged = new Map(rows.map((row) => [keyOf(row), row]));
-  for (const change of changes) {
-    const row = { ...rowFor(change), ...NOTHING };
-    merged.set(keyOf(row), plus(merged.get(keyOf(row)) ?? row, effectOf(change)));
+  for (const addition of additions) {
+    const key = keyOf(addition);
+    merged.set(key, merged.has(key) ? plus(merged.get(key), addition) : addition);
   }
   return [...merged.values()];
 }
 
 const idOf = (row) => row.id;
+const minuteKey = (row) => row.at + row.channel;
 
 const mergeTicketTypes = (ticketTypes, changes) =>
-  addToRows(ticketTypes, changes, idOf, (change) => ({
-    id: change.ticketTypeId,
-    name: change.ticketTypeName,
-    capacity: null,
-    active: true,
-  }));
+  addToRows(
+    ticketTypes,
+    changes.map((change) => ({
+      id: change.ticketTypeId,
+      name: change.ticketTypeName,
+      capacity: null,
+      active: true,
+      ...effectOf(change),
+    })),
+    idOf,
+  );
 
-const mergeTrend = (figures, changes) =>
+/** The changes summed by minute and channel. A rush makes only a few such rows to place in time. */
+const byMinute = (changes) =>
+  addToRows(
+    [],
+    changes.map((change) => ({
+      at: Math.floor(Date.parse(change.createdAt) / MINUTE) * MINUTE,
+      channel: change.channel,
+      ...effectOf(change),
+    })),
+    minuteKey,
+  );
+
+const mergeTrend = (figures, added) =>
   addToTrend(
     figures,
-    changes.map((change) => [Date.parse(change.createdAt), effectOf(change)]),
+    added.map((row) => [row.at, row]),
   );
 
-function mergeMinutes({ minutes, updatedAt }, changes) {
-  const merged = addToRows(
-    minutes,
-    changes,
-    (row) => row.at + row.channel,
-    ({ createdAt, channel }) => ({
-      at: new Date(Math.floor(Date.parse(createdAt) / MINUTE) * MINUTE).toISOString(),
-      channel,
-    }),
-  );
+function mergeMinutes({ minutes, updatedAt }, added) {
+  const additions = added.map((row) => ({ ...row, at: new Date(row.at).toISOString() }));
+  const merged = addToRows(minutes, additions, minuteKey);
+  const starts = merged.map((row) => Date.parse(row.at));
   // A sale may be dated a minute ahead, so the newest one proves only this much time has passed.
-  const passed = merged.map((row) => Date.parse(row.at) - MINUTE);
-  const horizon = Math.max(Date.parse(updatedAt), ...passed) - HOUR;
-  return merged.filter((row) => Date.parse(row.at) > horizon);
+  const horizon = Math.max(Date.parse(updatedAt), Math.max(...starts) - MINUTE) - HOUR;
+  return merged.filter((_, index) => starts[index] > horizon);
 }
 
-function mergeDays({ days, updatedAt, timezone }, changes) {
-  const firstDay = localDate(updatedAt, timezone);
+function mergeDays({ days, updatedAt, timezone }, added) {
+  const firstDay = localDate(Date.parse(updatedAt), timezone);
   return addToRows(
     days,
-    changes,
+    added.map(({ at, ...row }) => ({ date: localDate(at, timezone), ...row })),
     (row) => row.date + row.channel,
-    ({ createdAt, channel }) => ({ date: localDate(createdAt, timezone), channel }),
   ).filter((row) => row.date >= firstDay);
 }
 
@@ -96,17 +106,16 @@ export function mergeEvent(event, changes) {
 
 /** `GET /events/:id/dashboard` */
 export function mergeDashboard(dashboard, changes) {
+  const added = byMinute(changes);
   const channels = { ...dashboard.channels };
-  for (const change of changes) {
-    channels[change.channel] = plus(channels[change.channel], effectOf(change));
-  }
+  for (const row of added) channels[row.channel] = plus(channels[row.channel], row);
   return {
     ...mergeEvent(dashboard, changes),
-    ...mergeTrend(dashboard, changes),
+    ...mergeTrend(dashboard, added),
     channels,
     ticketTypes: mergeTicketTypes(dashboard.ticketTypes, changes),
-    minutes: mergeMinutes(dashboard, changes),
-    days: mergeDays(dashboard, changes),
+    minutes: mergeMinutes(dashboard, added),
+    days: mergeDays(dashboard, added),
     latestSales: mergeSales(dashboard.latestSales, changes).slice(0, LATEST_SALES),
   };
 }
@@ -118,11 +127,16 @@ export function mergeChannel(detail, allChanges) {
   const credited = detail.ownSales ? [] : changes.filter(({ sellerId }) => sellerId);
   return {
     ...plus(detail, totalEffect(changes)),
-    ...mergeTrend(detail, changes),
+    ...mergeTrend(detail, byMinute(changes)),
     ticketTypes: mergeTicketTypes(detail.ticketTypes, changes),
-    sellers: addToRows(detail.sellers, credited, idOf, (change) => ({
-      id: change.sellerId,
-      name: change.sellerName,
-    })),
+    sellers: addToRows(
+      detail.sellers,
+      credited.map((change) => ({
+        id: change.sellerId,
+        name: change.sellerName,
+        ...effectOf(change),
+      })),
+      idOf,
+    ),
   };
 }

@@ -44,6 +44,14 @@ const fits = (steps, step) =>
  * the trend's own, that spans it in `TREND_POINTS`.
  */
 export function addToTrend({ cumulative, cumulativeStep, timezone }, entries) {
+  const last = cumulative.at(-1);
+  const isInLast = ([time]) => stepStart(time, cumulativeStep, timezone) === Date.parse(last.at);
+  // Nearly every live sale moves the last point alone.
+  if (last && entries.every(isInLast)) {
+    const moved = entries.reduce((point, [, figures]) => plus(point, figures), last);
+    return { cumulativeStep, cumulative: [...cumulative.slice(0, -1), moved] };
+  }
+
   const before = cumulative.map((point, index) => {
     const { sold, revenueCents } = cumulative[index - 1] ?? NOTHING;
     return [Date.parse(point.at), plus(point, { sold: -sold, revenueCents: -revenueCents })];
