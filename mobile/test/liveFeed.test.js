@@ -18,15 +18,36 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('the first sale is handed out at once, and 200 a second in ten batches', () => {
+test('the first sale is handed out at once, and 200 a second five times a second', () => {
   feed.receive(sale(1));
   expect(delivered()).toEqual([1]);
   for (let seq = 2; seq <= 201; seq += 1) {
     feed.receive(sale(seq));
     jest.advanceTimersByTime(5);
   }
-  expect(batches).toHaveLength(11);
+  jest.runAllTimers();
+  expect(batches.map(({ changes }) => changes.length)).toEqual([1, 20, 40, 40, 40, 40, 20]);
   expect(delivered()).toEqual(Array.from({ length: 201 }, (_, index) => index + 1));
+});
+
+test('nothing is handed out while a screen is drawing, and nothing is lost', () => {
+  const letGo = feed.hold();
+  [sale(1), sale(2)].forEach(feed.receive);
+  jest.runAllTimers();
+  expect(delivered()).toEqual([]);
+  letGo();
+  jest.runAllTimers();
+  expect(delivered()).toEqual([1, 2]);
+});
+
+test('the backlog keeps the latest 3,000 changes, however many events sell', () => {
+  feed.follow(['fair'], () => {});
+  for (let seq = 1; seq <= 2000; seq += 1) [sale(seq), sale(seq, 'fair')].forEach(feed.receive);
+  jest.runAllTimers();
+  for (const eventId of ['gig', 'fair']) {
+    expect(feed.backlogOf(eventId)).toHaveLength(1500);
+    expect(feed.backlogOf(eventId).at(-1)).toEqual(sale(2000, eventId));
+  }
 });
 
 test('repeats and other events are left out', () => {

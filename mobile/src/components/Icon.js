@@ -1,4 +1,5 @@
 import Glyph from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 
 import { colors } from '../theme';
 
@@ -7,4 +8,4 @@ const Icon = ({ name, size = 22, tone = 'text', style }) => (
   <Glyph aria-hidden name={name} size={size} color={colors[tone]} style={style} />
 );
 
-export default Icon;
+export default memo(Icon);

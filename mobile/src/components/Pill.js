@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, inline, radius, space, tint } from '../theme';
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
   dot: { width: 6, height: 6, borderRadius: radius.round },
 });
 
-export default Pill;
+export default memo(Pill);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { centered, colors, outline, radius, size, space } from '../theme';
@@ -40,4 +41,4 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: colors.accent },
 });
 
-export default Segment;
+export default memo(Segment);

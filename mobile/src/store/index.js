@@ -66,7 +66,11 @@ export const createAppStore = (features) => {
         thunk: { extraArgument },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(keepUnusedEntries(keptEndpoints), api.middleware),
+      }).concat(
+        keepUnusedEntries(keptEndpoints),
+        ...features.flatMap((feature) => feature.middleware ?? []),
+        api.middleware,
+      ),
     devTools: __DEV__,
   });
   const persistor = persistStore(store);

@@ -16,7 +16,7 @@ const eventsApi = liveApi.injectEndpoints({
 export const useHasPastEvents = () =>
   itemsOf(eventsApi.useEventListInfiniteQuery('past').data).length > 0;
 
-const LIST = {
+export const LIST = {
   endpoint: eventsApi.endpoints.eventList,
   merge: mergeEvent,
   mapFigures: (data, update) => ({

@@ -1,60 +1,108 @@
 import { remember } from '@event-sales/core/sequence';
 
-const BATCH_MS = 100;
+const AFTER_ONE_MS = 100;
+const AFTER_SEVERAL_MS = 200;
 
 const isChange = ({ type }) => type === 'sale' || type === 'reversal';
 
+const byEvent = (messages) => {
+  const groups = new Map();
+  for (const message of messages) {
+    if (!groups.has(message.eventId)) groups.set(message.eventId, []);
+    groups.get(message.eventId).push(message);
+  }
+  return groups;
+};
+
 /**
  * Shares one connection among everything that follows events. Messages are handed out at once
- * after a quiet spell, and otherwise together, ten times a second.
+ * after a quiet spell, and otherwise together, up to five times a second.
  */
 export const createFeed = () => {
   const followers = new Set();
-  /** Each event asked for on this connection → its latest changes. */
-  const backlogs = new Map();
+  /** Each event asked for on this connection → the `seq` of its last change. */
+  const lastSeqs = new Map();
   const refused = new Set();
+  const interruptedAt = new Map();
+  // One backlog for all events, so that its size does not grow with their number.
+  let backlog = [];
+  let backlogs = new Map();
   let send = null;
   let waiting = [];
   let pause = null;
+  let holds = 0;
+
+  const setBacklog = (changes) => {
+    backlog = changes;
+    backlogs = byEvent(changes);
+  };
+
+  const interrupt = (eventId) => {
+    interruptedAt.set(eventId, Date.now());
+    if (backlogs.has(eventId)) setBacklog(backlog.filter((change) => change.eventId !== eventId));
+  };
 
   const syncFollows = () => {
     if (!send) return;
     const wanted = new Set([...followers].flatMap(({ eventIds }) => [...eventIds]));
-    for (const eventId of backlogs.keys()) {
+    for (const eventId of lastSeqs.keys()) {
       if (wanted.has(eventId)) continue;
-      backlogs.delete(eventId);
+      lastSeqs.delete(eventId);
       refused.delete(eventId);
+      interrupt(eventId);
       send({ type: 'unfollow', eventId });
     }
     for (const eventId of wanted) {
-      if (backlogs.has(eventId)) continue;
-      backlogs.set(eventId, []);
+      if (lastSeqs.has(eventId)) continue;
+      lastSeqs.set(eventId, 0);
       send({ type: 'follow', eventId });
     }
   };
 
-  /** Adds a message to its event's backlog. False for a repeat, or an event no longer followed. */
-  const record = (message) => {
-    const backlog = backlogs.get(message.eventId);
-    if (!backlog || (isChange(message) && message.seq <= backlog.at(-1)?.seq)) return false;
-    if (message.type === 'error') refused.add(message.eventId);
-    backlogs.set(message.eventId, isChange(message) ? remember(backlog, [message]) : []);
-    return true;
+  const forgetFollows = () => {
+    setBacklog([]);
+    [...lastSeqs.keys()].forEach(interrupt);
+    lastSeqs.clear();
+    refused.clear();
   };
 
-  const deliver = () => {
+  const addToBacklog = (batch) => {
+    let changes = [];
+    for (const message of batch) {
+      if (isChange(message)) {
+        changes.push(message);
+      } else {
+        changes = changes.filter(({ eventId }) => eventId !== message.eventId);
+        interrupt(message.eventId);
+      }
+    }
+    if (changes.length > 0) setBacklog(remember(backlog, changes));
+  };
+
+  const endPause = () => {
+    pause = null;
+    deliver();
+  };
+
+  function deliver() {
+    if (pause || holds > 0 || waiting.length === 0) return;
     const batch = waiting;
     waiting = [];
-    pause = batch.length > 0 ? setTimeout(deliver, BATCH_MS) : null;
+    pause = setTimeout(endPause, batch.length > 1 ? AFTER_SEVERAL_MS : AFTER_ONE_MS);
+    addToBacklog(batch);
     for (const { eventIds, listener } of [...followers]) {
       const messages = batch.filter(({ eventId }) => eventIds.has(eventId));
       const changes = messages.filter(isChange);
       if (messages.length > 0) listener({ changes, stale: changes.length < messages.length });
     }
-  };
+  }
 
   return {
+    /** An event's latest changes, as far as they have been handed out. */
     backlogOf: (eventId) => backlogs.get(eventId) ?? [],
+
+    /** Whether an event's backlog was emptied after `time`. */
+    interruptedSince: (eventId, time) => interruptedAt.get(eventId) > time,
 
     /** Calls `listener({ changes, stale })`; stale figures must be fetched. Returns how to stop. */
     follow: (eventIds, listener) => {
@@ -68,15 +116,29 @@ export const createFeed = () => {
       };
     },
 
+    /** Takes a message, unless it is a repeat or its event is no longer followed. */
     receive: (message) => {
-      if (!record(message)) return;
+      const { type, eventId, seq } = message;
+      if (!lastSeqs.has(eventId) || (isChange(message) && seq <= lastSeqs.get(eventId))) return;
+      lastSeqs.set(eventId, isChange(message) ? seq : 0);
+      if (type === 'error') refused.add(eventId);
       waiting.push(message);
-      if (!pause) deliver();
+      deliver();
+    },
+
+    /** Keeps the next batch back while a screen draws the last. Returns how to let go. */
+    hold: () => {
+      holds += 1;
+      return () => {
+        holds -= 1;
+        // In a task of its own, not on top of the drawing.
+        if (waiting.length > 0) pause ??= setTimeout(endPause);
+      };
     },
 
     /** After a change of rights, an event that was refused may be open again. */
     retryRefused: () => {
-      refused.forEach((eventId) => backlogs.delete(eventId));
+      refused.forEach((eventId) => lastSeqs.delete(eventId));
       refused.clear();
       syncFollows();
     },
@@ -84,14 +146,13 @@ export const createFeed = () => {
     /** Starts afresh on a new connection. */
     attach: (sendMessage) => {
       send = sendMessage;
-      backlogs.clear();
-      refused.clear();
+      forgetFollows();
       syncFollows();
     },
 
     detach: () => {
       send = null;
-      backlogs.clear();
+      forgetFollows();
       waiting = [];
       clearTimeout(pause);
       pause = null;

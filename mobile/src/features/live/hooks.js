@@ -1,26 +1,20 @@
-import { mergeChannel, mergeDashboard } from '@event-sales/core/merge';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectStale } from '../../store/connectionSlice';
 import { feed } from './feed';
-import { liveApi } from './liveApi';
+import { CHANNEL, DASHBOARD } from './liveApi';
 import { useKeptLive } from './useKeptLive';
-
-const { liveChannel, liveDashboard } = liveApi.endpoints;
-const mapFigures = (data, update) => update(data);
-const DASHBOARD = { endpoint: liveDashboard, merge: mergeDashboard, mapFigures };
-const CHANNEL = { endpoint: liveChannel, merge: mergeChannel, mapFigures };
 
 /** The query of an event's dashboard, kept current. With no `eventId` it is skipped. */
 export const useLiveDashboard = (eventId) => {
-  const query = liveDashboard.useQuery(eventId, { skip: !eventId });
+  const query = DASHBOARD.endpoint.useQuery(eventId, { skip: !eventId });
   return useKeptLive(DASHBOARD, eventId, [eventId], query);
 };
 
 export const useLiveChannel = (eventId, channel) => {
   const arg = useMemo(() => ({ eventId, channel }), [eventId, channel]);
-  return useKeptLive(CHANNEL, arg, [eventId], liveChannel.useQuery(arg));
+  return useKeptLive(CHANNEL, arg, [eventId], CHANNEL.endpoint.useQuery(arg));
 };
 
 const selectStatus = (state) => {

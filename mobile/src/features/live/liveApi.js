@@ -1,25 +1,27 @@
 import { mergeChannel, mergeDashboard } from '@event-sales/core/merge';
 import { withClockOffset } from '@event-sales/core/pace';
-import { catchUp } from '@event-sales/core/sequence';
 
 import { api } from '../../api/api';
-import { feed } from './feed';
 
-/** A reply is caught up before it is shown, or figures would step back during a rush. */
-const caughtUp = (merge) => (reply) =>
-  catchUp(withClockOffset(reply), feed.backlogOf(reply.id), merge).figures;
+const transformResponse = (reply) => withClockOffset(reply);
 
 export const liveApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).injectEndpoints({
   endpoints: (build) => ({
     liveDashboard: build.query({
       query: (eventId) => `/events/${eventId}/dashboard`,
-      transformResponse: caughtUp(mergeDashboard),
+      transformResponse,
       providesTags: (_result, _error, id) => [{ type: 'Event', id }],
     }),
     liveChannel: build.query({
       query: ({ eventId, channel }) => `/events/${eventId}/channels/${channel}`,
-      transformResponse: caughtUp(mergeChannel),
+      transformResponse,
       providesTags: (_result, _error, { eventId }) => [{ type: 'Event', id: eventId }],
     }),
   }),
 });
+
+const { liveChannel, liveDashboard } = liveApi.endpoints;
+const mapFigures = (data, update) => update(data);
+
+export const DASHBOARD = { endpoint: liveDashboard, merge: mergeDashboard, mapFigures };
+export const CHANNEL = { endpoint: liveChannel, merge: mergeChannel, mapFigures };

@@ -16,6 +16,7 @@ export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, 
   let refusedToken = null;
   // Waits either for the next attempt or for the next sign of life.
   let timer;
+  let heardAt;
 
   const after = (ms, action) => {
     clearTimeout(timer);
@@ -45,8 +46,15 @@ export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, 
     failures += 1;
   };
 
+  // Cheaper than a new timer for each message of a rush.
+  const watchSilence = () => {
+    const left = heardAt + socketRules.silenceMs - performance.now();
+    if (left > 0) after(left, watchSilence);
+    else retryLater();
+  };
+
   const receive = ({ data }) => {
-    after(socketRules.silenceMs, retryLater);
+    heardAt = performance.now();
     const message = JSON.parse(data);
     if (message.type !== 'ready') return onMessage(message);
     if (isReady) return;
@@ -75,7 +83,8 @@ export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, 
       onmessage: receive,
       onclose: handleClose,
     });
-    after(socketRules.silenceMs, retryLater);
+    heardAt = performance.now();
+    watchSilence();
   }
 
   const stopRenewing = tokens.subscribe(authenticate);

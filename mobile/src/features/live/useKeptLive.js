@@ -72,6 +72,7 @@ export const useKeptLive = (source, arg, eventIds, query) => {
   const keeper = useMemo(() => createKeeper(store, source, arg), [store, source, arg]);
   const followed = [...eventIds].sort().join();
   useEffect(() => (followed ? keeper.follow(followed.split(',')) : undefined), [keeper, followed]);
+  // A cached reply may be behind the backlog, and a new one may stop at a gap.
   useEffect(() => keeper.mergeBacklog(), [keeper, query.fulfilledTimeStamp]);
   return query;
 };

@@ -1,5 +1,6 @@
 import { IconButton } from '../../../components';
 import { useFollowing } from '../useFollowing';
+import { memo } from 'react';
 
 const FollowButton = ({ eventId }) => {
   const { followedId, disabled, follow } = useFollowing();
@@ -17,4 +18,4 @@ const FollowButton = ({ eventId }) => {
   );
 };
 
-export default FollowButton;
+export default memo(FollowButton);

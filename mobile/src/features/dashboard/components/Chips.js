@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '../../../components';
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: tint('accent') },
 });
 
-export default Chips;
+export default memo(Chips);

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { OptionsMenu } from '../../../components';
 import { useOffline } from '../../../store/connectionSlice';
 import { useEventStatus } from '../useEventStatus';
 
-const DashboardMenu = ({ event }) => {
+const DashboardMenu = (event) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const statusOptions = useEventStatus(event);
@@ -33,4 +34,4 @@ const DashboardMenu = ({ event }) => {
   );
 };
 
-export default DashboardMenu;
+export default memo(DashboardMenu);

@@ -1,5 +1,6 @@
 import { Pill } from '../../../components';
 import { useLiveStatus } from '../../live/hooks';
+import { memo } from 'react';
 
 const LOOKS = {
   live: { label: 'Live', tone: 'good' },
@@ -12,4 +13,4 @@ const LiveMark = () => {
   return <Pill dot {...LOOKS[status]} />;
 };
 
-export default LiveMark;
+export default memo(LiveMark);

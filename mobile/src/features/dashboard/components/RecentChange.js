@@ -1,6 +1,6 @@
 import { NOTHING, plus, totalEffect } from '@event-sales/core/figures';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { Text } from '../../../components';
 import { useLiveChanges } from '../../live/hooks';
@@ -12,7 +12,8 @@ const RecentChange = ({ figures }) => {
   const [change, setChange] = useState(NOTHING);
   useLiveChanges(figures.id, (batch) => {
     const counted = batch.filter(({ channel }) => !figures.channel || channel === figures.channel);
-    if (counted.length > 0) setChange((before) => plus(before, totalEffect(counted)));
+    if (counted.length === 0) return;
+    startTransition(() => setChange((before) => plus(before, totalEffect(counted))));
   });
   useEffect(() => {
     const timer = setTimeout(() => setChange(NOTHING), SHOWN_MS);

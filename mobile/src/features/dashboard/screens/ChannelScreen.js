@@ -1,8 +1,10 @@
 import { formatTickets } from '@event-sales/core/money';
+import { memo } from 'react';
 
 import { Button, QueryView, Row, Screen, shownData } from '../../../components';
 import { channelLooks } from '../../../theme';
 import { useLiveChannel } from '../../live/hooks';
+import { usePaced } from '../../live/usePaced';
 import RevenueCard from '../components/RevenueCard';
 import SellerRanking from '../components/SellerRanking';
 import TicketTypes from '../components/TicketTypes';
@@ -15,40 +17,41 @@ const MEANINGS = {
   guest: 'Free invitations made in the app',
 };
 
+const Channel = memo(({ navigation, eventId, channel, query }) => (
+  <Screen
+    title={channelLooks[channel]?.label ?? 'Channel'}
+    subtitle={shownData(query)?.name}
+    onRefresh={query.refetch}
+  >
+    <QueryView query={query} skeleton={[164, 44, 240, 120]}>
+      {(figures) => (
+        <>
+          <RevenueCard figures={figures}>
+            <Row
+              icon={channelLooks[channel].icon}
+              tone={channel}
+              title={formatTickets(figures.sold)}
+              subtitle={MEANINGS[channel]}
+            />
+          </RevenueCard>
+          {channel !== 'online' && !figures.ownSales && <SellerRanking figures={figures} />}
+          <Trend figures={figures} />
+          <TicketTypes figures={figures} />
+          <Button
+            kind="secondary"
+            label="See these sales"
+            onPress={() => navigation.navigate('Sales', { eventId, channel })}
+          />
+        </>
+      )}
+    </QueryView>
+  </Screen>
+));
+
 const ChannelScreen = ({ navigation, route }) => {
   const { eventId, channel } = route.params;
-  const query = useLiveChannel(eventId, channel);
-
-  return (
-    <Screen
-      title={channelLooks[channel]?.label ?? 'Channel'}
-      subtitle={shownData(query)?.name}
-      onRefresh={query.refetch}
-    >
-      <QueryView query={query} skeleton={[164, 44, 240, 120]}>
-        {(figures) => (
-          <>
-            <RevenueCard figures={figures}>
-              <Row
-                icon={channelLooks[channel].icon}
-                tone={channel}
-                title={formatTickets(figures.sold)}
-                subtitle={MEANINGS[channel]}
-              />
-            </RevenueCard>
-            {channel !== 'online' && !figures.ownSales && <SellerRanking figures={figures} />}
-            <Trend figures={figures} />
-            <TicketTypes figures={figures} />
-            <Button
-              kind="secondary"
-              label="See these sales"
-              onPress={() => navigation.navigate('Sales', { eventId, channel })}
-            />
-          </>
-        )}
-      </QueryView>
-    </Screen>
-  );
+  const query = usePaced(useLiveChannel(eventId, channel));
+  return <Channel navigation={navigation} eventId={eventId} channel={channel} query={query} />;
 };
 
 export default ChannelScreen;

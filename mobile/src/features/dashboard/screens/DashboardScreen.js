@@ -1,8 +1,10 @@
 import { formatDateTime } from '@event-sales/core/time';
+import { memo } from 'react';
 
 import { QueryView, Screen, shownData } from '../../../components';
 import FollowButton from '../../alerts/components/FollowButton';
 import { useLiveDashboard } from '../../live/hooks';
+import { usePaced } from '../../live/usePaced';
 import ChannelSplit from '../components/ChannelSplit';
 import DashboardMenu from '../components/DashboardMenu';
 import Headline from '../components/Headline';
@@ -17,9 +19,7 @@ import { useServerNow } from '../useServerNow';
 const whenAndWhere = ({ startsAt, timezone, venue }) =>
   [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
 
-const DashboardScreen = ({ navigation, route }) => {
-  const { eventId } = route.params;
-  const query = useLiveDashboard(eventId);
+const Dashboard = memo(({ navigation, eventId, query }) => {
   const event = shownData(query);
   const now = useServerNow(event);
 
@@ -32,7 +32,7 @@ const DashboardScreen = ({ navigation, route }) => {
         event && (
           <>
             <FollowButton eventId={eventId} />
-            <DashboardMenu event={event} />
+            <DashboardMenu id={eventId} role={event.role} status={event.status} />
           </>
         )
       }
@@ -61,6 +61,12 @@ const DashboardScreen = ({ navigation, route }) => {
       </QueryView>
     </Screen>
   );
+});
+
+const DashboardScreen = ({ navigation, route }) => {
+  const { eventId } = route.params;
+  const query = usePaced(useLiveDashboard(eventId));
+  return <Dashboard navigation={navigation} eventId={eventId} query={query} />;
 };
 
 export default DashboardScreen;

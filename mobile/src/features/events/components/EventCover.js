@@ -1,20 +1,19 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { coverGradients, radius } from '../../../theme';
 import EventImage from '../../editor/components/EventImage';
 
-const gradientOf = ({ id, status }) =>
+const gradientOf = (id, status) =>
   status === 'draft'
     ? coverGradients.draft
     : coverGradients.bright[parseInt(id.slice(-4), 16) % coverGradients.bright.length];
 
 /** An event's square picture. Without an image, it keeps the same gradient wherever it shows. */
-const EventCover = ({ event, size = 80 }) => {
+const EventCover = ({ id, status, path, size }) => {
   const gradientId = useId();
-  const [from, to] = gradientOf(event);
-  const path = event.imagePaths?.[0];
+  const [from, to] = gradientOf(id, status);
   return (
     <View aria-hidden style={[styles.cover, { width: size, height: size }]}>
       <Svg width={size} height={size}>
@@ -35,4 +34,4 @@ const styles = StyleSheet.create({
   cover: { overflow: 'hidden', borderRadius: radius.sm },
 });
 
-export default EventCover;
+export default memo(EventCover);

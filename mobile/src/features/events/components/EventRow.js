@@ -42,7 +42,12 @@ const EventRow = ({ event, followed, showOrganization }) => {
       onPress={() => openInTab('Events', 'Dashboard', { eventId: event.id })}
       style={styles.card}
     >
-      <EventCover event={event} size={width / fontScale < NARROW_WIDTH ? 56 : 80} />
+      <EventCover
+        id={event.id}
+        status={event.status}
+        path={event.imagePaths?.[0]}
+        size={width / fontScale < NARROW_WIDTH ? 56 : 80}
+      />
       <View style={styles.body}>
         <View style={styles.line}>
           <View style={styles.name}>

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 
 import { membershipsAs, useProfile } from '../../../api/profileApi';
 import { EmptyState, IconButton, PagedList, Screen, Segment } from '../../../components';
 import { useOffline } from '../../../store/connectionSlice';
+import { usePaced } from '../../live/usePaced';
 import EventRow from '../components/EventRow';
 import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 
@@ -29,15 +30,23 @@ const NoUpcomingEvents = ({ create }) => {
   );
 };
 
-const EventsScreen = ({ navigation }) => {
-  const [when, setWhen] = useState('upcoming');
-  const query = useLiveEvents(when);
+const Events = memo(({ navigation, query, when, onWhen }) => {
   const profile = useProfile();
   const offline = useOffline();
   const create =
     membershipsAs(profile, 'organizer', 'promoter').length > 0
       ? { icon: 'plus', disabled: offline, onPress: () => navigation.navigate('EventEditor') }
       : undefined;
+  const renderRow = useCallback(
+    ({ item }) => (
+      <EventRow
+        event={item}
+        followed={item.id === profile?.followedEventId}
+        showOrganization={profile?.memberships.length > 1}
+      />
+    ),
+    [profile],
+  );
   return (
     <Screen
       title="Events"
@@ -47,20 +56,18 @@ const EventsScreen = ({ navigation }) => {
       <PagedList
         query={query}
         skeleton={SKELETON}
-        header={
-          <Segment label="Events to show" options={PERIODS} value={when} onChange={setWhen} />
-        }
+        header={<Segment label="Events to show" options={PERIODS} value={when} onChange={onWhen} />}
         empty={when === 'past' ? NO_PAST_EVENTS : <NoUpcomingEvents create={create} />}
-        renderItem={({ item }) => (
-          <EventRow
-            event={item}
-            followed={item.id === profile?.followedEventId}
-            showOrganization={profile?.memberships.length > 1}
-          />
-        )}
+        renderItem={renderRow}
       />
     </Screen>
   );
+});
+
+const EventsScreen = ({ navigation }) => {
+  const [when, setWhen] = useState('upcoming');
+  const query = usePaced(useLiveEvents(when));
+  return <Events navigation={navigation} query={query} when={when} onWhen={setWhen} />;
 };
 
 export default EventsScreen;

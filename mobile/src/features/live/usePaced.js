@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+
+import { feed } from './feed';
+
+const isUpdate = (before, after) =>
+  before.currentData && after.currentData && before.originalArgs === after.originalArgs;
+
+/**
+ * A live query as its screen should draw it, to be handed to a `memo` component. React then draws
+ * each update in short slices and shows it whole, so touches get through and all figures agree.
+ * A slow phone gets fewer batches, and a covered screen draws nothing until it returns.
+ */
+export const usePaced = (query) => {
+  const focused = useIsFocused();
+  const [drawn, setDrawn] = useState(query);
+  const paced = isUpdate(drawn, query) ? drawn : query;
+
+  useEffect(() => {
+    if (drawn === query || (!focused && paced === drawn)) return undefined;
+    startTransition(() => setDrawn(query));
+    return feed.hold();
+  }, [drawn, focused, paced, query]);
+
+  const drawNow = useEffectEvent(() => setDrawn(query));
+  useLayoutEffect(() => {
+    if (focused) drawNow();
+  }, [focused]);
+
+  return paced;
+};
