@@ -106,7 +106,7 @@ test('a promoter’s invitation cannot give another promoter an event', async ()
   assert.deepEqual(await quotasOf(colleague, colleague.membershipId), {});
 });
 
-test('an invitation is void once its sender has lost the right to send it', async () => {
+test('an invitation is void for good once its sender has lost the right to send it', async () => {
   const { organization, organizer, a } = await twoEvents(server);
   const losses = [
     (path) => organizer.ok.patch(path, { active: false }),
@@ -116,10 +116,26 @@ test('an invitation is void once its sender has lost the right to send it', asyn
   for (const lose of losses) {
     const promoter = await organization.invite('promoter', { events: [a] });
     const sent = await invite(promoter, organization, on(a));
-    await lose(`/memberships/${promoter.membershipId}`);
+    const path = `/memberships/${promoter.membershipId}`;
+    await lose(path);
+    assertRefused(await tryAccept(server, sent), 401, /no longer valid/);
+
+    await organizer.ok.patch(path, { active: true, role: 'promoter' });
+    await organizer.ok.put(`${path}/assignments/${a.id}`, {});
     assertRefused(await tryAccept(server, sent), 401, /no longer valid/);
   }
   assert.deepEqual(await pending(organizer, organization), []);
+});
+
+test('an earlier invitation does not undo a removal from an event', async () => {
+  const { organization, organizer, a, b } = await twoEvents(server);
+  const seller = await organization.invite('seller', { events: [a], quota: 3 });
+  const assignments = [{ eventId: a.id }, { eventId: b.id, quota: 5 }];
+  const sent = await invite(organizer, organization, { email: seller.email, assignments });
+
+  await organizer.ok.delete(`/memberships/${seller.membershipId}/assignments/${a.id}`);
+  await tryAccept(server, sent);
+  assert.deepEqual(await quotasOf(seller, seller.membershipId), { B: 5 });
 });
 
 test('a pending invitation is listed until it is revoked or seven days old', async () => {

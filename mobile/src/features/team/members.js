@@ -21,7 +21,7 @@ export const ROLE_OPTIONS = [
 
 export const roleOf = ({ role }) => ROLE_OPTIONS.find(({ value }) => value === role);
 
-export const nameOf = (member) => member.displayName ?? 'Deleted account';
+export const nameOf = (member) => member.displayName ?? 'Former member';
 
 export const standingOf = ({ active, left }) => {
   if (active) return { label: 'Active', tone: 'good' };

@@ -1,0 +1,30 @@
+-- An invitation that has become void stays void, even if its sender gets their rights back.
+create function private.drop_void_invitations(sender uuid) returns void language sql as $$
+  delete from private.invitations i
+  where sender_id = sender and not exists (select from private.valid_invitations where id = i.id)
+$$;
+
+create function private.sender_changed() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.drop_void_invitations(new.id);
+  return null;
+end $$;
+create trigger sender_changed after update of role, active on app.memberships
+  for each row execute function private.sender_changed();
+
+-- Nor may an earlier invitation put someone back on an event that they were taken off.
+create function private.assignment_removed() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.drop_void_invitations(old.membership_id);
+  delete from private.invited_assignments
+  where event_id = old.event_id and invitation_id in (
+    select i.id from app.memberships m
+    join private.accounts a on a.id = m.user_id
+    join private.invitations i on i.organization_id = m.organization_id and i.email = a.email
+    where m.id = old.membership_id);
+  return null;
+end $$;
+create trigger assignment_removed after delete on app.event_assignments
+  for each row execute function private.assignment_removed();
