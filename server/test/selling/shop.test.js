@@ -137,3 +137,25 @@ test('the catalogue lists what is on sale with the seats left', async () => {
   const offers = items.flatMap((item) => item.ticketTypes.map((t) => `${t.name} ${t.seatsLeft}`));
   assert.deepEqual(offers, ['General 9', 'VIP 1']);
 });
+
+test('a fee above the amount is refused', async () => {
+  const { event, figures } = await openShop();
+  const reply = await event.trySell({ amountCents: 1500, feeCents: 1501 });
+  assertRefused(reply, 400, /feeCents is part of amountCents/);
+  await event.sell({ amountCents: 1500, feeCents: 1500 });
+  assert.deepEqual(await figures(), [1, 1500]);
+});
+
+test('a refund from a clock that is a little behind is booked in the month of its sale', async () => {
+  const { id, event, refund, organizer } = await openShop();
+  const sale = await event.sell({ createdAt: '2026-02-01T00:00:10+01:00' });
+  const early = await refund(sale, { refundedAt: '2026-01-31T23:59:00+01:00' });
+  assertRefused(early, 400, 'refundedAt cannot be before the sale');
+
+  assert.equal((await refund(sale, { refundedAt: '2026-01-31T23:59:50+01:00' })).status, 201);
+  const { items } = await organizer.ok.get(`/organizations/${id}/statements`);
+  assert.deepEqual(
+    items.map(({ month, netCents }) => [month, netCents]),
+    [['2026-02', 0]],
+  );
+});
