@@ -57,15 +57,17 @@ test('a seller sees their own sales, which stay readable offline', async () => {
   const { event, ana } = await sellLedger(await createOrganization(server));
   const phone = await openStatistics(ana, event);
   await phone.sees('Your sales');
-  await hears(phone, 'Online: 0 tickets, 0%');
-  await hears(phone, 'Link: 3 tickets, 38%');
+  await phone.role('button', 'Online: 0 tickets, €0.00, 0%').waitFor();
+  await phone.tap(/^Link: 3 tickets, €.*, 38%$/);
+  await phone.role('heading', 'Link').waitFor();
+  await phone.tap('Back');
 
   await phone.setOffline(true);
   await phone.tap('Month', 'radio');
   await phone.role('button', 'Try again').waitFor();
   await phone.tap('Day', 'radio');
   await phone.sees(/^Offline — showing data from/);
-  await hears(phone, 'Link: 3 tickets, 38%');
+  await phone.role('button', /^Link: 3 tickets/).waitFor();
 });
 
 test('an event with no sales says so', async () => {

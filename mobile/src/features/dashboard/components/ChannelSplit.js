@@ -1,13 +1,12 @@
-import { formatCount, formatMoney } from '@event-sales/core/money';
 import { channelsIn } from '@event-sales/core/pace';
 import { split } from '@event-sales/core/split';
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, RowGroup, SectionHead, Segment, Text } from '../../../components';
+import { Card, SectionHead, Segment, Text } from '../../../components';
 import { inline, space } from '../../../theme';
 import { MEASURES } from '../measures';
-import ChannelRow from './ChannelRow';
+import ChannelRows from './ChannelRows';
 import Chips from './Chips';
 import Donut from './Donut';
 
@@ -21,18 +20,11 @@ const NO_SALES = {
   today: 'No sales today.',
   lastHour: 'No sales in the last hour.',
 };
-const CHARACTER_WIDTH = 8;
-// The margins, icon, name, share and chevron of a row.
-const WIDTH_BESIDE_FIGURES = 240;
 
 const ChannelSplit = ({ event, now, onOpen }) => {
   const [measure, setMeasure] = useState('sold');
   const [range, setRange] = useState('all');
-  const { width, fontScale } = useWindowDimensions();
   const { total, rows } = split(channelsIn(event, range, now), measure);
-  const widthOf = (text) => text.length * CHARACTER_WIDTH * fontScale;
-  const amountWidth = widthOf(formatMoney(total.revenueCents, event));
-  const stacked = amountWidth + widthOf(formatCount(total.sold)) > width - WIDTH_BESIDE_FIGURES;
 
   return (
     <>
@@ -49,18 +41,7 @@ const ChannelSplit = ({ event, now, onOpen }) => {
             {total.sold > 0 ? 'All of these tickets were free.' : NO_SALES[range]}
           </Text>
         )}
-        <RowGroup>
-          {rows.map((row) => (
-            <ChannelRow
-              key={row.channel}
-              row={row}
-              money={event}
-              amountWidth={stacked ? 0 : amountWidth}
-              stacked={stacked}
-              onPress={() => onOpen(row.channel)}
-            />
-          ))}
-        </RowGroup>
+        <ChannelRows rows={rows} total={total} money={event} onOpen={onOpen} />
       </Card>
     </>
   );

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, ProgressBar, SectionHead, Text } from '../../../components';
 import { inline, space } from '../../../theme';
 
-const Line = ({ label, icon, tone = 'accent', sold, share, total }) => {
+const Line = ({ label, icon, sold, share, total }) => {
   const percentage = share === undefined ? '' : `${share}%`;
   const spoken = [`${label}: ${formatTickets(sold)}`, percentage].filter(Boolean).join(', ');
   return (
     <View accessible role="group" aria-label={spoken} style={styles.line}>
       <View style={styles.words}>
-        {icon && <Icon name={icon} size={18} tone={tone} />}
+        {icon && <Icon name={icon} size={18} tone="accent" />}
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
@@ -21,12 +21,12 @@ const Line = ({ label, icon, tone = 'accent', sold, share, total }) => {
         )}
         <Text variant="label">{formatCount(sold)}</Text>
       </View>
-      <ProgressBar value={sold} max={total} tone={tone} />
+      <ProgressBar value={sold} max={total} />
     </View>
   );
 };
 
-/** Tickets by some trait: `rows` are `{ label, sold, icon?, tone?, share? }`. */
+/** Tickets by some trait: `rows` are `{ label, sold, icon?, share? }`. */
 const Breakdown = ({ icon, title, rows, total, note }) => (
   <>
     <SectionHead icon={icon} title={title} />

@@ -1,7 +1,10 @@
 import { shares } from '@event-sales/core/shares';
 import { split } from '@event-sales/core/split';
+import { StyleSheet } from 'react-native';
 
-import { channelLooks } from '../../../theme';
+import { Card, SectionHead } from '../../../components';
+import { space } from '../../../theme';
+import ChannelRows from '../../dashboard/components/ChannelRows';
 import Breakdown from './Breakdown';
 
 const DEVICES = [
@@ -13,21 +16,16 @@ const DEVICES = [
 const SHOP_ONLY = 'Shop sales only: Online and Link.';
 
 /** How buyers arrived, on what and from where. */
-const Buyers = ({ statistics: { channels, devices, provinces, sold } }) => {
+const Buyers = ({ statistics, onOpenChannel }) => {
+  const { channels, devices, provinces } = statistics;
   const soldInShop = channels.online.sold + channels.link.sold;
   const deviceShares = shares(DEVICES.map(({ device }) => devices[device]));
   return (
     <>
-      <Breakdown
-        icon="chart-donut"
-        title="Tickets by channel"
-        total={sold}
-        rows={split(channels, 'sold').rows.map((row) => ({
-          ...row,
-          ...channelLooks[row.channel],
-          tone: row.channel,
-        }))}
-      />
+      <SectionHead icon="chart-donut" title="Tickets by channel" />
+      <Card style={styles.channels}>
+        <ChannelRows {...split(channels, 'sold')} money={statistics} onOpen={onOpenChannel} />
+      </Card>
       <Breakdown
         icon="cellphone"
         title="Tickets by device"
@@ -49,5 +47,7 @@ const Buyers = ({ statistics: { channels, devices, provinces, sold } }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ channels: { paddingVertical: space.xs } });
 
 export default Buyers;

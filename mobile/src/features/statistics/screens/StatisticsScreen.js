@@ -14,7 +14,7 @@ const PERIODS = [
   { value: 'month', label: 'Month' },
 ];
 
-const Charts = ({ statistics }) =>
+const Charts = ({ statistics, onOpenChannel }) =>
   statistics.sold === 0 ? (
     <EmptyState
       icon="chart-bar"
@@ -26,7 +26,7 @@ const Charts = ({ statistics }) =>
       <SalesBars statistics={statistics} />
       <Comparison statistics={statistics} />
       <PeakHours statistics={statistics} />
-      <Buyers statistics={statistics} />
+      <Buyers statistics={statistics} onOpenChannel={onOpenChannel} />
     </>
   );
 
@@ -48,7 +48,13 @@ const StatisticsScreen = ({ navigation, route }) => {
       />
       <Segment label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       <QueryView query={query} skeleton={[280, 180, 280]}>
-        {(data) => <Charts key={eventId + period} statistics={data} />}
+        {(data) => (
+          <Charts
+            key={eventId + period}
+            statistics={data}
+            onOpenChannel={(channel) => navigation.navigate('Channel', { eventId, channel })}
+          />
+        )}
       </QueryView>
     </Screen>
   );
