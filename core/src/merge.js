@@ -1,6 +1,7 @@
 // Each merge takes figures as the API gave them and the next changes in order, and gives new
 // figures. They are called through `catchUp`, which picks those changes.
 import { effectOf, plus, totalEffect } from './figures.js';
+import { minutesAfter } from './pace.js';
 import { HOUR, MINUTE, localDate } from './time.js';
 import { addToTrend } from './trend.js';
 
@@ -55,14 +56,14 @@ const mergeTrend = (figures, added) =>
 function mergeMinutes({ minutes, updatedAt }, added) {
   const additions = added.map((row) => ({ ...row, at: new Date(row.at).toISOString() }));
   const merged = addToRows(minutes, additions, minuteKey);
-  const starts = merged.map((row) => Date.parse(row.at));
+  const newest = merged.reduce((at, row) => (row.at > at ? row.at : at), updatedAt);
   // A sale may be dated a minute ahead, so the newest one proves only this much time has passed.
-  const horizon = Math.max(Date.parse(updatedAt), Math.max(...starts) - MINUTE) - HOUR;
-  return merged.filter((_, index) => starts[index] > horizon);
+  const passed = Math.max(Date.parse(updatedAt), Date.parse(newest) - MINUTE);
+  return minutesAfter(merged, passed - HOUR);
 }
 
 function mergeDays({ days, updatedAt, timezone }, added) {
-  const firstDay = localDate(Date.parse(updatedAt), timezone);
+  const firstDay = localDate(updatedAt, timezone);
   return addToRows(
     days,
     added.map(({ at, ...row }) => ({ date: localDate(at, timezone), ...row })),

@@ -11,7 +11,11 @@ export const withClockOffset = (reply, phoneNow = Date.now()) => ({
 export const serverNow = ({ updatedAt, clockOffsetMs }, phoneNow = Date.now()) =>
   Math.max(phoneNow + clockOffsetMs, Date.parse(updatedAt));
 
-const since = ({ minutes }, start) => minutes.filter(({ at }) => Date.parse(at) > start);
+/** The rows of a dashboard's `minutes` that start after `time`. Their `at` sorts as text. */
+export function minutesAfter(minutes, time) {
+  const start = new Date(time).toISOString();
+  return minutes.filter(({ at }) => at > start);
+}
 
 function today({ days, timezone }, now) {
   const date = localDate(now, timezone);
@@ -19,13 +23,15 @@ function today({ days, timezone }, now) {
 }
 
 export const pace = (dashboard, now) => ({
-  last15Minutes: sum(since(dashboard, now - 15 * MINUTE)),
-  lastHour: sum(since(dashboard, now - HOUR)),
+  last15Minutes: sum(minutesAfter(dashboard.minutes, now - 15 * MINUTE)),
+  lastHour: sum(minutesAfter(dashboard.minutes, now - HOUR)),
   today: sum(today(dashboard, now)),
 });
 
 /** The four channels over `range`: 'all', 'today' or 'lastHour'. */
 export function channelsIn(dashboard, range, now) {
   if (range === 'all') return dashboard.channels;
-  return byChannel(range === 'today' ? today(dashboard, now) : since(dashboard, now - HOUR));
+  return byChannel(
+    range === 'today' ? today(dashboard, now) : minutesAfter(dashboard.minutes, now - HOUR),
+  );
 }

@@ -23,21 +23,24 @@ export const deviceZone = () => moment.tz.guess(true);
 
 // Below, an instant is an ISO string, a Date or milliseconds.
 
+// Date reads an ISO string many times faster than moment does.
+const inZone = (instant, zone) => moment.tz(new Date(instant), zone);
+
 /** "23:30" */
-export const formatClock = (instant, zone) => moment.tz(instant, zone).format('HH:mm');
+export const formatClock = (instant, zone) => inZone(instant, zone).format('HH:mm');
 
 const yearUnlessCurrent = (local, now) =>
-  local.year() === moment.tz(now, local.tz()).year() ? '' : ' YYYY';
+  local.year() === inZone(now, local.tz()).year() ? '' : ' YYYY';
 
 /** "16 Jan", with the year if it is not this one. */
 export function formatDate(instant, zone, now = Date.now()) {
-  const local = moment.tz(instant, zone);
+  const local = inZone(instant, zone);
   return local.format(`D MMM${yearUnlessCurrent(local, now)}`);
 }
 
 /** "Sat 16 Jan" */
 export const formatDay = (instant, zone, now) =>
-  `${moment.tz(instant, zone).format('ddd')} ${formatDate(instant, zone, now)}`;
+  `${inZone(instant, zone).format('ddd')} ${formatDate(instant, zone, now)}`;
 
 /** "Sat 16 Jan, 23:30" */
 export const formatDateTime = (instant, zone, now) =>
@@ -47,7 +50,7 @@ export const formatDateTime = (instant, zone, now) =>
 export const formatMonth = (month) => moment.utc(month, 'YYYY-MM').format('MMMM YYYY');
 
 /** "2026-10-24" */
-export const localDate = (instant, zone) => moment.tz(instant, zone).format('YYYY-MM-DD');
+export const localDate = (instant, zone) => inZone(instant, zone).format('YYYY-MM-DD');
 
 /** "23:30" today, "15 Jan, 23:30" on any other day. */
 export function formatRecent(instant, zone, now = Date.now()) {
@@ -64,7 +67,7 @@ export function formatAgo(instant, zone, now = Date.now()) {
 }
 
 /** What a clock in the zone shows at that instant: "2026-10-24T23:30". */
-export const toWallClock = (instant, zone) => moment.tz(instant, zone).format(WALL_CLOCK);
+export const toWallClock = (instant, zone) => inZone(instant, zone).format(WALL_CLOCK);
 
 /**
  * The reverse: gives `{ instant }`, or `{ error }` to show beside the field. A time that occurs

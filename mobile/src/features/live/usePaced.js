@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { feed } from './feed';
 
 const isUpdate = (before, after) =>
-  before.currentData && after.currentData && before.originalArgs === after.originalArgs;
+  before.currentData && after.currentData && shallowEqual(before.originalArgs, after.originalArgs);
 
 /**
  * A live query as its screen should draw it, to be handed to a `memo` component. React then draws

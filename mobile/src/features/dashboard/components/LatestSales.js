@@ -12,8 +12,9 @@ const LatestSales = ({ event, now, onSeeAll }) =>
       <SectionHead title="Latest sales" icon="lightning-bolt" />
       <Card style={styles.card}>
         <RowGroup>
-          {event.latestSales.slice(0, SHOWN).map((sale) => (
-            <SaleRow key={sale.id} sale={sale} event={event} now={now} />
+          {/* Keyed by place: a rush replaces all five at once, and new text is cheaper than new rows. */}
+          {event.latestSales.slice(0, SHOWN).map((sale, place) => (
+            <SaleRow key={place} sale={sale} event={event} now={now} />
           ))}
         </RowGroup>
       </Card>

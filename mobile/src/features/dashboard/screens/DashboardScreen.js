@@ -1,10 +1,8 @@
 import { formatDateTime } from '@event-sales/core/time';
-import { memo } from 'react';
 
 import { QueryView, Screen, shownData } from '../../../components';
 import FollowButton from '../../alerts/components/FollowButton';
-import { useLiveDashboard } from '../../live/hooks';
-import { usePaced } from '../../live/usePaced';
+import { withLiveDashboard } from '../../live/withLiveDashboard';
 import ChannelSplit from '../components/ChannelSplit';
 import DashboardMenu from '../components/DashboardMenu';
 import Headline from '../components/Headline';
@@ -19,15 +17,16 @@ import { useServerNow } from '../useServerNow';
 const whenAndWhere = ({ startsAt, timezone, venue }) =>
   [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
 
-const Dashboard = memo(({ navigation, eventId, query }) => {
-  const event = shownData(query);
+const DashboardScreen = ({ navigation, route, eventQuery }) => {
+  const { eventId } = route.params;
+  const event = shownData(eventQuery);
   const now = useServerNow(event);
 
   return (
     <Screen
       title={event?.name ?? 'Event'}
       subtitle={event && whenAndWhere(event)}
-      onRefresh={query.refetch}
+      onRefresh={eventQuery.refetch}
       actions={
         event && (
           <>
@@ -37,7 +36,7 @@ const Dashboard = memo(({ navigation, eventId, query }) => {
         )
       }
     >
-      <QueryView query={query} skeleton={[164, [72, 72, 72], 44, 380]}>
+      <QueryView query={eventQuery} skeleton={[164, [72, 72, 72], 44, 380]}>
         {() => (
           <>
             <StatusNote event={event} />
@@ -61,12 +60,6 @@ const Dashboard = memo(({ navigation, eventId, query }) => {
       </QueryView>
     </Screen>
   );
-});
-
-const DashboardScreen = ({ navigation, route }) => {
-  const { eventId } = route.params;
-  const query = usePaced(useLiveDashboard(eventId));
-  return <Dashboard navigation={navigation} eventId={eventId} query={query} />;
 };
 
-export default DashboardScreen;
+export default withLiveDashboard(DashboardScreen);

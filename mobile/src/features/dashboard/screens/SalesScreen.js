@@ -1,10 +1,11 @@
 import { CHANNELS } from '@event-sales/core/channels';
-import { useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState, PagedList, QueryView, Screen, shownData } from '../../../components';
 import { channelLooks } from '../../../theme';
-import { useLiveDashboard } from '../../live/hooks';
+import { usePaced } from '../../live/usePaced';
+import { withLiveDashboard } from '../../live/withLiveDashboard';
 import Chips from '../components/Chips';
 import SaleRow from '../components/SaleRow';
 import { useEventSalesInfiniteQuery } from '../dashboardApi';
@@ -16,6 +17,9 @@ const FILTERS = [
 ];
 const SKELETON = [56, 56, 56, 56, 56];
 const RELOAD_AFTER_MS = 1000;
+
+// A reload in a rush replaces every sale, and rows that keep their place are far cheaper to redraw.
+const placeOf = (_sale, index) => String(index);
 
 /** Reloads the list once the event has moved on, at most once a second in a rush. */
 const useReloadOnChange = ({ refetch, isFetching }, seq) => {
@@ -29,22 +33,27 @@ const useReloadOnChange = ({ refetch, isFetching }, seq) => {
   }, [seq, listedSeq, isFetching, resting, refetch]);
 };
 
-const SalesList = ({ event, channel, onFilter }) => {
-  const query = useEventSalesInfiniteQuery({ eventId: event.id, channel });
-  const now = useServerNow(event);
-  useReloadOnChange(query, event.seq);
+const SalesList = memo(({ navigation, query, channel, now, ...event }) => {
+  const { currency, currencyDigits, timezone, ownSales } = event;
+  const renderSale = useCallback(
+    ({ item }) => (
+      <SaleRow sale={item} event={{ currency, currencyDigits, timezone, ownSales }} now={now} />
+    ),
+    [currency, currencyDigits, timezone, ownSales, now],
+  );
   return (
     <PagedList
       ruled
       query={query}
       skeleton={SKELETON}
-      renderItem={({ item }) => <SaleRow sale={item} event={event} now={now} />}
+      keyExtractor={placeOf}
+      renderItem={renderSale}
       header={
         <Chips
           label="Channel"
           options={FILTERS}
           value={channel}
-          onChange={onFilter}
+          onChange={(chosen) => navigation.setParams({ channel: chosen })}
           style={styles.filters}
         />
       }
@@ -57,22 +66,32 @@ const SalesList = ({ event, channel, onFilter }) => {
       }
     />
   );
+});
+
+/** Hands the list only what does not change with each sale. */
+const Sales = ({ navigation, event, channel }) => {
+  const query = useEventSalesInfiniteQuery({ eventId: event.id, channel });
+  useReloadOnChange(query, event.seq);
+  return (
+    <SalesList
+      navigation={navigation}
+      query={usePaced(query)}
+      channel={channel}
+      now={useServerNow(event)}
+      currency={event.currency}
+      currencyDigits={event.currencyDigits}
+      timezone={event.timezone}
+      ownSales={event.ownSales}
+    />
+  );
 };
 
-const SalesScreen = ({ navigation, route }) => {
-  const { eventId, channel } = route.params;
-  const query = useLiveDashboard(eventId);
-  const event = shownData(query);
+const SalesScreen = ({ navigation, route, eventQuery }) => {
+  const event = shownData(eventQuery);
   return (
     <Screen title={event?.ownSales ? 'Your sales' : 'Sales'} subtitle={event?.name} scroll={!event}>
-      <QueryView query={query} skeleton={SKELETON}>
-        {() => (
-          <SalesList
-            event={event}
-            channel={channel}
-            onFilter={(chosen) => navigation.setParams({ channel: chosen })}
-          />
-        )}
+      <QueryView query={eventQuery} skeleton={SKELETON}>
+        {() => <Sales navigation={navigation} event={event} channel={route.params.channel} />}
       </QueryView>
     </Screen>
   );
@@ -82,4 +101,4 @@ const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap' },
 });
 
-export default SalesScreen;
+export default withLiveDashboard(SalesScreen);

@@ -1,12 +1,11 @@
 import { EmptyState, QueryView, Screen, shownData } from '../../../components';
-import { useLiveDashboard } from '../../live/hooks';
+import { withLiveDashboard } from '../../live/withLiveDashboard';
 import TicketTypeList from '../components/TicketTypeList';
 import { useTicketTypes } from '../pricesApi';
 
 const SKELETON = [160, 160];
 
-const PricesScreen = ({ route }) => {
-  const eventQuery = useLiveDashboard(route.params.eventId);
+const PricesScreen = ({ route, eventQuery }) => {
   const types = useTicketTypes(route.params.eventId);
   return (
     <Screen
@@ -33,4 +32,4 @@ const PricesScreen = ({ route }) => {
   );
 };
 
-export default PricesScreen;
+export default withLiveDashboard(PricesScreen);

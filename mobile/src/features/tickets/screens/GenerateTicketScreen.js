@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { FormScreen, IconButton, Notice, QueryView, shownData } from '../../../components';
-import { useLiveDashboard } from '../../live/hooks';
+import { withLiveDashboard } from '../../live/withLiveDashboard';
 import { useTicketTypes } from '../../prices/pricesApi';
 import NewTickets from '../components/NewTickets';
 import OrderForm from '../components/OrderForm';
 
 const SKELETON = [44, 72, 72, 72, 72];
 
-const GenerateTicketScreen = ({ navigation, route }) => {
+const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
   const { eventId } = route.params;
-  const eventQuery = useLiveDashboard(eventId);
   const types = useTicketTypes(eventId);
   const [made, setMade] = useState(null);
 
@@ -57,4 +56,4 @@ const GenerateTicketScreen = ({ navigation, route }) => {
   );
 };
 
-export default GenerateTicketScreen;
+export default withLiveDashboard(GenerateTicketScreen);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { EmptyState, IconButton, PagedList, Screen, shownData } from '../../../components';
 import { inline } from '../../../theme';
-import { useLiveDashboard } from '../../live/hooks';
+import { withLiveDashboard } from '../../live/withLiveDashboard';
 import TicketRow from '../components/TicketRow';
 import { copyCodes, shareCodes } from '../sharing';
 import { useEventTicketsInfiniteQuery } from '../ticketsApi';
@@ -22,8 +22,7 @@ const Actions = ({ event, ticket }) => (
   </View>
 );
 
-const GeneratedTicketsScreen = ({ route }) => {
-  const eventQuery = useLiveDashboard(route.params.eventId);
+const GeneratedTicketsScreen = ({ route, eventQuery }) => {
   const tickets = useEventTicketsInfiniteQuery(route.params.eventId);
   const event = shownData(eventQuery);
   return (
@@ -48,4 +47,4 @@ const GeneratedTicketsScreen = ({ route }) => {
   );
 };
 
-export default GeneratedTicketsScreen;
+export default withLiveDashboard(GeneratedTicketsScreen);

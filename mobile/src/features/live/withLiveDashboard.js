@@ -1,0 +1,13 @@
+import { memo } from 'react';
+
+import { useLiveDashboard } from './hooks';
+import { usePaced } from './usePaced';
+
+/** Gives the screen of one event its live dashboard, as the prop `eventQuery`. */
+export const withLiveDashboard = (EventScreen) => {
+  const Drawn = memo(EventScreen);
+  return function LiveScreen(props) {
+    const eventQuery = usePaced(useLiveDashboard(props.route.params.eventId));
+    return <Drawn {...props} eventQuery={eventQuery} />;
+  };
+};
