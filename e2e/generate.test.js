@@ -127,3 +127,26 @@ test('Generate is disabled while offline, and the order is kept', async () => {
   await phone.tap('Generate');
   await phone.sees('2 General tickets for Inés Soto');
 });
+
+test('an organizer voids a ticket of their own from the history, and a seller cannot', async () => {
+  const { event, person, phone, codes } = await openOrder();
+  await phone.tap('Generate');
+  await phone.sees('2 General tickets for Inés Soto');
+  const [code] = await codes();
+  await phone.tap('Generated tickets');
+  await phone.tap(`Void ticket ${code}`);
+  await phone.tap('Void');
+  await phone.sees('Voided');
+  await phone.screenshot('generated-history');
+  assert.equal((await person.ok.get(`/events/${event.id}`)).revenueCents, 1500);
+
+  const seller = await openOrder({ quota: 5 });
+  await seller.phone.tap('Generate');
+  await seller.phone.sees('2 General tickets for Inés Soto');
+  await seller.phone.tap('Generated tickets');
+  await seller.phone
+    .role('button', /^Share ticket/)
+    .first()
+    .click();
+  assert.equal(await seller.phone.role('button', /^Void/).count(), 0);
+});

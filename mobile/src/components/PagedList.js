@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { itemsOf } from '../api/paging';
 import { colors, space } from '../theme';
 import Button from './Button';
+import { useFreshness } from './freshness';
 import QueryView, { shownData } from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -24,6 +25,7 @@ const More = ({ query }) => {
 };
 
 const PagedList = ({ query, renderItem, header, empty, skeleton, ruled, onRefresh, ...props }) => {
+  useFreshness(query);
   const data = shownData(query);
   const items = useMemo(() => itemsOf(data), [data]);
   const loadMore = () => {

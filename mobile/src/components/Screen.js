@@ -1,17 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '../theme';
+import { SetShownQueries } from './freshness';
 import Header from './Header';
 import { KeyboardAwareScrollView } from './keyboard';
-import OfflineBanner from './OfflineBanner';
+import StaleBanner from './StaleBanner';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const Frame = ({ children, ...header }) => {
   const insets = useSafeAreaInsets();
   const overTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [shown, setShown] = useState({});
   const clearOfEdges = {
     paddingTop: header.title ? 0 : insets.top,
     paddingBottom: overTabBar ? 0 : insets.bottom,
@@ -21,8 +23,8 @@ const Frame = ({ children, ...header }) => {
   return (
     <View style={[styles.page, clearOfEdges]}>
       {!!header.title && <Header {...header} />}
-      <OfflineBanner />
-      {children}
+      <StaleBanner shown={shown} />
+      <SetShownQueries value={setShown}>{children}</SetShownQueries>
     </View>
   );
 };

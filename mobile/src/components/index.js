@@ -32,6 +32,7 @@ export { default as Sheet } from './overlays/Sheet';
 export { default as QueryView, shownData } from './QueryView';
 export { default as SubmitButton, OFFLINE_REASON, OfflineNote } from './forms/SubmitButton';
 export { FormScreen, Screen } from './Screen';
+export { usePolling } from './freshness';
 export { attempt } from './attempt';
 export { useLeaveGuard } from './forms/useLeaveGuard';
 export { useSubmitForm } from './forms/useSubmitForm';

@@ -6,7 +6,7 @@ import { api } from '../api/api';
 import { createClient } from '../api/client';
 import { sessionSecret } from '../services/sessionSecret';
 import connection from './connectionSlice';
-import { boundedQueries, keepUnusedEntries } from './queryCache';
+import { boundedQueries, cacheReducer, keepUnusedEntries, refetchOnLostRole } from './queryCache';
 import { endSession } from './sessionActions';
 import session, { cacheWiped, selectServerUrl, selectSignedIn } from './sessionSlice';
 
@@ -54,7 +54,7 @@ export const createAppStore = (features) => {
         session,
       ),
       connection: cached('connection', connection, { whitelist: ['syncedAt'] }),
-      api: cached('api', api.reducer, {
+      api: cached('api', cacheReducer, {
         whitelist: ['queries'],
         transforms: [boundedQueries(keptEndpoints)],
         stateReconciler: false,
@@ -68,6 +68,7 @@ export const createAppStore = (features) => {
         immutableCheck: false,
       }).concat(
         keepUnusedEntries(keptEndpoints),
+        refetchOnLostRole,
         ...features.flatMap((feature) => feature.middleware ?? []),
         api.middleware,
       ),

@@ -1,7 +1,9 @@
+import { createAction, createNextState } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
 
 import { api } from '../api/api';
 import { isRefusal } from '../api/errors';
+import { profileApi, selectProfile } from '../api/profileApi';
 
 const MAX_ENTRIES = 80;
 const MAX_PAGES = 3;
@@ -63,4 +65,42 @@ export const keepUnusedEntries = (endpoints) => (store) => (next) => (action) =>
       ([key]) => key === action.payload.queryCacheKey,
     );
   return isKept ? action : next(action);
+};
+
+/** The reply to `requestId`, with what has been merged into it, is as good as one read `at`. */
+export const stillCurrent = createAction('cache/stillCurrent');
+
+export const cacheReducer = (state, action) =>
+  stillCurrent.match(action)
+    ? createNextState(state, ({ queries }) => {
+        const { requestId, at } = action.payload;
+        const entry = Object.values(queries).find((each) => each.requestId === requestId);
+        if (entry) entry.fulfilledTimeStamp = at;
+      })
+    : api.reducer(state, action);
+
+/**
+ * Fetches again every cached reply, or those asked for with `id`, whether shown or not. What the
+ * server now refuses leaves the screen and the phone's storage.
+ */
+export const refetchCached =
+  (id = '') =>
+  (dispatch, getState) => {
+    for (const [key, { endpointName, originalArgs }] of Object.entries(getState().api.queries)) {
+      if (!key.includes(id)) continue;
+      const options = { subscribe: false, forceRefetch: true };
+      dispatch(api.endpoints[endpointName].initiate(originalArgs, options));
+    }
+  };
+
+const rolesOf = (state) =>
+  selectProfile(state)?.memberships.map(({ id, role }) => `${id} ${role}`) ?? [];
+
+export const refetchOnLostRole = (store) => (next) => (action) => {
+  if (!profileApi.endpoints.profile.matchFulfilled(action)) return next(action);
+  const before = rolesOf(store.getState());
+  const result = next(action);
+  const after = rolesOf(store.getState());
+  if (before.some((role) => !after.includes(role))) store.dispatch(refetchCached());
+  return result;
 };

@@ -2,6 +2,12 @@ import { attempt, confirm } from '../../components';
 import { useOffline } from '../../store/connectionSlice';
 import { useChangeEventStatusMutation } from './dashboardApi';
 
+const ALREADY_OVER = {
+  title: 'This event has already ended',
+  message: 'Its end is in the past, so its sales would close at once and could not be reopened.',
+  cancel: 'Keep draft',
+};
+
 const MOVES = [
   { from: ['draft'], to: 'on_sale', icon: 'play', title: 'Put on sale', done: 'Now on sale' },
   {
@@ -43,7 +49,9 @@ export const useEventStatus = (event) => {
       title,
       disabled: offline || isLoading,
       onPress: async () => {
-        if (question && !(await confirm({ ...question, action: title, danger: true }))) return;
+        const hasEnded = Date.parse(event.endsAt) <= Date.now();
+        const asked = question ?? (hasEnded && ALREADY_OVER);
+        if (asked && !(await confirm({ ...asked, action: title, danger: true }))) return;
         await attempt(changeStatus({ id: event.id, status: to }).unwrap(), done);
       },
     }),

@@ -81,6 +81,10 @@ export const copiedValues = (event) => ({
   shopUrl: '',
 });
 
+export const endsSales = (values, saved) =>
+  saved?.status === 'on_sale' &&
+  Date.parse(instantOf('endsAt', values, saved).instant) <= Date.now();
+
 /** The form's cast values as the server takes them. */
 export const detailsOf = (values, saved) => ({
   name: values.name,

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useForeground } from '../../services/foreground';
 import { liveDownChanged, synced } from '../../store/connectionSlice';
+import { refetchCached } from '../../store/queryCache';
 import { getTokens } from '../../store/sessionActions';
 import { selectServerUrl } from '../../store/sessionSlice';
 import { feed } from './feed';
@@ -16,7 +17,7 @@ const connect = (dispatch, serverUrl) => {
   let syncedAt = 0;
   const reloadAccess = () => dispatch(liveApi.util.invalidateTags(['Profile', 'Events', 'Event']));
   const setConnected = (connected, down) => {
-    dispatch(connectedChanged(connected));
+    dispatch(connectedChanged(connected ? Date.now() : null));
     dispatch(liveDownChanged(down));
   };
   let wasDown = false;
@@ -39,6 +40,7 @@ const connect = (dispatch, serverUrl) => {
     onMessage: (message) => {
       if (Date.now() - syncedAt >= SYNCED_EVERY_MS) syncedAt = dispatch(synced()).payload;
       if (message.eventId) feed.receive(message);
+      if (message.code === 'not_found') dispatch(refetchCached(message.eventId));
       if (message.type === 'access') {
         reloadAccess();
         feed.retryRefused();

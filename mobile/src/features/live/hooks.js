@@ -19,7 +19,7 @@ export const useLiveChannel = (eventId, channel) => {
 
 const selectStatus = (state) => {
   if (selectStale(state)) return 'down';
-  return state.live.connected ? 'live' : 'connecting';
+  return state.live.connectedAt ? 'live' : 'connecting';
 };
 
 export const useLiveStatus = () => useSelector(selectStatus);

@@ -1,5 +1,5 @@
 import { mergeChannel, mergeDashboard } from '@event-sales/core/merge';
-import { withClockOffset } from '@event-sales/core/pace';
+import { serverNow, withClockOffset } from '@event-sales/core/pace';
 
 import { api } from '../../api/api';
 
@@ -23,5 +23,11 @@ export const liveApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }
 const { liveChannel, liveDashboard } = liveApi.endpoints;
 const mapFigures = (data, update) => update(data);
 
-export const DASHBOARD = { endpoint: liveDashboard, merge: mergeDashboard, mapFigures };
+// The widget shows `updatedAt`, and keeps whichever figures are newer.
+const mergeAndStamp = (dashboard, changes) => ({
+  ...mergeDashboard(dashboard, changes),
+  updatedAt: new Date(serverNow(dashboard)).toISOString(),
+});
+
+export const DASHBOARD = { endpoint: liveDashboard, merge: mergeAndStamp, mapFigures };
 export const CHANNEL = { endpoint: liveChannel, merge: mergeChannel, mapFigures };

@@ -2,10 +2,10 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const liveSlice = createSlice({
   name: 'live',
-  initialState: { connected: false },
+  initialState: { connectedAt: null },
   reducers: {
     connectedChanged: (state, { payload }) => {
-      state.connected = payload;
+      state.connectedAt = payload;
     },
   },
 });

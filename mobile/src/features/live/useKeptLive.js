@@ -5,6 +5,7 @@ import { useStore } from 'react-redux';
 import { api } from '../../api/api';
 import { isRefusal, isUnreachable } from '../../api/errors';
 import { feed } from './feed';
+import { useIsLive } from './useIsLive';
 
 const BETWEEN_FETCHES_MS = 500;
 const AFTER_FAILURE_MS = 3000;
@@ -60,12 +61,13 @@ const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, a
     };
   };
 
-  return { follow, mergeBacklog };
+  return { follow, mergeBacklog, createdAt: Date.now() };
 };
 
 /**
  * Keeps a cached reply equal to a fresh one while `eventIds` sell. `source` is a constant
- * `{ endpoint, merge, mapFigures(data, update) }`, and `arg` must keep its identity.
+ * `{ endpoint, merge, mapFigures(data, update) }`, and `arg` must keep its identity. Gives the query,
+ * with `isLive` added.
  */
 export const useKeptLive = (source, arg, eventIds, query) => {
   const store = useStore();
@@ -74,5 +76,6 @@ export const useKeptLive = (source, arg, eventIds, query) => {
   useEffect(() => (followed ? keeper.follow(followed.split(',')) : undefined), [keeper, followed]);
   // A cached reply may be behind the backlog, and a new one may stop at a gap.
   useEffect(() => keeper.mergeBacklog(), [keeper, query.fulfilledTimeStamp]);
-  return query;
+  const isLive = useIsLive(query, keeper.createdAt);
+  return useMemo(() => ({ ...query, isLive }), [query, isLive]);
 };

@@ -1,7 +1,5 @@
 import { api } from '../../api/api';
-
-// A scheduled price takes over by the clock, with no sale or edit to announce it.
-const FOLLOW_THE_CLOCK = { pollingInterval: 10_000, skipPollingIfUnfocused: true };
+import { usePolling } from '../../components';
 
 const typesOf = (eventId) => [{ type: 'TicketTypes', id: eventId }];
 const providesTags = ['PriceChanges'];
@@ -48,10 +46,11 @@ const pricesApi = api
     }),
   });
 
-export const useTicketTypes = (eventId) => pricesApi.useTicketTypesQuery(eventId, FOLLOW_THE_CLOCK);
+// A scheduled price takes over by the clock, with no sale or edit to announce it.
+export const useTicketTypes = (eventId) => pricesApi.useTicketTypesQuery(eventId, usePolling());
 
 export const usePriceChanges = (typeId, { skip }) =>
-  pricesApi.usePriceChangesQuery(typeId, { ...FOLLOW_THE_CLOCK, skip });
+  pricesApi.usePriceChangesQuery(typeId, { ...usePolling(), skip });
 
 export const { useCancelPriceChangeMutation, useSaveTicketTypeMutation, useSchedulePriceMutation } =
   pricesApi;

@@ -7,7 +7,7 @@ const invalidatesTags = (_result, error) => (error ? [] : ['Team']);
 const assignmentUrl = ({ membershipId, eventId }) =>
   `/memberships/${membershipId}/assignments/${eventId}`;
 
-export const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team', 'Tickets'] }).injectEndpoints({
+const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team'] }).injectEndpoints({
   endpoints: (build) => {
     const list = (request) => build.infiniteQuery({ ...paged(request), providesTags });
     const change = (query) => build.mutation({ query, invalidatesTags });
@@ -39,10 +39,6 @@ export const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team', 'Tickets'] }
         data: { quota },
       })),
       unassignMember: change((ids) => ({ method: 'DELETE', url: assignmentUrl(ids) })),
-      voidMemberTicket: build.mutation({
-        query: (id) => ({ method: 'POST', url: `/tickets/${id}/void` }),
-        invalidatesTags: ['Team', 'Tickets'],
-      }),
     };
   },
 });
@@ -59,5 +55,4 @@ export const {
   useTeamMemberTicketsInfiniteQuery,
   useTeamMembersInfiniteQuery,
   useUnassignMemberMutation,
-  useVoidMemberTicketMutation,
 } = teamApi;

@@ -2,7 +2,7 @@ import { api } from '../../api/api';
 import { paged } from '../../api/paging';
 
 const ticketsApi = api
-  .enhanceEndpoints({ addTagTypes: ['Tickets', 'TicketTypes', 'Event', 'Events'] })
+  .enhanceEndpoints({ addTagTypes: ['Tickets', 'TicketTypes', 'Event', 'Events', 'Team'] })
   .injectEndpoints({
     endpoints: (build) => ({
       // Codes admit people, so this list is never kept in the phone's storage.
@@ -25,7 +25,12 @@ const ticketsApi = api
           { type: 'TicketTypes', id },
         ],
       }),
+      voidTicket: build.mutation({
+        query: (id) => ({ method: 'POST', url: `/tickets/${id}/void` }),
+        invalidatesTags: ['Team', 'Tickets'],
+      }),
     }),
   });
 
-export const { useEventTicketsInfiniteQuery, useGenerateTicketsMutation } = ticketsApi;
+export const { useEventTicketsInfiniteQuery, useGenerateTicketsMutation, useVoidTicketMutation } =
+  ticketsApi;

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 
 import { membershipsAs, useProfile } from '../../../api/profileApi';
-import { EmptyState, PagedList, PickerSheet, Screen, SelectBox } from '../../../components';
+import {
+  EmptyState,
+  PagedList,
+  PickerSheet,
+  Screen,
+  SelectBox,
+  usePolling,
+} from '../../../components';
 import { useStatementsInfiniteQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
 
@@ -13,7 +20,10 @@ const BillingScreen = ({ navigation }) => {
   const [chosen, setChosen] = useState();
   const [choosing, setChoosing] = useState(false);
   const organization = organizations.find(({ value }) => value === chosen) ?? organizations[0];
-  const query = useStatementsInfiniteQuery(organization?.value, { skip: !organization });
+  const query = useStatementsInfiniteQuery(organization?.value, {
+    ...usePolling(),
+    skip: !organization,
+  });
 
   return (
     <Screen title="Billing" scroll={false}>

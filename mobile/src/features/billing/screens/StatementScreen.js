@@ -1,6 +1,14 @@
 import { formatMoney } from '@event-sales/core/money';
 
-import { Card, QueryView, Screen, SectionHead, Text, shownData } from '../../../components';
+import {
+  Card,
+  QueryView,
+  Screen,
+  SectionHead,
+  Text,
+  shownData,
+  usePolling,
+} from '../../../components';
 import Amounts, { AmountLine } from '../../report/components/Amounts';
 import { useStatementQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
@@ -30,7 +38,7 @@ const Statement = ({ statement }) => (
 );
 
 const StatementScreen = ({ route }) => {
-  const query = useStatementQuery(route.params.statementId);
+  const query = useStatementQuery(route.params.statementId, usePolling());
   return (
     <Screen
       title="Statement"

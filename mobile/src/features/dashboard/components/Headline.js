@@ -10,7 +10,7 @@ import RevenueCard from './RevenueCard';
 
 const ALERT_TONES = { soldOut: 'accent', oversold: 'error' };
 
-const Headline = ({ event }) => {
+const Headline = ({ event, isLive }) => {
   const { state, label } = availability(event);
   const [sold, capacity] = [event.sold, event.capacity].map(formatCount);
   const rest = event.ownSales ? `sold by you · capacity ${capacity}` : `/ ${capacity} sold`;
@@ -18,7 +18,7 @@ const Headline = ({ event }) => {
   const byChannel = parts.map(({ tone, value }) => `${channelLooks[tone].label} ${value}`);
 
   return (
-    <RevenueCard figures={event}>
+    <RevenueCard figures={event} isLive={isLive}>
       <View style={styles.line}>
         <View
           accessible

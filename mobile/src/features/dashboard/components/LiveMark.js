@@ -1,6 +1,7 @@
+import { memo } from 'react';
+
 import { Pill } from '../../../components';
 import { useLiveStatus } from '../../live/hooks';
-import { memo } from 'react';
 
 const LOOKS = {
   live: { label: 'Live', tone: 'good' },
@@ -8,9 +9,10 @@ const LOOKS = {
   down: { label: 'Not live', tone: 'warning' },
 };
 
-const LiveMark = () => {
+/** An open socket is not enough: until `isLive`, the figures are those of an earlier visit. */
+const LiveMark = ({ isLive }) => {
   const status = useLiveStatus();
-  return <Pill dot {...LOOKS[status]} />;
+  return <Pill dot {...LOOKS[status === 'live' && !isLive ? 'connecting' : status]} />;
 };
 
 export default memo(LiveMark);

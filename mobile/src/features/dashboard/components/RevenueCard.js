@@ -11,7 +11,7 @@ import RecentChange from './RecentChange';
 const MARGINS = 2 * (space.lg + space.xl);
 
 /** The top card of an event or a channel: its revenue, how fresh it is, and what follows. */
-const RevenueCard = ({ figures, children }) => {
+const RevenueCard = ({ figures, isLive, children }) => {
   const { width } = useWindowDimensions();
   const title = figures.ownSales ? 'Your sales' : 'Revenue';
   const revenue = formatMoney(figures.revenueCents, figures);
@@ -24,7 +24,7 @@ const RevenueCard = ({ figures, children }) => {
         <View style={styles.change}>
           <RecentChange figures={figures} />
         </View>
-        <LiveMark />
+        <LiveMark isLive={isLive} />
       </View>
       <View accessible role="group" aria-label={`${title}: ${revenue}`} style={inline}>
         <Pulse value={figures.revenueCents}>

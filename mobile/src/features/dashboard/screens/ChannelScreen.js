@@ -26,7 +26,7 @@ const Channel = memo(({ navigation, eventId, channel, query }) => (
     <QueryView query={query} skeleton={[164, 44, 240, 120]}>
       {(figures) => (
         <>
-          <RevenueCard figures={figures}>
+          <RevenueCard figures={figures} isLive={query.isLive}>
             <Row
               icon={channelLooks[channel].icon}
               tone={channel}

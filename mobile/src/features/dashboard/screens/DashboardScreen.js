@@ -31,7 +31,12 @@ const DashboardScreen = ({ navigation, route, eventQuery }) => {
         event && (
           <>
             <FollowButton eventId={eventId} />
-            <DashboardMenu id={eventId} role={event.role} status={event.status} />
+            <DashboardMenu
+              id={eventId}
+              role={event.role}
+              status={event.status}
+              endsAt={event.endsAt}
+            />
           </>
         )
       }
@@ -40,7 +45,7 @@ const DashboardScreen = ({ navigation, route, eventQuery }) => {
         {() => (
           <>
             <StatusNote event={event} />
-            <Headline event={event} />
+            <Headline event={event} isLive={query.isLive} />
             <PaceTiles event={event} now={now} />
             {event.ownSales && <SellerTools event={event} />}
             <ChannelSplit

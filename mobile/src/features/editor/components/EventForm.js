@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import {
   ChoiceField,
+  confirm,
   DateTimeField,
   SubmitButton,
   TextField,
@@ -12,10 +13,18 @@ import {
   useLeaveGuard,
   useSubmitForm,
 } from '../../../components';
-import { blankValues, copiedValues, eventSchema, savedValues } from '../eventForm';
+import { blankValues, copiedValues, endsSales, eventSchema, savedValues } from '../eventForm';
 import { useSaveEvent } from '../useSaveEvent';
 import CopiedTypes from './CopiedTypes';
 import ImagesField from './ImagesField';
+
+const ENDS_SALES = {
+  title: 'Close sales?',
+  message: 'The new end is in the past, so sales would close at once and could not be reopened.',
+  action: 'Save and close sales',
+  cancel: 'Keep editing',
+  danger: true,
+};
 
 const firstValues = ({ saved, original, memberships }) => {
   if (saved) return savedValues(saved);
@@ -33,6 +42,7 @@ const EventForm = (props) => {
     schema: eventSchema(saved),
     defaultValues: firstValues(start),
     onSubmit: async (values) => {
+      if (endsSales(values, saved) && !(await confirm(ENDS_SALES))) return;
       await save(values);
       release();
       toast(saved ? 'Event saved' : 'Draft created');

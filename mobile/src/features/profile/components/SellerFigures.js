@@ -17,20 +17,19 @@ import { openInTab } from '../../../services/navigation';
 import { space } from '../../../theme';
 import { useMyEventsInfiniteQuery, useMyTotalsQuery } from '../accountApi';
 
-const quotaWords = ({ assigned, generated, quotaInForce }) => {
+const quotaWords = ({ generated, quotaInForce }) => {
   const used = formatCount(generated);
-  if (!assigned) return `${used} generated · no longer assigned`;
   if (quotaInForce === null) return `${used} generated · no limit`;
   const left = formatCount(Math.max(quotaInForce - generated, 0));
   return `${used} of ${formatCount(quotaInForce)} generated · ${left} left`;
 };
 
 const EventCard = ({ event, money }) => {
-  const { eventId, assigned, quotaInForce } = event;
+  const { eventId, quotaInForce } = event;
   return (
     <Card
-      stripe={assigned ? 'accent' : 'faint'}
-      onPress={assigned ? () => openInTab('Events', 'Dashboard', { eventId }) : undefined}
+      stripe="accent"
+      onPress={() => openInTab('Events', 'Dashboard', { eventId })}
       style={styles.event}
     >
       <View>
@@ -44,9 +43,7 @@ const EventCard = ({ event, money }) => {
       <Text variant="label">
         {formatCount(event.sold)} sold · {formatMoney(event.revenueCents, money)}
       </Text>
-      {assigned && quotaInForce !== null && (
-        <ProgressBar value={event.generated} max={quotaInForce} />
-      )}
+      {quotaInForce !== null && <ProgressBar value={event.generated} max={quotaInForce} />}
       <Text variant="caption" tone="muted">
         {quotaWords(event)}
       </Text>
@@ -72,6 +69,9 @@ const SellerFigures = ({ membership }) => {
           </View>
         )}
       </QueryView>
+      <Text variant="caption" tone="muted">
+        These cover the events you are on now. Your organizer also sees earlier ones.
+      </Text>
       <SectionHead icon="link-variant" title="Your seller code" />
       <CopyableCode name="seller code" code={membership.sellerCode} />
       <Text variant="caption" tone="muted">

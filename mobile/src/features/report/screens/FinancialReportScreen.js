@@ -10,6 +10,7 @@ import {
   Text,
   attempt,
   shownData,
+  usePolling,
 } from '../../../components';
 import { shareFile } from '../../../services/share';
 import { useOffline } from '../../../store/connectionSlice';
@@ -69,7 +70,7 @@ const Report = ({ eventId, report }) =>
 
 const FinancialReportScreen = ({ route }) => {
   const { eventId } = route.params;
-  const query = useReportQuery(eventId);
+  const query = useReportQuery(eventId, usePolling());
   return (
     <Screen title="Financial report" subtitle={shownData(query)?.name} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={[250, 52, 240]}>

@@ -19,7 +19,7 @@ const Figures = ({ of: { sold, revenueCents, generated }, currency, quota = null
     <Figure value={formatMoney(revenueCents, currency)} caption="Revenue" />
     <Figure
       value={formatCount(generated) + (quota === null ? '' : ` of ${formatCount(quota)}`)}
-      caption="Generated"
+      caption="Generated + guests"
     />
   </View>
 );

@@ -1,23 +1,10 @@
-import { attempt, Button, confirm, EmptyState, PagedList } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { EmptyState, PagedList } from '../../../components';
 import TicketRow from '../../tickets/components/TicketRow';
-import { useTeamMemberTicketsInfiniteQuery, useVoidMemberTicketMutation } from '../teamApi';
+import VoidButton from '../../tickets/components/VoidButton';
+import { useTeamMemberTicketsInfiniteQuery } from '../teamApi';
 
 const MemberTickets = ({ member, header, onRefresh }) => {
   const query = useTeamMemberTicketsInfiniteQuery(member.id);
-  const [voidTicket] = useVoidMemberTicketMutation();
-  const offline = useOffline();
-
-  const askToVoid = async ({ id, code, holderName }) => {
-    const confirmed = await confirm({
-      title: `Void ticket ${code}?`,
-      message: `It will no longer admit ${holderName}, and its seat is freed. This cannot be undone.`,
-      action: 'Void',
-      danger: true,
-    });
-    if (confirmed) await attempt(voidTicket(id).unwrap(), 'Ticket voided');
-  };
-
   return (
     <PagedList
       ruled
@@ -26,20 +13,7 @@ const MemberTickets = ({ member, header, onRefresh }) => {
       header={header}
       skeleton={[64, 64, 64]}
       renderItem={({ item }) => (
-        <TicketRow
-          withEvent
-          ticket={item}
-          actions={
-            <Button
-              compact
-              kind="danger"
-              label="Void"
-              aria-label={`Void ticket ${item.code}`}
-              disabled={offline}
-              onPress={() => askToVoid(item)}
-            />
-          }
-        />
+        <TicketRow withEvent ticket={item} actions={<VoidButton ticket={item} />} />
       )}
       empty={
         <EmptyState

@@ -8,7 +8,6 @@ import MemberOptions from '../components/MemberOptions';
 import MemberTickets from '../components/MemberTickets';
 import { nameOf, roleOf, useManager } from '../members';
 import { useTeamMemberQuery } from '../teamApi';
-import { useRefreshOnReturn } from '../useRefreshOnReturn';
 
 const LISTS = [
   { value: 'events', label: 'Events' },
@@ -23,7 +22,6 @@ const MemberScreen = ({ route }) => {
   const member = shownData(query);
   const isOrganizer = useManager(member?.organizationId)?.role === 'organizer';
   const [list, setList] = useState('events');
-  useRefreshOnReturn();
 
   if (!member) {
     return (
@@ -36,10 +34,14 @@ const MemberScreen = ({ route }) => {
   const List = list === 'events' ? MemberEvents : MemberTickets;
   const header = (
     <>
-      <Card hero>
-        <MemberIdentity member={member} subtitle={member.email} />
-        <Figures of={member} currency={member} />
-      </Card>
+      <QueryView query={query}>
+        {() => (
+          <Card hero>
+            <MemberIdentity member={member} subtitle={member.email} />
+            <Figures of={member} currency={member} />
+          </Card>
+        )}
+      </QueryView>
       {member.role === 'seller' && !member.left && (
         <Text selectable variant="detail" tone="muted">
           {termsOf(member)}

@@ -4,7 +4,6 @@ import { useOffline } from '../../../store/connectionSlice';
 import InvitationList from '../components/InvitationList';
 import MemberList from '../components/MemberList';
 import { roleOf, useManagedMemberships } from '../members';
-import { useRefreshOnReturn } from '../useRefreshOnReturn';
 
 const LISTS = [
   { value: 'members', label: 'Members' },
@@ -17,7 +16,6 @@ const TeamScreen = ({ navigation }) => {
   const [choosing, setChoosing] = useState(false);
   const [list, setList] = useState('members');
   const offline = useOffline();
-  useRefreshOnReturn();
 
   const manager = managed.find(({ organizationId }) => organizationId === chosenId) ?? managed[0];
   // The role was just lost, and this tab is about to go.

@@ -10,10 +10,10 @@ const NewTickets = ({ event, made: { codes, ...ticket }, onMore }) => {
       <Notice tone="good" icon="check-circle-outline">
         {`${formatCount(codes.length)} ${ticket.ticketTypeName} ${noun} for ${ticket.holderName}`}
       </Notice>
+      <Button icon="share-variant" label="Share" onPress={() => shareCodes(event, ticket, codes)} />
       {codes.map((code) => (
         <CopyableCode key={code} name={`code ${code}`} code={code} />
       ))}
-      <Button icon="share-variant" label="Share" onPress={() => shareCodes(event, ticket, codes)} />
       {several && (
         <Button
           kind="secondary"

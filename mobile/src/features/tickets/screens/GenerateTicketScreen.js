@@ -33,6 +33,8 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
 
   return (
     <FormScreen
+      // The codes open at the top, wherever the form was scrolled to.
+      key={made ? 'codes' : 'form'}
       title="Generate ticket"
       subtitle={shownData(eventQuery)?.name}
       actions={

@@ -3,22 +3,26 @@ import { EmptyState, IconButton, PagedList, Screen, shownData } from '../../../c
 import { inline } from '../../../theme';
 import { withLiveDashboard } from '../../live/withLiveDashboard';
 import TicketRow from '../components/TicketRow';
+import VoidButton from '../components/VoidButton';
 import { copyCodes, shareCodes } from '../sharing';
 import { useEventTicketsInfiniteQuery } from '../ticketsApi';
 
 const Actions = ({ event, ticket }) => (
-  <View style={inline}>
-    <IconButton
-      icon="content-copy"
-      label={`Copy ticket ${ticket.code}`}
-      onPress={() => copyCodes([ticket.code])}
-    />
-    <IconButton
-      icon="share-variant"
-      label={`Share ticket ${ticket.code}`}
-      disabled={!event}
-      onPress={() => shareCodes(event, ticket, [ticket.code])}
-    />
+  <View>
+    <View style={inline}>
+      <IconButton
+        icon="content-copy"
+        label={`Copy ticket ${ticket.code}`}
+        onPress={() => copyCodes([ticket.code])}
+      />
+      <IconButton
+        icon="share-variant"
+        label={`Share ticket ${ticket.code}`}
+        disabled={!event}
+        onPress={() => shareCodes(event, ticket, [ticket.code])}
+      />
+    </View>
+    {event && event.role !== 'seller' && <VoidButton ticket={ticket} />}
   </View>
 );
 

@@ -9,14 +9,18 @@ import Text from './Text';
 
 const ZONE = deviceZone();
 
-const selectBanner = (state) => {
-  if (!state.session.signedIn || !selectStale(state)) return null;
-  const { syncedAt } = state.connection;
-  return syncedAt ? `Offline — showing data from ${formatRecent(syncedAt, ZONE)}` : 'Offline';
+const selectWords = (state, shown) => {
+  const isOffline = selectStale(state);
+  if (!state.session.signedIn || !(isOffline || shown.some(({ failed }) => failed))) return null;
+  const cause = isOffline ? 'Offline' : 'Could not update';
+  const times = shown.map(({ readAt }) => readAt);
+  const oldest = times.length > 0 ? Math.min(...times) : state.connection.syncedAt;
+  return oldest ? `${cause} — showing data from ${formatRecent(oldest, ZONE)}` : cause;
 };
 
-const OfflineBanner = () => {
-  const words = useSelector(selectBanner);
+/** Says when what is on screen may be out of date, and how old it is. */
+const StaleBanner = ({ shown }) => {
+  const words = useSelector((state) => selectWords(state, Object.values(shown)));
   if (!words) return null;
   return (
     <View accessible role="status" aria-live="polite" style={styles.banner}>
@@ -40,4 +44,4 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
 });
 
-export default OfflineBanner;
+export default StaleBanner;

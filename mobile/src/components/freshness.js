@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
+
+import { isRefusal, isUnreachable } from '../api/errors';
+
+const AFTER_FAILURE_MS = 3000;
+const POLL_MS = 10_000;
+
+/** Sets the screen's `{ [id]: { readAt, failed } }`, one entry for each query that it shows. */
+export const SetShownQueries = createContext(null);
+
+/**
+ * For a query on screen: tells the screen's banner how old it is, tries again after a failure, and
+ * fetches again when the person comes back, since a tab stays mounted while sales go on.
+ */
+export const useFreshness = (query) => {
+  const { currentData, error, fulfilledTimeStamp, isFetching, isLive } = query;
+  const isShown = currentData !== undefined && !isRefusal(error);
+  // An unreachable server shows as offline, and its return fetches everything again.
+  const failed = isShown && !!error && !isUnreachable(error);
+  const readAt = isShown ? fulfilledTimeStamp : undefined;
+
+  const id = useId();
+  const setShown = useContext(SetShownQueries);
+  useEffect(() => {
+    if (!readAt) return undefined;
+    setShown((shown) => ({ ...shown, [id]: { readAt, failed } }));
+    return () => setShown(({ [id]: _own, ...others }) => others);
+  }, [setShown, id, readAt, failed]);
+
+  const focused = useIsFocused();
+  const refetch = useEffectEvent(() => !query.isUninitialized && !isLive && query.refetch());
+  useEffect(() => {
+    if (!failed || !focused || isFetching) return undefined;
+    const retry = setTimeout(() => refetch(), AFTER_FAILURE_MS);
+    return () => clearTimeout(retry);
+  }, [failed, focused, isFetching]);
+
+  const wasAway = useRef(false);
+  useEffect(() => {
+    if (focused && wasAway.current) refetch();
+    wasAway.current = !focused;
+  }, [focused]);
+};
+
+/** Query options for figures that no live message keeps current. */
+export const usePolling = () => ({
+  pollingInterval: useIsFocused() ? POLL_MS : 0,
+  skipPollingIfUnfocused: true,
+});
