@@ -45,7 +45,7 @@ const DashboardScreen = ({ navigation, route, eventQuery }) => {
         {() => (
           <>
             <StatusNote event={event} />
-            <Headline event={event} isLive={query.isLive} />
+            <Headline event={event} isLive={eventQuery.isLive} />
             <PaceTiles event={event} now={now} />
             {event.ownSales && <SellerTools event={event} />}
             <ChannelSplit
