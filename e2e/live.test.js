@@ -107,6 +107,17 @@ test('an event leaves and rejoins a seller’s open list with their assignment',
   await phone.sees('Your sales: 1 ticket');
 });
 
+test('an event that a colleague creates joins an organizer’s open list', async () => {
+  const { createEvent, invite } = await createOrganization(server);
+  const first = await createEvent();
+  const phone = await openPhone(await invite('organizer'));
+  await phone.sees('Noche Eléctrica');
+  await first.sell();
+  await phone.sees('€15.00');
+  await createEvent({ name: 'Jazz en el Patio', status: 'draft' });
+  await phone.sees('Jazz en el Patio');
+});
+
 test('after the server is killed in mid-rush, the screen ends equal to the database', async (t) => {
   const deployment = await scratchDeployment(t);
   const first = await deployment.start();

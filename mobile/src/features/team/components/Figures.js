@@ -26,7 +26,7 @@ const Figures = ({ of: { sold, revenueCents, generated }, currency, quota = null
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figure: { minWidth: '30%', flexGrow: 1 },
+  figure: { minWidth: '22%', flexGrow: 1 },
 });
 
 export default Figures;
