@@ -32,16 +32,20 @@ const server = useTestServer({
   },
 });
 
-async function sqlAs(person, statement) {
+/** With `focus`, the statement runs in a transaction that has opened that event. */
+async function sqlAs(person, statement, focus) {
   const sessions = await server.sql('select id from private.sessions where user_id = $1', [
     person?.userId,
   ]);
-  const { rows } = await server.database.asMember(sessions[0]?.id, ({ query }) => query(statement));
+  const { rows } = await server.database.asMember(sessions[0]?.id, async ({ query }) => {
+    if (focus) await query('select from app.open_event($1)', [focus.id]);
+    return query(statement);
+  });
   return rows;
 }
 
 /** The columns that a member may read of every table and view, with the rows that come back. */
-async function readEverything(person) {
+async function readEverything(person, focus) {
   const relations = await server.sql(
     `select c.oid::regclass::text as name, string_agg(quote_ident(attname), ',') as columns
      from pg_class c join pg_attribute a on a.attrelid = c.oid and attnum > 0
@@ -53,7 +57,7 @@ async function readEverything(person) {
   assert.ok(relations.length > 15);
   const seen = {};
   for (const { name, columns } of relations) {
-    seen[name.replace('app.', '')] = await sqlAs(person, `select ${columns} from ${name}`);
+    seen[name.replace('app.', '')] = await sqlAs(person, `select ${columns} from ${name}`, focus);
   }
   return seen;
 }
@@ -107,6 +111,25 @@ test('a seller reads their own sales and rollups only', async () => {
   for (const rollup of ['tallies', 'sales_totals', 'sales_buckets', 'sales_facets']) {
     const audiences = new Set(seen[rollup].map(({ audience }) => audience));
     assert.deepEqual([...audiences], [world.seller.membershipId], rollup);
+  }
+});
+
+test('opening an event shows no more than before, and all that was visible of that event', async () => {
+  const { promoter, seller, stranger, shared, hidden } = world;
+  const asText = (seen) =>
+    Object.values(seen)
+      .flat()
+      .map((row) => JSON.stringify(row))
+      .sort();
+  for (const person of [promoter, seller, stranger, null]) {
+    const everything = asText(await readEverything(person));
+    assert.deepEqual(asText(await readEverything(person, shared)), everything);
+    const ofHidden = await readEverything(person, hidden);
+    assert.deepEqual(
+      asText(ofHidden).filter((row) => !everything.includes(row)),
+      [],
+    );
+    assert.deepEqual(ofHidden.events, []);
   }
 });
 

@@ -1,13 +1,8 @@
-import { CHANNELS } from '#core/channels';
-import { pageOf, readCursor } from '../../http/paging.js';
 import { cursor, idParams, object, page, uuid } from '../../http/schemas.js';
 import { eventFields, findEvent } from '../events/event.js';
-import { withScope } from './queries.js';
-import { readChannel, readDashboard } from './replies.js';
-import { readSales } from './sales.js';
+import { withScope } from './parts.js';
+import { listSales, readChannel, readDashboard } from './replies.js';
 import { channel, channelDetail, dashboardFields, sale, summary } from './schemas.js';
-
-const SALES_A_PAGE = 50;
 
 export default async function dashboardRoutes(app) {
   app.get(
@@ -54,14 +49,6 @@ export default async function dashboardRoutes(app) {
         response: { 200: page(sale) },
       },
     },
-    async (request) => {
-      const wanted = {
-        channels: request.query.channel ? [request.query.channel] : CHANNELS,
-        before: readCursor(request.query.cursor, 2),
-        limit: SALES_A_PAGE + 1,
-      };
-      const rows = await withScope(request, (query, scope) => readSales(query, scope, wanted));
-      return pageOf(rows, SALES_A_PAGE, ({ createdAt, id }) => [createdAt, id]);
-    },
+    (request) => withScope(request, (query, scope) => listSales(query, scope, request.query)),
   );
 }

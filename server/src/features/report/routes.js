@@ -1,5 +1,5 @@
 import { idParams, integer, listOf, object, string, uuid } from '../../http/schemas.js';
-import { withScope } from '../dashboard/queries.js';
+import { withScope } from '../dashboard/parts.js';
 import { heading } from '../dashboard/schemas.js';
 import { reportCsv } from './csv.js';
 import { REPORT_FIGURES, readReport } from './queries.js';

@@ -10,9 +10,9 @@ import {
   oneOf,
   string,
 } from '../../http/schemas.js';
-import { readChannels, withScope } from '../dashboard/queries.js';
+import { withScope } from '../dashboard/parts.js';
 import { channels, figures, heading } from '../dashboard/schemas.js';
-import { DEVICES, readBars, readComparison, readFacets } from './queries.js';
+import { DEVICES, readStatistics } from './queries.js';
 
 const change = object({
   current: integer,
@@ -55,17 +55,6 @@ export default async function statisticsRoutes(app) {
         response: { 200: statistics },
       },
     },
-    (request) =>
-      withScope(request, async (query, scope) => {
-        const { period, at = scope.updatedAt } = request.query;
-        return {
-          ...scope,
-          ...(await readFacets(query, scope)),
-          period,
-          bars: await readBars(query, scope, period),
-          channels: await readChannels(query, scope),
-          comparison: await readComparison(query, scope, period, new Date(at)),
-        };
-      }),
+    (request) => withScope(request, (query, scope) => readStatistics(query, scope, request.query)),
   );
 }
