@@ -54,6 +54,25 @@ test('an export opens the share sheet, and signing out leaves nothing on the pho
   await waitFor(() => expect([...entries.keys(), ...files.keys()]).toEqual([]));
 });
 
+test('a sign-out with no network ends the session once the network is back', async () => {
+  const organizer = await openProfile();
+  const devices = async () =>
+    (await server.client(organizer.token).ok.get('/profile/devices')).items;
+  const network = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new TypeError('Network request failed'));
+  await setConnected(false);
+  await tap(/Sign out/);
+  await tap('Sign out');
+  await screen.findByLabelText('Password');
+  await waitFor(() => expect([...entries.keys()]).toEqual([]));
+
+  network.mockRestore();
+  expect(await devices()).toHaveLength(2);
+  await setConnected(true);
+  await waitFor(async () => expect(await devices()).toHaveLength(1));
+});
+
 test('coming back to the foreground shows what changed meanwhile', async () => {
   const organizer = await openProfile();
   await setAppState('background');

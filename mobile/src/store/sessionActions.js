@@ -1,5 +1,5 @@
 import { api } from '../api/api';
-import { isUnreachable, NO_ACCESS } from '../api/errors';
+import { isFinal, NO_ACCESS } from '../api/errors';
 import { storeProfile } from '../api/profileApi';
 import { device } from '../services/device';
 import { sessionSecret } from '../services/sessionSecret';
@@ -7,6 +7,7 @@ import { removeSharedFiles } from '../services/share';
 import { syncForgotten } from './connectionSlice';
 import {
   cacheWiped,
+  selectServerUrl,
   selectSignedIn,
   sessionEnded,
   sessionStarted,
@@ -32,10 +33,7 @@ export const postAnonymously = (url, data, config) => (_dispatch, _getState, ext
 
 /** Resolves to whether the server heard. A refusal means that the session was over already. */
 const revoke = (proof, config) => (dispatch) =>
-  dispatch(postAnonymously('/auth/logout', proof, config)).then(
-    () => true,
-    (error) => !isUnreachable(error),
-  );
+  dispatch(postAnonymously('/auth/logout', proof, config)).then(() => true, isFinal);
 
 const bearer = (accessToken) => ({ Authorization: `Bearer ${accessToken}` });
 
@@ -65,17 +63,22 @@ export const startSession = (url, body, serverUrl) => async (dispatch, getState,
   await extra.flush();
 };
 
-/** Tells the server of a sign-out. Only it can remove a browser's cookie, so this is retried. */
-export const reportSignOut = (proof) => async (dispatch) => {
-  const remaining = proof ?? (await sessionSecret.read());
-  if (!remaining || (await dispatch(revoke(remaining)))) dispatch(signOutReported());
+/** Tells the server of a sign-out. Only it can end the session, so this is retried. */
+export const reportSignOut = () => async (dispatch, _getState, extra) => {
+  // After a restart only a browser has anything left to show: its cookie.
+  const { proof, baseURL } = extra.unreported ?? { proof: await sessionSecret.read() };
+  if (proof && !(await dispatch(revoke(proof, baseURL && { baseURL })))) return;
+  extra.unreported = null;
+  dispatch(signOutReported());
 };
 
-export const signOut = () => async (dispatch, _getState, extra) => {
+export const signOut = () => async (dispatch, getState, extra) => {
+  // The keychain is cleared at once, so the proof waits in memory, for its own server alone.
   const proof = await sessionSecret.read().catch(() => null);
+  extra.unreported = { proof, baseURL: selectServerUrl(getState()) };
   dispatch(signedOut());
   // Not awaited: signing out works offline.
-  dispatch(reportSignOut(proof));
+  dispatch(reportSignOut());
   await Promise.all([extra.client.tokens.end(), dispatch(wipe())]);
 };
 
