@@ -7,12 +7,6 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import EventForm from '../src/features/editor/components/EventForm';
 import { renderScreen } from './support/renderScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const memberships = [{ organizationId: 'norte', timezone: 'Europe/Zurich' }];
 const NewEvent = () => <EventForm memberships={memberships} />;
 const press = async (name) => {

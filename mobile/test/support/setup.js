@@ -35,7 +35,7 @@ jest.mock('expo-image', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: 'DateTimePicker',
+  default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
