@@ -73,7 +73,7 @@ test('with only past events, Upcoming does not claim that there are none', async
   await phone.sees('No upcoming events');
 });
 
-test('a row of the second page is live too', async () => {
+test('a row of the second page follows sales and edits, and moves with its date', async () => {
   const { organizer, createEvent } = await createOrganization(server);
   for (let count = 0; count < 50; count += 1) {
     await createEvent({ status: 'draft', ticketTypes: [] });
@@ -91,6 +91,22 @@ test('a row of the second page is live too', async () => {
   await phone.sees('7/100');
   await phone.page.mouse.wheel(0, 2000);
   await phone.screenshot('events-long');
+
+  const cursors = [];
+  phone.page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/events') cursors.push(searchParams.get('cursor'));
+  });
+  await organizer.ok.patch(`/events/${last.id}`, { name: 'Afterparty' });
+  await phone.sees('Afterparty');
+  assert.ok(cursors.length > 0 && cursors.every(Boolean), 'Only its own page is read again');
+
+  await organizer.ok.patch(`/events/${last.id}`, { startsAt: fromNow(DAY) });
+  await phone.lacks('Afterparty');
+  await until(async () => {
+    await phone.page.mouse.wheel(0, -2000);
+    return phone.text('Afterparty').count();
+  });
 });
 
 test('an edit still shows when the first fetch after it fails', async () => {

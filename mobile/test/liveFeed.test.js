@@ -60,7 +60,7 @@ test('a resync empties the backlog and marks the figures stale', () => {
   [sale(1), { type: 'resync', eventId: 'gig' }].forEach(feed.receive);
   jest.runAllTimers();
   expect(feed.backlogOf('gig')).toEqual([]);
-  expect(batches.map(({ stale }) => stale)).toEqual([false, true]);
+  expect(batches.map(({ staleIds }) => staleIds)).toEqual([[], ['gig']]);
 });
 
 test('an event is followed once for all, until the last follower leaves', async () => {

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -24,13 +24,31 @@ const More = ({ query }) => {
   return <Button kind="quiet" label="Show more" onPress={() => query.fetchNextPage()} />;
 };
 
-const PagedList = ({ query, renderItem, header, empty, skeleton, ruled, onRefresh, ...props }) => {
+/** A list reports its end once, perhaps while it is fetched again, so the wish for more is kept. */
+const useLoadMore = (query) => {
+  const next = query.currentData?.pages?.at(-1)?.next;
+  const [wanted, setWanted] = useState();
+  useEffect(() => {
+    if (next && next === wanted && !query.isFetching && !query.isError) query.fetchNextPage();
+  }, [next, wanted, query]);
+  return () => setWanted(next);
+};
+
+const PagedList = ({
+  query,
+  renderItem,
+  header,
+  empty,
+  skeleton,
+  ruled,
+  onRefresh,
+  itemsIn = itemsOf,
+  ...props
+}) => {
   useFreshness(query);
   const data = shownData(query);
-  const items = useMemo(() => itemsOf(data), [data]);
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  };
+  const items = useMemo(() => itemsIn(data), [data, itemsIn]);
+  const loadMore = useLoadMore(query);
   return (
     <FlashList
       data={items}

@@ -2,27 +2,28 @@ import { catchUp } from '@event-sales/core/sequence';
 
 import { feed } from './feed';
 
-/**
- * Middleware that brings a reply up to date as it enters the cache, so that figures never step
- * back in a rush. Any earlier would not do: a list's pages are read one by one and stored together.
- */
-export const catchUpReplies =
-  ({ endpoint, merge, mapFigures }) =>
-  ({ getState }) =>
-  (next) =>
-  (action) => {
-    if (!endpoint.matchFulfilled(action)) return next(action);
-    const { data, startedTimeStamp } = endpoint.select(action.meta.arg.originalArgs)(getState());
-    const cached = new Map();
-    if (data) mapFigures(data, (figures) => cached.set(figures.id, figures));
+/** A reply asked for at `askedAt`, brought up to date so that it steps no `cached` figure back. */
+export const caughtUp = ({ merge, mapFigures }, reply, cached, askedAt) => {
+  const shownById = new Map();
+  if (cached) mapFigures(cached, (figures) => shownById.set(figures.id, figures));
 
-    const payload = mapFigures(action.payload, (reply) => {
-      const { figures } = catchUp(reply, feed.backlogOf(reply.id), merge);
-      const shown = cached.get(reply.id);
-      const overtaken = shown?.ownSales === reply.ownSales && shown.seq > figures.seq;
-      // The changes it lacks are gone, and another fetch follows. Otherwise a lower `seq` is true,
-      // as after a restore from a backup.
-      return overtaken && feed.interruptedSince(reply.id, startedTimeStamp) ? shown : figures;
-    });
-    return next({ ...action, payload });
-  };
+  return mapFigures(reply, (read) => {
+    const { figures } = catchUp(read, feed.backlogOf(read.id), merge);
+    const shown = shownById.get(read.id);
+    const overtaken = shown?.ownSales === read.ownSales && shown.seq > figures.seq;
+    // The changes it lacks are gone, and another fetch follows. Otherwise a lower `seq` is true,
+    // as after a restore from a backup.
+    return overtaken && feed.interruptedSince(read.id, askedAt) ? shown : figures;
+  });
+};
+
+/**
+ * Middleware that catches each reply up as it enters the cache. Any earlier would not do: a list's
+ * pages are read one by one and stored together.
+ */
+export const catchUpReplies = (source) => (store) => (next) => (action) => {
+  const { matchFulfilled, select } = source.endpoint;
+  if (!matchFulfilled(action)) return next(action);
+  const { data, startedTimeStamp } = select(action.meta.arg.originalArgs)(store.getState());
+  return next({ ...action, payload: caughtUp(source, action.payload, data, startedTimeStamp) });
+};

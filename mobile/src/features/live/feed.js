@@ -92,8 +92,9 @@ export const createFeed = () => {
     addToBacklog(batch);
     for (const { eventIds, listener } of [...followers]) {
       const messages = batch.filter(({ eventId }) => eventIds.has(eventId));
-      const changes = messages.filter(isChange);
-      if (messages.length > 0) listener({ changes, stale: changes.length < messages.length });
+      if (messages.length === 0) continue;
+      const staleIds = messages.filter((one) => !isChange(one)).map(({ eventId }) => eventId);
+      listener({ changes: messages.filter(isChange), staleIds });
     }
   }
 
@@ -104,7 +105,7 @@ export const createFeed = () => {
     /** Whether an event's backlog was emptied after `time`. */
     interruptedSince: (eventId, time) => interruptedAt.get(eventId) > time,
 
-    /** Calls `listener({ changes, stale })`; stale figures must be fetched. Returns how to stop. */
+    /** Calls `listener({ changes, staleIds })`; stale events must be fetched. Returns how to stop. */
     follow: (eventIds, listener) => {
       const follower = { eventIds: new Set(eventIds), listener };
       followers.add(follower);

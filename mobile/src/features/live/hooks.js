@@ -29,9 +29,9 @@ export const useLiveStatus = () => useSelector(selectStatus);
  * `onStale` is called when some may have been missed.
  */
 export const useLiveChanges = (eventId, onChanges, onStale) => {
-  const handleBatch = useEffectEvent(({ changes, stale }) => {
+  const handleBatch = useEffectEvent(({ changes, staleIds }) => {
     if (changes.length > 0) onChanges(changes);
-    if (stale) onStale?.();
+    if (staleIds.length > 0) onStale?.();
   });
   useEffect(
     () => (eventId ? feed.follow([eventId], (batch) => handleBatch(batch)) : undefined),

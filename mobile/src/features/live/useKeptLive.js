@@ -10,28 +10,35 @@ import { useIsLive } from './useIsLive';
 const BETWEEN_FETCHES_MS = 500;
 const AFTER_FAILURE_MS = 3000;
 
-const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, arg) => {
-  let isWanted = false;
+const createKeeper = ({ dispatch, getState }, source, arg) => {
+  const { endpoint, merge, mapFigures, refetchPart } = source;
+  /** The events whose figures must be fetched. */
+  let wanted = new Set();
   let isFetching = false;
   let isActive = false;
 
-  const fetchAgain = async () => {
-    isWanted = true;
+  const refetch = async (eventIds) => {
+    const isWhole = !endpoint.select(arg)(getState()).error;
+    if (isWhole && refetchPart && (await dispatch(refetchPart(arg, eventIds)))) return {};
+    return dispatch(endpoint.initiate(arg, { subscribe: false, forceRefetch: true }));
+  };
+
+  const fetchAgain = async (eventIds) => {
+    eventIds.forEach((eventId) => wanted.add(eventId));
     if (isFetching) return;
     isFetching = true;
-    while (isWanted) {
+    while (wanted.size > 0) {
       // A request under way may have been read before the change, so it does not count.
       await dispatch(api.util.getRunningQueryThunk(endpoint.name, arg));
-      isWanted = false;
+      const taken = wanted;
+      wanted = new Set();
       if (!isActive) break;
-      const { error } = await dispatch(
-        endpoint.initiate(arg, { subscribe: false, forceRefetch: true }),
-      );
+      const { error } = await refetch(taken);
       // An unreachable server shows the banner, and its return fetches everything again.
       const failed = !!error && !isRefusal(error) && !isUnreachable(error);
-      isWanted ||= failed;
+      if (failed) wanted = new Set([...taken, ...wanted]);
       const pause = failed ? AFTER_FAILURE_MS : BETWEEN_FETCHES_MS;
-      if (isWanted) await new Promise((resolve) => setTimeout(resolve, pause));
+      if (wanted.size > 0) await new Promise((resolve) => setTimeout(resolve, pause));
     }
     isFetching = false;
   };
@@ -42,7 +49,7 @@ const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, a
     let changed = false;
     const merged = mapFigures(data, (current) => {
       const { figures, gap } = catchUp(current, feed.backlogOf(current.id), merge);
-      if (gap) fetchAgain();
+      if (gap) fetchAgain([current.id]);
       changed ||= figures !== current;
       return figures;
     });
@@ -51,9 +58,9 @@ const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, a
 
   const follow = (eventIds) => {
     isActive = true;
-    const stop = feed.follow(eventIds, ({ stale }) => {
+    const stop = feed.follow(eventIds, ({ staleIds }) => {
       mergeBacklog();
-      if (stale) fetchAgain();
+      fetchAgain(staleIds);
     });
     return () => {
       isActive = false;
@@ -66,8 +73,8 @@ const createKeeper = ({ dispatch, getState }, { endpoint, merge, mapFigures }, a
 
 /**
  * Keeps a cached reply equal to a fresh one while `eventIds` sell. `source` is a constant
- * `{ endpoint, merge, mapFigures(data, update) }`, and `arg` must keep its identity. Gives the query,
- * with `isLive` added.
+ * `{ endpoint, merge, mapFigures(data, update), refetchPart? }`, and `arg` must keep its identity.
+ * Gives the query, with `isLive` added.
  */
 export const useKeptLive = (source, arg, eventIds, query) => {
   const store = useStore();

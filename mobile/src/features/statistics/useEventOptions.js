@@ -1,14 +1,16 @@
 import { formatDateTime } from '@event-sales/core/time';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 
 import { itemsOf } from '../../api/paging';
 import { useEventChoicesInfiniteQuery } from './statisticsApi';
 
-const optionOf = (event) => ({
+// Each further page would otherwise format every earlier event again.
+const optionOf = weakMapMemoize((event) => ({
   value: event.id,
   label: event.name,
   detail: `${formatDateTime(event.startsAt, event.timezone)} · ${event.organizationName}`,
-});
+}));
 
 /** The person's events as the options of a `PickerSheet`. */
 export const useEventOptions = (open) => {
@@ -19,5 +21,5 @@ export const useEventOptions = (open) => {
     if (open && hasNextPage && !isFetching && !isError) fetchNextPage();
   }, [open, hasNextPage, isFetching, isError, fetchNextPage]);
 
-  return useMemo(() => itemsOf(data).map(optionOf), [data]);
+  return useMemo(() => itemsOf(data).map((event) => optionOf(event)), [data]);
 };

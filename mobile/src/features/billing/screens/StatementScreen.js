@@ -2,7 +2,7 @@ import { formatMoney } from '@event-sales/core/money';
 
 import {
   Card,
-  QueryView,
+  PagedList,
   Screen,
   SectionHead,
   Text,
@@ -17,7 +17,9 @@ const TeamMemo = ({ amounts, money }) => (
   <AmountLine label="Collected by your team" value={formatMoney(amounts.teamCents, money)} />
 );
 
-const Statement = ({ statement }) => (
+const eventsOf = (statement) => statement?.events ?? [];
+
+const Summary = ({ statement }) => (
   <>
     <StatementCard statement={statement}>
       <TeamMemo amounts={statement} money={statement} />
@@ -27,27 +29,29 @@ const Statement = ({ statement }) => (
       </Text>
     </StatementCard>
     <SectionHead icon="calendar-star" title="By event" />
-    {statement.events.map((event) => (
-      <Card key={event.id} role="group" aria-label={event.name}>
-        <Text variant="strong">{event.name}</Text>
-        <Amounts amounts={event} money={statement} netLabel="Net payout" />
-        {event.teamCents !== 0 && <TeamMemo amounts={event} money={statement} />}
-      </Card>
-    ))}
   </>
+);
+
+const EventAmounts = ({ event, money }) => (
+  <Card role="group" aria-label={event.name}>
+    <Text variant="strong">{event.name}</Text>
+    <Amounts amounts={event} money={money} netLabel="Net payout" />
+    {event.teamCents !== 0 && <TeamMemo amounts={event} money={money} />}
+  </Card>
 );
 
 const StatementScreen = ({ route }) => {
   const query = useStatementQuery(route.params.statementId, usePolling());
+  const statement = shownData(query);
   return (
-    <Screen
-      title="Statement"
-      subtitle={shownData(query)?.organizationName}
-      onRefresh={query.refetch}
-    >
-      <QueryView query={query} skeleton={[280, 180]}>
-        {(statement) => <Statement statement={statement} />}
-      </QueryView>
+    <Screen title="Statement" subtitle={statement?.organizationName} scroll={false}>
+      <PagedList
+        query={query}
+        itemsIn={eventsOf}
+        skeleton={[280, 180]}
+        header={statement && <Summary statement={statement} />}
+        renderItem={({ item }) => <EventAmounts event={item} money={statement} />}
+      />
     </Screen>
   );
 };
