@@ -1,5 +1,5 @@
 import { serverNow } from '@event-sales/core/pace';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const TICK_MS = 5000;
 
@@ -7,7 +7,7 @@ const TICK_MS = 5000;
 export const useServerNow = (dashboard) => {
   const [phoneNow, setPhoneNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setPhoneNow(Date.now()), TICK_MS);
+    const timer = setInterval(() => startTransition(() => setPhoneNow(Date.now())), TICK_MS);
     return () => clearInterval(timer);
   }, []);
   return dashboard && serverNow(dashboard, phoneNow);

@@ -56,6 +56,7 @@ const DashboardScreen = ({ navigation, route, eventQuery }) => {
             <Trend figures={event} />
             <TicketTypes figures={event} />
             <LatestSales
+              key={eventId}
               event={event}
               now={now}
               onSeeAll={() => navigation.navigate('Sales', { eventId })}
