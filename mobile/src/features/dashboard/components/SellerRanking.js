@@ -24,11 +24,11 @@ const SellerRanking = ({ figures }) => {
         )}
       </SectionHead>
       <Card>
-        {ranked.slice(0, shown).map((seller) => {
+        {ranked.slice(0, shown).map((seller, place) => {
           const name = seller.rank ? `${seller.rank}. ${seller.name}` : seller.name;
           return (
             <BarRow
-              key={seller.id}
+              key={place}
               name={name}
               note={paid && formatTickets(seller.sold)}
               figure={
