@@ -3,17 +3,20 @@ import { pageOf, readCursor, wholeList } from '../../http/paging.js';
 import { PAGE_SIZE } from './schemas.js';
 
 // Row security limits the tallies, so a promoter's sums cover only the promoter's own events.
+// They are summed in one pass, since the tallies of an event's sellers lie side by side.
 const withFigures = (members) => `
+  with m as (${members}), figures as materialized (
+    select audience, sum(sold) as sold, sum(revenue_cents) as revenue_cents,
+      sum(generated) as generated
+    from app.tallies where audience = any(array(select id from m)) group by audience
+  )
   select m.id, m.organization_id as "organizationId", m.display_name as "displayName", m.email,
     m.role, m.active, m.left_at is not null as "left", m.generation_quota as "generationQuota",
-    m.seller_code as "sellerCode", o.currency, o.currency_digits as "currencyDigits", figures.*
-  from (${members}) m
-  join app.organizations o on o.id = m.organization_id
-  cross join lateral (
-    select coalesce(sum(sold), 0) as sold, coalesce(sum(revenue_cents), 0) as "revenueCents",
-      coalesce(sum(generated), 0) as generated
-    from app.tallies where audience = m.id
-  ) figures`;
+    m.seller_code as "sellerCode", o.currency, o.currency_digits as "currencyDigits",
+    coalesce(sold, 0) as sold, coalesce(revenue_cents, 0) as "revenueCents",
+    coalesce(generated, 0) as generated
+  from m join app.organizations o on o.id = m.organization_id
+  left join figures on audience = m.id`;
 
 export async function readMember({ query }, id) {
   const found = await query(withFigures('select * from app.members where id = $1'), [id]);
