@@ -2,13 +2,8 @@ import sharp from 'sharp';
 import { DAY } from '#core/time';
 import { createOrganization, fromNow, uniqueEmail } from '../support/world.js';
 
-/** One of each caller, and for each kind of path the id of a thing in the organization. */
-export async function createFixture(server) {
-  const { id, organizer, shop, createEvent, invite } = await createOrganization(server);
-  const event = await createEvent();
-  const promoter = await invite('promoter', { events: [event] });
-  const seller = await invite('seller', { events: [event] });
-  const stranger = (await createOrganization(server)).organizer;
+/** Every caller but a stranger, and for each kind of path the id of a thing in the organization. */
+export async function fixtureOf(server, { id, organizer, shop, event, promoter, seller }) {
   await organizer.ok.put('/profile', { followedEventId: event.id });
   const widget = server.client((await organizer.ok.post('/profile/widget-token')).token);
   const sale = await event.sell();
@@ -29,7 +24,7 @@ export async function createFixture(server) {
     event,
     sale,
     images,
-    callers: { nobody, widget, shop, operator, stranger, seller, promoter, organizer },
+    callers: { nobody, widget, shop, operator, seller, promoter, organizer },
     ids: {
       organizations: id,
       events: event.id,
@@ -48,6 +43,17 @@ export async function createFixture(server) {
       devices: await firstOf(seller, '/profile/devices'),
     },
   };
+}
+
+/** The same for a new organization, with a stranger who organizes another. */
+export async function createFixture(server) {
+  const organization = await createOrganization(server);
+  const event = await organization.createEvent();
+  const promoter = await organization.invite('promoter', { events: [event] });
+  const seller = await organization.invite('seller', { events: [event] });
+  const stranger = (await createOrganization(server)).organizer;
+  const fixture = await fixtureOf(server, { ...organization, event, promoter, seller });
+  return { ...fixture, callers: { stranger, ...fixture.callers } };
 }
 
 /** A route's path with the fixture's things in it, except for the parameters in `given`. */
