@@ -13,18 +13,24 @@ end $$;
 create trigger sender_changed after update of role, active on app.memberships
   for each row execute function private.sender_changed();
 
--- Nor may an earlier invitation put someone back on an event that they were taken off.
-create function private.assignment_removed() returns trigger
+-- Nor may an earlier invitation put someone back on an event that they were taken off. This runs
+-- once a statement, since leaving removes all of a member's assignments.
+create function private.assignments_removed() returns trigger
 language plpgsql security definer set search_path = '' as $$
+declare
+  member uuid;
 begin
-  perform private.drop_void_invitations(old.membership_id);
-  delete from private.invited_assignments
-  where event_id = old.event_id and invitation_id in (
-    select i.id from app.memberships m
-    join private.accounts a on a.id = m.user_id
-    join private.invitations i on i.organization_id = m.organization_id and i.email = a.email
-    where m.id = old.membership_id);
+  for member in select distinct membership_id from removed loop
+    perform private.drop_void_invitations(member);
+    delete from private.invited_assignments
+    where invitation_id = any(array(
+        select i.id from app.memberships m
+        join private.accounts a on a.id = m.user_id
+        join private.invitations i on i.organization_id = m.organization_id and i.email = a.email
+        where m.id = member))
+      and event_id = any(array(select event_id from removed where membership_id = member));
+  end loop;
   return null;
 end $$;
-create trigger assignment_removed after delete on app.event_assignments
-  for each row execute function private.assignment_removed();
+create trigger assignments_removed after delete on app.event_assignments
+  referencing old table as removed for each statement execute function private.assignments_removed();
