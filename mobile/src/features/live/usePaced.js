@@ -4,8 +4,15 @@ import { shallowEqual } from 'react-redux';
 
 import { feed } from './feed';
 
+const rowCount = ({ pages = [] }) => pages.reduce((count, { items }) => count + items.length, 0);
+
+// FlashList takes in its data while rendering, so after an interrupted render of a longer list
+// it would ask for rows that are not there. A change of length is therefore drawn at once.
 const isUpdate = (before, after) =>
-  before.currentData && after.currentData && shallowEqual(before.originalArgs, after.originalArgs);
+  before.currentData &&
+  after.currentData &&
+  shallowEqual(before.originalArgs, after.originalArgs) &&
+  rowCount(before.currentData) === rowCount(after.currentData);
 
 /**
  * A live query as its screen should draw it, to be handed to a `memo` component. React then draws
