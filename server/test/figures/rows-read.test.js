@@ -5,6 +5,7 @@ import { listSales, readChannel, readDashboard } from '../../src/features/dashbo
 import { findEvent } from '../../src/features/events/event.js';
 import { listEventTickets, listMemberTickets } from '../../src/features/tickets/queries.js';
 import { findSession } from '../../src/http/access.js';
+import { countRowsRead } from '../support/rows-read.js';
 import { useTestServer } from '../support/server.js';
 import { createOrganization, fromNow } from '../support/world.js';
 
@@ -36,19 +37,9 @@ const server = useTestServer({
 async function assertReadsUnder(most, relations, read) {
   for (const [role, { token }] of Object.entries(people)) {
     const session = await findSession(server.database, token);
-    const rowsRead = await server.database.asMember(session.id, async ({ query }) => {
-      async function counted() {
-        const { rows } = await query(
-          `select sum(pg_stat_get_xact_tuples_returned(oid)) as count from pg_class
-           where relname ~ $1`,
-          [relations],
-        );
-        return rows[0].count;
-      }
-      const before = await counted();
-      await read(query);
-      return (await counted()) - before;
-    });
+    const rowsRead = await server.database.asMember(session.id, ({ query }) =>
+      countRowsRead(query, relations, () => read(query)),
+    );
     assert.ok(rowsRead > 0 && rowsRead < most, `The ${role} read ${rowsRead} rows`);
   }
 }
