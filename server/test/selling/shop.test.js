@@ -138,12 +138,12 @@ test('the catalogue lists what is on sale with the seats left', async () => {
   assert.deepEqual(offers, ['General 9', 'VIP 1']);
 });
 
-test('a fee above the amount is refused', async () => {
-  const { event, figures } = await openShop();
-  const reply = await event.trySell({ amountCents: 1500, feeCents: 1501 });
-  assertRefused(reply, 400, /feeCents is part of amountCents/);
-  await event.sell({ amountCents: 1500, feeCents: 1500 });
-  assert.deepEqual(await figures(), [1, 1500]);
+test('a free ticket with a fee takes its seat, and the fee comes off the payout', async () => {
+  const { id, event, figures, organizer } = await openShop();
+  await event.sell({ amountCents: 0, feeCents: 50 });
+  assert.deepEqual(await figures(), [1, 0]);
+  const { items } = await organizer.ok.get(`/organizations/${id}/statements`);
+  assert.equal(items[0].netCents, -50);
 });
 
 test('a refund from a clock that is a little behind is booked in the month of its sale', async () => {

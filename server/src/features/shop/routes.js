@@ -18,11 +18,6 @@ function refuseFuture(instant, field) {
 
 function checkedSale(sale, fieldPrefix = '') {
   refuseFuture(sale.createdAt, `${fieldPrefix}createdAt`);
-  // A fee is kept on a refund, so nothing could take a mistaken one out of the payout again.
-  if (sale.feeCents > sale.amountCents) {
-    const field = `${fieldPrefix}feeCents`;
-    throw invalidField(field, `${field} is part of amountCents, so it cannot be more`);
-  }
   return {
     ...sale,
     sellerCode: sale.sellerCode || null,
