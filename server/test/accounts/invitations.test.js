@@ -138,6 +138,23 @@ test('an earlier invitation does not undo a removal from an event', async () => 
   assert.deepEqual(await quotasOf(seller, seller.membershipId), { B: 5 });
 });
 
+test('a spare invitation gives back no lost role, and brings nobody back', async () => {
+  const organization = await createOrganization(server);
+  const { organizer } = organization;
+  const losses = [
+    ({ membershipId }) => organizer.ok.patch(`/memberships/${membershipId}`, { role: 'seller' }),
+    ({ membershipId }) => organizer.ok.patch(`/memberships/${membershipId}`, { active: false }),
+    (colleague) => colleague.ok.post(`/organizations/${organization.id}/leave`),
+  ];
+  for (const lose of losses) {
+    const colleague = await organization.invite('organizer');
+    const { email } = colleague;
+    const spare = await invite(organizer, organization, { email, role: 'organizer' });
+    await lose(colleague);
+    assertRefused(await tryAccept(server, spare), 401, /no longer valid/);
+  }
+});
+
 test('a pending invitation is listed until it is revoked or seven days old', async () => {
   const { organization, organizer, a } = await twoEvents(server);
   const promoter = await organization.invite('promoter', { events: [a] });
