@@ -116,3 +116,17 @@ test('saving again after a lost reply leaves one type, at the price typed since'
     [1500, 4500],
   );
 });
+
+test('typing the old price back after a lost reply restores it', async () => {
+  const { organizer, event, phone } = await openPrices();
+  await phone.tap('Edit General');
+  await phone.fill({ 'Price (EUR)': '20' });
+  await phone.loseReply('**/ticket-types/*', 'PATCH');
+  await phone.tap('Save');
+  await phone.sees('Cannot reach the server. Check your connection and try again.');
+  await phone.fill({ 'Price (EUR)': '15' });
+  await phone.tap('Save');
+  await phone.sees('Ticket type saved');
+  const { items } = await organizer.ok.get(`/events/${event.id}/ticket-types`);
+  assert.equal(items[0].priceCents, 1500);
+});

@@ -33,11 +33,11 @@ export function phoneOn(page, serverUrl) {
     setOffline: (offline) => page.context().setOffline(offline),
     stored: () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])),
 
-    /** The server gets the next POST to a matching address, but its reply never arrives. */
-    async loseReply(pattern) {
+    /** The server gets the next such request to a matching address, but its reply never arrives. */
+    async loseReply(pattern, method = 'POST') {
       let lost = false;
       await page.route(pattern, async (route) => {
-        if (lost || route.request().method() !== 'POST') return route.fallback();
+        if (lost || route.request().method() !== method) return route.fallback();
         lost = true;
         await route.fetch();
         await route.abort();

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { useChangedFields } from '../../api/useChangedFields';
 import { useCreateOnce } from '../../api/useCreateOnce';
 import {
   useCreateEventMutation,
@@ -16,14 +17,14 @@ const forUpload = ({ path, uri }) => (path ? { path } : { data: uri.split(',')[1
 
 /**
  * Stores the details and then the images. A retry after a lost reply or a failed upload edits
- * the draft that the first try made. An edit sends only what changed, so a colleague's other
- * changes stand.
+ * the draft that the first try made.
  */
 export const useSaveEvent = ({ saved, original }) => {
   const [create] = useCreateEventMutation();
   const createOnce = useCreateOnce(create);
   const [edit] = useEditEventMutation();
   const [setImages] = useSetEventImagesMutation();
+  const changedFields = useChangedFields();
   const stored = useRef(saved);
 
   const saveDetails = async (values) => {
@@ -38,15 +39,15 @@ export const useSaveEvent = ({ saved, original }) => {
     if (!saved && before.organizationId !== organizationId) throw new Error(OTHER_ORGANIZATION);
 
     const { id } = before;
-    const changes = Object.entries(details).filter(([field, value]) => before[field] !== value);
-    if (changes.length > 0) await edit({ id, ...Object.fromEntries(changes) }).unwrap();
-    stored.current = { ...before, ...details };
+    const changes = changedFields(before, details);
+    if (changes) await edit({ id, ...changes }).unwrap();
     return id;
   };
 
   return async (values) => {
     const id = await saveDetails(values);
-    if (listing(values.images) === ((saved ?? original)?.imagePaths ?? []).join()) return;
+    const images = ((saved ?? original)?.imagePaths ?? []).join();
+    if (!changedFields({ images }, { images: listing(values.images) })) return;
     await setImages({ id, images: values.images.map(forUpload) })
       .unwrap()
       .catch((error) => {

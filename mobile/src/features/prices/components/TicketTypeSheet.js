@@ -1,7 +1,7 @@
 import { formatDecimal, parsePrice } from '@event-sales/core/money';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { shallowEqual } from 'react-redux';
+import { useChangedFields } from '../../../api/useChangedFields';
 import { useCreateOnce } from '../../../api/useCreateOnce';
 import {
   Row,
@@ -28,17 +28,18 @@ const toFields = ({ name, priceCents, capacity, active }, event) => ({
 const TicketTypeSheet = ({ event, type, ...sheet }) => {
   const [save] = useSaveTicketTypeMutation();
   const createOnce = useCreateOnce(save);
-  const added = useRef(null);
+  const changedFields = useChangedFields();
+  const stored = useRef(type);
   const form = useSubmitForm({
     schema: ticketTypeSchema(event),
     defaultValues: type ? toFields(type, event) : BLANK,
     onSubmit: async ({ priceCents: typed, ...fields }) => {
-      const { cents } = parsePrice(typed, event);
+      const eventId = event.id;
+      const wanted = { ...fields, priceCents: parsePrice(typed, event).cents };
+      stored.current ??= await createOnce({ eventId, ...wanted });
       // An untouched price is left out: a scheduled one may have taken over since the sheet opened.
-      const price = cents === type?.priceCents ? {} : { priceCents: cents };
-      const wanted = { eventId: event.id, ...fields, ...price };
-      const { id, ...stored } = type ?? (added.current ??= await createOnce(wanted));
-      if (!shallowEqual(stored, wanted)) await save({ id, ...wanted }).unwrap();
+      const changes = changedFields(stored.current, wanted);
+      if (changes) await save({ eventId, id: stored.current.id, ...changes }).unwrap();
       sheet.onClose();
       toast('Ticket type saved');
     },
