@@ -1,4 +1,5 @@
 import { api } from '../src/api/api';
+import { toApiError } from '../src/api/errors';
 import { createAppStore } from '../src/store';
 import { storedText } from './support/app';
 
@@ -44,11 +45,20 @@ test('only listed endpoints are stored, even if their last fetch failed', async 
   expect(await storedText()).not.toContain('private words');
 });
 
-test('what the server has withdrawn is not stored', async () => {
+test('what the server has withdrawn is not stored, whatever fails next', async () => {
   const app = await start();
   await load(app, 'note', 1, { data: 'kept words' });
-  await load(app, 'note', 1, { error: { status: 404 } });
+  await load(app, 'note', 1, { error: { status: 404, code: 'not_found' } });
+  await load(app, 'note', 1, { error: { code: 'unreachable' } });
   expect(noteIn(await restarted(app), 1)).toBeUndefined();
+});
+
+test('a refusal from a proxy withdraws nothing', async () => {
+  const app = await start();
+  await load(app, 'note', 1, { data: 'kept words' });
+  const response = { status: 403, data: '<h1>Sign in to this Wi-Fi</h1>' };
+  await load(app, 'note', 1, { error: toApiError({ isAxiosError: true, response }) });
+  expect(noteIn(app, 1)).toBe('kept words');
 });
 
 test('a reply that no screen shows outlives invalidation and idle time', async () => {

@@ -1,15 +1,21 @@
 const UNREACHABLE = 'unreachable';
+const UNEXPECTED = 'unexpected';
+const PASSING = [408, 429];
 const GATEWAY_FAILURES = [502, 503, 504];
 
 export const NO_ACCESS = 'no_professional_access';
 
 export const isUnreachable = (error) => error?.code === UNREACHABLE;
 
-/** The server answered that this person may not see the thing, or that it is gone. */
-export const isRefusal = (error) => error?.status === 403 || error?.status === 404;
+/** The server, not a proxy on the way, says that this person may not see the thing or it is gone. */
+export const isRefusal = (error) => [403, 404].includes(error?.status) && error.code !== UNEXPECTED;
+
+/** A read that failed so is tried again. An unreachable server's return fetches everything anyway. */
+export const isWorthRetrying = (error) => !!error && !isRefusal(error) && !isUnreachable(error);
+export const RETRY_AFTER_MS = 3000;
 
 /** A repeat of this request would be refused too, so no earlier try of it can have been stored. */
-export const isFinal = ({ status }) => status >= 400 && status < 500 && status !== 429;
+export const isFinal = ({ status }) => status >= 400 && status < 500 && !PASSING.includes(status);
 
 /** Any failure as plain `{ status, code, message, fields }`, free of the request and its tokens. */
 export const toApiError = (error) => {
@@ -20,7 +26,7 @@ export const toApiError = (error) => {
     return { status, code: data.code, message: data.message, fields: data.fields };
   }
   if (status && !GATEWAY_FAILURES.includes(status)) {
-    return { status, code: 'unexpected', message: `The server answered with error ${status}.` };
+    return { status, code: UNEXPECTED, message: `The server answered with error ${status}.` };
   }
   const message = ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code)
     ? 'The server took too long to answer. Try again.'

@@ -36,7 +36,9 @@ export const { useProfileQuery, useUpdateProfileMutation } = profileApi;
 /** The profile as last fetched, without fetching it again. */
 export const useProfile = () => profileApi.endpoints.profile.useQueryState().data;
 
-export const selectProfile = (state) => profileApi.endpoints.profile.select()(state).data;
+const selectProfileQuery = profileApi.endpoints.profile.select();
+
+export const selectProfile = (state) => selectProfileQuery(state).data;
 
 export const membershipsAs = (profile, ...roles) =>
   profile?.memberships.filter(({ role }) => roles.includes(role)) ?? [];

@@ -7,7 +7,7 @@ import { itemsOf } from '../api/paging';
 import { colors, space } from '../theme';
 import Button from './Button';
 import { useFreshness } from './freshness';
-import QueryView, { shownData } from './QueryView';
+import QueryView from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
 const Gap = () => <View style={styles.gap} />;
@@ -46,7 +46,7 @@ const PagedList = ({
   ...props
 }) => {
   useFreshness(query);
-  const data = shownData(query);
+  const data = query.currentData;
   const items = useMemo(() => itemsIn(data), [data, itemsIn]);
   const loadMore = useLoadMore(query);
   return (

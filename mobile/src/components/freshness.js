@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
 
-import { isRefusal, isUnreachable } from '../api/errors';
+import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
 
-const AFTER_FAILURE_MS = 3000;
 const POLL_MS = 10_000;
 
 /** Sets the screen's `{ [id]: { readAt, failed } }`, one entry for each query that it shows. */
@@ -15,9 +14,8 @@ export const SetShownQueries = createContext(null);
  */
 export const useFreshness = (query) => {
   const { currentData, error, fulfilledTimeStamp, isFetching, isLive } = query;
-  const isShown = currentData !== undefined && !isRefusal(error);
-  // An unreachable server shows as offline, and its return fetches everything again.
-  const failed = isShown && !!error && !isUnreachable(error);
+  const isShown = currentData !== undefined;
+  const failed = isShown && isWorthRetrying(error);
   const readAt = isShown ? fulfilledTimeStamp : undefined;
 
   const id = useId();
@@ -32,7 +30,7 @@ export const useFreshness = (query) => {
   const refetch = useEffectEvent(() => !query.isUninitialized && !isLive && query.refetch());
   useEffect(() => {
     if (!failed || !focused || isFetching) return undefined;
-    const retry = setTimeout(() => refetch(), AFTER_FAILURE_MS);
+    const retry = setTimeout(() => refetch(), RETRY_AFTER_MS);
     return () => clearTimeout(retry);
   }, [failed, focused, isFetching]);
 

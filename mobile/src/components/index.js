@@ -29,7 +29,7 @@ export { default as TimeZoneField } from './forms/TimeZoneField';
 export { default as OptionsMenu } from './overlays/OptionsMenu';
 export { default as PickerSheet } from './overlays/PickerSheet';
 export { default as Sheet } from './overlays/Sheet';
-export { default as QueryView, shownData } from './QueryView';
+export { default as QueryView } from './QueryView';
 export { default as SubmitButton, OFFLINE_REASON, OfflineNote } from './forms/SubmitButton';
 export { FormScreen, Screen } from './Screen';
 export { usePolling } from './freshness';

@@ -6,9 +6,10 @@ import { api } from '../api/api';
 import { createClient } from '../api/client';
 import { sessionSecret } from '../services/sessionSecret';
 import connection from './connectionSlice';
-import { boundedQueries, cacheReducer, keepUnusedEntries, refetchOnLostRole } from './queryCache';
+import { boundedQueries, cacheReducer, keepUnusedEntries } from './queryCache';
 import { endSession } from './sessionActions';
 import session, { cacheWiped, selectServerUrl, selectSignedIn } from './sessionSlice';
+import { confirmAfterLostRights } from './withdrawals';
 
 /** Raise this when a stored reply or slice changes shape: the old cache is then dropped. */
 const CACHE_VERSION = 1;
@@ -68,7 +69,7 @@ export const createAppStore = (features) => {
         immutableCheck: false,
       }).concat(
         keepUnusedEntries(keptEndpoints),
-        refetchOnLostRole,
+        confirmAfterLostRights,
         ...features.flatMap((feature) => feature.middleware ?? []),
         api.middleware,
       ),

@@ -1,9 +1,8 @@
-import { createAction, createNextState } from '@reduxjs/toolkit';
+import { createAction, createNextState, isRejectedWithValue } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
 
 import { api } from '../api/api';
 import { isRefusal } from '../api/errors';
-import { profileApi, selectProfile } from '../api/profileApi';
 
 const MAX_ENTRIES = 80;
 const MAX_PAGES = 3;
@@ -16,7 +15,7 @@ const isProfile = ([, entry]) => Number(entry.endpointName === 'profile');
 const keptEntries = (queries, endpoints) =>
   Object.entries(queries)
     .filter(([, entry]) => endpoints.includes(entry.endpointName))
-    .filter(([, entry]) => entry.data !== undefined && !isRefusal(entry.error))
+    .filter(([, entry]) => entry.data !== undefined)
     .sort(
       (a, b) => isProfile(b) - isProfile(a) || b[1].fulfilledTimeStamp - a[1].fulfilledTimeStamp,
     )
@@ -70,37 +69,26 @@ export const keepUnusedEntries = (endpoints) => (store) => (next) => (action) =>
 /** The reply to `requestId`, with what has been merged into it, is as good as one read `at`. */
 export const stillCurrent = createAction('cache/stillCurrent');
 
-export const cacheReducer = (state, action) =>
-  stillCurrent.match(action)
-    ? createNextState(state, ({ queries }) => {
-        const { requestId, at } = action.payload;
-        const entry = Object.values(queries).find((each) => each.requestId === requestId);
-        if (entry) entry.fulfilledTimeStamp = at;
-      })
-    : api.reducer(state, action);
+/** The reply under this cache key may no longer be shown or stored. */
+export const withdrawn = createAction('cache/withdrawn');
 
-/**
- * Fetches again every cached reply, or those asked for with `id`, whether shown or not. What the
- * server now refuses leaves the screen and the phone's storage.
- */
-export const refetchCached =
-  (id = '') =>
-  (dispatch, getState) => {
-    for (const [key, { endpointName, originalArgs }] of Object.entries(getState().api.queries)) {
-      if (!key.includes(id)) continue;
-      const options = { subscribe: false, forceRefetch: true };
-      dispatch(api.endpoints[endpointName].initiate(originalArgs, options));
-    }
-  };
+const withoutReply = (state, key) =>
+  createNextState(state, ({ queries }) => {
+    delete queries[key]?.data;
+    delete queries[key]?.fulfilledTimeStamp;
+  });
 
-const rolesOf = (state) =>
-  selectProfile(state)?.memberships.map(({ id, role }) => `${id} ${role}`) ?? [];
+const restamped = (state, { requestId, at }) =>
+  createNextState(state, ({ queries }) => {
+    const entry = Object.values(queries).find((each) => each.requestId === requestId);
+    if (entry) entry.fulfilledTimeStamp = at;
+  });
 
-export const refetchOnLostRole = (store) => (next) => (action) => {
-  if (!profileApi.endpoints.profile.matchFulfilled(action)) return next(action);
-  const before = rolesOf(store.getState());
-  const result = next(action);
-  const after = rolesOf(store.getState());
-  if (before.some((role) => !after.includes(role))) store.dispatch(refetchCached());
-  return result;
+export const cacheReducer = (state, action) => {
+  if (stillCurrent.match(action)) return restamped(state, action.payload);
+  if (withdrawn.match(action)) return withoutReply(state, action.payload);
+  const next = api.reducer(state, action);
+  // RTK Query keeps the last reply through any failure, a refusal included.
+  const isRefused = isRejectedWithValue(action) && isRefusal(action.payload);
+  return isRefused ? withoutReply(next, action.meta.arg.queryCacheKey) : next;
 };

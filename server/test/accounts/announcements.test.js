@@ -59,3 +59,21 @@ test('a quota change reaches that seller’s dashboards for the events it binds'
     [{ kind: 'resync', eventId: b.id, audience }],
   );
 });
+
+test('the profile’s rightsVersion moves with each loss of rights, and with no gain', async () => {
+  const { organization, organizer, a, b } = await twoEvents(server);
+  const seller = await organization.invite('seller', { events: [a] });
+  const path = `/memberships/${seller.membershipId}`;
+  const version = async () => (await seller.ok.get('/profile')).rightsVersion;
+
+  for (const [change, moves] of [
+    [() => organizer.ok.put(`${path}/assignments/${b.id}`), false],
+    [() => organizer.ok.delete(`${path}/assignments/${b.id}`), true],
+    [() => organizer.ok.patch(path, { role: 'promoter' }), false],
+    [() => organizer.ok.patch(path, { role: 'seller' }), true],
+  ]) {
+    const before = await version();
+    await change();
+    assert.equal((await version()) !== before, moves, String(change));
+  }
+});

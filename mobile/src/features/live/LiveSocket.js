@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useForeground } from '../../services/foreground';
 import { liveDownChanged, synced } from '../../store/connectionSlice';
-import { refetchCached } from '../../store/queryCache';
 import { getTokens } from '../../store/sessionActions';
 import { selectServerUrl } from '../../store/sessionSlice';
 import { feed } from './feed';
@@ -40,7 +39,6 @@ const connect = (dispatch, serverUrl) => {
     onMessage: (message) => {
       if (Date.now() - syncedAt >= SYNCED_EVERY_MS) syncedAt = dispatch(synced()).payload;
       if (message.eventId) feed.receive(message);
-      if (message.code === 'not_found') dispatch(refetchCached(message.eventId));
       if (message.type === 'access') {
         reloadAccess();
         feed.retryRefused();

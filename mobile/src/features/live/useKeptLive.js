@@ -3,12 +3,11 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import { api } from '../../api/api';
-import { isRefusal, isUnreachable } from '../../api/errors';
+import { isWorthRetrying, RETRY_AFTER_MS } from '../../api/errors';
 import { feed } from './feed';
 import { useIsLive } from './useIsLive';
 
 const BETWEEN_FETCHES_MS = 500;
-const AFTER_FAILURE_MS = 3000;
 
 const createKeeper = ({ dispatch, getState }, source, arg) => {
   const { endpoint, merge, mapFigures, refetchPart } = source;
@@ -34,10 +33,9 @@ const createKeeper = ({ dispatch, getState }, source, arg) => {
       wanted = new Set();
       if (!isActive) break;
       const { error } = await refetch(taken);
-      // An unreachable server shows the banner, and its return fetches everything again.
-      const failed = !!error && !isRefusal(error) && !isUnreachable(error);
+      const failed = isWorthRetrying(error);
       if (failed) wanted = new Set([...taken, ...wanted]);
-      const pause = failed ? AFTER_FAILURE_MS : BETWEEN_FETCHES_MS;
+      const pause = failed ? RETRY_AFTER_MS : BETWEEN_FETCHES_MS;
       if (wanted.size > 0) await new Promise((resolve) => setTimeout(resolve, pause));
     }
     isFetching = false;

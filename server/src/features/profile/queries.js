@@ -5,7 +5,8 @@ export async function readAccount({ query }) {
   const { rows } = await query(
     `select a.id, a.email, a.pending_email as "pendingEmail", a.created_at as "createdAt",
        p.display_name as "displayName", p.followed_event_id as "followedEventId",
-       p.notify_sales as "notifySales", p.push_token as "pushToken"
+       p.notify_sales as "notifySales", p.push_token as "pushToken",
+       p.rights_version as "rightsVersion"
      from app.my_account a join app.profiles p on p.user_id = a.id`,
   );
   // The session ended after this request was let in.

@@ -29,6 +29,7 @@ export const profile = object({
   pendingEmail: described(nullable(string), 'A new address that is not confirmed yet'),
   followedEventId: nullable(uuid),
   notifySales: boolean,
+  rightsVersion: described(integer, 'Changes when you lose a role or an event'),
   memberships: listOf(membership),
 });
 

@@ -2,7 +2,7 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
 import { useProfile } from '../../../api/profileApi';
-import { attempt, Row, RowGroup, shownData, Toggle } from '../../../components';
+import { attempt, Row, RowGroup, Toggle } from '../../../components';
 import { notifications } from '../../../services/notifications';
 import { useLiveDashboard } from '../../live/hooks';
 import { useAlertSetting } from '../useAlertSetting';
@@ -20,7 +20,7 @@ const describe = (eventId, event) => {
 const FollowingSection = () => {
   const navigation = useNavigation();
   const eventId = useProfile()?.followedEventId;
-  const event = shownData(useLiveDashboard(eventId));
+  const event = useLiveDashboard(eventId).currentData;
   const { on, denied, disabled, change } = useAlertSetting();
   const when = on && !eventId ? 'Follow an event to get them' : 'While the app is open';
   return (

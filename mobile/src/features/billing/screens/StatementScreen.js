@@ -1,14 +1,6 @@
 import { formatMoney } from '@event-sales/core/money';
 
-import {
-  Card,
-  PagedList,
-  Screen,
-  SectionHead,
-  Text,
-  shownData,
-  usePolling,
-} from '../../../components';
+import { Card, PagedList, Screen, SectionHead, Text, usePolling } from '../../../components';
 import Amounts, { AmountLine } from '../../report/components/Amounts';
 import { useStatementQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
@@ -42,7 +34,7 @@ const EventAmounts = ({ event, money }) => (
 
 const StatementScreen = ({ route }) => {
   const query = useStatementQuery(route.params.statementId, usePolling());
-  const statement = shownData(query);
+  const statement = query.currentData;
   return (
     <Screen title="Statement" subtitle={statement?.organizationName} scroll={false}>
       <PagedList

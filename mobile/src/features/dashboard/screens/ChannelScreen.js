@@ -1,7 +1,7 @@
 import { formatTickets } from '@event-sales/core/money';
 import { memo } from 'react';
 
-import { Button, QueryView, Row, Screen, shownData } from '../../../components';
+import { Button, QueryView, Row, Screen } from '../../../components';
 import { channelLooks } from '../../../theme';
 import { useLiveChannel } from '../../live/hooks';
 import { usePaced } from '../../live/usePaced';
@@ -20,7 +20,7 @@ const MEANINGS = {
 const Channel = memo(({ navigation, eventId, channel, query }) => (
   <Screen
     title={channelLooks[channel]?.label ?? 'Channel'}
-    subtitle={shownData(query)?.name}
+    subtitle={query.currentData?.name}
     onRefresh={query.refetch}
   >
     <QueryView query={query} skeleton={[164, 44, 240, 120]}>

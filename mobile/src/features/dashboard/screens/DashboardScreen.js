@@ -1,6 +1,6 @@
 import { formatDateTime } from '@event-sales/core/time';
 
-import { QueryView, Screen, shownData } from '../../../components';
+import { QueryView, Screen } from '../../../components';
 import FollowButton from '../../alerts/components/FollowButton';
 import { withLiveDashboard } from '../../live/withLiveDashboard';
 import ChannelSplit from '../components/ChannelSplit';
@@ -19,7 +19,7 @@ const whenAndWhere = ({ startsAt, timezone, venue }) =>
 
 const DashboardScreen = ({ navigation, route, eventQuery }) => {
   const { eventId } = route.params;
-  const event = shownData(eventQuery);
+  const event = eventQuery.currentData;
   const now = useServerNow(event);
 
   return (

@@ -2,7 +2,7 @@ import { CHANNELS } from '@event-sales/core/channels';
 import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, PagedList, QueryView, Screen, shownData } from '../../../components';
+import { EmptyState, PagedList, QueryView, Screen } from '../../../components';
 import { channelLooks } from '../../../theme';
 import { usePaced } from '../../live/usePaced';
 import { withLiveDashboard } from '../../live/withLiveDashboard';
@@ -87,7 +87,7 @@ const Sales = ({ navigation, event, channel }) => {
 };
 
 const SalesScreen = ({ navigation, route, eventQuery }) => {
-  const event = shownData(eventQuery);
+  const event = eventQuery.currentData;
   return (
     <Screen title={event?.ownSales ? 'Your sales' : 'Sales'} subtitle={event?.name} scroll={!event}>
       <QueryView query={eventQuery} skeleton={SKELETON}>

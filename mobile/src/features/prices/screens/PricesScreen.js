@@ -1,4 +1,4 @@
-import { EmptyState, QueryView, Screen, shownData } from '../../../components';
+import { EmptyState, QueryView, Screen } from '../../../components';
 import { withLiveDashboard } from '../../live/withLiveDashboard';
 import TicketTypeList from '../components/TicketTypeList';
 import { useTicketTypes } from '../pricesApi';
@@ -10,7 +10,7 @@ const PricesScreen = ({ route, eventQuery }) => {
   return (
     <Screen
       title="Prices"
-      subtitle={shownData(eventQuery)?.name}
+      subtitle={eventQuery.currentData?.name}
       onRefresh={() => Promise.all([eventQuery.refetch(), types.refetch()])}
     >
       <QueryView query={eventQuery} skeleton={SKELETON}>

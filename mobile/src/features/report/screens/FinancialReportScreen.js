@@ -9,7 +9,6 @@ import {
   SectionHead,
   Text,
   attempt,
-  shownData,
   usePolling,
 } from '../../../components';
 import { shareFile } from '../../../services/share';
@@ -72,7 +71,7 @@ const FinancialReportScreen = ({ route }) => {
   const { eventId } = route.params;
   const query = useReportQuery(eventId, usePolling());
   return (
-    <Screen title="Financial report" subtitle={shownData(query)?.name} onRefresh={query.refetch}>
+    <Screen title="Financial report" subtitle={query.currentData?.name} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={[250, 52, 240]}>
         {(report) => <Report eventId={eventId} report={report} />}
       </QueryView>

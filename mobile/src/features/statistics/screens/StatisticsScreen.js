@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { EmptyState, QueryView, Screen, Segment, shownData, usePolling } from '../../../components';
+import { EmptyState, QueryView, Screen, Segment, usePolling } from '../../../components';
 import Buyers from '../components/Buyers';
 import Comparison from '../components/Comparison';
 import EventPicker from '../components/EventPicker';
@@ -34,7 +34,7 @@ const StatisticsScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
   const [period, setPeriod] = useState('day');
   const query = useStatisticsQuery({ eventId, period }, usePolling());
-  const statistics = shownData(query);
+  const statistics = query.currentData;
   return (
     <Screen
       title="Statistics"

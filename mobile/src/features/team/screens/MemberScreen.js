@@ -1,6 +1,6 @@
 import { formatCount } from '@event-sales/core/money';
 import { useState } from 'react';
-import { Card, QueryView, Screen, Segment, shownData, Text } from '../../../components';
+import { Card, QueryView, Screen, Segment, Text } from '../../../components';
 import Figures from '../components/Figures';
 import { MemberIdentity } from '../components/MemberCard';
 import MemberEvents from '../components/MemberEvents';
@@ -19,7 +19,7 @@ const termsOf = ({ sellerCode, generationQuota }) =>
 
 const MemberScreen = ({ route }) => {
   const query = useTeamMemberQuery(route.params.membershipId);
-  const member = shownData(query);
+  const member = query.currentData;
   const isOrganizer = useManager(member?.organizationId)?.role === 'organizer';
   const [list, setList] = useState('events');
 

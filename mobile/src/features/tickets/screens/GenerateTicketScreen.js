@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FormScreen, IconButton, Notice, QueryView, shownData } from '../../../components';
+import { FormScreen, IconButton, Notice, QueryView } from '../../../components';
 import { withLiveDashboard } from '../../live/withLiveDashboard';
 import { useTicketTypes } from '../../prices/pricesApi';
 import NewTickets from '../components/NewTickets';
@@ -36,7 +36,7 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
       // The codes open at the top, wherever the form was scrolled to.
       key={made ? 'codes' : 'form'}
       title="Generate ticket"
-      subtitle={shownData(eventQuery)?.name}
+      subtitle={eventQuery.currentData?.name}
       actions={
         <IconButton
           icon="history"

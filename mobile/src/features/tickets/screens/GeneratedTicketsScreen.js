@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { EmptyState, IconButton, PagedList, Screen, shownData } from '../../../components';
+import { EmptyState, IconButton, PagedList, Screen } from '../../../components';
 import { inline } from '../../../theme';
 import { withLiveDashboard } from '../../live/withLiveDashboard';
 import TicketRow from '../components/TicketRow';
@@ -28,7 +28,7 @@ const Actions = ({ event, ticket }) => (
 
 const GeneratedTicketsScreen = ({ route, eventQuery }) => {
   const tickets = useEventTicketsInfiniteQuery(route.params.eventId);
-  const event = shownData(eventQuery);
+  const event = eventQuery.currentData;
   return (
     <Screen title="Generated tickets" subtitle={event?.name} scroll={false}>
       <PagedList
