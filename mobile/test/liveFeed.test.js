@@ -72,3 +72,27 @@ test('an event is followed once for all, until the last follower leaves', async 
     { type: 'unfollow', eventId: 'fair' },
   ]);
 });
+
+test('a sale that another event’s rush pushes out of the backlog marks its figures stale', () => {
+  feed.follow(['fair'], () => {});
+  const letGo = feed.hold();
+  feed.receive(sale(1));
+  for (let seq = 1; seq <= 3000; seq += 1) feed.receive(sale(seq, 'fair'));
+  letGo();
+  jest.runAllTimers();
+  expect(batches.map(({ staleIds }) => staleIds)).toEqual([['gig']]);
+});
+
+test('with 1,000 events followed, a row of the list gives way to a dashboard', () => {
+  feed.follow(
+    Array.from({ length: 1200 }, (_, row) => `row ${row}`),
+    () => {},
+  );
+  expect(send).toHaveBeenCalledTimes(1000);
+  send.mockClear();
+  feed.follow(['fair'], () => {});
+  expect(send.mock.calls.flat()).toEqual([
+    { type: 'unfollow', eventId: 'row 998' },
+    { type: 'follow', eventId: 'fair' },
+  ]);
+});

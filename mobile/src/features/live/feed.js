@@ -1,4 +1,5 @@
 import { remember } from '@event-sales/core/sequence';
+import { socketRules } from '@event-sales/core/socket';
 
 const AFTER_ONE_MS = 100;
 const AFTER_SEVERAL_MS = 200;
@@ -42,9 +43,16 @@ export const createFeed = () => {
     if (backlogs.has(eventId)) setBacklog(backlog.filter((change) => change.eventId !== eventId));
   };
 
+  // Past the server's limit, the rows of a long list give way to an open dashboard.
+  const wantedEvents = () => {
+    const smallestFirst = [...followers].sort((a, b) => a.eventIds.size - b.eventIds.size);
+    const all = new Set(smallestFirst.flatMap(({ eventIds }) => [...eventIds]));
+    return new Set([...all].slice(0, socketRules.follows));
+  };
+
   const syncFollows = () => {
     if (!send) return;
-    const wanted = new Set([...followers].flatMap(({ eventIds }) => [...eventIds]));
+    const wanted = wantedEvents();
     for (const eventId of lastSeqs.keys()) {
       if (wanted.has(eventId)) continue;
       lastSeqs.delete(eventId);
@@ -90,10 +98,12 @@ export const createFeed = () => {
     waiting = [];
     pause = setTimeout(endPause, batch.length > 1 ? AFTER_SEVERAL_MS : AFTER_ONE_MS);
     addToBacklog(batch);
+    // A batch longer than the backlog can push all of a quiet event's changes out of it.
+    const isStale = (message) => !isChange(message) || !backlogs.has(message.eventId);
     for (const { eventIds, listener } of [...followers]) {
       const messages = batch.filter(({ eventId }) => eventIds.has(eventId));
       if (messages.length === 0) continue;
-      const staleIds = messages.filter((one) => !isChange(one)).map(({ eventId }) => eventId);
+      const staleIds = [...new Set(messages.filter(isStale).map(({ eventId }) => eventId))];
       listener({ changes: messages.filter(isChange), staleIds });
     }
   }
