@@ -110,3 +110,20 @@ test('a large team can be searched, on a narrow phone too', async () => {
   await phone.fill({ 'Search by name or email': 'nobody' });
   await phone.sees('Nobody matches');
 });
+
+test('a seller’s totals follow sales while they show, in Team and in their Profile', async () => {
+  const { organizer, a, ana, path } = await teamWithAna();
+  await a.sell({ sellerCode: ana.sellerCode });
+  const phones = [
+    await openPhone(organizer, { path: 'team' }),
+    await openPhone(organizer, { path }),
+    await openPhone(ana, { path: 'profile' }),
+  ];
+  await phones[2].tapRow('Norte Live');
+  for (const phone of phones) await phone.sees('€15.00');
+  await a.sell({ quantity: 2, sellerCode: ana.sellerCode });
+  for (const phone of phones) {
+    await phone.sees('€45.00');
+    await phone.lacks('€15.00');
+  }
+});

@@ -2,7 +2,7 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Row, RowGroup } from '../../../components';
+import { Row, RowGroup, usePolling } from '../../../components';
 import PasteLinkSheet from '../../auth/components/PasteLinkSheet';
 import { useMyTotalsQuery } from '../accountApi';
 import RolePill from './RolePill';
@@ -13,7 +13,10 @@ export const settingsOf = ({ currency, timezone }) =>
 const MembershipRow = ({ membership }) => {
   const navigation = useNavigation();
   const { id, role, organizationName } = membership;
-  const { currentData: totals } = useMyTotalsQuery(id, { skip: role !== 'seller' });
+  const { currentData: totals } = useMyTotalsQuery(id, {
+    ...usePolling(),
+    skip: role !== 'seller',
+  });
   return (
     <Row
       icon="domain"

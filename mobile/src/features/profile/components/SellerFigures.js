@@ -12,6 +12,7 @@ import {
   SectionHead,
   Text,
   Tile,
+  usePolling,
 } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { space } from '../../../theme';
@@ -52,8 +53,9 @@ const EventCard = ({ event, money }) => {
 };
 
 const SellerFigures = ({ membership }) => {
-  const totals = useMyTotalsQuery(membership.id);
-  const events = useMyEventsInfiniteQuery(membership.id);
+  const polling = usePolling();
+  const totals = useMyTotalsQuery(membership.id, polling);
+  const events = useMyEventsInfiniteQuery(membership.id, polling);
   return (
     <>
       <SectionHead icon="chart-line" title="Your sales" />

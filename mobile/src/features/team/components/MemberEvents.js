@@ -12,6 +12,7 @@ import {
   PagedList,
   Pill,
   Row,
+  usePolling,
 } from '../../../components';
 import { useOffline } from '../../../store/connectionSlice';
 import { nameOf } from '../members';
@@ -30,7 +31,7 @@ const quotaHint = ({ generationQuota }) =>
   `Tickets they may generate. Leave empty for ${generationQuota === null ? 'no limit' : `their default of ${formatCount(generationQuota)}`}.`;
 
 const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
-  const query = useTeamMemberEventsInfiniteQuery(member.id);
+  const query = useTeamMemberEventsInfiniteQuery(member.id, usePolling());
   const [assignMember] = useAssignMemberMutation();
   const [unassignMember] = useUnassignMemberMutation();
   const [adding, setAdding] = useState(false);

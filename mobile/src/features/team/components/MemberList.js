@@ -1,7 +1,7 @@
 import { limits } from '@event-sales/core/limits';
 import { useEffect, useState } from 'react';
 import { itemsOf } from '../../../api/paging';
-import { EmptyState, Input, PagedList, Text } from '../../../components';
+import { EmptyState, Input, PagedList, Text, usePolling } from '../../../components';
 import { useTeamMembersInfiniteQuery } from '../teamApi';
 import MemberCard from './MemberCard';
 
@@ -16,7 +16,10 @@ const MemberList = ({ manager, header, invite }) => {
     return () => clearTimeout(pause);
   }, [typed]);
 
-  const query = useTeamMembersInfiniteQuery({ organizationId: manager.organizationId, search });
+  const query = useTeamMembersInfiniteQuery(
+    { organizationId: manager.organizationId, search },
+    usePolling(),
+  );
   const [searchable, setSearchable] = useState(false);
   if (!searchable && itemsOf(query.currentData).length >= SEARCH_FROM) setSearchable(true);
 

@@ -1,6 +1,6 @@
 import { formatCount } from '@event-sales/core/money';
 import { useState } from 'react';
-import { Card, QueryView, Screen, Segment, Text } from '../../../components';
+import { Card, QueryView, Screen, Segment, Text, usePolling } from '../../../components';
 import Figures from '../components/Figures';
 import { MemberIdentity } from '../components/MemberCard';
 import MemberEvents from '../components/MemberEvents';
@@ -18,7 +18,7 @@ const termsOf = ({ sellerCode, generationQuota }) =>
   `Seller code ${sellerCode} · ${generationQuota === null ? 'No default quota' : `Default quota ${formatCount(generationQuota)}`}`;
 
 const MemberScreen = ({ route }) => {
-  const query = useTeamMemberQuery(route.params.membershipId);
+  const query = useTeamMemberQuery(route.params.membershipId, usePolling());
   const member = query.currentData;
   const isOrganizer = useManager(member?.organizationId)?.role === 'organizer';
   const [list, setList] = useState('events');
