@@ -121,3 +121,10 @@ test('closing it stops the retries', async () => {
   await wait(60_000);
   expect(sockets).toHaveLength(1);
 });
+
+test('a server that says it cannot hear sales counts as down', async () => {
+  latest().accept();
+  latest().emit({ type: 'error', code: 'unavailable' });
+  expect(calls.onDown).toHaveBeenCalledTimes(1);
+  await expectRetryAfter(1000);
+});

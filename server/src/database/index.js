@@ -2,6 +2,7 @@ import pg from 'pg';
 import { onCopy } from './embedded/copy.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
 import { openEngine } from './engine.js';
+import { DatabaseUnavailable } from './errors.js';
 import { CHANNEL, keepListening } from './listener.js';
 import { migrate } from './migrate.js';
 import { createPool } from './pool.js';
@@ -13,6 +14,7 @@ const AS_GATEWAY = 'SET ROLE event_sales_gateway';
 
 function createSubscribers(log) {
   const subscribers = new Set();
+  let isListening = true;
   const tell = (notify) => {
     for (const subscriber of subscribers) {
       // One subscriber's fault, or a stranger's NOTIFY, must not take the connection down.
@@ -23,7 +25,17 @@ function createSubscribers(log) {
   };
   return {
     onPayload: (payload) => tell(({ onMessage }) => onMessage?.(JSON.parse(payload))),
-    onResume: () => tell(({ onResume }) => onResume?.()),
+    onLost() {
+      isListening = false;
+      tell(({ onLost }) => onLost?.());
+    },
+    onResume() {
+      isListening = true;
+      tell(({ onResume }) => onResume?.());
+    },
+    assertListening() {
+      if (!isListening) throw new DatabaseUnavailable(new Error('its notifications are cut off'));
+    },
     listen(subscriber) {
       subscribers.add(subscriber);
       return () => void subscribers.delete(subscriber);
@@ -31,9 +43,9 @@ function createSubscribers(log) {
   };
 }
 
-function connectToServer(config, { onPayload, onResume }, log) {
+function connectToServer(config, subscribers, log) {
   const pool = createPool(config, (client) => client.query(AS_GATEWAY));
-  return { pool, start: () => keepListening(config, { onPayload, onResume, log }) };
+  return { pool, start: () => keepListening(config, { ...subscribers, log }) };
 }
 
 // The embedded database has one connection, which therefore does the listening too.
@@ -100,6 +112,7 @@ export function startDatabase({ databaseUrl, dataDir, log }) {
       return databaseUrl ? read(pool) : onCopy(pool, dataDir, read);
     },
     listen: subscribers.listen,
+    assertListening: subscribers.assertListening,
     close: () => (closing ??= close?.()),
   };
 }

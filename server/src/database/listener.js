@@ -9,7 +9,11 @@ const RETRY_MS = 250;
  * Keeps one connection listening. A connection can die without a word (a pulled cable, a
  * failover), so it is also asked for a sign of life. Resolves to a function that stops it.
  */
-export async function keepListening(config, { onPayload, onResume, log }, beatMs = HEARTBEAT_MS) {
+export async function keepListening(
+  config,
+  { onPayload, onLost, onResume, log },
+  beatMs = HEARTBEAT_MS,
+) {
   const stopping = new AbortController();
   const pause = (ms, signal) => sleep(ms, true, { signal }).catch(() => false);
 
@@ -35,6 +39,7 @@ export async function keepListening(config, { onPayload, onResume, log }, beatMs
   async function watch({ client, over }) {
     const answers = () => client.query('SELECT 1').catch(() => false);
     while ((await pause(beatMs, over)) && (await answers()));
+    onLost();
     await client.end();
   }
 

@@ -17,6 +17,11 @@ const INVALID_MESSAGE = {
   code: 'invalid_message',
   message: 'Send a JSON object of type auth, follow or unfollow',
 };
+const UNAVAILABLE = {
+  type: 'error',
+  code: 'unavailable',
+  message: 'Sales cannot be heard for now',
+};
 
 function parse(data) {
   try {
@@ -59,6 +64,11 @@ export class Connection {
   /** Something about this person changed. Nothing more reaches them until it has been looked at. */
   recheck() {
     if (this.#token !== undefined) this.#checkThenSend('access');
+  }
+
+  /** Heartbeats alone would pass for a night without sales. */
+  warnUnavailable() {
+    if (this.#token !== undefined) this.#outlet.send([UNAVAILABLE]);
   }
 
   #beat() {
@@ -116,6 +126,7 @@ export class Connection {
   async #check() {
     const messages = [...this.#afterCheck].map((type) => ({ type }));
     this.#afterCheck.clear();
+    this.#hub.database.assertListening();
     const session = await findSession(this.#hub.database, this.#token);
     if (this.#isOver) return;
     if (session?.kind !== 'member' || !session.hasAccess) {

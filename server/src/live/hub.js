@@ -12,6 +12,7 @@ export class Hub {
     Object.assign(this, { database, log });
     this.#stopListening = database.listen({
       onMessage: (notification) => this.#hear(notification),
+      onLost: () => this.#userIds.forEach((_userId, connection) => connection.warnUnavailable()),
       onResume: () => this.#assumeAnythingChanged(),
     });
   }

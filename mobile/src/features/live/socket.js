@@ -56,6 +56,7 @@ export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, 
   const receive = ({ data }) => {
     heardAt = performance.now();
     const message = JSON.parse(data);
+    if (message.code === 'unavailable') return retryLater();
     if (message.type !== 'ready') return onMessage(message);
     if (isReady) return;
     isReady = true;

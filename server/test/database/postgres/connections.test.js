@@ -61,16 +61,20 @@ test('a listener whose connection dies without a word comes back and says so', a
   const heard = [];
   const stop = await keepListening(
     { connectionString: url.href },
-    { onPayload: (payload) => heard.push(payload), onResume: () => heard.push('resumed') },
+    {
+      onPayload: (payload) => heard.push(payload),
+      onLost: () => heard.push('lost'),
+      onResume: () => heard.push('resumed'),
+    },
     2000,
   );
   try {
     relay.goSilent();
-    await until(() => heard.length > 0);
+    await until(() => heard.includes('resumed'));
     await database.query(`NOTIFY event_sales, '{}'`);
-    await until(() => heard.length > 1);
+    await until(() => heard.includes('{}'));
+    assert.deepEqual(heard, ['lost', 'resumed', '{}']);
   } finally {
     await stop();
   }
-  assert.deepEqual(heard, ['resumed', '{}']);
 });

@@ -5,6 +5,7 @@ import { runSql } from '../../support/database.js';
 import { scratchDeployment } from '../../support/deployment.js';
 import { openDashboard } from '../../support/open-dashboard.js';
 import { createRush, FAULT_SEED, faultPoints } from '../../support/rush.js';
+import { connectSocket, openSocket } from '../../support/socket.js';
 import { until } from '../../support/until.js';
 import { createOrganization } from '../../support/world.js';
 
@@ -20,7 +21,8 @@ async function busyNight(t) {
   const watch = () => openDashboard(t, server, organization.organizer, event);
   const screens = await Promise.all([watch(), watch(), watch()]);
   const database = new URL(deployment.env.DATABASE_URL).pathname.slice(1);
-  return { server, event, screens, database, rush: createRush(organization, event) };
+  const rush = createRush(organization, event);
+  return { server, organizer: organization.organizer, event, screens, database, rush };
 }
 
 test(`PostgreSQL restarts in a rush: 503 meanwhile, then all is right (seed ${FAULT_SEED})`, async (t) => {
@@ -47,8 +49,9 @@ test(`PostgreSQL restarts in a rush: 503 meanwhile, then all is right (seed ${FA
   await server.verify();
 });
 
-test('the last sales happen while nobody listens, and every screen still ends right', async (t) => {
-  const { server, screens, database, rush } = await busyNight(t);
+test('the last sales happen while nobody listens: 503 meanwhile, and every screen ends right', async (t) => {
+  const { server, organizer, screens, database, rush } = await busyNight(t);
+  const open = await openSocket(server, organizer);
   const listener = `pg_stat_activity WHERE application_name = 'event-sales listener'`;
   const admit = (allowed) =>
     runSql(cluster.url, `ALTER DATABASE ${database} ALLOW_CONNECTIONS ${allowed}`);
@@ -65,9 +68,15 @@ test('the last sales happen while nobody listens, and every screen still ends ri
     await stopSelling();
   }
   const missed = screens.map(({ figures }) => rush.acknowledged().length - figures.seq);
+  assert.equal((await open.nextOf('error')).code, 'unavailable');
+  assert.equal((await server.anonymous.get('/health')).status, 503);
+  const newcomer = await connectSocket(server);
+  newcomer.send({ type: 'auth', accessToken: organizer.token });
+  assert.equal(await newcomer.closed, 1013);
   await admit(true);
 
   assert.ok(Math.min(...missed) > 0, 'no screen missed a sale');
   const books = await rush.settle(server);
   for (const screen of screens) await screen.shows(books);
+  await server.anonymous.ok.get('/health');
 });
