@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { readdirSync, readFileSync } from 'node:fs';
 import { program } from 'commander';
+import { settingNames } from '../src/settings.js';
 
 const commands = new URL('../src/commands/', import.meta.url);
 const manifest = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
@@ -12,9 +13,7 @@ program
   .showHelpAfterError('Add --help for usage.')
   .addHelpText(
     'after',
-    `
-Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL,
-SMTP_URL, MAIL_FROM, OPERATOR_TOKEN, TRUST_PROXY and LOG_LEVEL. See docs/operating.md.`,
+    `\nSettings are environment variables, described in docs/operating.md:\n  ${settingNames.join('\n  ')}`,
   );
 
 for (const file of readdirSync(commands).filter((name) => name.endsWith('.js'))) {

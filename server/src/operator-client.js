@@ -21,7 +21,7 @@ export const operatorCommand = (parent, name) =>
 
 /** Calls the running server as the operator. Gives the response, or throws the server's reason. */
 export async function requestServer({ server }, method, path, body) {
-  const settings = loadSettings(process.env);
+  const settings = loadSettings(process.env, { createToken: false });
   const address = server ?? localAddress(settings);
   if (!/^https?:\/\//.test(address) || !URL.canParse(address)) {
     throw new Error('--server must be a URL such as http://127.0.0.1:4000.');

@@ -64,9 +64,14 @@ function checked(env) {
   }
 }
 
-function storedOperatorToken(dataDir) {
+function storedOperatorToken(dataDir, createToken) {
   const file = path.join(dataDir, 'operator-token');
   if (!existsSync(file)) {
+    if (!createToken) {
+      throw new Error(
+        `Cannot read ${file}. Run this as the server's user with its DATA_DIR, or set OPERATOR_TOKEN.`,
+      );
+    }
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     writeFileSync(file, `${randomBytes(32).toString('base64url')}\n`, {
       mode: 0o600,
@@ -81,8 +86,10 @@ function storedOperatorToken(dataDir) {
   return token;
 }
 
-/** Reads and checks the environment. Creates the operator's token if there is none yet. */
-export function loadSettings(env) {
+export const settingNames = Object.keys(properties);
+
+/** Reads and checks the environment. `createToken` makes the operator's token if there is none. */
+export function loadSettings(env, { createToken = true } = {}) {
   const values = checked(env);
   const dataDir = path.resolve(values.DATA_DIR);
   const publicUrl = values.PUBLIC_URL && new URL(values.PUBLIC_URL);
@@ -94,7 +101,7 @@ export function loadSettings(env) {
     publicUrl: publicUrl?.origin,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? `Event Sales <no-reply@${publicUrl?.hostname ?? 'localhost'}>`,
-    operatorToken: values.OPERATOR_TOKEN ?? storedOperatorToken(dataDir),
+    operatorToken: values.OPERATOR_TOKEN ?? storedOperatorToken(dataDir, createToken),
     trustProxy: values.TRUST_PROXY ?? false,
     logLevel: values.LOG_LEVEL,
     accessTokenSeconds: values.ACCESS_TOKEN_SECONDS,

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { showProgress } from '../../src/progress.js';
 import { scratchDeployment } from '../support/deployment.js';
@@ -32,6 +34,13 @@ test('an operator creates the first organization', async (t) => {
     const env = { ...deployment.env, OPERATOR_TOKEN: 'x'.repeat(32) };
     const stranger = await runCommand(['verify', '--server', server.url], env);
     assert.match(stranger.stderr, /refused the operator token/);
+  });
+
+  await t.test('a mistyped DATA_DIR is named, and not created', async () => {
+    const DATA_DIR = path.join(deployment.env.DATA_DIR, 'typo');
+    const { stderr } = await runCommand(['verify', '--server', server.url], { DATA_DIR });
+    assert.match(stderr, /^Cannot read .+typo/);
+    assert.equal(existsSync(DATA_DIR), false);
   });
 
   await t.test('the command finds the server by PORT and prints a link that works', async () => {
