@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { validBody } from '../limits/valid-requests.js';
 import { useTestServer } from '../support/server.js';
 import { createFixture, fillPath } from './fixture.js';
 import { publicRoutes, rights } from './rights.js';
@@ -15,30 +16,33 @@ test('every route has an entry', async () => {
   assert.deepEqual(routes.sort(), [...publicRoutes, ...Object.keys(rights)].sort());
 });
 
+// The fixture's organizers are each the last of their organization.
+const NEEDS_A_SUCCESSOR = ['post /profile/delete', 'post /organizations/{id}/leave'];
+
 let readOnlyFixture;
-for (const [route, [allowed, bodyFor]] of Object.entries(rights)) {
+for (const [route, [allowed]] of Object.entries(rights)) {
   test(`${route} opens to ${allowed.join(', ')} only`, async () => {
     const [method, pattern] = route.split(' ');
-    const fixture = await (method === 'get'
-      ? (readOnlyFixture ??= createFixture(server))
-      : createFixture(server));
-    const path = fillPath(pattern, fixture);
-    const call = async (name) =>
-      (await fixture.callers[name][method](path, bodyFor?.(fixture))).status;
-    const names = Object.keys(fixture.callers);
+    const newFixture = () =>
+      method === 'get' ? (readOnlyFixture ??= createFixture(server)) : createFixture(server);
+    const call = async (name, fixture) =>
+      fixture.callers[name][method](fillPath(pattern, fixture), await validBody(route, fixture));
+    const first = await newFixture();
     const forPeople = allowed.some((name) => PEOPLE.includes(name));
 
-    for (const name of names.filter((caller) => !allowed.includes(caller))) {
-      const status = await call(name);
-      const expected = !forPeople || !PEOPLE.includes(name) ? [401] : [403, 404];
+    for (const name of Object.keys(first.callers).filter((caller) => !allowed.includes(caller))) {
+      const { status } = await call(name, first);
+      const expected = forPeople && PEOPLE.includes(name) ? [403, 404] : [401];
       assert.ok(expected.includes(status), `${name} got ${status}`);
     }
-    // A change can be made only once, so the caller with the fewest rights makes it.
-    const permitted = names.filter((name) => allowed.includes(name));
-    for (const name of method === 'get' ? permitted : permitted.slice(0, 1)) {
-      const status = await call(name);
-      const expected = forPeople ? [200, 201, 204, 409] : [200, 204, 400];
-      assert.ok(expected.includes(status), `${name} got ${status}`);
+    // A change can be made only once, so each further caller gets an organization of their own.
+    for (const [turn, name] of allowed.entries()) {
+      const { status, body } = await call(name, turn === 0 ? first : await newFixture());
+      if (NEEDS_A_SUCCESSOR.includes(route) && ['organizer', 'stranger'].includes(name)) {
+        assert.equal(body.code, 'last_organizer');
+      } else {
+        assert.ok([200, 201, 204].includes(status), `${name} got ${status} ${body?.code}`);
+      }
     }
   });
 }

@@ -66,7 +66,7 @@ test('SIGTERM lets a sale in flight finish, closes sockets and exits cleanly', a
 
   assert.equal(response.resume().statusCode, 201);
   assert.equal((await ended).code, 0, server.output());
-  assert.notEqual(screen.closeCodes[0], 1006, 'the socket was cut, not closed');
+  assert.notEqual(await until(() => screen.closeCodes[0]), 1006, 'the socket was cut, not closed');
   const sales = await deployment.inspect(({ query }) => query('SELECT FROM app.sales'));
   assert.equal(sales.rowCount, 1);
 });

@@ -52,9 +52,11 @@ const bodies = {
   'put /events/{id}/images': ({ images }) => ({ images }),
 };
 
+export const validBody = (route, fixture) => (bodies[route] ?? rights[route]?.[1])?.(fixture);
+
 /** Who calls a route, and with what body. Ask again after a success, which may use the body up. */
 export async function validRequest(route, fixture) {
-  const [allowed, bodyFor] = rights[route] ?? [['nobody']];
+  const [allowed] = rights[route] ?? [['nobody']];
   const name = allowed.includes('seller') ? 'seller' : allowed[0];
-  return { caller: fixture.callers[name], body: await (bodies[route] ?? bodyFor)?.(fixture) };
+  return { caller: fixture.callers[name], body: await validBody(route, fixture) };
 }
