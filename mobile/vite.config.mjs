@@ -1,4 +1,5 @@
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -11,7 +12,7 @@ const skipTypeDeclarations = {
 export default defineConfig({
   root: 'web',
   base: '/app/',
-  plugins: [skipTypeDeclarations],
+  plugins: [skipTypeDeclarations, compression({ include: /\.(js|ttf)$/ })],
   define: {
     __DEV__: 'false',
     global: 'globalThis',
@@ -31,7 +32,7 @@ export default defineConfig({
     reportCompressedSize: false,
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
-      checks: { moduleLevelDirective: false, eval: false },
+      checks: { moduleLevelDirective: false, eval: false, bundlerTimings: false },
     },
   },
 });

@@ -35,8 +35,12 @@ async function assertServes(url) {
     return response;
   };
   await fetched('/health');
+  assert.ok((await (await fetched('/openapi.json')).json()).paths['/shop/sales']);
   const [, script] = (await (await fetched('/')).text()).match(/<script[^>]* src="([^"]+)"/);
-  assert.match((await fetched(script)).headers.get('content-type'), /javascript/);
+  const reply = await fetched(script);
+  assert.match(reply.headers.get('content-type'), /javascript/);
+  assert.match(reply.headers.get('content-encoding'), /^(br|gzip)$/);
+  assert.ok((await reply.text()).includes('Sign in'));
 }
 
 for (const [name, source] of [
