@@ -4,6 +4,7 @@ const MOST_UNREAD_BYTES = 1024 * 1024;
 
 /** The writing end of one socket. */
 export class Outlet {
+  topics = new Set();
   #socket;
   #stream;
   #held = null;

@@ -37,10 +37,13 @@ export class Topics {
     if (!topics.has(audience)) topics.set(audience, new Topic(eventId, audience));
     const topic = topics.get(audience);
     topic.outlets.set(outlet, topic.count);
+    outlet.topics.add(topic);
     return topic;
   }
 
-  leave({ eventId, audience, outlets }, outlet) {
+  leave(topic, outlet) {
+    const { eventId, audience, outlets } = topic;
+    outlet.topics.delete(topic);
     outlets.delete(outlet);
     if (outlets.size > 0) return;
     const topics = this.#byEvent.get(eventId);
@@ -89,19 +92,15 @@ export class Topics {
   async #writeRound() {
     const counts = new Map([...this.#waiting].map((topic) => [topic, topic.count]));
     this.#waiting.clear();
-    const topicsByOutlet = new Map();
+    let writes = 0;
     for (const topic of counts.keys()) {
       for (const outlet of topic.outlets.keys()) {
-        if (!topicsByOutlet.has(outlet)) topicsByOutlet.set(outlet, []);
-        topicsByOutlet.get(outlet).push(topic);
+        // It has had this round's messages, together with those of an earlier topic.
+        if (topic.outlets.get(outlet) >= counts.get(topic)) continue;
+        outlet.deliver([...outlet.topics].flatMap((each) => each.take(outlet) ?? []));
+        writes += 1;
+        if (writes % WRITES_A_TURN === 0) await nextTurn();
       }
-    }
-
-    let writes = 0;
-    for (const [outlet, topics] of topicsByOutlet) {
-      outlet.deliver(topics.flatMap((topic) => topic.take(outlet) ?? []));
-      writes += 1;
-      if (writes % WRITES_A_TURN === 0) await nextTurn();
     }
     for (const [topic, count] of counts) topic.forget(count);
   }
