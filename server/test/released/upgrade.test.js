@@ -8,7 +8,7 @@ import { signInAgain } from '../accounts/support.js';
 import { scratchDeployment } from '../support/deployment.js';
 import { runCommand } from '../support/process.js';
 
-const RELEASES = ['0.1.0'];
+const RELEASES = ['0.1.0', '0.2.0'];
 const SHOP_KEY = 'sample-shop-key';
 
 const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
