@@ -1,5 +1,6 @@
 -- The same view. Under row security a condition that compares an enum cannot use an index, so every
--- seller's tally was read to find the reader's. `offset 0` works the audience out beforehand.
+-- seller's tally was read to find the reader's. `offset 0` works the audience out beforehand. It also
+-- keeps each lookup on its whole key: a plain join may read the audience's rows of every event.
 create or replace view app.my_events with (security_invoker) as
 select e.id, e.organization_id, o.name as organization_name, o.currency, o.currency_digits,
   e.name, e.venue, e.description, e.starts_at, e.ends_at, e.timezone, e.capacity,
@@ -18,5 +19,9 @@ join app.memberships m
 cross join lateral (
   select case when m.role = 'seller' then m.id else app.whole_event() end as audience offset 0
 ) reader
-left join app.event_assignments a on a.event_id = e.id and a.membership_id = m.id
-left join app.tallies t on t.event_id = e.id and t.audience = reader.audience;
+left join lateral (
+  select * from app.event_assignments where event_id = e.id and membership_id = m.id offset 0
+) a on true
+left join lateral (
+  select * from app.tallies where event_id = e.id and audience = reader.audience offset 0
+) t on true;
