@@ -63,6 +63,11 @@ export function parsePrice(text, money) {
   // With three decimals, "1.500" is how the app itself writes one and a half.
   if (oneSeparator && !(currencyDigits >= 3 && typed.includes('.'))) {
     const [thousands, decimal] = [typed.replace(/\D/, ''), Number(typed.replace(',', '.'))];
+    if (typed.slice(-3).replace(/0+$/, '').length > currencyDigits) {
+      return {
+        error: `Prices in ${currency} have at most ${currencyDigits} decimals. If you mean ${thousands}, type it with no separator`,
+      };
+    }
     return { error: `${typed} could mean ${thousands} or ${decimal}. Type the one you mean` };
   }
 

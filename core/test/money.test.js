@@ -48,6 +48,11 @@ test('a price that cannot be read says why', () => {
   const cases = [
     [EUR, '1.500 could mean 1500 or 1.5. Type the one you mean', ['1.500']],
     [KWD, '1,500 could mean 1500 or 1.5. Type the one you mean', ['1,500']],
+    [
+      EUR,
+      'Prices in EUR have at most 2 decimals. If you mean 15555, type it with no separator',
+      ['15.555', '15,555'],
+    ],
     [EUR, 'Enter a price', ['', ' € ']],
     [EUR, 'A price cannot be negative', ['-5', '−€5']],
     [EUR, 'Enter a price in EUR, such as 15.00', ['$15', '1e3', '.', '1.2.3', '15 50', '1.500.00']],

@@ -98,3 +98,44 @@ test("removing an image from the original leaves a promoter's duplicate intact",
   );
   for (const path of imagePaths) await promoter.ok.get(path);
 });
+
+async function download(person, path) {
+  const headers = { authorization: `Bearer ${person.token}` };
+  return Buffer.from(await (await fetch(server.url + path, { headers })).arrayBuffer());
+}
+
+test('what is transparent in a PNG turns white', async () => {
+  const { organizer, put } = await eventWithImages(0);
+  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } });
+  const { body } = await put([upload(await clear.png().toBuffer())]);
+  const stored = sharp(await download(organizer, body.imagePaths[0]));
+  assert.deepEqual([...new Set(await stored.raw().toBuffer())], [255]);
+});
+
+test("a list does not replace a colleague's image unseen, and is safe to repeat", async () => {
+  const { organizer, event, paths } = await eventWithImages(1);
+  const save = (images) =>
+    organizer.put(`/events/${event.id}/images`, { images, expected: { imagePaths: paths } });
+  const theirs = [{ path: paths[0] }, await png(9, 9), await png()];
+  const { body } = await save(theirs);
+  assert.equal(new Set(body.imagePaths).size, 3);
+  assert.deepEqual((await save(theirs)).body, body);
+  assert.equal((await save([await png(7, 7)])).body.code, 'edit_clash');
+  assert.deepEqual((await organizer.ok.get(`/events/${event.id}`)).imagePaths, body.imagePaths);
+});
+
+test('a thumbnail takes under a tenth of the bytes, and is as private as its image', async () => {
+  const { organization, organizer, event, put } = await eventWithImages(0);
+  const grain = Buffer.from(Array.from({ length: 300 * 300 * 3 }, (_, at) => (at * at) % 251));
+  const photo = sharp(grain, { raw: { width: 300, height: 300, channels: 3 } }).resize(1200);
+  const [path] = (await put([upload(await photo.jpeg().toBuffer())])).body.imagePaths;
+  const thumbnailPath = `${path}?size=thumbnail`;
+  const seller = await organization.invite('seller', { events: [event] });
+  const thumbnail = await download(seller, thumbnailPath);
+  assert.equal((await sharp(thumbnail).metadata()).width, 240);
+  assert.ok(thumbnail.length * 10 < (await download(organizer, path)).length);
+
+  assertRefused(await (await organization.invite('seller')).get(thumbnailPath), 404);
+  await put([]);
+  assertRefused(await organizer.get(thumbnailPath), 404);
+});

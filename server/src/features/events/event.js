@@ -51,6 +51,12 @@ export async function findManagedEvent(query, id) {
   return event;
 }
 
+/** The same, held until the transaction ends: no sale or other edit comes in between. */
+export async function lockManagedEvent(query, id) {
+  await query('select from app.events where id = $1 for no key update', [id]);
+  return findManagedEvent(query, id);
+}
+
 /** Sets the given fields of one row. Their names have passed the route's schema. */
 export async function updateRow(query, table, id, changes) {
   const settings = Object.keys(changes).map((field, index) => `${columnOf(field)} = $${index + 2}`);

@@ -1,10 +1,11 @@
 import { limits } from '#core/limits';
 import { createOnce, repeatHeaders } from '../../http/create-once.js';
+import { changesTo, editOf } from '../../http/edits.js';
 import { oneRow } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
 import { copyImages } from '../images/queries.js';
-import { eventColumns, eventFields, findEvent, findManagedEvent, updateRow } from './event.js';
+import { eventColumns, eventFields, findEvent, lockManagedEvent, updateRow } from './event.js';
 
 const PAGE_SIZE = 50;
 const DUE_CHANGES_EVERY_MS = 1000;
@@ -104,21 +105,18 @@ export default async function eventRoutes(app) {
     schema: {
       summary: 'Edit an event, put it on sale, close it or cancel it',
       params: is.idParams,
-      body: is.object(
-        {},
-        {
-          ...essentials,
-          ...details,
-          status: is.oneOf(['draft', 'on_sale', 'closed', 'cancelled']),
-        },
-      ),
+      body: editOf({
+        ...essentials,
+        ...details,
+        status: is.oneOf(['draft', 'on_sale', 'closed', 'cancelled']),
+      }),
       response: { 200: wholeEvent },
     },
     handler: (request) =>
       request.asMember(async ({ query }) => {
-        const { id } = await findManagedEvent(query, request.params.id);
-        await updateRow(query, 'app.events', id, request.body);
-        return findEvent(query, id);
+        const event = await lockManagedEvent(query, request.params.id);
+        await updateRow(query, 'app.events', event.id, changesTo(event, request.body));
+        return findEvent(query, event.id);
       }),
   });
 }

@@ -20,7 +20,7 @@ export async function cleanImage(base64, position) {
   try {
     return await sharp(bytes, { autoOrient: true, limitInputPixels: MEGAPIXELS * 1e6 })
       .resize(limits.imageEdge, limits.imageEdge, { fit: 'inside', withoutEnlargement: true })
-      .flatten()
+      .flatten({ background: 'white' })
       .jpeg()
       .toBuffer();
   } catch {

@@ -1,3 +1,4 @@
+import { changesTo, editOf } from '../../http/edits.js';
 import {
   email,
   idParams,
@@ -48,7 +49,7 @@ export default async function organizationRoutes(app) {
       schema: {
         summary: "Change an organization's name or zone. Existing events keep their own zones",
         params: idParams,
-        body: object({}, { name, timezone }),
+        body: editOf({ name, timezone }),
         response: {
           200: object({ id: uuid, name, timezone, currency: string, currencyDigits: integer }),
         },
@@ -56,13 +57,15 @@ export default async function organizationRoutes(app) {
     },
     async (request) => {
       const { params, body } = request;
-      const { rows } = await asRole(request, 'organizer', ({ query }) =>
-        query(
+      const { rows } = await asRole(request, 'organizer', async ({ query }) => {
+        const lock = 'select name, timezone from app.organizations where id = $1 for no key update';
+        const changes = changesTo((await query(lock, [params.id])).rows[0], body);
+        return query(
           `update app.organizations set name = coalesce($2, name), timezone = coalesce($3, timezone)
            where id = $1 returning id, name, timezone, currency, currency_digits as "currencyDigits"`,
-          [params.id, body.name, body.timezone],
-        ),
-      );
+          [params.id, changes.name, changes.timezone],
+        );
+      });
       return rows[0];
     },
   );

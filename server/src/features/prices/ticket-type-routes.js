@@ -1,9 +1,10 @@
 import { limits } from '#core/limits';
 import { createOnce, repeatHeaders } from '../../http/create-once.js';
+import { changesTo, editOf } from '../../http/edits.js';
 import { wholeList } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
-import { findEvent, findManagedEvent, updateRow } from '../events/event.js';
-import { findManagedType, price, SELECT_TICKET_TYPES } from './ticket-types.js';
+import { findEvent, lockManagedEvent, updateRow } from '../events/event.js';
+import { lockManagedType, price, SELECT_TICKET_TYPES } from './ticket-types.js';
 
 const essentials = { name: is.name, priceCents: price };
 const details = { capacity: is.nullable(is.between(0, limits.capacity)), active: is.boolean };
@@ -11,11 +12,12 @@ const ticketType = is.object({ id: is.uuid, ...essentials, ...details });
 
 async function addTicketType(query, id, { params, body }) {
   const { name, priceCents, capacity, active = true } = body;
-  const event = await findManagedEvent(query, params.id);
+  const event = await lockManagedEvent(query, params.id);
   await query(
     `insert into app.ticket_types
        (id, organization_id, event_id, name, price_cents, capacity, active, sort)
-     select $1, $2, $3, $4, $5, $6, $7, count(*) from app.ticket_types where event_id = $3`,
+     select $1, $2, $3, $4, $5, $6, $7, coalesce(max(sort) + 1, 0)
+     from app.ticket_types where event_id = $3`,
     [id, event.organizationId, event.id, name, priceCents, capacity, active],
   );
 }
@@ -52,14 +54,15 @@ export default async function ticketTypeRoutes(app) {
     schema: {
       summary: 'Edit a ticket type. Earlier sales keep their price',
       params: is.idParams,
-      body: is.object({}, { ...essentials, ...details }),
+      body: editOf({ ...essentials, ...details }),
       response: { 200: ticketType },
     },
     handler: (request) =>
       request.asMember(async ({ query }) => {
-        const type = await findManagedType(query, request.params.id);
-        await updateRow(query, 'app.ticket_types', type.id, request.body);
-        return { ...type, ...request.body };
+        const type = await lockManagedType(query, request.params.id);
+        const changes = changesTo(type, request.body);
+        await updateRow(query, 'app.ticket_types', type.id, changes);
+        return { ...type, ...changes };
       }),
   });
 }

@@ -1,7 +1,7 @@
 import { limits } from '#core/limits';
 import { oneRow } from '../../http/errors.js';
 import { between } from '../../http/schemas.js';
-import { findManagedEvent } from '../events/event.js';
+import { findManagedEvent, lockManagedEvent } from '../events/event.js';
 
 export const price = between(0, limits.priceCents);
 
@@ -10,8 +10,17 @@ export const SELECT_TICKET_TYPES = `
     price_cents as "priceCents", capacity, active
   from app.priced_ticket_types`;
 
+const findType = async (query, id) =>
+  oneRow(await query(`${SELECT_TICKET_TYPES} where id = $1`, [id]), 'Ticket type');
+
 export async function findManagedType(query, id) {
-  const type = oneRow(await query(`${SELECT_TICKET_TYPES} where id = $1`, [id]), 'Ticket type');
+  const type = await findType(query, id);
   await findManagedEvent(query, type.eventId);
   return type;
+}
+
+/** The same, read under its event's lock. */
+export async function lockManagedType(query, id) {
+  await lockManagedEvent(query, (await findType(query, id)).eventId);
+  return findType(query, id);
 }
