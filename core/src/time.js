@@ -18,8 +18,11 @@ export function canonicalZone(text) {
   return zoneNames().find((name) => name.toLowerCase() === wanted) ?? null;
 }
 
-/** The zone that this device is set to. */
-export const deviceZone = () => moment.tz.guess(true);
+/** The zone that this device is set to. moment ignores a three-letter name, and guesses Abidjan. */
+export const deviceZone = () =>
+  /^(UTC|GMT)$/.test(Intl.DateTimeFormat().resolvedOptions().timeZone)
+    ? 'UTC'
+    : moment.tz.guess(true);
 
 // Below, an instant is an ISO string, a Date or milliseconds.
 
