@@ -9,6 +9,9 @@ export const plus = (target, figures) => ({
   revenueCents: target.revenueCents + figures.revenueCents,
 });
 
+export const minus = (target, figures) =>
+  plus(target, { sold: 0 - figures.sold, revenueCents: 0 - figures.revenueCents });
+
 export const sum = (rows) => rows.reduce(plus, NOTHING);
 
 /** All four channels, each with the sum of its rows. */

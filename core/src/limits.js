@@ -10,6 +10,7 @@ export const limits = {
   passwordMaxLength: 200,
   capacity: 10_000_000,
   priceCents: 100_000_000,
+  targetCents: 1_000_000_000_000,
   eventImages: 5,
   imageBytes: 3 * 1024 * 1024,
   imageEdge: 1200,

@@ -1,7 +1,9 @@
 // Each merge takes figures as the API gave them and the next changes in order, and gives new
 // figures. They are called through `catchUp`, which picks those changes.
 import { effectOf, plus, totalEffect } from './figures.js';
+import { milestonesIn } from './milestones.js';
 import { minutesAfter } from './pace.js';
+import { addToRows, bucketKey, byMinute } from './rows.js';
 import { HOUR, MINUTE, localDate } from './time.js';
 import { addToTrend } from './trend.js';
 
@@ -9,18 +11,8 @@ export const LATEST_SALES = 10;
 
 const takesQuota = ({ channel }) => channel === 'generated' || channel === 'guest';
 
-/** Adds each of `additions` to the row with its key, or makes it a row. Other rows stay as they are. */
-function addToRows(rows, additions, keyOf) {
-  const merged = new Map(rows.map((row) => [keyOf(row), row]));
-  for (const addition of additions) {
-    const key = keyOf(addition);
-    merged.set(key, merged.has(key) ? plus(merged.get(key), addition) : addition);
-  }
-  return [...merged.values()];
-}
-
+const isNews = (change) => change.news;
 const idOf = (row) => row.id;
-const minuteKey = (row) => row.at + row.channel;
 
 const mergeTicketTypes = (ticketTypes, changes) =>
   addToRows(
@@ -35,18 +27,6 @@ const mergeTicketTypes = (ticketTypes, changes) =>
     idOf,
   );
 
-/** The changes summed by minute and channel. A rush makes only a few such rows to place in time. */
-const byMinute = (changes) =>
-  addToRows(
-    [],
-    changes.map((change) => ({
-      at: Math.floor(Date.parse(change.createdAt) / MINUTE) * MINUTE,
-      channel: change.channel,
-      ...effectOf(change),
-    })),
-    minuteKey,
-  );
-
 const mergeTrend = (figures, added) =>
   addToTrend(
     figures,
@@ -55,7 +35,7 @@ const mergeTrend = (figures, added) =>
 
 function mergeMinutes({ minutes, updatedAt }, added) {
   const additions = added.map((row) => ({ ...row, at: new Date(row.at).toISOString() }));
-  const merged = addToRows(minutes, additions, minuteKey);
+  const merged = addToRows(minutes, additions, bucketKey);
   const newest = merged.reduce((at, row) => (row.at > at ? row.at : at), updatedAt);
   // A sale may be dated a minute ahead, so the newest one proves only this much time has passed.
   const passed = Math.max(Date.parse(updatedAt), Date.parse(newest) - MINUTE);
@@ -74,7 +54,7 @@ function mergeDays({ days, updatedAt, timezone }, added) {
 const newestFirst = (a, b) =>
   Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1);
 
-/** A list of sales, newest first. A reversed sale stays in it with what remains. */
+/** A list of sales, newest first. A reversed sale stays in it with what remains, unless withdrawn. */
 export function mergeSales(sales, changes) {
   const merged = new Map(sales.map((sale) => [sale.id, sale]));
   for (const change of changes) {
@@ -84,6 +64,8 @@ export function mergeSales(sales, changes) {
       const { channel, ticketTypeName, sellerName, createdAt } = change;
       const described = { id, channel, ticketTypeName, sellerName, createdAt };
       merged.set(id, { ...described, quantity, amountCents, reversedQuantity: 0 });
+    } else if (change.withdrawn) {
+      merged.delete(id);
     } else if (sale) {
       merged.set(id, {
         ...sale,
@@ -94,6 +76,17 @@ export function mergeSales(sales, changes) {
     }
   }
   return [...merged.values()].sort(newestFirst);
+}
+
+/** A page of `GET /events/:id/sales`. New sales are only counted, so that no row moves. */
+export function mergeSalesPage(page, allChanges) {
+  const changes = allChanges.filter(({ channel }) => !page.channel || channel === page.channel);
+  const reversals = changes.filter(({ type }) => type !== 'sale');
+  return {
+    ...page,
+    items: reversals.length > 0 ? mergeSales(page.items, reversals) : page.items,
+    newSales: (page.newSales ?? 0) + changes.length - reversals.length,
+  };
 }
 
 /** A row of `GET /events`, or `GET /events/:id`. */
@@ -118,6 +111,10 @@ export function mergeDashboard(dashboard, changes) {
     minutes: mergeMinutes(dashboard, added),
     days: mergeDays(dashboard, added),
     latestSales: mergeSales(dashboard.latestSales, changes).slice(0, LATEST_SALES),
+    ...(dashboard.milestones && {
+      milestones: [...dashboard.milestones, ...milestonesIn(changes)],
+    }),
+    ...(dashboard.news && { news: plus(dashboard.news, totalEffect(changes.filter(isNews))) }),
   };
 }
 

@@ -18,7 +18,7 @@ const STEP_NAMES = Object.keys(STEPS);
 const A_MONDAY = Date.UTC(1970, 0, 5);
 
 /** When the step that holds `time` starts, by the local clock. */
-function stepStart(time, step, timezone) {
+export function stepStart(time, step, timezone) {
   const zone = moment.tz.zone(timezone);
   const wall = time - zone.utcOffset(time) * MINUTE;
   const elapsed = (wall - A_MONDAY) % STEPS[step];
@@ -26,6 +26,10 @@ function stepStart(time, step, timezone) {
   // The clocks may have changed since that midnight.
   return wall - elapsed + zone.parse(wall - elapsed) * MINUTE;
 }
+
+/** When the step after that one starts. Aiming at its middle finds it however long this one was. */
+export const stepAfter = (time, step, timezone) =>
+  stepStart(stepStart(time, step, timezone) + STEPS[step] * 1.5, step, timezone);
 
 function group(entries, step, timezone) {
   const steps = new Map();
@@ -79,8 +83,7 @@ export function addToTrend({ cumulative, cumulativeStep, timezone }, entries) {
  */
 export function linePoints({ cumulative, cumulativeStep: step, timezone }) {
   if (cumulative.length === 0) return [];
-  // Aiming at the middle of the next step finds it however long this one was.
-  const after = (at) => stepStart(at + STEPS[step] * 1.5, step, timezone);
+  const after = (at) => stepAfter(at, step, timezone);
   const points = [{ at: stepStart(Date.parse(cumulative[0].at) - 1, step, timezone), ...NOTHING }];
   for (const point of cumulative) {
     const at = Date.parse(point.at);
