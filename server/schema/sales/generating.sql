@@ -1,0 +1,98 @@
+-- Locks the event and gives the viewer's membership for it, or nothing if they cannot see it.
+create function private.lock_event_as_member(event uuid) returns app.memberships
+language plpgsql as $$
+declare
+  member app.memberships;
+begin
+  select m.* into member
+  from app.events e join private.viewer_memberships m using (organization_id)
+  where e.id = event and (m.role = 'organizer' or exists (
+    select from app.event_assignments where event_id = event and membership_id = m.id))
+  for no key update of e;
+  return member;
+end $$;
+
+create function app.generate_tickets(event uuid, ticket_type uuid, invitation boolean, wanted int,
+  holder text, holder_address text, expected_price int, key text,
+  out sale_id uuid, out repeated boolean)
+language plpgsql security definer set search_path = '' as $$
+declare
+  digest constant uuid := md5(
+    row(event, ticket_type, invitation, wanted, holder, holder_address, expected_price)::text)::uuid;
+  member constant app.memberships := private.lock_event_as_member(event);
+  stock private.stock;
+  sale app.sales;
+  price int;
+  allowed int;
+  used bigint;
+begin
+  if member.id is null then
+    perform app.refuse(404, 'not_found', 'Event not found');
+  end if;
+
+  select * into sale from app.sales where request_key = key
+    and seller_membership_id = any(array(select app.own_membership_ids()));
+  repeated := found;
+  if sale.fingerprint <> digest then
+    perform app.refuse(409, 'reference_conflict', 'This key was used for a different request');
+  elsif not repeated then
+    select * into stock from private.stock where ticket_type_id = ticket_type and event_id = event;
+    perform private.raise(private.unless_on_sale(stock.status, stock.active));
+
+    select price_cents into price from app.priced_ticket_types where id = ticket_type;
+    if not invitation and price <> expected_price then
+      perform app.refuse(409, 'price_changed', 'The price has changed. Check it and try again');
+    end if;
+
+    select coalesce(quota, member.generation_quota) into allowed
+    from app.event_assignments where event_id = event and membership_id = member.id;
+    select coalesce(sum(generated), 0) into used
+    from app.tallies where event_id = event and audience = member.id;
+    if member.role = 'seller' and used + wanted > allowed then
+      perform app.refuse(403, 'quota_reached', format('Quota reached (%s of %s)', used, allowed));
+    end if;
+    perform private.raise(private.unless_seats(wanted, least(stock.event_left, stock.type_left)));
+
+    if wanted not between 1 and 20 then
+      perform app.refuse(400, 'invalid_input', 'Choose from 1 to 20 tickets', 'quantity');
+    end if;
+    sale := private.new_sale(member.organization_id, event, ticket_type, wanted,
+      case when invitation then 0 else price::bigint * wanted end, digest);
+    sale.channel := case when invitation then 'guest' else 'generated' end;
+    sale.seller_membership_id := member.id;
+    sale.request_key := key;
+    sale.booked_month := private.booking_month(member.organization_id, sale.created_at);
+    perform private.store_sales(array[sale], holder, holder_address);
+  end if;
+  sale_id := sale.id;
+end $$;
+grant execute on function app.generate_tickets to event_sales_member;
+
+create function app.void_ticket(ticket_id uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  member constant app.memberships := private.lock_event_as_member((
+    select s.event_id from app.tickets t join app.sales s on s.id = t.sale_id where t.id = ticket_id));
+  ticket app.tickets;
+  sale app.sales;
+  reversal app.sale_reversals;
+begin
+  select * into ticket from app.tickets where id = ticket_id and member.id is not null
+  for no key update;
+  select * into sale from app.sales where id = ticket.sale_id;
+  if not found or (member.role = 'seller' and sale.seller_membership_id is distinct from member.id)
+  then
+    perform app.refuse(404, 'not_found', 'Ticket not found');
+  elsif member.role = 'seller' then
+    perform app.refuse(403, 'forbidden', 'Only an organizer or a promoter can void a ticket');
+  elsif app.from_shop(sale.channel) or ticket.status <> 'valid' then
+    perform app.refuse(409, 'wrong_status', 'Only a valid ticket made in the app can be voided');
+  end if;
+
+  reversal.kind := 'void';
+  reversal.codes := array[ticket.code];
+  reversal.reversed_at := now();
+  reversal.voided_by_membership_id := member.id;
+  perform private.reverse(sale, reversal);
+end $$;
+grant execute on function app.void_ticket to event_sales_member;

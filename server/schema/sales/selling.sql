@@ -1,0 +1,57 @@
+-- What may be sold, and how many seats are left. Read it only while holding the event's lock.
+create view private.stock as
+select t.id as ticket_type_id, t.event_id, t.organization_id, t.active,
+  app.status_now(e.status, e.ends_at) as status,
+  e.capacity - coalesce((select sold from app.tallies
+    where event_id = e.id and audience = app.whole_event()), 0) as event_left,
+  t.capacity - (select coalesce(sum(sold), 0)::bigint from app.sales_totals
+    where event_id = e.id and audience = app.whole_event() and ticket_type_id = t.id) as type_left
+from app.ticket_types t join app.events e on e.id = t.event_id;
+
+create type private.refusal as (status int, code text, message text);
+
+create function private.unless_on_sale(status app.event_status, active boolean)
+returns private.refusal language sql immutable
+return case
+  when status is null then (404, 'not_found', 'Event or ticket type not found')::private.refusal
+  when status <> 'on_sale' then (409, 'not_on_sale', 'This event is not on sale')::private.refusal
+  when not active then (409, 'not_on_sale', 'This ticket type is not on sale')::private.refusal
+end;
+
+create function private.unless_seats(wanted int, seats_left bigint)
+returns private.refusal language sql immutable
+return case when wanted > seats_left
+  then (409, 'not_enough_capacity', 'Not enough capacity')::private.refusal end;
+
+create function private.raise(refusal private.refusal) returns void language sql strict
+return app.refuse(refusal.status, refusal.code, refusal.message);
+
+create function private.store_sales(sales app.sales[], holder text, holder_address text)
+returns void language plpgsql as $$
+begin
+  insert into app.sales select * from unnest(sales);
+  insert into app.tickets (organization_id, sale_id, position, holder_name, holder_email)
+  select organization_id, id, generate_series(1, quantity), holder, holder_address from unnest(sales);
+  perform private.roll_up('sale', sales);
+end $$;
+
+create function private.new_sale(organization uuid, event uuid, ticket_type uuid,
+  quantity int, amount_cents bigint, fingerprint uuid) returns app.sales language plpgsql as $$
+declare
+  sale app.sales;
+begin
+  sale.id := gen_random_uuid();
+  sale.organization_id := organization;
+  sale.event_id := event;
+  sale.ticket_type_id := ticket_type;
+  sale.quantity := quantity;
+  sale.original_quantity := quantity;
+  sale.amount_cents := amount_cents;
+  sale.original_amount_cents := amount_cents;
+  sale.fee_cents := 0;
+  sale.device := 'other';
+  sale.status := 'paid';
+  sale.created_at := date_trunc('milliseconds', clock_timestamp());
+  sale.fingerprint := fingerprint;
+  return sale;
+end $$;
