@@ -18,7 +18,11 @@ export async function cleanImage(base64, position) {
     throw new ApiError(413, 'too_large', message, { images: message });
   }
   try {
-    return await sharp(bytes, { autoOrient: true, limitInputPixels: MEGAPIXELS * 1e6 })
+    return await sharp(bytes, {
+      autoOrient: true,
+      failOn: 'none',
+      limitInputPixels: MEGAPIXELS * 1e6,
+    })
       .resize(limits.imageEdge, limits.imageEdge, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg()
