@@ -5,15 +5,27 @@ import react from 'eslint-plugin-react';
 import hooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
+import { layersRule } from './scripts/eslint-layers.js';
+
 const resolver = fileURLToPath(new URL('scripts/eslint-resolver.cjs', import.meta.url));
 const resolving = (...endings) => ({ 'import/resolver': { [resolver]: { endings } } });
+
+const layered = (folder, options) => ({
+  files: [`${folder}/**`],
+  rules: {
+    'project/layers': [
+      'error',
+      { root: fileURLToPath(new URL(folder, import.meta.url)), ...options },
+    ],
+  },
+});
 
 export default [
   { ignores: ['data/', 'mobile/dist/', 'mobile/android/', 'mobile/ios/'] },
   js.configs.recommended,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    plugins: { import: imports },
+    plugins: { import: imports, project: { rules: { layers: layersRule } } },
     languageOptions: { parserOptions: { ecmaVersion: 'latest', sourceType: 'module' } },
     settings: { ...resolving(''), 'import/ignore': ['node_modules'] },
     rules: {
@@ -68,6 +80,19 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
     },
   },
+  layered('mobile/src', {
+    layers: [
+      'navigation',
+      'features',
+      'components',
+      'sync',
+      'store',
+      'api',
+      'services',
+      ['theme', 'utils'],
+    ],
+    sealed: ['sync'],
+  }),
   {
     // Browser tests and benchmarks hand functions to the page.
     files: ['mobile/**/*.web.js', 'mobile/web/**', 'e2e/**', 'bench/**'],

@@ -11,7 +11,7 @@ import OverlayHost from './src/components/overlays/OverlayHost';
 import { features } from './src/features';
 import RootNavigator from './src/navigation/RootNavigator';
 import { createAppStore } from './src/store';
-import { watchConnection } from './src/store/watchConnection';
+import { watchConnection } from './src/sync';
 import { colors } from './src/theme';
 import { paperTheme } from './src/theme/libraryThemes';
 

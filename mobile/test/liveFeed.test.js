@@ -1,4 +1,4 @@
-import { createFeed } from '../src/features/live/feed';
+import { createFeed } from '../src/sync/feed';
 
 let feed;
 let send;

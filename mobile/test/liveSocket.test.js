@@ -1,4 +1,4 @@
-import { openLiveSocket } from '../src/features/live/socket';
+import { openLiveSocket } from '../src/sync/socket';
 
 let sockets;
 let live;

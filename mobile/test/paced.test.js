@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { usePaced } from '../src/features/live/usePaced';
+import { usePaced } from '../src/sync/usePaced';
 import { renderScreen } from './support/renderScreen';
 
 const listOf = (...items) => ({ currentData: { pages: [{ items }] } });

@@ -1,13 +1,13 @@
 import { act, render, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { PASSWORD, createOrganization } from '../../server/test/support/world';
+import { createOrganization, PASSWORD } from '../../server/test/support/world';
 import { profileApi } from '../src/api/profileApi';
 import { features } from '../src/features';
 import RootNavigator from '../src/navigation/RootNavigator';
 import { createAppStore } from '../src/store';
 import { signOut, startSession } from '../src/store/sessionActions';
-import { watchConnection } from '../src/store/watchConnection';
+import { watchConnection } from '../src/sync/watchConnection';
 import { files } from './support/mocks/fs';
 import { EMPTY_WIDGET, onWidget } from './support/mocks/salesWidget';
 import { setAppState } from './support/phone';

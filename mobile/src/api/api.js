@@ -1,8 +1,8 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { REHYDRATE } from 'redux-persist';
 
-import { serverAnswered, serverUnreachable, synced } from '../store/connectionSlice';
 import { isUnreachable } from './errors';
+import { serverAnswered, serverUnreachable, synced } from './reachability';
 
 const baseQuery = async (query, { dispatch, extra, signal, type }) => {
   const config = typeof query === 'string' ? { url: query } : query;
@@ -19,6 +19,7 @@ const baseQuery = async (query, { dispatch, extra, signal, type }) => {
 /** Features add their own endpoints and tags to this. */
 export const api = createApi({
   baseQuery,
+  tagTypes: ['Events', 'Event'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { itemsOf } from '../api/paging';
+import { useFreshness } from '../sync';
 import { colors, space } from '../theme';
 import Button from './Button';
-import { useFreshness } from './freshness';
 import QueryView from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 

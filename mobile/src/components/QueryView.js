@@ -1,5 +1,5 @@
+import { useFreshness } from '../sync';
 import ErrorState from './ErrorState';
-import { useFreshness } from './freshness';
 import Skeleton from './Skeleton';
 
 const QueryView = ({ query, skeleton, children }) => {

@@ -3,8 +3,8 @@ import { useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SetShownQueries } from '../sync';
 import { colors, space } from '../theme';
-import { SetShownQueries } from './freshness';
 import Header from './Header';
 import { KeyboardAwareScrollView } from './keyboard';
 import StaleBanner from './StaleBanner';

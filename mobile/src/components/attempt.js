@@ -1,4 +1,4 @@
-import { toast } from './overlays/overlayState';
+import { toast } from '../services/overlays';
 
 /** Awaits an action that has no form, and toasts how it went. Resolves to whether it worked. */
 export const attempt = async (action, success) => {

@@ -1,10 +1,10 @@
+import sync from '../sync';
 import alerts from './alerts';
 import auth from './auth';
 import billing from './billing';
 import dashboard from './dashboard';
 import editor from './editor';
 import events from './events';
-import live from './live';
 import prices from './prices';
 import profile from './profile';
 import report from './report';
@@ -15,10 +15,10 @@ import widget from './widget';
 
 /** What each feature adds to the app. docs/app.md describes the shape. */
 export const features = [
+  sync,
   auth,
   events,
   dashboard,
-  live,
   alerts,
   widget,
   editor,

@@ -1,4 +1,4 @@
-import { hideToast, toast } from '../components/overlays/overlayState';
+import { hideToast, toast } from './overlays';
 
 /** Alerts come only while the page is in view, so it shows them itself and needs no permission. */
 export const notifications = {

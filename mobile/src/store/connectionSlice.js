@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { useSelector } from 'react-redux';
+
+import { serverAnswered, serverUnreachable, synced } from '../api/reachability';
 
 const connectionSlice = createSlice({
   name: 'connection',
@@ -8,43 +9,32 @@ const connectionSlice = createSlice({
     networkChanged: (state, { payload }) => {
       state.hasNetwork = payload;
     },
-    serverUnreachable: (state) => {
-      state.reachable = false;
-    },
-    serverAnswered: (state) => {
-      state.reachable = true;
-    },
     liveDownChanged: (state, { payload }) => {
       state.liveDown = payload;
-    },
-    synced: {
-      prepare: () => ({ payload: Date.now() }),
-      reducer: (state, { payload }) => {
-        state.reachable = true;
-        state.syncedAt = payload;
-      },
     },
     syncForgotten: (state) => {
       Object.assign(state, { reachable: true, liveDown: false, syncedAt: null });
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(serverUnreachable, (state) => {
+        state.reachable = false;
+      })
+      .addCase(serverAnswered, (state) => {
+        state.reachable = true;
+      })
+      .addCase(synced, (state, { payload }) => {
+        Object.assign(state, { reachable: true, syncedAt: payload });
+      }),
 });
 
-export const {
-  liveDownChanged,
-  networkChanged,
-  serverAnswered,
-  serverUnreachable,
-  syncForgotten,
-  synced,
-} = connectionSlice.actions;
+export const { liveDownChanged, networkChanged, syncForgotten } = connectionSlice.actions;
 
 /** Calls cannot get through, so nothing can be saved. */
 export const selectOffline = ({ connection }) => !connection.hasNetwork || !connection.reachable;
 
 /** What is on screen may be out of date: the app is offline, or only its socket is down. */
 export const selectStale = (state) => selectOffline(state) || state.connection.liveDown;
-
-export const useOffline = () => useSelector(selectOffline);
 
 export default connectionSlice.reducer;

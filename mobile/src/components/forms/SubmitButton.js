@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useOffline } from '../../store/connectionSlice';
+import { useOffline } from '../../sync';
 import { space } from '../../theme';
 import Button from '../Button';
 import Notice from '../Notice';

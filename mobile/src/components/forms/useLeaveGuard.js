@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { confirm } from '../overlays/overlayState';
+import { confirm } from '../../services/overlays';
 
 export const confirmDiscard = () =>
   confirm({

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
-import { useOffline } from '../../store/connectionSlice';
+import { useOffline } from '../../sync';
 
 /**
  * react-hook-form with a yup schema and the sending around it. `onSubmit` gets the cast values

@@ -1,5 +1,5 @@
+import { useOverlays } from '../../services/overlays';
 import ConfirmDialog from './ConfirmDialog';
-import { useOverlays } from './overlayState';
 import Toast from './Toast';
 
 const OverlayHost = ({ overSheet }) => {

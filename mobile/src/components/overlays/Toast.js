@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideToast } from '../../services/overlays';
 import { colors, inline, outline, radius, size, space } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
-import { hideToast } from './overlayState';
 
 const ABOVE_TAB_BAR = 76;
 

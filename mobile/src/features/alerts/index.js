@@ -3,6 +3,9 @@ import AlertFeed from './AlertFeed';
 import alerts from './alertsSlice';
 import FollowingScreen from './screens/FollowingScreen';
 
+export { default as FollowButton } from './components/FollowButton';
+export { default as FollowingSection } from './components/FollowingSection';
+
 export default {
   screens: [
     { name: 'Following', tab: 'Profile', path: 'profile/following', component: FollowingScreen },

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useProfile, useUpdateProfileMutation } from '../../api/profileApi';
 import { attempt } from '../../components';
 import { notifications } from '../../services/notifications';
-import { useOffline } from '../../store/connectionSlice';
+import { useOffline } from '../../sync';
 import { permissionRead, selectPermission } from './alertsSlice';
 
 /** Alerts are on when the person wants them and this phone allows them. */

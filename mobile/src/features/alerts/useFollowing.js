@@ -1,6 +1,6 @@
 import { useProfile, useUpdateProfileMutation } from '../../api/profileApi';
 import { attempt } from '../../components';
-import { useOffline } from '../../store/connectionSlice';
+import { useOffline } from '../../sync';
 
 /** The one event that the widget and the alerts are about. `follow(null)` clears it. */
 export const useFollowing = () => {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useStore } from 'react-redux';
 
 import { useForeground } from '../../services/foreground';
-import { useLiveStatus } from '../live/hooks';
+import { useLiveStatus } from '../../sync';
 import { caughtUp, selectHeard } from './alertsSlice';
 
 // A reply can overtake the message of a sale that it counts.

@@ -6,6 +6,10 @@ import InvitationScreen from './screens/InvitationScreen';
 import ResetPasswordScreen from './screens/ResetPasswordScreen';
 import SignInScreen from './screens/SignInScreen';
 
+export { default as PasteLinkSheet } from './components/PasteLinkSheet';
+export { DELETED_NOTICE, sharePersonalData } from './personalData';
+export { hostOf } from './serverAddress';
+
 const openedByLink = (name, component) => ({
   name,
   component,

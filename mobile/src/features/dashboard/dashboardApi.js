@@ -1,5 +1,9 @@
+import { mergeChannel } from '@event-sales/core/merge';
+import { withClockOffset } from '@event-sales/core/pace';
+
 import { api } from '../../api/api';
 import { paged } from '../../api/paging';
+import { liveQuery } from '../../sync';
 
 const dashboardApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -14,3 +18,9 @@ const dashboardApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).
 });
 
 export const { useEventSalesInfiniteQuery, useChangeEventStatusMutation } = dashboardApi;
+
+export const useLiveChannel = liveQuery('liveChannel', {
+  query: ({ eventId, channel }) => `/events/${eventId}/channels/${channel}`,
+  transformResponse: (reply) => withClockOffset(reply),
+  merge: mergeChannel,
+});

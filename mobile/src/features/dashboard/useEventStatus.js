@@ -1,5 +1,5 @@
 import { attempt, confirm } from '../../components';
-import { useOffline } from '../../store/connectionSlice';
+import { useOffline } from '../../sync';
 import { useChangeEventStatusMutation } from './dashboardApi';
 
 const ALREADY_OVER = {

@@ -1,5 +1,5 @@
 import { api } from '../../api/api';
-import { usePolling } from '../../components';
+import { usePolling } from '../../sync';
 
 const typesOf = (eventId) => [{ type: 'TicketTypes', id: eventId }];
 const providesTags = ['PriceChanges'];

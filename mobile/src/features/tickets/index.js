@@ -1,6 +1,9 @@
 import GeneratedTicketsScreen from './screens/GeneratedTicketsScreen';
 import GenerateTicketScreen from './screens/GenerateTicketScreen';
 
+export { default as TicketRow } from './components/TicketRow';
+export { default as VoidButton } from './components/VoidButton';
+
 export default {
   screens: [
     {

@@ -1,6 +1,6 @@
 import { isRefusal } from '../../api/errors';
 import { useProfile } from '../../api/profileApi';
-import { useLiveDashboard } from '../live/hooks';
+import { useLiveDashboard } from '../../sync';
 import { useWidget } from './useWidget';
 
 /** Draws nothing: it hands the followed event's figures to the home-screen widget. */

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useProfile } from '../../../api/profileApi';
 import { attempt, Row, RowGroup, Toggle } from '../../../components';
 import { notifications } from '../../../services/notifications';
-import { useLiveDashboard } from '../../live/hooks';
+import { useLiveDashboard } from '../../../sync';
 import { useAlertSetting } from '../useAlertSetting';
 
 const TEST_ALERT = { id: 'test', title: 'Event Sales', body: 'Test alert: sales will show here.' };

@@ -9,11 +9,11 @@ import {
   Screen,
   SectionHead,
   Text,
+  useEventOptions,
 } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { widget } from '../../../services/widget';
-import { useLiveDashboard } from '../../live/hooks';
-import { useEventOptions } from '../../statistics/useEventOptions';
+import { useLiveDashboard } from '../../../sync';
 import WidgetPreview from '../components/WidgetPreview';
 import { useFollowing } from '../useFollowing';
 

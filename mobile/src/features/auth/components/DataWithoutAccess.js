@@ -1,10 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Text } from '../../../components';
+import { OnlineButton, Text } from '../../../components';
 import { postAnonymously, signOut } from '../../../store/sessionActions';
 import { sessionEnded } from '../../../store/sessionSlice';
-import OnlineButton from '../../profile/components/OnlineButton';
-import { DELETED_NOTICE, sharePersonalData } from '../../profile/personalData';
+import { DELETED_NOTICE, sharePersonalData } from '../personalData';
 
 /** For someone whose password was right, but who has no organization to sign in to. */
 const DataWithoutAccess = ({ credentials, serverUrl, onDeleted }) => {

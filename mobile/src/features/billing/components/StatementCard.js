@@ -2,9 +2,8 @@ import { formatMoney } from '@event-sales/core/money';
 import { formatMonth } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Pill, Text } from '../../../components';
+import { Amounts, Card, Icon, Pill, Text } from '../../../components';
 import { inline, space } from '../../../theme';
-import Amounts from '../../report/components/Amounts';
 
 const STATUSES = {
   open: { label: 'Open', tone: 'accent' },

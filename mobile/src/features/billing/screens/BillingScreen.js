@@ -1,14 +1,8 @@
 import { useState } from 'react';
 
 import { membershipsAs, useProfile } from '../../../api/profileApi';
-import {
-  EmptyState,
-  PagedList,
-  PickerSheet,
-  Screen,
-  SelectBox,
-  usePolling,
-} from '../../../components';
+import { EmptyState, PagedList, PickerSheet, Screen, SelectBox } from '../../../components';
+import { usePolling } from '../../../sync';
 import { useStatementsInfiniteQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
 

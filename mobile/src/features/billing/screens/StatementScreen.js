@@ -1,7 +1,15 @@
 import { formatMoney } from '@event-sales/core/money';
 
-import { Card, PagedList, Screen, SectionHead, Text, usePolling } from '../../../components';
-import Amounts, { AmountLine } from '../../report/components/Amounts';
+import {
+  AmountLine,
+  Amounts,
+  Card,
+  PagedList,
+  Screen,
+  SectionHead,
+  Text,
+} from '../../../components';
+import { usePolling } from '../../../sync';
 import { useStatementQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
 

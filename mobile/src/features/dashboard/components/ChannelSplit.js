@@ -3,12 +3,9 @@ import { split } from '@event-sales/core/split';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, SectionHead, Segment, Text } from '../../../components';
+import { Card, ChannelRows, Chips, Donut, SectionHead, Segment, Text } from '../../../components';
 import { inline, space } from '../../../theme';
-import { MEASURES } from '../measures';
-import ChannelRows from './ChannelRows';
-import Chips from './Chips';
-import Donut from './Donut';
+import { MEASURES } from '../../../utils/measures';
 
 const RANGES = [
   { value: 'all', label: 'All time' },

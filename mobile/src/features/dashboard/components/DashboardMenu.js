@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { OptionsMenu } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { useEventStatus } from '../useEventStatus';
 
 const DashboardMenu = (event) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { Pill } from '../../../components';
-import { useLiveStatus } from '../../live/hooks';
+import { useLiveStatus } from '../../../sync';
 
 const LOOKS = {
   live: { label: 'Live', tone: 'good' },

@@ -4,7 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Tile } from '../../../components';
 import { space } from '../../../theme';
-import { describe } from '../measures';
+import { describe } from '../../../utils/measures';
 
 const CAPTIONS = { last15Minutes: 'Last 15 min', lastHour: 'Last hour', today: 'Today' };
 const NARROWEST_TILE = 88;

@@ -3,7 +3,7 @@ import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { startTransition, useEffect, useState } from 'react';
 
 import { Text } from '../../../components';
-import { useLiveChanges } from '../../live/hooks';
+import { useLiveChanges } from '../../../sync';
 
 const SHOWN_MS = 3000;
 

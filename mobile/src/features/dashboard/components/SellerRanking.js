@@ -2,9 +2,8 @@ import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { rankSellers } from '@event-sales/core/split';
 import { useState } from 'react';
 
-import { Button, Card, SectionHead, Segment, Text } from '../../../components';
-import { MEASURES, describe } from '../measures';
-import BarRow from './BarRow';
+import { BarRow, Button, Card, SectionHead, Segment, Text } from '../../../components';
+import { describe, MEASURES } from '../../../utils/measures';
 
 const SHOWN_AT_ONCE = 25;
 

@@ -2,9 +2,9 @@ import { quotaLeft } from '@event-sales/core/availability';
 import { formatCount, formatTickets } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Card, ProgressBar, Row, attempt, toast } from '../../../components';
+import { attempt, Button, Card, ProgressBar, Row, toast } from '../../../components';
 import { shareText } from '../../../services/share';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { sellerLink } from '../sellerLink';
 
 const share = async (link) => {

@@ -1,9 +1,8 @@
 import { typeAvailability } from '@event-sales/core/availability';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 
-import { Card, SectionHead } from '../../../components';
-import { describe } from '../measures';
-import BarRow from './BarRow';
+import { BarRow, Card, SectionHead } from '../../../components';
+import { describe } from '../../../utils/measures';
 
 /** Against the type's capacity, with the seats left. */
 const seatsView = (type, event) => {

@@ -2,10 +2,9 @@ import { axisLabel, linePoints, pointLabel } from '@event-sales/core/trend';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, SectionHead, Segment, Text } from '../../../components';
+import { Card, SectionHead, Segment, Text, TrendLine } from '../../../components';
 import { inline, space } from '../../../theme';
-import { MEASURES, describe, formatMeasure } from '../measures';
-import TrendLine from './TrendLine';
+import { describe, formatMeasure, MEASURES } from '../../../utils/measures';
 
 // With fewer steps, the nearest point may lie visibly off the middle.
 const FEWEST_FOR_MIDDLE_TICK = 12;

@@ -2,13 +2,13 @@ import { formatTickets } from '@event-sales/core/money';
 import { memo } from 'react';
 
 import { Button, QueryView, Row, Screen } from '../../../components';
+import { usePaced } from '../../../sync';
 import { channelLooks } from '../../../theme';
-import { useLiveChannel } from '../../live/hooks';
-import { usePaced } from '../../live/usePaced';
 import RevenueCard from '../components/RevenueCard';
 import SellerRanking from '../components/SellerRanking';
 import TicketTypes from '../components/TicketTypes';
 import Trend from '../components/Trend';
+import { useLiveChannel } from '../dashboardApi';
 
 const MEANINGS = {
   online: 'Bought in the web shop, with no seller’s link',
@@ -50,7 +50,7 @@ const Channel = memo(({ navigation, eventId, channel, query }) => (
 
 const ChannelScreen = ({ navigation, route }) => {
   const { eventId, channel } = route.params;
-  const query = usePaced(useLiveChannel(eventId, channel));
+  const query = usePaced(useLiveChannel({ eventId, channel }));
   return <Channel navigation={navigation} eventId={eventId} channel={channel} query={query} />;
 };
 

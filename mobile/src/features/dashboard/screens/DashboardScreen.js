@@ -1,8 +1,8 @@
 import { formatDateTime } from '@event-sales/core/time';
 
 import { QueryView, Screen } from '../../../components';
-import FollowButton from '../../alerts/components/FollowButton';
-import { withLiveDashboard } from '../../live/withLiveDashboard';
+import { withLiveDashboard } from '../../../sync';
+import { FollowButton } from '../../alerts';
 import ChannelSplit from '../components/ChannelSplit';
 import DashboardMenu from '../components/DashboardMenu';
 import Headline from '../components/Headline';

@@ -2,11 +2,9 @@ import { CHANNELS } from '@event-sales/core/channels';
 import { memo, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, PagedList, QueryView, Screen } from '../../../components';
+import { Chips, EmptyState, PagedList, QueryView, Screen } from '../../../components';
+import { usePaced, withLiveDashboard } from '../../../sync';
 import { channelLooks } from '../../../theme';
-import { usePaced } from '../../live/usePaced';
-import { withLiveDashboard } from '../../live/withLiveDashboard';
-import Chips from '../components/Chips';
 import SaleRow from '../components/SaleRow';
 import { useEventSalesInfiniteQuery } from '../dashboardApi';
 import { useServerNow } from '../useServerNow';

@@ -1,7 +1,7 @@
 import { formatMoney } from '@event-sales/core/money';
 
 import { QueryView, Row, RowGroup } from '../../../components';
-import { useTicketTypes } from '../../prices/pricesApi';
+import { useTicketTypes } from '../../prices';
 
 const CopiedTypes = ({ original }) => (
   <QueryView query={useTicketTypes(original.id)} skeleton={[64]}>

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Button, Field, Icon, IconButton, Touchable } from '../../../components';
+import { Button, EventImage, Field, Icon, IconButton, Touchable } from '../../../components';
 import { pickPhoto } from '../../../services/photos';
 import { centered, colors, outline, radius, space } from '../../../theme';
-import EventImage from './EventImage';
 
 const DENIED = 'Allow photo access to add images';
 const UNREADABLE = 'That file cannot be read as a picture. Choose another';

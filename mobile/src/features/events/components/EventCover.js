@@ -2,8 +2,8 @@ import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { EventImage } from '../../../components';
 import { coverGradients, radius } from '../../../theme';
-import EventImage from '../../editor/components/EventImage';
 
 const gradientOf = (id, status) =>
   status === 'draft'

@@ -2,8 +2,7 @@ import { memo, useCallback, useState } from 'react';
 
 import { membershipsAs, useProfile } from '../../../api/profileApi';
 import { EmptyState, IconButton, PagedList, Screen, Segment } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
-import { usePaced } from '../../live/usePaced';
+import { useOffline, usePaced } from '../../../sync';
 import EventRow from '../components/EventRow';
 import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 

@@ -1,7 +1,7 @@
 import { formatMoney } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 import { attempt, Button, confirm, Pill, Row } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { useCancelPriceChangeMutation } from '../pricesApi';
 
 const SETTLED = {

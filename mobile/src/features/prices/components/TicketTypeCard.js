@@ -1,7 +1,7 @@
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Pill, Row, Text } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { inline, space } from '../../../theme';
 
 const TicketTypeCard = ({ type, event, onEdit, onSchedule }) => (

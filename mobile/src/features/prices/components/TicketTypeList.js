@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, EmptyState, OfflineNote } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import ScheduledChangesSheet from './ScheduledChangesSheet';
 import TicketTypeCard from './TicketTypeCard';
 import TicketTypeSheet from './TicketTypeSheet';

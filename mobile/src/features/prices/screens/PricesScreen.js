@@ -1,5 +1,5 @@
 import { EmptyState, QueryView, Screen } from '../../../components';
-import { withLiveDashboard } from '../../live/withLiveDashboard';
+import { withLiveDashboard } from '../../../sync';
 import TicketTypeList from '../components/TicketTypeList';
 import { useTicketTypes } from '../pricesApi';
 

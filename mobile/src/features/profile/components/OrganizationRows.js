@@ -2,8 +2,9 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Row, RowGroup, usePolling } from '../../../components';
-import PasteLinkSheet from '../../auth/components/PasteLinkSheet';
+import { Row, RowGroup } from '../../../components';
+import { usePolling } from '../../../sync';
+import { PasteLinkSheet } from '../../auth';
 import { useMyTotalsQuery } from '../accountApi';
 import RolePill from './RolePill';
 

@@ -12,9 +12,9 @@ import {
   SectionHead,
   Text,
   Tile,
-  usePolling,
 } from '../../../components';
 import { openInTab } from '../../../services/navigation';
+import { usePolling } from '../../../sync';
 import { space } from '../../../theme';
 import { useMyEventsInfiniteQuery, useMyTotalsQuery } from '../accountApi';
 

@@ -1,11 +1,19 @@
 import { deviceZone, formatAgo } from '@event-sales/core/time';
 import { useState } from 'react';
 
-import { Button, Card, QueryView, Row, RowGroup, SectionHead, Text } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import {
+  Button,
+  Card,
+  OnlineButton,
+  QueryView,
+  Row,
+  RowGroup,
+  SectionHead,
+  Text,
+} from '../../../components';
+import { useOffline } from '../../../sync';
 import { useRevokeShopKeyMutation, useShopKeysQuery } from '../accountApi';
 import NewShopKeySheet from './NewShopKeySheet';
-import OnlineButton from './OnlineButton';
 
 const KeyRow = ({ id, name, lastUsedAt }) => {
   const [revoke] = useRevokeShopKeyMutation();

@@ -12,9 +12,9 @@ import {
 import { signOut } from '../../../store/sessionActions';
 import { sessionEnded } from '../../../store/sessionSlice';
 import { passwordRule } from '../../../utils/rules';
+import { DELETED_NOTICE } from '../../auth';
 import { useDeleteAccountMutation } from '../accountApi';
 import CurrentPasswordField from '../components/CurrentPasswordField';
-import { DELETED_NOTICE } from '../personalData';
 
 const schema = object({ currentPassword: passwordRule() });
 

@@ -1,13 +1,21 @@
 import { deviceZone, formatAgo, formatDate } from '@event-sales/core/time';
 
-import { Pill, QueryView, Row, RowGroup, Screen, Text, OfflineNote } from '../../../components';
+import {
+  OfflineNote,
+  OnlineButton,
+  Pill,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../../components';
 import { device } from '../../../services/device';
 import {
   useDevicesQuery,
   useSignOutDeviceMutation,
   useSignOutOtherDevicesMutation,
 } from '../accountApi';
-import OnlineButton from '../components/OnlineButton';
 
 const DeviceRow = ({ id, deviceName, createdAt, lastUsedAt, current }) => {
   const [signOutDevice] = useSignOutDeviceMutation();

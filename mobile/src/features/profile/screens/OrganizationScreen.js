@@ -3,11 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { profileApi, useProfile } from '../../../api/profileApi';
-import { Card, EmptyState, IconButton, Row, Screen, Text, OfflineNote } from '../../../components';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  OfflineNote,
+  OnlineButton,
+  Row,
+  Screen,
+  Text,
+} from '../../../components';
 import { space } from '../../../theme';
 import { roleRights } from '../../../utils/roles';
 import { useLeaveOrganizationMutation } from '../accountApi';
-import OnlineButton from '../components/OnlineButton';
 import { settingsOf } from '../components/OrganizationRows';
 import OrganizationSheet from '../components/OrganizationSheet';
 import RolePill from '../components/RolePill';

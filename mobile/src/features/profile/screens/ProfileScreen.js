@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { profileApi, useProfileQuery } from '../../../api/profileApi';
 import { Notice, QueryView, Screen } from '../../../components';
-import FollowingSection from '../../alerts/components/FollowingSection';
+import { FollowingSection } from '../../alerts';
 import AccountRows from '../components/AccountRows';
 import IdentityCard from '../components/IdentityCard';
 import OrganizationRows from '../components/OrganizationRows';

@@ -1,11 +1,17 @@
 import { useSelector } from 'react-redux';
 
-import { Button, Notice, Row, RowGroup, Screen, OfflineNote } from '../../../components';
+import {
+  Button,
+  Notice,
+  OfflineNote,
+  OnlineButton,
+  Row,
+  RowGroup,
+  Screen,
+} from '../../../components';
 import { selectServerUrl } from '../../../store/sessionSlice';
-import { hostOf } from '../../auth/serverAddress';
+import { hostOf, sharePersonalData } from '../../auth';
 import { useExportPersonalDataMutation } from '../accountApi';
-import OnlineButton from '../components/OnlineButton';
-import { sharePersonalData } from '../personalData';
 
 const ON_THE_SERVER = [
   {

@@ -1,6 +1,9 @@
 import { formatCount } from '@event-sales/core/money';
 
 import {
+  AmountLine,
+  Amounts,
+  attempt,
   Button,
   Card,
   EmptyState,
@@ -8,12 +11,9 @@ import {
   Screen,
   SectionHead,
   Text,
-  attempt,
-  usePolling,
 } from '../../../components';
 import { shareFile } from '../../../services/share';
-import { useOffline } from '../../../store/connectionSlice';
-import Amounts, { AmountLine } from '../components/Amounts';
+import { useOffline, usePolling } from '../../../sync';
 import { useReportCsvMutation, useReportQuery } from '../reportApi';
 
 // File systems allow 255 bytes, and a character can take four.

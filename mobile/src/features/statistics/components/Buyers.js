@@ -2,9 +2,8 @@ import { shares } from '@event-sales/core/shares';
 import { split } from '@event-sales/core/split';
 import { StyleSheet } from 'react-native';
 
-import { Card, SectionHead } from '../../../components';
+import { Card, ChannelRows, SectionHead } from '../../../components';
 import { space } from '../../../theme';
-import ChannelRows from '../../dashboard/components/ChannelRows';
 import Breakdown from './Breakdown';
 
 const DEVICES = [

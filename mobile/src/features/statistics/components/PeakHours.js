@@ -1,8 +1,7 @@
 import { formatTickets } from '@event-sales/core/money';
 import { useState } from 'react';
 
-import { Card, Pill, SectionHead } from '../../../components';
-import BarChart from './BarChart';
+import { BarChart, Card, Pill, SectionHead } from '../../../components';
 
 const TITLE = 'Tickets by hour';
 

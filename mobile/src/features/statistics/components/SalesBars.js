@@ -2,8 +2,7 @@ import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { periodLabel } from '@event-sales/core/periods';
 import { useMemo, useState } from 'react';
 
-import { Card, SectionHead } from '../../../components';
-import BarChart from './BarChart';
+import { BarChart, Card, SectionHead } from '../../../components';
 
 const SalesBars = ({ statistics }) => {
   const { period } = statistics;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { EmptyState, QueryView, Screen, Segment, usePolling } from '../../../components';
+import { EmptyState, EventPicker, QueryView, Screen, Segment } from '../../../components';
+import { usePolling } from '../../../sync';
 import Buyers from '../components/Buyers';
 import Comparison from '../components/Comparison';
-import EventPicker from '../components/EventPicker';
 import PeakHours from '../components/PeakHours';
 import SalesBars from '../components/SalesBars';
 import { useStatisticsQuery } from '../statisticsApi';

@@ -1,7 +1,7 @@
 import { formatCount } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 import { attempt, Button, confirm, EmptyState, PagedList, Row } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { roleOf } from '../members';
 import { useRevokeInvitationMutation, useTeamInvitationsInfiniteQuery } from '../teamApi';
 

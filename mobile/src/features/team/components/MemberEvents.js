@@ -12,9 +12,8 @@ import {
   PagedList,
   Pill,
   Row,
-  usePolling,
 } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline, usePolling } from '../../../sync';
 import { nameOf } from '../members';
 import {
   useAssignMemberMutation,

@@ -1,7 +1,8 @@
 import { limits } from '@event-sales/core/limits';
 import { useEffect, useState } from 'react';
 import { itemsOf } from '../../../api/paging';
-import { EmptyState, Input, PagedList, Text, usePolling } from '../../../components';
+import { EmptyState, Input, PagedList, Text } from '../../../components';
+import { usePolling } from '../../../sync';
 import { useTeamMembersInfiniteQuery } from '../teamApi';
 import MemberCard from './MemberCard';
 

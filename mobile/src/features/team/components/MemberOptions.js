@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { attempt, confirm, OFFLINE_REASON, OptionsMenu } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { nameOf, ROLE_OPTIONS } from '../members';
 import { useChangeMemberMutation } from '../teamApi';
 import QuotaSheet from './QuotaSheet';

@@ -1,6 +1,5 @@
 import { EmptyState, PagedList } from '../../../components';
-import TicketRow from '../../tickets/components/TicketRow';
-import VoidButton from '../../tickets/components/VoidButton';
+import { TicketRow, VoidButton } from '../../tickets';
 import { useTeamMemberTicketsInfiniteQuery } from '../teamApi';
 
 const MemberTickets = ({ member, header, onRefresh }) => {

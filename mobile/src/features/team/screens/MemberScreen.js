@@ -1,6 +1,7 @@
 import { formatCount } from '@event-sales/core/money';
 import { useState } from 'react';
-import { Card, QueryView, Screen, Segment, Text, usePolling } from '../../../components';
+import { Card, QueryView, Screen, Segment, Text } from '../../../components';
+import { usePolling } from '../../../sync';
 import Figures from '../components/Figures';
 import { MemberIdentity } from '../components/MemberCard';
 import MemberEvents from '../components/MemberEvents';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { IconButton, PickerSheet, Screen, Segment, SelectBox } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import InvitationList from '../components/InvitationList';
 import MemberList from '../components/MemberList';
 import { roleOf, useManagedMemberships } from '../members';

@@ -1,5 +1,5 @@
 import { attempt, Button, confirm } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { useOffline } from '../../../sync';
 import { useVoidTicketMutation } from '../ticketsApi';
 
 const VoidButton = ({ ticket: { id, code, holderName } }) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FormScreen, IconButton, Notice, QueryView } from '../../../components';
-import { withLiveDashboard } from '../../live/withLiveDashboard';
-import { useTicketTypes } from '../../prices/pricesApi';
+import { withLiveDashboard } from '../../../sync';
+import { useTicketTypes } from '../../prices';
 import NewTickets from '../components/NewTickets';
 import OrderForm from '../components/OrderForm';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { EmptyState, IconButton, PagedList, Screen } from '../../../components';
+import { withLiveDashboard } from '../../../sync';
 import { inline } from '../../../theme';
-import { withLiveDashboard } from '../../live/withLiveDashboard';
 import TicketRow from '../components/TicketRow';
 import VoidButton from '../components/VoidButton';
 import { copyCodes, shareCodes } from '../sharing';

@@ -1,21 +1,10 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectStale } from '../../store/connectionSlice';
+import { selectOffline, selectStale } from '../store/connectionSlice';
 import { feed } from './feed';
-import { CHANNEL, DASHBOARD } from './liveApi';
-import { useKeptLive } from './useKeptLive';
 
-/** The query of an event's dashboard, kept current. With no `eventId` it is skipped. */
-export const useLiveDashboard = (eventId) => {
-  const query = DASHBOARD.endpoint.useQuery(eventId, { skip: !eventId });
-  return useKeptLive(DASHBOARD, eventId, [eventId], query);
-};
-
-export const useLiveChannel = (eventId, channel) => {
-  const arg = useMemo(() => ({ eventId, channel }), [eventId, channel]);
-  return useKeptLive(CHANNEL, arg, [eventId], CHANNEL.endpoint.useQuery(arg));
-};
+export const useOffline = () => useSelector(selectOffline);
 
 const selectStatus = (state) => {
   if (selectStale(state)) return 'down';

@@ -1,8 +1,9 @@
 import { api } from '../api/api';
+import { serverAnswered } from '../api/reachability';
 import { watchForeground } from '../services/foreground';
 import { watchNetwork } from '../services/network';
-import { networkChanged, selectOffline, serverAnswered } from './connectionSlice';
-import { reportSignOut } from './sessionActions';
+import { networkChanged, selectOffline } from '../store/connectionSlice';
+import { reportSignOut } from '../store/sessionActions';
 
 const PROBE_EVERY_MS = 2000;
 

@@ -1,8 +1,8 @@
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components';
-import { colors, inline, space } from '../../../theme';
+import { colors, inline, space } from '../theme';
+import Text from './Text';
 
 export const AmountLine = ({ label, value, total }) => (
   <View

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { Text } from '../../../components';
-import { typeScale } from '../../../theme';
+import { typeScale } from '../theme';
+import Text from './Text';
 
 // A bold digit's width and a separator's, as shares of the font size.
 const DIGIT = 0.62;

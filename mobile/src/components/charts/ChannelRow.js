@@ -1,9 +1,11 @@
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../components';
-import { channelLooks, inline, size, space } from '../../../theme';
-import { describe } from '../measures';
+import { channelLooks, inline, size, space } from '../../theme';
+import { describe } from '../../utils/measures';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
 
 /** `stacked` puts the amount under the count, where one line cannot hold both. */
 const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {

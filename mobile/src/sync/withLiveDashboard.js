@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useLiveDashboard } from './hooks';
+import { useLiveDashboard } from './liveDashboard';
 import { usePaced } from './usePaced';
 
 /** Gives the screen of one event its live dashboard, as the prop `eventQuery`. */

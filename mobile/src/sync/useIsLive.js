@@ -2,7 +2,7 @@ import { MINUTE } from '@event-sales/core/time';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { stillCurrent } from '../../store/queryCache';
+import { stillCurrent } from '../store/queryCache';
 
 /**
  * Whether a query followed since `followedAt` has been read on this connection, and so holds every

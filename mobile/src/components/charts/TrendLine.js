@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AreaChart } from 'react-native-svg-charts';
 
-import { Text } from '../../../components';
-import { colors, tint } from '../../../theme';
+import { colors, tint } from '../../theme';
+import Text from '../Text';
 
 const HEIGHT = 156;
 const INSET = { top: 20, bottom: 6, left: 6, right: 6 };

@@ -2,8 +2,8 @@ import { formatDateTime } from '@event-sales/core/time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 
-import { itemsOf } from '../../api/paging';
-import { useEventChoicesInfiniteQuery } from './statisticsApi';
+import { useEventChoicesInfiniteQuery } from '../api/eventChoices';
+import { itemsOf } from '../api/paging';
 
 // Each further page would otherwise format every earlier event again.
 const optionOf = weakMapMemoize((event) => ({

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-svg-charts';
 
-import { Text } from '../../../components';
-import { centered, channelLooks, colors } from '../../../theme';
-import { formatMeasure } from '../measures';
-import FittedText from './FittedText';
+import { centered, channelLooks, colors } from '../../theme';
+import { formatMeasure } from '../../utils/measures';
+import FittedText from '../FittedText';
+import Text from '../Text';
 
 const DIAMETER = 148;
 const RING = 18;

@@ -1,7 +1,7 @@
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useWindowDimensions } from 'react-native';
 
-import { RowGroup } from '../../../components';
+import RowGroup from '../RowGroup';
 import ChannelRow from './ChannelRow';
 
 const CHARACTER_WIDTH = 8;

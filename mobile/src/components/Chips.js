@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '../../../components';
-import { centered, radius, size, space, tint } from '../../../theme';
+import { centered, radius, size, space, tint } from '../theme';
+import Text from './Text';
+import Touchable from './Touchable';
 
 /** A lighter choice than a Segment, laid out by `style`. */
 const Chips = ({ label, options, value, onChange, style }) => (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { PickerSheet, SelectBox } from '../../../components';
-import { useEventOptions } from '../useEventOptions';
+import SelectBox from './forms/SelectBox';
+import PickerSheet from './overlays/PickerSheet';
+import { useEventOptions } from './useEventOptions';
 
 const EventPicker = ({ eventId, name, onChange }) => {
   const [open, setOpen] = useState(false);

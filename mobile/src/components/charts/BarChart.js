@@ -1,8 +1,9 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart as SvgBars } from 'react-native-svg-charts';
 
-import { IconButton, Text } from '../../../components';
-import { colors, inline, space, tint } from '../../../theme';
+import { colors, inline, space, tint } from '../../theme';
+import IconButton from '../IconButton';
+import Text from '../Text';
 
 const MOST_SHOWN = 31;
 const FEWEST_SLOTS = 7;

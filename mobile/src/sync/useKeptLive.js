@@ -2,8 +2,8 @@ import { catchUp } from '@event-sales/core/sequence';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
-import { api } from '../../api/api';
-import { isWorthRetrying, RETRY_AFTER_MS } from '../../api/errors';
+import { api } from '../api/api';
+import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
 import { feed } from './feed';
 import { useIsLive } from './useIsLive';
 

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useOffline } from '../../../store/connectionSlice';
-import { getTokens } from '../../../store/sessionActions';
-import { selectServerUrl } from '../../../store/sessionSlice';
+import { getTokens } from '../store/sessionActions';
+import { selectServerUrl } from '../store/sessionSlice';
+import { useOffline } from '../sync';
 
 /** A stored image. Its path never shows another picture, so a phone keeps it for offline use. */
 const EventImage = ({ path, label = '', style }) => {

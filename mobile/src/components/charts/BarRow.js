@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar, Text } from '../../../components';
-import { inline, space } from '../../../theme';
+import { inline, space } from '../../theme';
+import ProgressBar from '../ProgressBar';
+import Text from '../Text';
 
 /** A name, a note and a figure over a bar, which takes the remaining props. */
 const BarRow = ({ name, note, figure, label, ...bar }) => (

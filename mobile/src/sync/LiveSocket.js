@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useForeground } from '../../services/foreground';
-import { liveDownChanged, synced } from '../../store/connectionSlice';
-import { getTokens } from '../../store/sessionActions';
-import { selectServerUrl } from '../../store/sessionSlice';
+import { api } from '../api/api';
+import { synced } from '../api/reachability';
+import { useForeground } from '../services/foreground';
+import { liveDownChanged } from '../store/connectionSlice';
+import { getTokens } from '../store/sessionActions';
+import { selectServerUrl } from '../store/sessionSlice';
 import { feed } from './feed';
-import { liveApi } from './liveApi';
 import { connectedChanged } from './liveSlice';
 import { openLiveSocket } from './socket';
 
@@ -14,7 +15,7 @@ const SYNCED_EVERY_MS = 1000;
 
 const connect = (dispatch, serverUrl) => {
   let syncedAt = 0;
-  const reloadAccess = () => dispatch(liveApi.util.invalidateTags(['Profile', 'Events', 'Event']));
+  const reloadAccess = () => dispatch(api.util.invalidateTags(['Profile', 'Events', 'Event']));
   const setConnected = (connected, down) => {
     dispatch(connectedChanged(connected ? Date.now() : null));
     dispatch(liveDownChanged(down));

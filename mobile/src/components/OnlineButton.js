@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
-import { attempt, Button, confirm } from '../../../components';
-import { useOffline } from '../../../store/connectionSlice';
+import { confirm } from '../services/overlays';
+import { useOffline } from '../sync';
+import { attempt } from './attempt';
+import Button from './Button';
 
 /** Asks `question`, if there is one, then awaits `run` and toasts `done` or the failure. */
 const OnlineButton = ({ question, run, done, ...button }) => {
