@@ -60,7 +60,7 @@ create policy member_all on app.scheduled_price_changes for all to event_sales_m
     or event_id in (select app.assigned_event_ids('promoter')));
 grant select on app.scheduled_price_changes to event_sales_member;
 grant insert (organization_id, event_id, ticket_type_id, new_price_cents, effective_at),
-  update (status)
+  update (status, effective_at)
 on app.scheduled_price_changes to event_sales_member;
 
 -- A function, so that a seller gets today's price without reading the schedule.

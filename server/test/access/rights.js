@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY } from '#core/time';
 import { fromNow, PASSWORD, uniqueEmail } from '../support/world.js';
 
@@ -85,6 +86,7 @@ export const rights = {
   'post /events': [MANAGERS, newEvent],
   'get /events/{id}': [TEAM],
   'patch /events/{id}': [MANAGERS, () => ({ venue: 'Sala Norte' })],
+  'delete /events/{id}': [MANAGERS],
   'put /events/{id}/images': [MANAGERS, () => ({ images: [] })],
   'get /events/{id}/images/{imageId}': [TEAM],
   'get /events/{id}/summary': [[...TEAM, 'widget']],
@@ -96,8 +98,10 @@ export const rights = {
   'get /events/{id}/report.csv': [ORGANIZER],
 
   'get /events/{id}/ticket-types': [TEAM],
-  'post /events/{id}/ticket-types': [MANAGERS, () => ({ name: 'VIP', priceCents: 1 })],
+  'post /events/{id}/ticket-types': [MANAGERS, () => ({ name: randomUUID(), priceCents: 1 })],
   'patch /ticket-types/{id}': [MANAGERS, () => ({ priceCents: 1500 })],
+  'delete /ticket-types/{id}': [MANAGERS],
+  'put /events/{id}/ticket-type-order': [MANAGERS, ({ ids }) => ({ ids: [ids['ticket-types']] })],
   'get /ticket-types/{id}/price-changes': [MANAGERS],
   'post /ticket-types/{id}/price-changes': [
     MANAGERS,

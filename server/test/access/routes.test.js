@@ -18,6 +18,8 @@ test('every route has an entry', async () => {
 
 // The fixture's organizers are each the last of their organization.
 const NEEDS_A_SUCCESSOR = ['post /profile/delete', 'post /organizations/{id}/leave'];
+// Its event is on sale and has sold, which only those who may delete are told.
+const KEPT = { 'delete /events/{id}': 'wrong_status', 'delete /ticket-types/{id}': 'has_sales' };
 
 let readOnlyFixture;
 for (const [route, [allowed]] of Object.entries(rights)) {
@@ -40,6 +42,8 @@ for (const [route, [allowed]] of Object.entries(rights)) {
       const { status, body } = await call(name, turn === 0 ? first : await newFixture());
       if (NEEDS_A_SUCCESSOR.includes(route) && ['organizer', 'stranger'].includes(name)) {
         assert.equal(body.code, 'last_organizer');
+      } else if (route in KEPT) {
+        assert.equal(body.code, KEPT[route]);
       } else {
         assert.ok([200, 201, 204].includes(status), `${name} got ${status} ${body?.code}`);
       }

@@ -6,6 +6,7 @@ import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
 import { copyImages } from '../images/queries.js';
 import { eventColumns, eventFields, findEvent, lockManagedEvent, updateRow } from './event.js';
+import { moveScheduledPrices } from './zone-change.js';
 
 const PAGE_SIZE = 50;
 const DUE_CHANGES_EVERY_MS = 1000;
@@ -62,13 +63,9 @@ async function createEvent(query, id, { body: event }) {
       ...[event.capacity, event.shopUrl, duplicatedFrom],
     ],
   );
-  await query(
-    `insert into app.ticket_types (organization_id, event_id, name, price_cents, capacity, active, sort)
-     select organization_id, $1, name, price_cents, capacity, active, sort
-     from app.priced_ticket_types where event_id = $2`,
-    [id, duplicatedFrom],
-  );
-  if (duplicatedFrom) await copyImages(query, duplicatedFrom, { id, organizationId });
+  if (!duplicatedFrom) return;
+  await query('select app.copy_ticket_types($1, $2)', [duplicatedFrom, id]);
+  await copyImages(query, duplicatedFrom, { id, organizationId });
 }
 
 export default async function eventRoutes(app) {
@@ -115,7 +112,9 @@ export default async function eventRoutes(app) {
     handler: (request) =>
       request.asMember(async ({ query }) => {
         const event = await lockManagedEvent(query, request.params.id);
-        await updateRow(query, 'app.events', event.id, changesTo(event, request.body));
+        const changes = changesTo(event, request.body);
+        await moveScheduledPrices(query, event, changes);
+        await updateRow(query, 'app.events', event.id, changes);
         return findEvent(query, event.id);
       }),
   });
