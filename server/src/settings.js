@@ -4,6 +4,7 @@ import { homedir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envSchema from 'env-schema';
+import { checkedDatabaseUrl, checkedUrl } from './service-urls.js';
 
 const packageRoot = fileURLToPath(new URL('../..', import.meta.url));
 // An upgrade replaces an installed package's folder, so data must never live inside it.
@@ -37,6 +38,7 @@ const properties = {
   SMTP_URL: text('a URL such as smtps://user:password@mail.example.com', {
     pattern: '^smtps?://\\S+$',
   }),
+  SMTP_TIMEOUT_SECONDS: whole(1, 600, 60),
   MAIL_FROM: text('a sender such as "Event Sales <sales@example.com>"', { pattern: '^.+@.+$' }),
   OPERATOR_TOKEN: text('at least 32 characters, with no spaces', { pattern: '^[!-~]{32,}$' }),
   TRUST_PROXY: text('the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8', {
@@ -97,9 +99,10 @@ export function loadSettings(env, { createToken = true } = {}) {
     port: values.PORT,
     host: values.HOST,
     dataDir,
-    databaseUrl: values.DATABASE_URL,
+    databaseUrl: values.DATABASE_URL && checkedDatabaseUrl(values.DATABASE_URL),
     publicUrl: publicUrl?.origin,
-    smtpUrl: values.SMTP_URL,
+    smtpUrl: values.SMTP_URL && checkedUrl('SMTP_URL', values.SMTP_URL),
+    smtpTimeoutSeconds: values.SMTP_TIMEOUT_SECONDS,
     mailFrom: values.MAIL_FROM ?? `Event Sales <no-reply@${publicUrl?.hostname ?? 'localhost'}>`,
     operatorToken: values.OPERATOR_TOKEN ?? storedOperatorToken(dataDir, createToken),
     trustProxy: values.TRUST_PROXY ?? false,

@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
+import pg from 'pg';
 import { loadSettings } from '../../src/settings.js';
 
 let DATA_DIR;
@@ -64,4 +65,35 @@ test('a given operator token is not stored, and an emptied file is no token', ()
   assert.equal(existsSync(tokenFile()), false);
   writeFileSync(tokenFile(), '\n');
   assert.throws(load, /at least 32 characters/);
+});
+
+test('a password that breaks its URL is named as the cause, without echoing it', () => {
+  for (const [name, scheme] of Object.entries({ DATABASE_URL: 'postgres', SMTP_URL: 'smtps' })) {
+    for (const password of ['hunter#2', '12#hunter', '12/hunter', 'hunter?2', '12?hunter']) {
+      assert.throws(
+        () => load({ [name]: `${scheme}://sales:${password}@localhost/sales` }),
+        ({ message }) => message.includes(name) && /%23/.test(message) && !/hunter/.test(message),
+      );
+    }
+  }
+  for (const DATABASE_URL of [
+    'postgres://sales:hunter%232@localhost/sales',
+    'postgres://sales@example.com:hunter@2@localhost/sales',
+    'postgres://sales@/sales?host=/var/run/postgresql',
+    'postgres://localhost/sales?user=sales@example.com',
+  ]) {
+    assert.equal(load({ DATABASE_URL }).databaseUrl, DATABASE_URL);
+  }
+});
+
+test('sslrootcert is a file that can be read, or `system`', () => {
+  const withQuery = (query) => load({ DATABASE_URL: `postgres://localhost/sales?${query}` });
+  assert.throws(
+    () => withQuery(`sslrootcert=${DATA_DIR}/missing.pem`),
+    /DATABASE_URL names the file .+missing\.pem, which cannot be read/,
+  );
+  for (const query of ['sslrootcert=system', 'sslrootcert=system&sslmode=verify-full']) {
+    const client = new pg.Client({ connectionString: withQuery(query).databaseUrl });
+    assert.deepEqual(client.ssl, {});
+  }
 });
