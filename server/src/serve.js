@@ -1,6 +1,7 @@
 import { startDatabase } from './database/index.js';
 
 const DRAIN_MS = 10_000;
+const STOP_MS = 20_000;
 
 // Requests in flight get their answers; one that outlasts the deadline is cut off.
 async function drain(app) {
@@ -47,9 +48,18 @@ export async function startServer(settings) {
   return { app, database, address: app.listeningOrigin, close };
 }
 
+// Every acknowledged write is on disk already, so a stop that hangs can be cut short.
+function abandon() {
+  console.error('The database did not close in time. Stopping without it.');
+  process.exit(1);
+}
+
 /** Runs `close` on SIGTERM or Ctrl-C, once: npm passes on a signal that the terminal also sent. */
 export function closeOnSignal(close) {
   let closing;
-  const stop = () => (closing ??= close().then(() => process.exit(0)));
+  function stop() {
+    setTimeout(abandon, STOP_MS);
+    closing ??= close().then(() => process.exit(0));
+  }
   process.on('SIGINT', stop).on('SIGTERM', stop);
 }

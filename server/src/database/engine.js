@@ -1,8 +1,8 @@
 import { startEmbedded } from './embedded/index.js';
 
-/** Where the data lives, as `{config, close}` with a configuration for `pg.Pool`. */
-export async function openEngine({ databaseUrl, dataDir }) {
-  if (!databaseUrl) return startEmbedded(dataDir);
+/** Where the data lives, as `{config, outage?, close}` with a configuration for `pg.Pool`. */
+export async function openEngine({ databaseUrl, dataDir }, listeners) {
+  if (!databaseUrl) return startEmbedded(dataDir, listeners);
   return {
     config: {
       connectionString: databaseUrl,

@@ -1,11 +1,16 @@
 import pg from 'pg';
+import { requireNoUnfinishedRestore } from './backup/unfinished.js';
 import { onCopy } from './embedded/copy.js';
+import { requireRoom } from './embedded/folder.js';
 import { scheduleUpkeep } from './embedded/upkeep.js';
 import { openEngine } from './engine.js';
 import { DatabaseUnavailable } from './errors.js';
+import { createHealth } from './health.js';
 import { CHANNEL, keepListening } from './listener.js';
 import { migrate } from './migrate.js';
 import { createPool } from './pool.js';
+import { requireFitDatabase } from './requirements.js';
+import { createWatchdog } from './watchdog.js';
 
 export { isUnavailable } from './errors.js';
 
@@ -43,30 +48,43 @@ function createSubscribers(log) {
   };
 }
 
-function connectToServer(config, subscribers, log) {
-  const pool = createPool(config, (client) => client.query(AS_GATEWAY));
-  return { pool, start: () => keepListening(config, { ...subscribers, log }) };
+function connectToServer({ config }, subscribers, { onFault, log }) {
+  const { enrol, watch, outage, stop: stopWatching } = createWatchdog(config);
+  const setUp = (client) => enrol(client).then(() => client.query(AS_GATEWAY));
+  return {
+    pool: createPool(config, { setUp, watch, outage, onFault }),
+    async start() {
+      const stopListening = await keepListening(config, { ...subscribers, log });
+      return () => Promise.all([stopListening(), stopWatching()]);
+    },
+  };
 }
 
 // The embedded database has one connection, which therefore does the listening too.
-function connectToEmbedded(config, { onPayload }, log) {
-  const pool = createPool(config, (client) => {
+function connectToEmbedded({ config, outage }, { onPayload }, { onFault, log }) {
+  function setUp(client) {
     client.on('notification', ({ payload }) => onPayload(payload));
     return client.query(`${AS_GATEWAY}; LISTEN ${CHANNEL}`);
-  });
+  }
+  const pool = createPool(config, { setUp, outage, onFault });
   return { pool, start: () => scheduleUpkeep(pool, log) };
 }
 
-function upgrade(config) {
-  const owner = createPool(config);
-  return owner.withConnection(migrate).finally(owner.close);
+function upgrade({ config, outage }) {
+  const pool = createPool(config, { outage });
+  async function checkAndMigrate(owner) {
+    await requireFitDatabase(owner);
+    await requireNoUnfinishedRestore(owner);
+    await migrate(owner);
+  }
+  return pool.withConnection(checkAndMigrate).finally(pool.close);
 }
 
-async function open({ databaseUrl, dataDir, log }, subscribers) {
-  const engine = await openEngine({ databaseUrl, dataDir });
+async function open({ databaseUrl, dataDir, log }, subscribers, { onFault }) {
+  const engine = await openEngine({ databaseUrl, dataDir }, subscribers);
   const connect = databaseUrl ? connectToServer : connectToEmbedded;
-  const { pool, start } = connect(engine.config, subscribers, log);
-  const stop = await upgrade(engine.config)
+  const { pool, start } = connect(engine, subscribers, { onFault, log });
+  const stop = await upgrade(engine)
     .then(start)
     .catch(async (error) => {
       await engine.close();
@@ -90,15 +108,15 @@ async function open({ databaseUrl, dataDir, log }, subscribers) {
  */
 export function startDatabase({ databaseUrl, dataDir, log }) {
   const subscribers = createSubscribers(log);
+  const health = createHealth(log);
   let pool, close, closing;
-  const opened = open({ databaseUrl, dataDir, log }, subscribers).then((parts) => {
+  const opened = open({ databaseUrl, dataDir, log }, subscribers, health).then((parts) => {
     ({ pool, close } = parts);
   });
 
   return {
     opened,
     query: (statement, values) => pool.withConnection(({ query }) => query(statement, values)),
-    transaction: (work) => pool.inTransaction('BEGIN', work),
     asMember: (sessionId, work, { snapshot } = {}) =>
       pool.inTransaction(
         `${snapshot ? SNAPSHOT : 'BEGIN'}; SET LOCAL ROLE event_sales_member;
@@ -113,6 +131,12 @@ export function startDatabase({ databaseUrl, dataDir, log }) {
     },
     listen: subscribers.listen,
     assertListening: subscribers.assertListening,
+    /** Throws DatabaseUnavailable unless a sale could be stored and announced now. */
+    async checkHealth() {
+      if (!databaseUrl) await requireRoom(dataDir);
+      await health.check(pool);
+      subscribers.assertListening();
+    },
     close: () => (closing ??= close?.()),
   };
 }

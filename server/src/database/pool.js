@@ -11,52 +11,71 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8_ARRAY, (text) => parseTextArray(text).map((n) => n && Number(n)));
 
-// Classes 08 and 57P: the server is ending this connection.
-const endsConnection = (error) => /^(08|57P)/.test(error.code);
+// Faults of the machine, not of the statement: the connection (08, 57P), disk or memory (53, 58),
+// or a database gone read-only. The connection is dropped, since a new one may fare better.
+const MACHINE_FAULT = /^(08|53|57P|58)/;
+const WRITE_REFUSED = '25006';
 
 /**
  * A pool whose connections each run `setUp(client)` first. `withConnection(work)` lends one as
- * `{query}` and turns its loss into DatabaseUnavailable.
+ * `{query}` and turns the machine's faults into DatabaseUnavailable, which `onFault` also hears.
+ * While `outage()` gives an error, work is refused at once. `watch(client, answer)` sees each query.
  */
-export function createPool(config, setUp) {
-  const lost = new WeakSet();
+export function createPool(config, { setUp, outage, watch, onFault } = {}) {
+  const lostTo = new WeakMap();
+  const markLost = (client, error) => lostTo.has(client) || lostTo.set(client, error);
   const pool = new pg.Pool({
     ...config,
     types,
     onConnect: async (client) => {
-      client.on('error', () => lost.add(client));
-      await client.query("SET TimeZone = 'UTC'; SET DateStyle = ISO; SET jit = off");
-      await setUp?.(client);
+      client.on('error', (error) => markLost(client, error));
+      const ready = client
+        .query("SET TimeZone = 'UTC'; SET DateStyle = ISO; SET jit = off")
+        .then(() => setUp?.(client));
+      watch?.(client, ready);
+      await ready;
     },
   });
   // The pool has already dropped the idle connection that failed; the next query opens another.
-  pool.on('error', (_error, client) => lost.add(client));
+  pool.on('error', () => {});
 
-  async function withConnection(work) {
+  function unavailable(cause) {
+    const error = new DatabaseUnavailable(outage?.() ?? cause);
+    onFault?.(error);
+    return error;
+  }
+
+  async function withConnection(work, { readOnly } = {}) {
+    if (outage?.()) throw unavailable();
     const client = await pool.connect().catch((error) => {
-      throw new DatabaseUnavailable(error);
+      throw unavailable(error);
     });
     let lent = true;
     const query = async (statement, values) => {
       if (!lent) throw new Error('This transaction has ended. Await every query inside it.');
+      if (lostTo.has(client)) throw unavailable(lostTo.get(client));
       try {
-        return await client.query(statement, values);
+        const answer = client.query(statement, values);
+        watch?.(client, answer);
+        return await answer;
       } catch (error) {
-        if (endsConnection(error)) lost.add(client);
-        throw lost.has(client) ? new DatabaseUnavailable(error) : error;
+        if (MACHINE_FAULT.test(error.code) || (error.code === WRITE_REFUSED && !readOnly)) {
+          markLost(client, error);
+        }
+        throw lostTo.has(client) ? unavailable(lostTo.get(client)) : error;
       }
     };
     try {
       return await work({ query });
     } finally {
       lent = false;
-      client.release(lost.has(client));
+      client.release(lostTo.has(client));
     }
   }
 
   /** Runs `work` between the `begin` statements and a commit, or rolls back if it throws. */
-  const inTransaction = (begin, work) =>
-    withConnection(async (connection) => {
+  function inTransaction(begin, work) {
+    async function transact(connection) {
       try {
         await connection.query(begin);
         const result = await work(connection);
@@ -67,7 +86,9 @@ export function createPool(config, setUp) {
         await connection.query('ROLLBACK');
         throw error;
       }
-    });
+    }
+    return withConnection(transact, { readOnly: begin.includes('READ ONLY') });
+  }
 
   return { withConnection, inTransaction, close: () => pool.end() };
 }

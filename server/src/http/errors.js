@@ -28,14 +28,17 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 // Values that PostgreSQL cannot read, such as a doctored cursor's.
 const UNREADABLE_VALUE = /^22(P02|P05|003|007|008|009|021|023)$/;
 const FRAMEWORK_CODES = { 404: 'not_found', 413: 'too_large' };
+const OUTAGES = {
+  full: "The server's disk is full. Tell whoever runs it, then try again",
+  readOnly: "The server's database is read-only for now. Try again soon",
+  unreachable: 'The server cannot reach its database. Try again soon',
+};
 
 const sizeOf = (bytes) => (bytes < 1024 ** 2 ? `${bytes / 1024} KB` : `${bytes / 1024 ** 2} MB`);
 
 function refusalFor(error, request) {
   if (error instanceof ApiError) return error;
-  if (isUnavailable(error)) {
-    return new ApiError(503, 'unavailable', 'The server cannot reach its database. Try again soon');
-  }
+  if (isUnavailable(error)) return new ApiError(503, 'unavailable', OUTAGES[error.fault]);
   if (/^ES\d{3}$/.test(error.code)) {
     const fields = error.column ? { [error.column]: error.message } : undefined;
     return new ApiError(Number(error.code.slice(2)), error.hint, error.message, fields);

@@ -9,9 +9,13 @@ function describeError(error) {
   return { type: error.name, code: error.code, stack: error.stack };
 }
 
+// The log may be on the disk that has just filled up, which must not end the server.
+process.stdout.on('error', () => {});
+
 /** Logs name routes and faults, never a header, a body, a query string or a caller's address. */
 export const loggerOptions = ({ logLevel }) => ({
   level: logLevel,
+  stream: process.stdout,
   serializers: {
     err: describeError,
     req: (request) => ({ method: request.method, route: request.routeOptions?.url }),

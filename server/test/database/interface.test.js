@@ -62,7 +62,7 @@ test('a snapshot is repeatable and cannot write', async () => {
 
 test('simultaneous transactions keep or lose only their own writes', async () => {
   const write = (n) =>
-    database.transaction(async ({ query }) => {
+    database.asOwner(async ({ query }) => {
       await query({ name: 'note', text: 'INSERT INTO public.notes VALUES ($1)', values: [n] });
       if (n % 2) throw new Error('odd');
     });
@@ -72,7 +72,7 @@ test('simultaneous transactions keep or lose only their own writes', async () =>
 
 test('a transaction that swallowed a failure does not pass for committed', async () => {
   await assert.rejects(
-    database.transaction(({ query }) => query('SELECT 1 / 0').catch(() => 'ignored')),
+    database.asOwner(({ query }) => query('SELECT 1 / 0').catch(() => 'ignored')),
     /undid this transaction/,
   );
 });
@@ -88,7 +88,7 @@ test('subscribers hear what is committed, whatever other subscribers do', async 
   database.listen({ onMessage: () => assert.fail('unsubscribed') })();
   const heard = new Promise((onMessage) => database.listen({ onMessage }));
 
-  const undone = database.transaction(async (connection) => {
+  const undone = database.asOwner(async (connection) => {
     await notify(connection, 1);
     throw new Error('undone');
   });

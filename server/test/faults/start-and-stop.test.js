@@ -6,16 +6,9 @@ import { DAY } from '#core/time';
 import { freePort } from '../support/cluster.js';
 import { scratchDeployment } from '../support/deployment.js';
 import { openDashboard } from '../support/open-dashboard.js';
-import { runCommand } from '../support/process.js';
 import { until } from '../support/until.js';
 import { createOrganization, fromNow } from '../support/world.js';
-
-async function assertStartRefused(env, reason) {
-  const { code, stderr } = await runCommand(['serve'], env);
-  assert.equal(code, 1);
-  assert.match(stderr, reason);
-  assert.doesNotMatch(stderr, /^\s+at /m);
-}
+import { assertStartRefused } from './support.js';
 
 test('a second start on the same folder is refused, and the first carries on', async (t) => {
   const deployment = await scratchDeployment(t, { serverUrl: null });

@@ -1,6 +1,6 @@
 import { appliedMigrations } from '../migrate.js';
 import { FORMAT } from './file.js';
-import { listTables, SCHEMAS } from './tables.js';
+import { listTables } from './tables.js';
 
 const BATCH_BYTES = 1024 * 1024;
 
@@ -8,17 +8,11 @@ async function describe(connection) {
   const tables = await listTables(connection);
   const counts = tables.map(({ name }) => `(SELECT count(*) FROM ${name})`);
   const total = await connection.query(`SELECT ${counts.join(' + ')} AS count`);
-  const sequences = await connection.query(
-    `SELECT format('%I.%I', schemaname, sequencename) AS name, last_value::text AS value
-     FROM pg_sequences WHERE schemaname = ANY($1) AND last_value IS NOT NULL`,
-    [SCHEMAS],
-  );
   return {
     format: FORMAT,
     createdAt: new Date(),
     migrations: await appliedMigrations(connection),
     columns: Object.fromEntries(tables.map(({ name, columns }) => [name, columns])),
-    sequences: sequences.rows,
     rowCount: total.rows[0].count,
   };
 }

@@ -3,8 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { openEngine } from '../engine.js';
 import { migrate, migrationNames } from '../migrate.js';
 import { createPool } from '../pool.js';
+import { requireFitDatabase } from '../requirements.js';
 import { readBackup } from './file.js';
 import { listTables, SCHEMAS } from './tables.js';
+import { isUnfinished, markFinished, markUnfinished } from './unfinished.js';
 
 function requireKnownSchema({ migrations }) {
   if (isDeepStrictEqual(migrations, migrationNames().slice(0, migrations.length))) return;
@@ -20,7 +22,7 @@ async function requireNoServer({ query }) {
 }
 
 // A database that was only ever started counts as empty: `private` then holds a first-run link.
-async function clearEmptyDatabase(connection) {
+async function requireEmpty(connection) {
   const { query } = connection;
   const { rows } = await query(`SELECT to_regclass('migrations.applied') IS NOT NULL AS ours`);
   const [{ ours }] = rows;
@@ -33,7 +35,13 @@ async function clearEmptyDatabase(connection) {
       );
     }
   }
-  if (ours) await query(`DROP SCHEMA IF EXISTS migrations, ${SCHEMAS.join(', ')} CASCADE`);
+}
+
+// What an unfinished restore left was never served, so it can go.
+async function clear(connection) {
+  if (!(await isUnfinished(connection))) await requireEmpty(connection);
+  await connection.query(`DROP SCHEMA IF EXISTS migrations, ${SCHEMAS.join(', ')} CASCADE`);
+  await markUnfinished(connection);
 }
 
 // Rows arrive as they were, in any order. So triggers must not act on them again, and foreign
@@ -75,9 +83,6 @@ async function load(connection, file, header, onProgress) {
   await withoutTriggersOrKeys(connection, tables, () =>
     readBackup(createReadStream(file), { onBatch, onProgress }),
   );
-  for (const { name, value } of header.sequences) {
-    await connection.query('SELECT setval($1, $2)', [name, value]);
-  }
 }
 
 /**
@@ -90,13 +95,19 @@ export async function restoreBackup(file, settings, { onChecking, onLoading } = 
     onProgress: onChecking,
   });
   const engine = await openEngine(settings);
-  const pool = createPool(engine.config);
+  // One connection does it all, and holds the lock that makes two restores take turns.
+  const pool = createPool({ ...engine.config, max: 1 }, { outage: engine.outage });
   try {
-    await pool.withConnection(requireNoServer);
-    await pool.inTransaction('BEGIN', clearEmptyDatabase);
+    await pool.withConnection(async (owner) => {
+      await owner.query(`SELECT pg_advisory_lock(hashtextextended('restore', 0))`);
+      await requireNoServer(owner);
+      await requireFitDatabase(owner);
+    });
+    await pool.inTransaction('BEGIN', clear);
     await pool.withConnection((owner) => migrate(owner, { count: header.migrations.length }));
     await pool.inTransaction('BEGIN', (owner) => load(owner, file, header, onLoading));
     await pool.withConnection(migrate);
+    await pool.inTransaction('BEGIN', markFinished);
   } finally {
     await pool.close();
     await engine.close();

@@ -1,3 +1,5 @@
+import { isUnavailable } from '../errors.js';
+
 const EVERY_MS = 2000;
 const CHECKPOINT_AFTER_BYTES = 64 * 1024 * 1024;
 
@@ -34,7 +36,7 @@ export function scheduleUpkeep(pool, log) {
   let running;
   const timer = setInterval(() => {
     running ??= tidy()
-      .catch((err) => log?.error({ err }, 'Database upkeep failed'))
+      .catch((err) => isUnavailable(err) || log?.error({ err }, 'Database upkeep failed'))
       .finally(() => (running = undefined));
   }, EVERY_MS).unref();
 

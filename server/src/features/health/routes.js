@@ -6,13 +6,12 @@ export default async function healthRoutes(app) {
     {
       config: { access: 'public' },
       schema: {
-        summary: '200 once the server is ready, 503 while it cannot reach or hear its database',
+        summary: '200 while the server can store and announce a sale; otherwise 503 and the cause',
         response: { 200: object({ status: string }) },
       },
     },
     async () => {
-      app.database.assertListening();
-      await app.database.query('select 1');
+      await app.database.checkHealth();
       return { status: 'ok' };
     },
   );

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import net from 'node:net';
 import { after, before, test } from 'node:test';
 import { isUnavailable, openDatabase } from '../../../src/database/index.js';
 import { keepListening } from '../../../src/database/listener.js';
 import { runSql, scratchDatabase } from '../../support/database.js';
+import { relayTo } from '../../support/relay.js';
 import { until } from '../../support/until.js';
 
 let scratch, database, databaseUrl;
@@ -28,9 +27,9 @@ test('a connection dropped while idle is replaced, in the weak role', async () =
 });
 
 test('a connection dropped between or during statements makes them unavailable', async () => {
-  const between = database.transaction(async (connection) => drop(await pidOf(connection)));
+  const between = database.asOwner(async (connection) => drop(await pidOf(connection)));
   await assert.rejects(between, isUnavailable);
-  const during = database.transaction(async (connection) => {
+  const during = database.asOwner(async (connection) => {
     const pid = await pidOf(connection);
     await Promise.all([connection.query('SELECT pg_sleep(60)'), drop(pid)]);
   });
@@ -38,29 +37,11 @@ test('a connection dropped between or during statements makes them unavailable',
   assert.ok(await pidOf(database));
 });
 
-// Passes bytes on until `goSilent`, which swallows them with both ends left open.
-async function relayTo(t, { hostname, port }) {
-  const sockets = [];
-  const relay = net.createServer((near) => {
-    const far = net.connect(port || 5432, hostname);
-    sockets.push(near, far);
-    near.pipe(far).pipe(near);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => {
-    for (const socket of sockets) socket.destroy();
-    relay.close();
-  });
-  return { port: relay.address().port, goSilent: () => sockets.forEach((s) => s.unpipe()) };
-}
-
 test('a listener whose connection dies without a word comes back and says so', async (t) => {
-  const url = new URL(databaseUrl);
-  const relay = await relayTo(t, new URL(databaseUrl));
-  url.host = `127.0.0.1:${relay.port}`;
+  const relay = await relayTo(t, databaseUrl);
   const heard = [];
   const stop = await keepListening(
-    { connectionString: url.href },
+    { connectionString: relay.url },
     {
       onPayload: (payload) => heard.push(payload),
       onLost: () => heard.push('lost'),
