@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { WASM_FLAGS } from './wasm.js';
 
 const BIN = fileURLToPath(new URL('../../bin/event-sales.js', import.meta.url));
 
@@ -9,7 +10,7 @@ const BIN = fileURLToPath(new URL('../../bin/event-sales.js', import.meta.url));
  * `output()` is all it has printed; `ended` resolves to `{code, signal, stdout, stderr}`.
  */
 export function spawnCommand(args, env, { bin = BIN } = {}) {
-  const child = spawn(process.execPath, [bin, ...args], {
+  const child = spawn(process.execPath, [...WASM_FLAGS, bin, ...args], {
     env: { PORT: '0', LOG_LEVEL: 'warn', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -17,7 +17,7 @@ export const serverAt = (url, operatorToken) => ({
  * `database`, `env`, `sql(text, values)` (rows, read as the owner) and `close()`.
  */
 export async function startTestServer(extraEnv) {
-  const scratch = await scratchDatabase();
+  const scratch = await scratchDatabase({ migrated: true });
   const env = { PORT: '0', LOG_LEVEL: 'error', ...scratch.env, ...extraEnv };
   const settings = loadSettings(env);
   const { app, database, address, close } = await startServer(settings);
