@@ -30,6 +30,9 @@ const projectFor = (platform) => ({
 /** Every test runs once as each phone, on the native code paths. */
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  collectCoverageFrom: ['src/**/*.js', '!**/*.web.js'],
+  coverageDirectory: '../coverage/app',
+  coverageReporters: ['text-summary', 'html'],
   testTimeout: 120_000,
   // The query cache keeps a one-minute timer for each reply that a test loaded.
   forceExit: true,

@@ -3,6 +3,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
 
+// The real server's replies and messages come when they come, so no act() can wrap them.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export const type = async (label, text) => {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
