@@ -164,15 +164,19 @@ export function barsOf(event, { range, now }) {
   };
 }
 
-/** The price changes and the start that fall on the chart, each with the `index` of its step. */
+/** The price changes and the start that fall on the chart, each with its `place` in steps. */
 export function marksOn({ points }, event) {
   const marks = [
     ...(event.timeline?.priceChanges ?? []).map((change) => ({ kind: 'price', ...change })),
     { kind: 'start', at: event.startsAt },
   ];
-  const indexOf = (time) => points.findIndex(({ at, end }) => at <= time && time < end);
   return marks
-    .map((mark) => ({ ...mark, index: indexOf(timeOf(mark)) }))
-    .filter(({ index }) => index >= 0)
-    .sort((a, b) => timeOf(a) - timeOf(b));
+    .flatMap((mark) => {
+      const time = timeOf(mark);
+      const index = points.findIndex(({ at, end }) => at <= time && time < end);
+      if (index < 0) return [];
+      const { at, end } = points[index];
+      return { ...mark, place: index + (time - at) / (end - at) };
+    })
+    .sort((a, b) => a.place - b.place);
 }

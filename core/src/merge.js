@@ -78,17 +78,6 @@ export function mergeSales(sales, changes) {
   return [...merged.values()].sort(newestFirst);
 }
 
-/** A page of `GET /events/:id/sales`. New sales are only counted, so that no row moves. */
-export function mergeSalesPage(page, allChanges) {
-  const changes = allChanges.filter(({ channel }) => !page.channel || channel === page.channel);
-  const reversals = changes.filter(({ type }) => type !== 'sale');
-  return {
-    ...page,
-    items: reversals.length > 0 ? mergeSales(page.items, reversals) : page.items,
-    newSales: (page.newSales ?? 0) + changes.length - reversals.length,
-  };
-}
-
 /** A row of `GET /events`, or `GET /events/:id`. */
 export function mergeEvent(event, changes) {
   const merged = plus(event, totalEffect(changes));
@@ -132,6 +121,7 @@ export function mergeChannel(detail, allChanges) {
       credited.map((change) => ({
         id: change.sellerId,
         name: change.sellerName,
+        active: true,
         ...effectOf(change),
       })),
       idOf,

@@ -37,6 +37,7 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
       'price-changes': (await organizer.ok.post(`/ticket-types/${typeId}/price-changes`, change))
         .id,
       tickets: (await event.generate(seller)).tickets[0].id,
+      saleId: await firstOf(seller, `/events/${event.id}/sales`),
       code: sale.tickets[0].code,
       statements: await firstOf(organizer, `/organizations/${id}/statements`),
       invitations: await firstOf(organizer, `/organizations/${id}/invitations`),

@@ -2,7 +2,7 @@
 import { isoText } from './parts.js';
 
 export const SUMS = `coalesce(sum(sold), 0) as sold, coalesce(sum(revenue_cents), 0) as "revenueCents"`;
-const MEMBER_NAME = `coalesce(display_name, 'Former member')`;
+export const MEMBER_NAME = `coalesce(display_name, 'Former member')`;
 
 // As text, the channels filter rows. Otherwise an index might be searched once for each.
 const IN_CHANNELS = 'channel::text = any($3::text[])';
@@ -27,26 +27,38 @@ export const bucketsWhere = (condition) => `
 
 export const DAYS = bucketsWhere(`grain = 'day'`);
 
-/** Each channel's minutes or days within the last so many hours. */
-export const recent = (grain, hours) => `
+/** The same for each channel by itself. */
+export const channelBucketsWhere = (condition) => `
   select ${isoText('starts_at')} as at, channel, sold, revenue_cents as "revenueCents"
-  from app.sales_buckets
-  where event_id = $1 and audience = $2 and grain = '${grain}'
-    and starts_at > now() - interval '${hours} hours'
+  from app.sales_buckets where event_id = $1 and audience = $2 and ${condition}
   order by starts_at, channel`;
+
+/** Each channel's minutes or days within the last so many hours. */
+export const recent = (grain, hours) =>
+  channelBucketsWhere(`grain = '${grain}' and starts_at > now() - interval '${hours} hours'`);
+
+export const TARGETS = 'select measure, amount from app.event_targets where event_id = $1';
+
+export const MILESTONES = `
+  select kind, value, ticket_type_id as "ticketTypeId", ${isoText('reached_at')} as "reachedAt"
+  from app.milestones where event_id = $1 order by reached_at, kind, value`;
+
+/** A row of the list of sales, from the sale `s`. */
+export const SALE_COLUMNS = `
+  s.id, s.channel, s.quantity, s.amount_cents as "amountCents",
+  s.original_quantity - s.quantity as "reversedQuantity", ${isoText('s.created_at')} as "createdAt",
+  (select name from app.ticket_types where id = s.ticket_type_id) as "ticketTypeName",
+  (select ${MEMBER_NAME} from app.members where id = s.seller_membership_id) as "sellerName"`;
 
 /** The newest `limit` sales, before the one with that time and id if there is one. */
 export const newestSales = (limit, [createdAt, id] = ['null', 'null']) => `
-  select s.id, s.channel, s.quantity, s.amount_cents as "amountCents",
-    s.original_quantity - s.quantity as "reversedQuantity", ${isoText('s.created_at')} as "createdAt",
-    (select name from app.ticket_types where id = s.ticket_type_id) as "ticketTypeName",
-    (select ${MEMBER_NAME} from app.members where id = s.seller_membership_id) as "sellerName"
+  select ${SALE_COLUMNS}
   from app.newest_sales($1, $2, $3, ${createdAt}, ${id}, ${limit + 1}) s
   where s.id is distinct from ${id} order by s.created_at desc, s.id desc limit ${limit}`;
 
 /** Everyone in organization $4 who sold in the channels, and the event's active sellers. */
 export const SELLERS = `
-  select m.id, ${MEMBER_NAME} as name, sums.sold, sums."revenueCents"
+  select m.id, ${MEMBER_NAME} as name, m.active, sums.sold, sums."revenueCents"
   from app.members m, lateral (
     select ${SUMS}, count(*) > 0 as has_sold from app.sales_totals
     where event_id = $1 and audience = m.id and ${IN_CHANNELS}

@@ -4,7 +4,16 @@ import { rankSellers } from '#core/split';
 import { localDate } from '#core/time';
 import { pageOf, readCursor } from '../../http/paging.js';
 import { readerOf } from './parts.js';
-import { CHANNEL_TOTALS, DAYS, newestSales, recent, SELLERS, TICKET_TYPES } from './queries.js';
+import {
+  CHANNEL_TOTALS,
+  DAYS,
+  MILESTONES,
+  newestSales,
+  recent,
+  SELLERS,
+  TARGETS,
+  TICKET_TYPES,
+} from './queries.js';
 import { readTrend } from './trend.js';
 
 const SALES_A_PAGE = 50;
@@ -16,13 +25,15 @@ const readDashboardParts = readerOf('figures-dashboard', {
   totals: CHANNEL_TOTALS,
   ticketTypes: TICKET_TYPES,
   latestSales: newestSales(LATEST_SALES),
+  milestones: MILESTONES,
+  targets: TARGETS,
 });
 const readChannelParts = readerOf('figures-channel', { days: DAYS, ticketTypes: TICKET_TYPES });
 const readSellers = readerOf('figures-sellers', { sellers: SELLERS });
 const readSales = readerOf('figures-sales', { sales: newestSales(SALES_A_PAGE + 1, ['$4', '$5']) });
 
 export async function readDashboard(query, scope) {
-  const { days, lastDays, totals, ...lists } = await readDashboardParts(query, scope);
+  const { days, lastDays, totals, targets, ...lists } = await readDashboardParts(query, scope);
   const dateOf = (instant) => localDate(instant, scope.timezone);
   const today = dateOf(scope.updatedAt);
   return {
@@ -30,6 +41,7 @@ export async function readDashboard(query, scope) {
     ...lists,
     ...(await readTrend(query, scope, { days })),
     channels: byChannel(totals),
+    target: targets[0] ?? null,
     days: lastDays
       .map((day) => ({ ...day, date: dateOf(Date.parse(day.at)) }))
       .filter(({ date }) => date >= today),

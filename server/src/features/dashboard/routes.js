@@ -2,7 +2,17 @@ import { cursor, idParams, object, page, uuid } from '../../http/schemas.js';
 import { eventFields, findEvent } from '../events/event.js';
 import { withScope } from './parts.js';
 import { listSales, readChannel, readDashboard } from './replies.js';
-import { channel, channelDetail, dashboardFields, sale, summary } from './schemas.js';
+import { readSale } from './sale-detail.js';
+import {
+  channel,
+  channelDetail,
+  dashboardFields,
+  sale,
+  saleDetail,
+  summary,
+  timeline,
+} from './schemas.js';
+import { readTimeline } from './timeline.js';
 
 export default async function dashboardRoutes(app) {
   app.get(
@@ -50,5 +60,30 @@ export default async function dashboardRoutes(app) {
       },
     },
     (request) => withScope(request, (query, scope) => listSales(query, scope, request.query)),
+  );
+
+  app.get(
+    '/events/:id/sales/:saleId',
+    {
+      schema: {
+        summary: 'One sale, with its tickets, refunds and voids',
+        params: object({ id: uuid, saleId: uuid }),
+        response: { 200: saleDetail },
+      },
+    },
+    (request) =>
+      withScope(request, (query, scope) => readSale(query, scope, request.params.saleId)),
+  );
+
+  app.get(
+    '/events/:id/timeline',
+    {
+      schema: {
+        summary: "Each channel's days and hours, and the changes of price, up to its seq",
+        params: idParams,
+        response: { 200: timeline },
+      },
+    },
+    (request) => withScope(request, readTimeline),
   );
 }

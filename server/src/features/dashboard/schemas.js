@@ -1,4 +1,5 @@
 import { CHANNELS } from '#core/channels';
+import { TARGET_MEASURES } from '#core/target';
 import { STEPS } from '#core/trend';
 import {
   boolean,
@@ -29,7 +30,7 @@ export const heading = {
 
 export const summary = object({ ...heading, ...figures, capacity: integer });
 
-export const sale = object({
+const saleFields = {
   id: uuid,
   channel,
   ticketTypeName: string,
@@ -38,26 +39,87 @@ export const sale = object({
   amountCents: integer,
   reversedQuantity: integer,
   createdAt: instant,
+};
+export const sale = object(saleFields);
+
+export const saleDetail = object({
+  ...heading,
+  ...saleFields,
+  originalAmountCents: integer,
+  reference: described(nullable(string), "The shop's"),
+  tickets: listOf(
+    object({
+      status: string,
+      code: described(nullable(string), 'Only of a ticket made in the app'),
+      holderName: nullable(string),
+    }),
+  ),
+  reversals: listOf(
+    object({
+      kind: string,
+      quantity: integer,
+      amountCents: integer,
+      at: instant,
+      byName: nullable(string),
+    }),
+  ),
+});
+
+export const step = { type: 'string', enum: Object.keys(STEPS) };
+export const runningTotals = described(
+  listOf(object({ at: instant, ...figures })),
+  'For each step with sales: when it starts, and the totals at its end',
+);
+export const channelBuckets = listOf(object({ at: instant, channel, ...figures }));
+
+export const priceChange = object({
+  at: instant,
+  ticketTypeId: uuid,
+  ticketTypeName: string,
+  priceCents: integer,
+});
+
+export const timeline = object({
+  id: uuid,
+  seq: integer,
+  timezone: string,
+  updatedAt: instant,
+  days: channelBuckets,
+  hours: described(channelBuckets, 'The week up to the latest sale'),
+  dayAgo: described(
+    object({ from: instant, until: instant, minutes: channelBuckets }),
+    'The minutes in which the last 24 hours start, now and for the next hour',
+  ),
+  priceChanges: described(listOf(priceChange), 'Past and scheduled; none for a seller'),
+});
+
+const milestone = object({
+  kind: oneOf(['share', 'type_sold_out', 'ticket_target', 'revenue_target', 'sold_out']),
+  value: described(nullable(integer), 'The percentage of a share, or the amount of a target'),
+  ticketTypeId: nullable(uuid),
+  reachedAt: instant,
 });
 
 const breakdown = {
   ticketTypes: listOf(
     object({ id: uuid, name: string, capacity: nullable(integer), active: boolean, ...figures }),
   ),
-  cumulativeStep: { type: 'string', enum: Object.keys(STEPS) },
-  cumulative: described(
-    listOf(object({ at: instant, ...figures })),
-    'For each step with sales: when it starts, and the totals at its end',
-  ),
+  cumulativeStep: step,
+  cumulative: runningTotals,
 };
 
 export const dashboardFields = {
   ...heading,
   ...breakdown,
   channels,
-  minutes: described(listOf(object({ at: instant, channel, ...figures })), 'The last hour'),
+  minutes: described(channelBuckets, 'The last hour'),
   days: described(listOf(object({ date: string, channel, ...figures })), 'Today'),
   latestSales: listOf(sale),
+  milestones: described(listOf(milestone), 'None for a seller'),
+  target: described(
+    nullable(object({ measure: { type: 'string', enum: TARGET_MEASURES }, amount: integer })),
+    'Null for a seller',
+  ),
 };
 
 export const channelDetail = object({
@@ -67,5 +129,5 @@ export const channelDetail = object({
   ...heading,
   ...figures,
   ...breakdown,
-  sellers: listOf(object({ id: uuid, name: string, ...figures })),
+  sellers: listOf(object({ id: uuid, name: string, active: boolean, ...figures })),
 });

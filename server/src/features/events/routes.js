@@ -2,13 +2,11 @@ import { limits } from '#core/limits';
 import { createOnce, repeatHeaders } from '../../http/create-once.js';
 import { changesTo, editOf } from '../../http/edits.js';
 import { oneRow } from '../../http/errors.js';
-import { pageOf, readCursor } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
 import { copyImages } from '../images/queries.js';
-import { eventColumns, eventFields, findEvent, lockManagedEvent, updateRow } from './event.js';
+import { eventFields, findEvent, lockManagedEvent, updateRow } from './event.js';
 import { moveScheduledPrices } from './zone-change.js';
 
-const PAGE_SIZE = 50;
 const DUE_CHANGES_EVERY_MS = 1000;
 
 const essentials = {
@@ -24,24 +22,6 @@ const details = {
   shopUrl: is.nullable({ ...is.string, format: 'uri', maxLength: limits.urlLength }),
 };
 const wholeEvent = is.object({ ...eventFields, description: is.string });
-
-async function listEvents(request) {
-  const { when = null, cursor } = request.query;
-  const [direction, beyond] = when === 'past' ? ['desc', '<'] : ['asc', '>'];
-  const order = `order by starts_at ${direction}, id ${direction}`;
-  // The page is picked first, so that only its events are joined to their figures.
-  const { rows } = await request.sql(
-    `select ${eventColumns} from app.my_events where id = any(array(
-       select id from app.events
-       where organization_id = any(array(select app.organization_ids('seller')))
-         and ($1::text is null or ($1 = 'upcoming') = (ends_at > now()))
-         and ($2::timestamptz is null or (starts_at, id) ${beyond} ($2, $3::uuid))
-       ${order} limit ${PAGE_SIZE + 1}))
-     ${order}`,
-    [when, ...readCursor(cursor, 2)],
-  );
-  return pageOf(rows, PAGE_SIZE, ({ startsAt, id }) => [startsAt, id]);
-}
 
 async function createEvent(query, id, { body: event }) {
   const { organizationId, duplicatedFrom } = event;
@@ -70,15 +50,6 @@ async function createEvent(query, id, { body: event }) {
 
 export default async function eventRoutes(app) {
   app.repeat(DUE_CHANGES_EVERY_MS, () => app.database.query('select private.apply_due_changes()'));
-
-  app.get('/events', {
-    schema: {
-      summary: 'The events I can see, by start: soonest first, or latest first for past ones',
-      querystring: is.object({}, { when: is.oneOf(['upcoming', 'past']), cursor: is.cursor }),
-      response: { 200: is.page(is.object(eventFields)) },
-    },
-    handler: listEvents,
-  });
 
   app.get('/events/:id', {
     schema: { summary: 'One event', params: is.idParams, response: { 200: wholeEvent } },
