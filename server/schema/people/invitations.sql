@@ -8,10 +8,23 @@ create table private.invitations (
   sender_id uuid,
   created_at timestamptz(3) not null default now(),
   expires_at timestamptz not null default now() + interval '7 days',
+  name text,
+  -- The account that had this email and has since changed it.
+  user_id uuid references private.accounts on delete set null,
+  mailed_at timestamptz,
   unique (organization_id, id),
   foreign key (organization_id, sender_id) references app.memberships (organization_id, id)
 );
+create index on private.invitations (organization_id);
 alter table private.invitations enable row level security;
+
+-- Only a hash of the first link is kept, so whoever needs it again is given a further one.
+create table private.invitation_links (
+  token_hash bytea primary key,
+  invitation_id uuid not null references private.invitations on delete cascade
+);
+create index on private.invitation_links (invitation_id);
+alter table private.invitation_links enable row level security;
 
 create table private.invited_assignments (
   organization_id uuid not null,
@@ -27,129 +40,46 @@ alter table private.invited_assignments enable row level security;
 
 -- An invitation holds only while its sender could still send it.
 create view private.valid_invitations as
-select i.*, sender.role as sender_role
+select i.*, sender.role as sender_role,
+  coalesce((select email from private.accounts where id = i.user_id), i.email) as account_email
 from private.invitations i left join app.memberships sender on sender.id = i.sender_id
 where i.expires_at > now() and (i.sender_id is null or sender.active and (
   sender.role = 'organizer' or sender.role = 'promoter' and i.role = 'seller' and not exists (
     select event_id from private.invited_assignments where invitation_id = i.id
     except select event_id from app.event_assignments where membership_id = sender.id)));
 
+-- Those to whom an invitation can only add events. Someone who left starts afresh.
+create view private.present_members as
+select m.*, a.email from app.memberships m join private.accounts a on a.id = m.user_id
+where m.left_at is null;
+
+-- For each event, the latest quota that someone's unused invitations give.
+create view private.invited_quotas as
+select distinct on (1, 2, 3) i.organization_id, i.account_email, a.event_id, a.quota
+from private.valid_invitations i join private.invited_assignments a on a.invitation_id = i.id
+where a.quota is not null order by 1, 2, 3, i.created_at desc;
+
 -- Organizers see every invitation of their organization, and promoters those that they sent.
 create view app.pending_invitations with (security_barrier) as
-select i.id, i.organization_id, i.email, i.role, i.created_at, i.expires_at, (
-    select coalesce(json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', a.quota)
+select i.id, i.organization_id, i.email, i.name, coalesce(m.role, i.role) as role, i.created_at,
+  i.expires_at, (i.sender_id = any(array(select app.own_membership_ids()))) is true as is_own, (
+    select coalesce(json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', case
+        when coalesce(m.role, i.role) <> 'seller' then null
+        when held.event_id is null then offered.quota else held.quota end)
       order by e.starts_at), '[]')
-    from private.invited_assignments a join app.events e on e.id = a.event_id
+    from private.invited_assignments a
+    join app.events e on e.id = a.event_id
+    left join private.invited_quotas offered on offered.event_id = e.id
+      and (offered.organization_id, offered.account_email) = (i.organization_id, i.account_email)
+    left join app.event_assignments held on held.event_id = e.id and held.membership_id = m.id
     where a.invitation_id = i.id
   ) as assignments
 from private.valid_invitations i
+left join private.present_members m
+  on m.organization_id = i.organization_id and m.email = i.account_email
 where i.organization_id = any(array(select app.organization_ids('organizer')))
   or i.sender_id = any(array(select app.own_membership_ids()));
 grant select on app.pending_invitations to event_sales_member;
-
-create function app.invite(
-  organization uuid, address text, invited_role app.role, assignments jsonb, hash bytea)
-returns uuid language plpgsql security definer set search_path = '' as $$
-declare
-  sender app.memberships := app.require_role(organization,
-    case invited_role when 'seller' then 'promoter' else 'organizer' end::app.role);
-  created uuid;
-begin
-  perform private.require_managed_event(sender, a."eventId")
-  from jsonb_to_recordset(assignments) a ("eventId" uuid);
-
-  insert into private.invitations (token_hash, organization_id, email, role, sender_id)
-  values (hash, organization, address, invited_role, sender.id) returning id into created;
-  insert into private.invited_assignments
-  select organization, created, a.*
-  from jsonb_to_recordset(assignments) a ("eventId" uuid, quota int);
-  return created;
-exception when unique_violation then
-  perform app.refuse(400, 'invalid_input', 'Choose each event only once', 'assignments');
-end $$;
-grant execute on function app.invite to event_sales_member;
-
-create function app.revoke_invitation(invitation uuid) returns void
-language plpgsql security definer set search_path = '' as $$
-begin
-  delete from private.invitations
-  where id = (select id from app.pending_invitations where id = invitation);
-  if not found then
-    perform app.refuse(404, 'not_found', 'Invitation not found');
-  end if;
-end $$;
-grant execute on function app.revoke_invitation to event_sales_member;
-
-create function private.lock_invitation(hash bytea) returns private.valid_invitations
-language plpgsql as $$
-declare
-  invitation private.valid_invitations;
-begin
-  perform from private.invitations where token_hash = hash for update;
-  select * into invitation from private.valid_invitations where token_hash = hash;
-  if not found then
-    perform app.refuse(401, 'invalid_link',
-      'This invitation has expired or is no longer valid. Ask for a new one.');
-  end if;
-  return invitation;
-end $$;
-
-create function private.preview_invitation(hash bytea)
-returns table (organization_name text, role app.role, email text, has_account boolean)
-language sql security definer set search_path = '' as $$
-  select o.name, i.role, i.email, exists (select from private.accounts a where a.email = i.email)
-  from private.lock_invitation(hash) i join app.organizations o on o.id = i.organization_id
-$$;
-grant execute on function private.preview_invitation to event_sales_gateway;
-
--- A member keeps their role and their events. Only someone who left starts afresh.
-create function private.join_organization(person uuid, invitation private.valid_invitations)
-returns void language plpgsql as $$
-declare
-  member app.memberships;
-begin
-  insert into app.memberships as m (user_id, organization_id, role)
-  values (person, invitation.organization_id, invitation.role)
-  on conflict (user_id, organization_id)
-  do update set role = excluded.role, active = true, left_at = null where m.left_at is not null;
-
-  select * into member from app.memberships
-  where user_id = person and organization_id = invitation.organization_id;
-  if not member.active then
-    perform app.refuse(403, 'deactivated',
-      'Your access to this organization is deactivated. Ask an organizer to reactivate it.');
-  elsif invitation.sender_role = 'promoter' and member.role = 'promoter' then
-    perform app.refuse(403, 'forbidden',
-      'You are a promoter here, so only an organizer can add you to an event.');
-  end if;
-
-  insert into app.event_assignments
-  select organization_id, event_id, member.id, quota
-  from private.invited_assignments where invitation_id = invitation.id
-  on conflict do nothing;
-end $$;
-
--- The hash is the new account's, or the one that the server tested for an existing account.
-create function private.accept_invitation(
-  hash bytea, password_hash text, person_name text, tokens private.new_tokens)
-returns void language plpgsql security definer set search_path = '' as $$
-declare
-  invitation private.valid_invitations := private.lock_invitation(hash);
-  person uuid;
-begin
-  with created as (
-    insert into private.accounts (email, password_hash) values (invitation.email, password_hash)
-    on conflict (email) do nothing returning id
-  )
-  insert into app.profiles (user_id, display_name)
-  select id, coalesce(person_name, left(split_part(invitation.email, '@', 1), 80)) from created;
-
-  person := private.lock_account(invitation.email, password_hash);
-  perform private.join_organization(person, invitation);
-  delete from private.invitations where id = invitation.id;
-  perform private.open_session(person, tokens);
-end $$;
-grant execute on function private.accept_invitation to event_sales_gateway;
 
 -- An invitation that has become void stays void, even if its sender gets their rights back.
 create function private.drop_void_invitations(sender uuid) returns void language sql as $$
@@ -161,7 +91,18 @@ create view private.invitations_to_members as
 select i.id, i.role, m.id as membership_id
 from app.memberships m
 join private.accounts a on a.id = m.user_id
-join private.invitations i on i.organization_id = m.organization_id and i.email = a.email;
+join private.invitations i
+  on i.organization_id = m.organization_id and coalesce(i.user_id = a.id, i.email = a.email);
+
+create function private.keep_invitations_with_account() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  update private.invitations set user_id = old.id where email = old.email and user_id is null;
+  return null;
+end $$;
+create trigger keep_invitations after update of email on private.accounts
+  for each row when (new.email <> old.email)
+  execute function private.keep_invitations_with_account();
 
 -- Someone who leaves starts afresh, so a spare invitation could otherwise give a lost role back.
 create function private.standing_changed() returns trigger

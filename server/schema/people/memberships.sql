@@ -20,15 +20,29 @@ create table app.memberships (
 alter table app.memberships enable row level security;
 create policy member_select on app.memberships for select to event_sales_member
   using (id = any(array(select app.own_membership_ids()))
-    or organization_id = any(array(select app.organization_ids('promoter'))));
+    or organization_id = any(array(select app.organization_ids('organizer'))));
 grant select on app.memberships to event_sales_member;
 
--- Names and addresses of the memberships that the viewer can see.
+-- The memberships that the viewer can see, with their names. A promoter reads the team only here,
+-- and gets no details of a seller who is on none of their events.
 create view app.members with (security_barrier) as
-select m.*, p.display_name, a.email
+select m.id, m.user_id, m.organization_id, m.role, m.active,
+  case when viewer.knows_them then m.generation_quota end as generation_quota,
+  case when viewer.knows_them then m.seller_code end as seller_code,
+  m.created_at, m.left_at, p.display_name,
+  case when viewer.knows_them then a.email end as email
 from app.memberships m
 left join app.profiles p using (user_id)
 left join private.accounts a on a.id = m.user_id
+cross join lateral (
+  select m.role <> 'seller' or m.user_id = (select app.viewer_id())
+    or m.organization_id = any(array(select app.organization_ids('organizer')))
+    or exists (
+      select from app.event_assignments theirs where theirs.membership_id = m.id and (
+        select true from app.event_assignments where event_id = theirs.event_id
+          and membership_id = any(array(select app.own_membership_ids())))
+    ) as knows_them
+) viewer
 where m.id = any(array(select app.own_membership_ids()))
   or m.organization_id = any(array(select app.organization_ids('promoter')));
 grant select on app.members to event_sales_member;

@@ -1,10 +1,10 @@
 import moment from 'moment-timezone';
+import { EMAIL } from '#core/people';
 import { canonicalZone } from '#core/time';
 
 const INSTANT =
   /^2\d{3}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3])(:?[0-5]\d)?)$/;
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-const EMAIL = /^[^\s\p{C}@<>(),;:"\\[\]]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 
 const lowerCaseMatching = (pattern) => (text) => pattern.exec(text.toLowerCase())?.[0];
 
@@ -30,6 +30,10 @@ export const formats = {
   email: { clean: lowerCaseMatching(EMAIL), expected: 'an email address' },
   uri: { clean: webAddress, expected: 'a web address, such as https://example.com/tickets' },
   'time-zone': { clean: canonicalZone, expected: 'a time zone, such as Europe/Madrid' },
+  date: {
+    clean: (text) => instant(`${text}T00:00Z`) && text,
+    expected: 'a date from the year 2000 on, such as 2027-01-16',
+  },
   'date-time': {
     clean: instant,
     expected:

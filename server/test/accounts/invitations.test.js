@@ -40,7 +40,15 @@ test('an invitation can be previewed, and works once even when opened twice at o
   assert.equal(sent.invitationLink, `${server.url}/app/invitation#token=${sent.invitationToken}`);
   assert.deepEqual(
     await server.anonymous.ok.post('/auth/invitation-preview', { token: sent.invitationToken }),
-    { organizationName: 'Norte Live', role: 'seller', email, hasAccount: false },
+    {
+      organizationName: 'Norte Live',
+      role: 'seller',
+      email,
+      name: null,
+      hasAccount: false,
+      accountId: null,
+      isMember: false,
+    },
   );
   assertRefused(await tryLogin(server, email), 401);
   assertRefused(await tryAccept(server, sent, { password: 'too short' }), 400, /at least 10/);

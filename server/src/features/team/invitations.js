@@ -1,16 +1,31 @@
-import { boolean, described, object, string, uuid } from '../../http/schemas.js';
+import { boolean, described, nullable, object, string, uuid } from '../../http/schemas.js';
+import { briefly } from '../../mail/mailer.js';
 import { invitationMail } from '../../mail/messages.js';
 
 export const sentInvitation = object({
   id: uuid,
   invitationToken: described(string, 'Shown only this once'),
   invitationLink: string,
-  mailed: described(boolean, 'False if the server has no mail, or its mail server refused'),
+  mailed: described(
+    nullable(boolean),
+    'False if the server has no mail or its mail server refused, and null while that is still trying',
+  ),
 });
 
-/** Mails a stored invitation where the server can, and resolves to a `sentInvitation`. */
-export async function deliverInvitation({ mailer }, invitation) {
-  const { id, email, token, link } = invitation;
-  const mailed = await mailer.send(email, invitationMail(invitation));
+async function mail({ mailer, database }, invitation) {
+  const mailed = await mailer.send(invitation.email, invitationMail(invitation));
+  // If this note is lost, a repeat only mails once more.
+  const note = () => database.query('select private.note_invitation_mailed($1)', [invitation.id]);
+  if (mailed) await note().catch(() => {});
+  return mailed;
+}
+
+/**
+ * Mails a stored invitation where the server can, and resolves to a `sentInvitation`. `inTurn(send)`
+ * lets a caller with many to send hold some back.
+ */
+export async function deliverInvitation(app, invitation, inTurn = (send) => send()) {
+  const { id, token, link, mailedLately } = invitation;
+  const mailed = mailedLately || (await briefly(inTurn(() => mail(app, invitation))));
   return { id, invitationToken: token, invitationLink: link, mailed };
 }

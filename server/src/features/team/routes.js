@@ -6,16 +6,25 @@ import {
   idParams,
   noContent,
   object,
+  oneOf,
   page,
   text,
   uuid,
 } from '../../http/schemas.js';
 import { role } from '../auth/schemas.js';
 import { asRole } from '../organizations/queries.js';
-import { listAssignableEvents, listMemberEvents, listMembers, readMember } from './queries.js';
-import { assignableEvent, member, memberEvent, pageQuery, quota } from './schemas.js';
+import { listMembers, RANKS, readMember } from './members.js';
+import { listAssignableEvents, listMemberEvents } from './queries.js';
+import { assignableEvent, member, memberEvent, pageQuery, place, quota } from './schemas.js';
 
-const search = described(text(limits.emailLength, 0), 'Part of a name or an email');
+const date = { type: 'string', format: 'date' };
+const memberFilters = {
+  search: described(text(limits.emailLength, 0), 'Part of a name or an email'),
+  sort: described(oneOf(Object.keys(RANKS)), 'By name if unset. Figures sort from the largest'),
+  eventId: described(uuid, "Only this event's people and figures"),
+  from: described(date, "The first day to count, in each event's own time zone"),
+  to: described(date, 'The last day to count'),
+};
 const assignmentParams = object({ id: uuid, eventId: uuid });
 
 export default async function teamRoutes(app) {
@@ -25,7 +34,7 @@ export default async function teamRoutes(app) {
       schema: {
         summary: "The rest of the team, with each member's figures over the events that you manage",
         params: idParams,
-        querystring: object({}, { cursor, search }),
+        querystring: object({}, { cursor, ...memberFilters }),
         response: { 200: page(member) },
       },
     },
@@ -93,7 +102,7 @@ export default async function teamRoutes(app) {
         summary:
           'Assign a member to an event, or set their quota there. With null, their default holds',
         params: assignmentParams,
-        body: object({}, { quota }),
+        body: object({}, place),
         response: { 204: noContent },
       },
     },

@@ -21,37 +21,50 @@ export const quota = described(
   'The tickets and invitations that a seller may generate for one event',
 );
 
+/** What can be set about someone's place in an event. */
+export const place = { quota };
+
+const HIDDEN = 'Null for a promoter, unless this seller is on one of their events';
+
+export const person = {
+  id: uuid,
+  displayName: described(nullable(string), 'Null once the account is deleted'),
+  email: described(nullable(string), HIDDEN),
+  joinedAt: instant,
+};
+
+const event = {
+  name: string,
+  status: string,
+  startsAt: instant,
+  endsAt: instant,
+  timezone: string,
+};
 const figures = { sold: integer, revenueCents: integer, generated: integer };
 
 export const member = object({
-  id: uuid,
+  ...person,
   organizationId: uuid,
-  displayName: described(nullable(string), 'Null once the account is deleted'),
-  email: nullable(string),
   role,
   active: boolean,
   left: described(boolean, 'They left by their own choice, so only an invitation brings them back'),
   generationQuota: quota,
-  sellerCode: string,
+  sellerCode: described(nullable(string), HIDDEN),
   currency: string,
   currencyDigits: integer,
   ...figures,
+  balanceCents: described(integer, 'The sum of their open balances. Dates do not narrow it'),
+  openBalances: integer,
 });
 
 export const memberEvent = object({
   eventId: uuid,
-  name: string,
-  startsAt: instant,
-  timezone: string,
+  ...event,
   assigned: described(boolean, 'False for an event where only their past sales remain'),
   quota,
   quotaInForce: described(quota, "This event's quota, or else the member's own. Null is no limit"),
   ...figures,
+  balanceCents: described(nullable(integer), 'Null with no cash, commission or payment'),
 });
 
-export const assignableEvent = object({
-  id: uuid,
-  name: string,
-  startsAt: instant,
-  timezone: string,
-});
+export const assignableEvent = object({ id: uuid, ...event });

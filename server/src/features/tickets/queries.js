@@ -35,7 +35,7 @@ export async function listEventTickets(query, eventId, cursor) {
 }
 
 export async function listMemberTickets(query, id, cursor) {
-  oneRow(await query('select from app.memberships where id = $1', [id]), 'Member');
+  oneRow(await query('select from app.members where id = $1', [id]), 'Member');
   const sales = `
     select id, event_id, ticket_type_id, channel, created_at from app.sales
     where seller_membership_id = $4 and channel in ('generated', 'guest')
