@@ -11,6 +11,15 @@ create table private.links (
 create index on private.links (user_id);
 alter table private.links enable row level security;
 
+-- Only the newest change of email can be confirmed, unless it is cancelled and so has no address.
+-- The others stay behind to count against the limit.
+create view private.open_links as
+select * from private.links l
+where expires_at > now() and (kind <> 'confirm_email' or email is not null and not exists (
+  select from private.links newer
+  where newer.user_id = l.user_id and newer.kind = l.kind
+    and (newer.expires_at, newer.token_hash) > (l.expires_at, l.token_hash)));
+
 create function private.refuse_link() returns void language sql
 return app.refuse(401, 'invalid_link',
   'This link has expired or was already used. Ask for a new one.');
@@ -21,6 +30,21 @@ language sql security definer set search_path = '' as $$
 $$;
 grant execute on function private.withdraw_link to event_sales_gateway;
 
+create function private.preview_link(hash bytea, wanted private.link_kind) returns text
+language plpgsql security definer set search_path = '' as $$
+declare
+  address text;
+begin
+  select coalesce(l.email, a.email) into address
+  from private.open_links l left join private.accounts a on a.id = l.user_id
+  where l.token_hash = hash and l.kind = wanted;
+  if not found or wanted = 'first_run' and exists (select from app.organizations) then
+    perform private.refuse_link();
+  end if;
+  return address;
+end $$;
+grant execute on function private.preview_link to event_sales_gateway;
+
 -- The account is locked before its link, as in every change to it, so that none can deadlock.
 create function private.use_link(hash bytea, wanted private.link_kind) returns private.links
 language plpgsql as $$
@@ -29,8 +53,7 @@ declare
 begin
   perform from private.accounts
   where id = (select user_id from private.links where token_hash = hash) for no key update;
-  delete from private.links where token_hash = hash and kind = wanted and expires_at > now()
-  returning * into link;
+  delete from private.open_links where token_hash = hash and kind = wanted returning * into link;
   if not found then
     perform private.refuse_link();
   end if;
@@ -96,7 +119,6 @@ begin
 end $$;
 grant execute on function private.reset_password to event_sales_gateway;
 
--- Only the newest request can be confirmed. Older ones stay behind to count against the limit.
 create function private.offer_email_change(
   address text, tested_hash text, new_address text, hash bytea)
 returns void language plpgsql security definer set search_path = '' as $$
@@ -107,21 +129,24 @@ begin
     perform app.refuse(429, 'too_many_attempts',
       'Three confirmation links were sent already. Use the last one, or try again in an hour.');
   end if;
-  update private.links set email = null where user_id = person;
   insert into private.links
   values (hash, 'confirm_email', person, new_address, now() + interval '1 hour');
 end $$;
 grant execute on function private.offer_email_change to event_sales_gateway;
 
-create function private.confirm_email(hash bytea) returns text
+create function app.cancel_email_change() returns void
+language sql security definer set search_path = '' as $$
+  update private.links set email = null where user_id = (select app.viewer_id())
+$$;
+grant execute on function app.cancel_email_change to event_sales_member;
+
+create function private.confirm_email(hash bytea, out former_address text, out new_address text)
 language plpgsql security definer set search_path = '' as $$
 declare
   link private.links := private.use_link(hash, 'confirm_email');
 begin
-  if link.email is null then
-    perform private.refuse_link();
-  end if;
+  select email, link.email into former_address, new_address
+  from private.accounts where id = link.user_id;
   perform private.set_email(link.user_id, link.email);
-  return link.email;
 end $$;
 grant execute on function private.confirm_email to event_sales_gateway;

@@ -4,7 +4,11 @@ create table private.sessions (
   user_id uuid not null references private.accounts on delete cascade,
   device_name text,
   created_at timestamptz not null default now(),
-  last_used_at timestamptz not null default now()
+  last_used_at timestamptz not null default now(),
+  -- Ends the session and opens nothing, so a device can keep it after signing out offline.
+  sign_out_key uuid not null unique default gen_random_uuid(),
+  -- The account's password was chosen in this session.
+  set_password boolean not null default false
 );
 create index on private.sessions (user_id);
 alter table private.sessions enable row level security;
@@ -105,13 +109,14 @@ end $$;
 grant execute on function private.refresh_session to event_sales_gateway;
 
 -- An expired token still ends its session: signing out must never need signing in first.
-create function private.sign_out(hashes bytea[]) returns boolean
+create function private.sign_out(hashes bytea[], given_key uuid) returns boolean
 language plpgsql security definer set search_path = '' as $$
 declare
   people uuid[];
 begin
   with ended as (
     delete from private.sessions where id in (
+      select id from private.sessions where sign_out_key = given_key union
       select session_id from private.access_tokens where token_hash = any(hashes) and kind = 'member'
       union select session_id from private.refresh_tokens where token_hash = any(hashes))
     returning user_id
@@ -130,6 +135,10 @@ create view app.my_devices with (security_barrier) as
 select id, device_name, created_at, last_used_at, id = app.session_id() as current
 from private.sessions where user_id = (select app.viewer_id());
 grant select, delete on app.my_devices to event_sales_member;
+
+create view app.my_session with (security_barrier) as
+select sign_out_key, set_password from private.sessions where id = (select app.session_id());
+grant select on app.my_session to event_sales_member;
 
 create function app.issue_widget_token(hash bytea) returns void
 language sql security definer set search_path = '' as $$

@@ -15,8 +15,9 @@ grant select on app.shop_keys to event_sales_member;
 
 create table private.shop_key_secrets (
   key_hash bytea primary key,
-  shop_key_id uuid not null unique references app.shop_keys
+  shop_key_id uuid not null references app.shop_keys
 );
+create index on private.shop_key_secrets (shop_key_id);
 alter table private.shop_key_secrets enable row level security;
 
 create function private.find_shop_key(hash bytea) returns uuid
@@ -43,16 +44,20 @@ begin
   return organization;
 end $$;
 
-create function app.create_shop_key(organization uuid, key_name text, hash bytea) returns uuid
-language plpgsql security definer set search_path = '' as $$
-declare
-  created uuid;
+-- A secret cannot be shown twice, so a repeated request adds one to the same key. The first stays
+-- valid, since either reply may be the one that arrived.
+create function app.create_shop_key(organization uuid, key_id uuid, key_name text, hash bytea)
+returns void language plpgsql security definer set search_path = '' as $$
 begin
   perform app.require_role(organization, 'organizer');
-  insert into app.shop_keys (organization_id, name) values (organization, key_name)
-  returning id into created;
-  insert into private.shop_key_secrets values (hash, created);
-  return created;
+  insert into app.shop_keys (id, organization_id, name) values (key_id, organization, key_name)
+  on conflict do nothing;
+  insert into private.shop_key_secrets
+  select hash, id from app.shop_keys
+  where id = key_id and organization_id = organization and revoked_at is null;
+  if not found then
+    perform app.refuse(409, 'key_revoked', 'This key has been revoked since. Create another one.');
+  end if;
 end $$;
 grant execute on function app.create_shop_key to event_sales_member;
 

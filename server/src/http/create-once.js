@@ -4,20 +4,25 @@ import { text } from './schemas.js';
 export const repeatHeaders = { type: 'object', properties: { 'idempotency-key': text(200) } };
 
 /**
- * The handler of a route that stores one new thing with `create(query, id, request)`. The same
- * person repeating an Idempotency-Key gets the first id again, or 409 with another request.
+ * `{id, isNew}` for the thing that a request stores. The same person repeating an Idempotency-Key
+ * gets the first id again, or 409 with another request.
  */
-export const createOnce = (create) => async (request, reply) => {
+export async function claimId(query, { routeOptions, params, body, headers }) {
   const newId = randomUUID();
-  const { routeOptions, params, body, headers } = request;
-  const id = await request.asMember(async ({ query }) => {
-    const { rows } = await query('select app.claim_request_key($1, $2, $3) as id', [
-      headers['idempotency-key'],
-      { route: routeOptions.url, params, body },
-      newId,
-    ]);
-    if (rows[0].id === newId) await create(query, newId, request);
-    return rows[0].id;
+  const { rows } = await query('select app.claim_request_key($1, $2, $3) as id', [
+    headers['idempotency-key'],
+    { route: routeOptions.url, params, body },
+    newId,
+  ]);
+  return { id: rows[0].id, isNew: rows[0].id === newId };
+}
+
+/** The handler of a route that stores one new thing with `create(query, id, request)`. */
+export const createOnce = (create) => async (request, reply) => {
+  const { id, isNew } = await request.asMember(async ({ query }) => {
+    const claim = await claimId(query, request);
+    if (claim.isNew) await create(query, claim.id, request);
+    return claim;
   });
-  return reply.code(id === newId ? 201 : 200).send({ id });
+  return reply.code(isNew ? 201 : 200).send({ id });
 };

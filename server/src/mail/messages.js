@@ -25,3 +25,18 @@ export const confirmEmailMail = (link) =>
     link,
     'It works once, for an hour. If you did not ask for it, ignore this mail.',
   );
+
+export const passwordChangedMail = (appUrl) =>
+  message(
+    'Your Event Sales password has changed',
+    'The password of your account has changed, and its other devices were signed out.',
+    'If you did not change it, take the account back by choosing a new password here:',
+    `${appUrl}/app/forgot-password`,
+  );
+
+export const emailChangedMail = (newAddress) =>
+  message(
+    'Your Event Sales email has changed',
+    `Your account now signs in with ${newAddress}, and no longer with this address.`,
+    'If you did not change it, show this mail to whoever runs your Event Sales server. They can give you a link that takes the account back.',
+  );

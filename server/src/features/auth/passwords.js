@@ -5,6 +5,8 @@ import { ApiError } from '../../http/errors.js';
 // Keyboards differ in how they encode an accented letter.
 const normalized = (password) => password.normalize('NFKC');
 
+export const isSamePassword = (one, other) => normalized(one) === normalized(other);
+
 export const hashPassword = (password) => hash(normalized(password));
 
 // Tested in place of a missing account's hash, so that the answer takes just as long.

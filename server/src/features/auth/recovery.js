@@ -1,20 +1,35 @@
-import { notFound } from '../../http/errors.js';
-import { boolean, email, noContent, object, string } from '../../http/schemas.js';
+import { ApiError, notFound } from '../../http/errors.js';
+import {
+  boolean,
+  email,
+  described,
+  noContent,
+  nullable,
+  object,
+  oneOf,
+  string,
+} from '../../http/schemas.js';
 import { hashToken } from '../../http/tokens.js';
-import { resetPasswordMail } from '../../mail/messages.js';
-import { newLink } from './links.js';
+import { briefly } from '../../mail/mailer.js';
+import { emailChangedMail, passwordChangedMail, resetPasswordMail } from '../../mail/messages.js';
+import { mailLink, newLink } from './links.js';
 import { hashPassword } from './passwords.js';
 import { newPassword, open, token } from './schemas.js';
 
-/** `{token, link}`, or null if there is no such account or it has been mailed enough links. */
+/** A new link, or null if there is no such account or it has been mailed enough links. */
 async function offerReset(app, address, { byOperator }) {
-  const { tokenHash, ...offer } = newLink(app, 'reset-password');
+  const offer = newLink(app, 'reset-password');
   const { rows } = await app.database.query('select private.offer_reset($1, $2, $3) as offered', [
     address,
-    tokenHash,
+    offer.tokenHash,
     byOperator,
   ]);
   return rows[0].offered ? offer : null;
+}
+
+async function mailReset(app, address) {
+  const offer = await offerReset(app, address, { byOperator: false });
+  if (offer) await mailLink(app, address, offer, resetPasswordMail);
 }
 
 export async function recovery(app) {
@@ -43,13 +58,38 @@ export async function recovery(app) {
       },
       // After the reply, whose timing would otherwise tell which addresses have accounts.
       async onResponse({ body }, reply) {
-        if (reply.statusCode !== 204 || !mailer.enabled) return;
-        const offer = await offerReset(app, body.email, { byOperator: false });
-        if (offer) await mailer.send(body.email, resetPasswordMail(offer.link));
+        if (reply.statusCode === 204 && mailer.enabled) await mailReset(app, body.email);
       },
     },
-    (_request, reply) => reply.code(204).send(),
+    async (_request, reply) => {
+      if (mailer.enabled && (await briefly(mailer.check())) === false) {
+        throw new ApiError(
+          502,
+          'mail_failed',
+          'This server cannot send mail just now. Try again later, or ask its operator for a reset link.',
+        );
+      }
+      return reply.code(204).send();
+    },
   );
+
+  app.post('/auth/link-preview', {
+    config: open,
+    schema: {
+      summary: 'Whether a link still works and whose it is, without using it',
+      body: object({ token, kind: oneOf(['first_run', 'reset_password', 'confirm_email']) }),
+      response: {
+        200: object({ email: described(nullable(string), 'The address that it was made for') }),
+      },
+    },
+    async handler({ body }) {
+      const { rows } = await database.query('select private.preview_link($1, $2) as email', [
+        hashToken(body.token),
+        body.kind,
+      ]);
+      return rows[0];
+    },
+  });
 
   app.post(
     '/operator/reset-links',
@@ -83,6 +123,7 @@ export async function recovery(app) {
         hashToken(body.token),
         await hashPassword(body.password),
       ]);
+      mailer.send(rows[0].email, passwordChangedMail(app.publicUrl()));
       return rows[0];
     },
   );
@@ -98,10 +139,12 @@ export async function recovery(app) {
       },
     },
     async ({ body }) => {
-      const { rows } = await database.query('select private.confirm_email($1) as email', [
+      const { rows } = await database.query('select * from private.confirm_email($1)', [
         hashToken(body.token),
       ]);
-      return rows[0];
+      const [{ former_address: former, new_address: email }] = rows;
+      mailer.send(former, emailChangedMail(email));
+      return { email };
     },
   );
 }

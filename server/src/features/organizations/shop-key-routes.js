@@ -1,5 +1,7 @@
+import { claimId, repeatHeaders } from '../../http/create-once.js';
 import { wholeList } from '../../http/paging.js';
 import {
+  createdOrRepeated,
   described,
   idParams,
   instant,
@@ -23,18 +25,28 @@ export default async function shopKeyRoutes(app) {
       schema: {
         summary: 'Create a key for a web shop',
         params: idParams,
+        headers: repeatHeaders,
         body: object({ name }),
-        response: { 201: object({ id: uuid, key: described(string, 'Shown only this once') }) },
+        response: createdOrRepeated(
+          object({
+            id: uuid,
+            key: described(
+              string,
+              'Shown only this once. A repeat gives another secret for the same key',
+            ),
+          }),
+        ),
       },
     },
     async (request, reply) => {
       const { token, tokenHash } = newToken('shop_');
-      const { rows } = await request.sql('select app.create_shop_key($1, $2, $3) as id', [
-        request.params.id,
-        request.body.name,
-        tokenHash,
-      ]);
-      return reply.code(201).send({ ...rows[0], key: token });
+      const { id, isNew } = await request.asMember(async ({ query }) => {
+        const claim = await claimId(query, request);
+        const values = [request.params.id, claim.id, request.body.name, tokenHash];
+        await query('select app.create_shop_key($1, $2, $3, $4)', values);
+        return claim;
+      });
+      return reply.code(isNew ? 201 : 200).send({ id, key: token });
     },
   );
 

@@ -6,7 +6,8 @@ export async function readAccount({ query }) {
     `select a.id, a.email, a.pending_email as "pendingEmail", a.created_at as "createdAt",
        p.display_name as "displayName", p.followed_event_id as "followedEventId",
        p.notify_sales as "notifySales", p.push_token as "pushToken",
-       p.rights_version as "rightsVersion"
+       p.rights_version as "rightsVersion",
+       (select sign_out_key from app.my_session) as "signOutKey"
      from app.my_account a join app.profiles p on p.user_id = a.id`,
   );
   // The session ended after this request was let in.
@@ -18,7 +19,12 @@ export async function readProfile(db) {
   const account = await readAccount(db);
   const { rows } = await db.query(
     `select m.id, o.id as "organizationId", o.name as "organizationName", o.currency,
-       o.currency_digits as "currencyDigits", o.timezone, m.role, m.seller_code as "sellerCode"
+       o.currency_digits as "currencyDigits", o.timezone, m.role, m.seller_code as "sellerCode",
+       m.role = 'organizer' and not exists (
+         select from app.memberships other
+         where other.organization_id = o.id and other.id <> m.id
+           and other.role = 'organizer' and other.active
+       ) as "soleOrganizer"
      from app.memberships m join app.organizations o on o.id = m.organization_id
      where m.id = any(array(select app.own_membership_ids())) order by m.created_at`,
   );
@@ -48,15 +54,4 @@ export async function listDevices({ query }) {
      from app.my_devices order by current desc, last_used_at desc`,
   );
   return rows;
-}
-
-export async function readPersonalData(db) {
-  const { rows: memberships } = await db.query(
-    `select organization_name as "organizationName", role, active,
-       generation_quota as "generationQuota", seller_code as "sellerCode", created_at as "joinedAt",
-       left_at as "leftAt", currency, sales
-     from app.my_membership_history order by created_at`,
-  );
-  const account = await readAccount(db);
-  return { exportedAt: new Date(), account, memberships, devices: await listDevices(db) };
 }

@@ -1,7 +1,8 @@
 import { boolean, name, nullable, object, string, text, uuid } from '../../http/schemas.js';
 import { newToken } from '../../http/tokens.js';
-import { readPersonalData, readProfile, updateProfile } from './queries.js';
-import { personalData, profile } from './schemas.js';
+import { personalData, readPersonalData } from './personal-data.js';
+import { readProfile, updateProfile } from './queries.js';
+import { profile } from './schemas.js';
 
 const changes = object(
   {},

@@ -20,6 +20,7 @@ const membership = object({
   timezone: string,
   role,
   sellerCode: string,
+  soleOrganizer: described(boolean, 'You cannot leave until someone else is an organizer'),
 });
 
 export const profile = object({
@@ -30,6 +31,7 @@ export const profile = object({
   followedEventId: nullable(uuid),
   notifySales: boolean,
   rightsVersion: described(integer, 'Changes when you lose a role or an event'),
+  signOutKey: described(uuid, 'Ends this session at `POST /auth/logout`, and opens nothing'),
   memberships: listOf(membership),
 });
 
@@ -39,33 +41,4 @@ export const device = object({
   createdAt: instant,
   lastUsedAt: instant,
   current: boolean,
-});
-
-const pastOrPresentMembership = object({
-  organizationName: string,
-  role,
-  active: boolean,
-  generationQuota: nullable(integer),
-  sellerCode: string,
-  joinedAt: instant,
-  leftAt: nullable(instant),
-  currency: string,
-  sales: listOf(
-    object({ eventName: string, sold: integer, revenueCents: integer, generated: integer }),
-  ),
-});
-
-export const personalData = object({
-  exportedAt: instant,
-  account: object({
-    displayName: string,
-    email: string,
-    pendingEmail: nullable(string),
-    createdAt: instant,
-    followedEventId: nullable(uuid),
-    notifySales: boolean,
-    pushToken: nullable(string),
-  }),
-  memberships: listOf(pastOrPresentMembership),
-  devices: listOf(device),
 });
