@@ -1,22 +1,29 @@
 import moment from 'moment-timezone';
 import { NOTHING, plus } from './figures.js';
+import { HOUR, MINUTE } from './time.js';
 
 export const PERIODS = ['day', 'week', 'month'];
 
-const DATE = 'YYYY-MM-DD';
-const startOf = (local, period) => local.clone().startOf(period === 'week' ? 'isoWeek' : period);
+// Below, a date is a local one: "2026-10-24".
+const dateOf = (wallClock) => wallClock.toISOString().slice(0, 'YYYY-MM-DD'.length);
+
+/** The first date of the period that holds `date`. Weeks start on Monday. */
+export const periodStart = (date, period) =>
+  dateOf(moment.utc(date).startOf(period === 'week' ? 'isoWeek' : period));
+
+export const addPeriods = (date, count, period) => dateOf(moment.utc(date).add(count, period));
+
+/** When a date begins. Where midnight comes twice, that is the first time. */
+export const midnightOf = (date, zone) => moment.tz(date, zone).toDate();
 
 /**
- * `{ start, sold, revenueCents }` for each period from the first of `days` (`{ date, … }`, in order)
- * to the date `until` or the last of them, whichever is later. Weeks start on Monday.
+ * `{ start, sold, revenueCents }` for each period from the one that starts on `first` to the one that
+ * starts on `last`. `days` are `{ date, sold, revenueCents }` within them, in order.
  */
-export function barsOf(days, period, until) {
-  if (days.length === 0) return [];
-  const startOfDate = (date) => startOf(moment.utc(date), period);
-  const last = moment.max(startOfDate(until), startOfDate(days.at(-1).date));
+export function barsOf(days, period, first, last) {
   const bars = [];
-  for (const start = startOfDate(days[0].date); start <= last; start.add(1, period)) {
-    bars.push({ start: start.toISOString().slice(0, DATE.length), ...NOTHING });
+  for (const start = moment.utc(first); dateOf(start) <= last; start.add(1, period)) {
+    bars.push({ start: dateOf(start), ...NOTHING });
   }
   let index = 0;
   for (const day of days) {
@@ -26,26 +33,29 @@ export function barsOf(days, period, until) {
   return bars;
 }
 
-const rangeOf = (from, to) => ({
-  from: from.toDate(),
-  lastMidnight: startOf(to, 'day').toDate(),
-  to: to.toDate(),
-});
+const localDateOf = (local) => local.format('YYYY-MM-DD');
+const hourStart = (local) => local - ((local + local.utcOffset() * MINUTE) % HOUR);
 
-/** This period up to `now`, and the one before up to the same point on the local clock. */
+/**
+ * This period up to `now`, and a range of the same length that ends at the same point of the period
+ * before, on the local clock. Each is `{ from, lastMidnight, lastHour, to }`.
+ */
 export function comparedRanges(now, period, zone) {
   const end = moment.tz(now, zone);
-  const start = startOf(end, period);
-  const previousEnd = end.clone().subtract(1, period);
-  const previousStart = startOf(previousEnd, period);
+  const today = localDateOf(end);
+  const wholeDays = moment.utc(today).diff(moment.utc(periodStart(today, period)), 'days');
+  const rangeUntil = (to) => ({
+    from: midnightOf(addPeriods(localDateOf(to), -wholeDays, 'day'), zone),
+    lastMidnight: midnightOf(localDateOf(to), zone),
+    lastHour: new Date(hourStart(to)),
+    to: to.toDate(),
+  });
 
-  if (period === 'month' && end.date() > previousStart.daysInMonth()) {
-    const cut = startOf(start.clone().add(previousStart.daysInMonth(), 'days'), 'day');
-    return { current: rangeOf(start, cut), previous: rangeOf(previousStart, start) };
-  }
+  const wallClock = end.clone().utc(true).subtract(1, period);
+  const previousEnd = moment.tz(wallClock.toArray(), zone);
   // If the clocks skipped that point, the period had got as far as the jump.
   if (previousEnd.hour() !== end.hour()) previousEnd.startOf('hour');
-  return { current: rangeOf(start, end), previous: rangeOf(previousStart, previousEnd) };
+  return { current: rangeUntil(end), previous: rangeUntil(previousEnd) };
 }
 
 const LABELS = {

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import Fastify, { LogController } from 'fastify';
+import { loadZoneRules } from './database/zone-rules.js';
 import { guardRoutes } from './http/access.js';
 import { handleBrokenRequest } from './http/broken-requests.js';
 import { handleError, handleNotFound } from './http/errors.js';
@@ -14,6 +15,8 @@ import { serveWebApp } from './http/web-app.js';
 import { allowJobs } from './jobs.js';
 
 const BODY_BYTES = 256 * 1024;
+// A shop's barcode is a part of a path.
+const PATH_PART_LENGTH = 200;
 const REQUEST_MS = 120_000;
 
 /** The whole API, not yet listening. Every `routes.js` or `*-routes.js` under features/ is loaded. */
@@ -25,6 +28,8 @@ export async function buildApp({ settings, database }) {
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_MS,
+    routerOptions: { maxParamLength: PATH_PART_LENGTH },
+    pluginTimeout: 0,
     frameworkErrors: handleError,
     clientErrorHandler: handleBrokenRequest,
   });
@@ -34,6 +39,7 @@ export async function buildApp({ settings, database }) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
 
+  app.addHook('onReady', async () => database.opened?.then(() => database.asOwner(loadZoneRules)));
   readInput(app);
   allowJobs(app);
   takeTurns(app);

@@ -1,3 +1,9 @@
+-- A recent sale is news, and its withdrawal takes the news back. A refund or a void is not about
+-- what has just been sold.
+create function private.is_news(kind app.change_kind, channel app.channel, recent boolean)
+returns boolean language sql immutable
+return recent and (kind = 'sale' or (kind = 'void' and app.from_shop(channel)));
+
 -- Adds sales to every rollup, or takes reversals out, and tells the server processes. A reversal
 -- is passed as its sale, with the quantity, amount and month of the part reversed. The caller holds
 -- the events' locks. Plans are pinned because those made while the tables are small would scan them.
@@ -9,22 +15,28 @@ declare
   most_told constant int := 200;
   -- A notification holds 8,000 bytes: this, and one more message.
   chunk_bytes constant int := 6000;
+  most_names constant int := 500;
+  history_until constant timestamptz := now() - interval '15 minutes';
 begin
   with change as materialized (
-    select c.*, direction * c.quantity as sold, direction * c.amount_cents as revenue,
-      (select timezone from app.events e where e.id = c.event_id) as zone
-    from unnest(changes) c
+    select c.*, l.*, direction * c.quantity as sold, direction * c.amount_cents as revenue,
+      private.is_news(kind, channel, created_at >= history_until) as news
+    from unnest(changes) c,
+      lateral (select timezone from app.events e where e.id = c.event_id offset 0) e,
+      private.local_time(c.created_at, e.timezone) l
   ), seen as materialized (
     select *, app.whole_event() as audience from change
     union all select *, seller_membership_id from change where seller_membership_id is not null
   ), tallies as (
     insert into app.tallies as t
     select organization_id, event_id, audience, count(*), sum(sold), sum(revenue),
-      coalesce(sum(sold) filter (where not app.from_shop(channel)), 0)
+      coalesce(sum(sold) filter (where not app.from_shop(channel)), 0),
+      coalesce(sum(sold) filter (where news), 0), coalesce(sum(revenue) filter (where news), 0)
     from seen group by 1, 2, 3
     on conflict (event_id, audience) do update set seq = t.seq + excluded.seq,
       sold = t.sold + excluded.sold, revenue_cents = t.revenue_cents + excluded.revenue_cents,
-      generated = t.generated + excluded.generated
+      generated = t.generated + excluded.generated, news_sold = t.news_sold + excluded.news_sold,
+      news_cents = t.news_cents + excluded.news_cents
   ), totals as (
     insert into app.sales_totals as t
     select organization_id, event_id, audience, ticket_type_id, channel, sum(sold), sum(revenue)
@@ -34,18 +46,39 @@ begin
   ), buckets as (
     insert into app.sales_buckets as t
     select organization_id, event_id, audience, grain, starts_at, channel, sum(sold), sum(revenue)
-    from seen, private.buckets_of(created_at, zone) group by 1, 2, 3, 4, 5, 6
+    from seen, private.buckets_of(created_at, hour_start, day_start) group by 1, 2, 3, 4, 5, 6
     on conflict (event_id, audience, grain, starts_at, channel) do update
     set sold = t.sold + excluded.sold, revenue_cents = t.revenue_cents + excluded.revenue_cents
+  ), traits as materialized (
+    select organization_id, event_id, audience, facet::app.facet, value,
+      sum(sold) as sold, sum(revenue) as revenue
+    from seen, lateral (values
+      ('hour_of_day', hour_of_day),
+      ('device', case when app.from_shop(channel) then device::text end),
+      ('province', buyer_province),
+      ('source', case when channel = 'online' then source end)) f (facet, value)
+    where value is not null group by 1, 2, 3, 4, 5
+  ), new_names as (
+    select event_id, facet, value,
+      row_number() over (partition by event_id, facet order by sold desc, value) as place
+    from traits t
+    where audience = app.whole_event() and facet in ('province', 'source') and (
+      select true from app.sales_facets f
+      where (f.event_id, f.audience, f.facet, f.value) = (t.event_id, t.audience, t.facet, t.value)
+    ) is null
   ), facets as (
     insert into app.sales_facets as t
-    select organization_id, event_id, audience, facet, value, sum(sold)
-    from seen, lateral (values
-      ('hour_of_day', private.hour_of_day(created_at, zone)),
-      ('device', case when app.from_shop(channel) then device::text end),
-      ('province', buyer_province)) f (facet, value)
-    where value is not null group by 1, 2, 3, 4, 5
-    on conflict (event_id, audience, facet, value) do update set sold = t.sold + excluded.sold
+    select organization_id, event_id, audience, facet,
+      case when (event_id, facet, value) in (
+        select event_id, facet, value from new_names n
+        where place > most_names or place > most_names - (
+          select count(*) from app.sales_facets f
+          where (f.event_id, f.audience, f.facet) = (n.event_id, app.whole_event(), n.facet))
+      ) then '' else value end,
+      sum(sold), sum(revenue)
+    from traits group by 1, 2, 3, 4, 5
+    on conflict (event_id, audience, facet, value) do update
+    set sold = t.sold + excluded.sold, revenue_cents = t.revenue_cents + excluded.revenue_cents
   ), months as (
     insert into app.statement_months (organization_id, month)
     select distinct organization_id, booked_month from change order by 2
@@ -53,12 +86,13 @@ begin
   )
   insert into app.ledger as t
   select organization_id, event_id, ticket_type_id, booked_month,
-    coalesce(sum(amount_cents) filter (where kind = 'sale' and app.from_shop(channel)), 0),
-    coalesce(sum(fee_cents) filter (where kind = 'sale'), 0),
+    coalesce(sum(revenue) filter (where kind <> 'refund' and app.from_shop(channel)), 0),
+    coalesce(sum(direction * fee_cents) filter (where kind <> 'refund'), 0),
     coalesce(sum(amount_cents) filter (where kind = 'refund'), 0),
-    coalesce(sum(revenue) filter (where not app.from_shop(channel)), 0)
-  from change group by 1, 2, 3, 4
-  on conflict (event_id, ticket_type_id, month) do update
+    coalesce(sum(revenue) filter (where not app.from_shop(channel)), 0),
+    coalesce(carried_from, booked_month) as dated_month
+  from change group by 1, 2, 3, 4, dated_month
+  on conflict (event_id, ticket_type_id, month, dated_month) do update
   set shop_gross_cents = t.shop_gross_cents + excluded.shop_gross_cents,
     fee_cents = t.fee_cents + excluded.fee_cents,
     refund_cents = t.refund_cents + excluded.refund_cents,
@@ -82,6 +116,8 @@ begin
         'saleId', id, 'ticketTypeId', ticket_type_id,
         'ticketTypeName', (select name from app.ticket_types t where t.id = ticket_type_id),
         'channel', channel, 'quantity', quantity, 'amountCents', amount_cents,
+        'news', private.is_news(kind, channel, created_at >= history_until),
+        'withdrawn', withdrawn_at is not null,
         'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) as item
       from (
         select *, ordinality as place, count(*) over (partition by event_id) as of_event,
@@ -90,7 +126,8 @@ begin
             - 1 as later_of_seller
         from unnest(changes) with ordinality
       ) c
-      where of_event <= most_told
+      -- No message undoes a refund. The gap that this leaves in seq makes readers fetch again.
+      where of_event <= most_told and amount_cents >= 0
     ) items
   ) chunks
   group by event_id, chunk order by event_id, chunk;

@@ -8,9 +8,10 @@ create domain app.grain as text collate "C"
   check (value in ('minute', 'hour', 'day'));
 
 create domain app.facet as text collate "C"
-  check (value in ('hour_of_day', 'device', 'province'));
+  check (value in ('hour_of_day', 'device', 'province', 'source'));
 
 -- seq counts the sales and reversals that the audience may see. generated is the quota used.
+-- The news sums the sales that were worth an alert, so that a phone can tell what it missed.
 create table app.tallies (
   organization_id uuid not null,
   event_id uuid not null,
@@ -19,6 +20,8 @@ create table app.tallies (
   sold bigint not null,
   revenue_cents bigint not null,
   generated bigint not null,
+  news_sold bigint not null default 0,
+  news_cents bigint not null default 0,
   primary key (event_id, audience),
   foreign key (organization_id, event_id) references app.events (organization_id, id)
 ) with (fillfactor = 70);
@@ -76,7 +79,8 @@ create policy member_select on app.sales_buckets for select to event_sales_membe
       and event_id in (select app.assigned_event_ids('seller'))));
 grant select on app.sales_buckets to event_sales_member;
 
--- Devices and provinces count shop sales only. Each spelling of a province has its own row.
+-- Devices and provinces count shop sales only, and sources Online ones. Each spelling of a name has
+-- its own row, up to a limit for each event. Names past that share the row with the empty value.
 create table app.sales_facets (
   organization_id uuid not null,
   event_id uuid not null,
@@ -84,6 +88,7 @@ create table app.sales_facets (
   facet app.facet not null,
   value text collate "C" not null,
   sold bigint not null,
+  revenue_cents bigint not null default 0,
   primary key (event_id, audience, facet, value),
   foreign key (organization_id, event_id) references app.events (organization_id, id)
 ) with (fillfactor = 70);

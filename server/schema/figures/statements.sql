@@ -1,4 +1,5 @@
 -- Money by statement month. team_cents is what generated tickets brought in, less voids.
+-- dated_month is an earlier month for what came after that one was invoiced.
 create table app.ledger (
   organization_id uuid not null,
   event_id uuid not null,
@@ -8,7 +9,8 @@ create table app.ledger (
   fee_cents bigint not null,
   refund_cents bigint not null,
   team_cents bigint not null,
-  primary key (event_id, ticket_type_id, month),
+  dated_month date not null,
+  primary key (event_id, ticket_type_id, month, dated_month),
   foreign key (event_id, ticket_type_id, organization_id)
     references app.ticket_types (event_id, id, organization_id)
 ) with (fillfactor = 70);
@@ -53,26 +55,22 @@ grant select on app.described_statements to event_sales_member;
 create function private.books_lock(organization uuid) returns bigint language sql immutable
 return uuid_hash_extended(organization, 0);
 
-create function private.local_month(instant timestamptz, zone text) returns date
-language sql immutable
-return date_trunc('month', instant at time zone zone)::date;
-
--- An invoiced month never changes, so what is dated in it goes to the next open one.
-create function private.booking_month(organization uuid, dated timestamptz) returns date
-language plpgsql as $$
-declare
-  booked date;
+-- The months that take no more bookings. No other closes until this transaction ends.
+create function private.closed_months(organization uuid) returns date[] language plpgsql as $$
 begin
   perform pg_advisory_xact_lock_shared(private.books_lock(organization));
-  select private.local_month(dated, timezone) into booked
-  from app.organizations where id = organization;
-  while exists (
-    select from app.statement_months
-    where organization_id = organization and month = booked and status <> 'open'
-  ) loop
-    booked := booked + interval '1 month';
+  return array(
+    select month from app.statement_months where organization_id = organization and status <> 'open');
+end $$;
+
+-- An invoiced month never changes, so what is dated in it goes to the next open one.
+create function private.open_month(dated date, closed date[]) returns date
+language plpgsql immutable as $$
+begin
+  while dated = any(closed) loop
+    dated := dated + interval '1 month';
   end loop;
-  return booked;
+  return dated;
 end $$;
 
 -- For the operator, who sees every organization's.
@@ -94,6 +92,7 @@ returns setof app.described_statements
 language plpgsql security definer set search_path = '' as $$
 declare
   was app.statement_status;
+  is_over boolean;
 begin
   -- Waits for bookings under way, and makes later ones see the new status.
   perform pg_advisory_xact_lock(private.books_lock(organization_id))
@@ -102,11 +101,17 @@ begin
     perform app.refuse(404, 'not_found', 'Statement not found');
   end if;
 
-  select status into was from app.statement_months where id = statement_id;
+  select s.status, s.month < today.month into was, is_over
+  from app.statement_months s join app.organizations o on o.id = s.organization_id,
+    private.local_time(now(), o.timezone) today
+  where s.id = statement_id;
   if wanted <> was and (was::text, wanted::text) not in (('open', 'invoiced'), ('invoiced', 'paid'))
   then
     perform app.refuse(409, 'wrong_status', format(
       'This statement is %s. A statement goes from open to invoiced to paid', was));
+  elsif was = 'open' and wanted = 'invoiced' and not is_over then
+    perform app.refuse(409, 'month_not_over',
+      'This month is not over in the organization''s time zone, so it cannot be invoiced yet');
   end if;
 
   update app.statement_months set status = wanted where id = statement_id;

@@ -61,8 +61,7 @@ begin
     sale.channel := case when invitation then 'guest' else 'generated' end;
     sale.seller_membership_id := member.id;
     sale.request_key := key;
-    sale.booked_month := private.booking_month(member.organization_id, sale.created_at);
-    perform private.store_sales(array[sale], holder, holder_address);
+    perform private.store_sales(array[sale], array[(holder, holder_address, null)::private.holder]);
   end if;
   sale_id := sale.id;
 end $$;
@@ -75,7 +74,6 @@ declare
     select s.event_id from app.tickets t join app.sales s on s.id = t.sale_id where t.id = ticket_id));
   ticket app.tickets;
   sale app.sales;
-  reversal app.sale_reversals;
 begin
   select * into ticket from app.tickets where id = ticket_id and member.id is not null
   for no key update;
@@ -89,10 +87,7 @@ begin
     perform app.refuse(409, 'wrong_status', 'Only a valid ticket made in the app can be voided');
   end if;
 
-  reversal.kind := 'void';
-  reversal.codes := array[ticket.code];
-  reversal.reversed_at := now();
-  reversal.voided_by_membership_id := member.id;
-  perform private.reverse(sale, reversal);
+  perform private.reverse('void',
+    array[private.reversal(sale.id, codes => array[ticket.code], voided_by => member.id)]);
 end $$;
 grant execute on function app.void_ticket to event_sales_member;

@@ -32,6 +32,10 @@ create table app.sales (
   reference text collate "C",
   request_key text collate "C",
   fingerprint uuid not null,
+  source text,
+  -- The month that it is dated in, if that was invoiced already.
+  carried_from date,
+  withdrawn_at timestamptz,
   primary key (id, organization_id),
   constraint figures check (
     quantity between 0 and original_quantity and amount_cents between 0 and original_amount_cents
@@ -60,7 +64,7 @@ create policy member_select on app.sales for select to event_sales_member
 -- No fee here: organizers read fees from the ledger, and nobody else reads them at all.
 grant select (id, organization_id, event_id, ticket_type_id, channel, seller_membership_id,
   quantity, amount_cents, original_quantity, original_amount_cents, device, buyer_province, status,
-  created_at) on app.sales to event_sales_member;
+  created_at, source, withdrawn_at) on app.sales to event_sales_member;
 
 -- The newest sales of an event's audience in some channels, from a given sale back, if any.
 -- Each channel's come straight off an index. Plans are pinned because one made for an event of
@@ -80,7 +84,7 @@ begin
        amount_cents, created_at::timestamptz
      from app.sales
      where audience = app.whole_event() and event_id = event and channel = wanted.channel
-       and (created_at, id) <= (from_at, from_id)
+       and (created_at, id) <= (from_at, from_id) and withdrawn_at is null
      order by sales.created_at desc, id desc limit most)
     union all
     (select id, channel, ticket_type_id, seller_membership_id, quantity, original_quantity,
@@ -88,7 +92,7 @@ begin
      from app.sales
      where audience <> app.whole_event() and seller_membership_id = audience
        and event_id = event and channel = wanted.channel
-       and (created_at, id) <= (from_at, from_id)
+       and (created_at, id) <= (from_at, from_id) and withdrawn_at is null
      order by created_at desc, id desc limit most)
   ) s
   order by s.created_at desc, s.id desc limit most;

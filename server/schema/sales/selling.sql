@@ -26,13 +26,33 @@ return case when wanted > seats_left
 create function private.raise(refusal private.refusal) returns void language sql strict
 return app.refuse(refusal.status, refusal.code, refusal.message);
 
-create function private.store_sales(sales app.sales[], holder text, holder_address text)
+create type private.holder as (name text, email text, barcodes text[]);
+
+-- Books and stores sales of one organization, with their tickets. holders[n] is that of sales[n].
+-- The caller holds the events' locks.
+create function private.store_sales(sales app.sales[], holders private.holder[])
 returns void language plpgsql as $$
+declare
+  organization constant uuid := sales[1].organization_id;
+  closed constant date[] := private.closed_months(organization);
+  zone constant text := (select timezone from app.organizations where id = organization);
+  dated constant date[] := array(
+    select month from unnest(sales) with ordinality s, private.local_time(s.created_at, zone)
+    order by s.ordinality);
+  booked app.sales[] := '{}';
+  sale app.sales;
 begin
-  insert into app.sales select * from unnest(sales);
-  insert into app.tickets (organization_id, sale_id, position, holder_name, holder_email)
-  select organization_id, id, generate_series(1, quantity), holder, holder_address from unnest(sales);
-  perform private.roll_up('sale', sales);
+  foreach sale in array sales loop
+    sale.booked_month := private.open_month(dated[cardinality(booked) + 1], closed);
+    sale.carried_from := nullif(dated[cardinality(booked) + 1], sale.booked_month);
+    booked := booked || sale;
+  end loop;
+
+  insert into app.sales select * from unnest(booked);
+  insert into app.tickets (organization_id, sale_id, position, holder_name, holder_email, barcode)
+  select organization_id, id, place, name, email, barcodes[place]
+  from (select *, generate_series(1, quantity) as place from unnest(booked, holders)) tickets;
+  perform private.roll_up('sale', booked);
 end $$;
 
 create function private.new_sale(organization uuid, event uuid, ticket_type uuid,

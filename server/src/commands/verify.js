@@ -1,7 +1,5 @@
-import { createInterface } from 'node:readline';
-import { Readable } from 'node:stream';
 import { operatorCommand, requestServer } from '../operator-client.js';
-import { showProgress } from '../progress.js';
+import { readSteps } from '../operator-steps.js';
 
 function describe({ event, table, key, figure, stored, expected }) {
   const row = Object.entries(key).map(([name, value]) => `${name} ${JSON.stringify(value)}`);
@@ -12,18 +10,8 @@ function describe({ event, table, key, figure, stored, expected }) {
 }
 
 async function verify(options) {
-  const { body } = await requestServer(options, 'GET', '/operator/verification');
-  const report = showProgress('Checks');
-  const found = [];
-  try {
-    for await (const line of createInterface({ input: Readable.fromWeb(body) })) {
-      const { done, total, differences } = JSON.parse(line);
-      report(done, total);
-      found.push(...differences);
-    }
-  } catch (cause) {
-    throw new Error('The server stopped answering before the check was over.', { cause });
-  }
+  const answer = await requestServer(options, 'GET', '/operator/verification');
+  const found = (await readSteps(answer, 'Checks')).flatMap(({ differences }) => differences);
   console.log(found.map(describe).join('\n') || 'Every figure equals the sales behind it.');
   if (found.length > 0) process.exitCode = 1;
 }

@@ -89,6 +89,16 @@ function refusalOf(errors, part) {
     : new ApiError(400, 'invalid_input', message, fields);
 }
 
+/** `null` in an optional field means that it is not given, unless the field can be cleared. */
+function dropNulls(input, { properties = {}, required = [], items }) {
+  if (!input || typeof input !== 'object') return;
+  if (items && Array.isArray(input)) input.forEach((item) => dropNulls(item, items));
+  for (const [name, field] of Object.entries(properties)) {
+    if (input[name] !== null) dropNulls(input[name], field);
+    else if (!required.includes(name) && ![field.type].flat().includes('null')) delete input[name];
+  }
+}
+
 /** Parses, checks and cleans what routes take in, by their schemas. */
 export function readInput(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -108,6 +118,7 @@ export function readInput(app) {
       // Compiled on first use, which keeps the start quick.
       validate ??= (httpPart === 'body' ? forBodies : forText).compile(schema);
       const value = input ?? {};
+      dropNulls(value, schema);
       return validate(value) ? { value } : { error: refusalOf(validate.errors, httpPart) };
     };
   });

@@ -20,6 +20,8 @@ const messageOf = (eventId, change, seq) => ({
   createdAt: new Date(change.createdAt).toISOString(),
   sellerId: change.sellerId ?? null,
   sellerName: change.sellerName ?? null,
+  ...(change.news && { news: true }),
+  ...(change.withdrawn && { withdrawn: true }),
 });
 
 /**

@@ -41,11 +41,13 @@ export const rights = {
   'patch /operator/statements/{id}': [['operator']],
   'get /operator/backup': [['operator']],
   'get /operator/verification': [['operator']],
+  'post /operator/rebuilds': [['operator']],
 
   'get /shop/events': [['shop']],
   'post /shop/sales': [['shop']],
   'post /shop/sales/batch': [['shop']],
   'post /shop/refunds': [['shop']],
+  'post /shop/withdrawals': [['shop']],
   'post /shop/tickets/{code}/use': [['shop']],
 
   'get /profile': [ANY_PERSON],
@@ -94,6 +96,7 @@ export const rights = {
   'get /events/{id}/channels/{channel}': [TEAM],
   'get /events/{id}/sales': [TEAM],
   'get /events/{id}/statistics': [TEAM],
+  'get /events/{id}/sources': [TEAM],
   'get /events/{id}/report': [ORGANIZER],
   'get /events/{id}/report.csv': [ORGANIZER],
 

@@ -29,7 +29,7 @@ for (const [table, figures] of Object.entries({
   tallies: ['seq', 'sold', 'revenue_cents', 'generated'],
   sales_totals: ['sold', 'revenue_cents'],
   sales_buckets: ['sold', 'revenue_cents'],
-  sales_facets: ['sold'],
+  sales_facets: ['sold', 'revenue_cents'],
   ledger: ['shop_gross_cents', 'fee_cents', 'refund_cents', 'team_cents'],
 })) {
   test(`any figure of ${table} that is off by one is named, as is a lost row`, async () => {
@@ -66,4 +66,17 @@ test('the command passes sound books, and fails naming what differs', async () =
   const { code, stdout } = await verify();
   assert.equal(code, 1);
   assert.ok(stdout.includes(`(${event.id}): tallies.sold is 7, but the sales give 6`), stdout);
+});
+
+test('rebuild mends wrong, lost and misplaced figures, and then finds nothing to do', async () => {
+  await server.sql(`
+    UPDATE app.tallies SET sold = 7; DELETE FROM app.ledger; DELETE FROM app.sales_facets;
+    UPDATE app.sales_totals SET revenue_cents = 1;
+    UPDATE app.sales_buckets SET starts_at = starts_at - interval '30 minutes' WHERE grain = 'hour'`);
+  const rebuild = () => runCommand(['rebuild', '--server', server.url], server.env);
+  const mended = await rebuild();
+  assert.equal(mended.code, 0, mended.stderr);
+  assert.match(mended.stdout, new RegExp(`${event.id}.*tallies.*ledger`));
+  assert.deepEqual(await foundAfter('SELECT'), []);
+  assert.equal((await rebuild()).stdout, 'Every figure was right already.\n');
 });

@@ -100,6 +100,11 @@ test('a statement goes from open to invoiced to paid, and only the operator move
   assertRefused(await organization.organizer.patch(path, { status: 'paid' }), 401);
 });
 
+test('a month that is still running cannot be invoiced', async () => {
+  const { statement } = await soldIn(undefined);
+  assertRefused(await mark(statement, 'invoiced'), 409, /is not over/);
+});
+
 test('the command lists statements, past one page, and marks them', async () => {
   const { organization, event, statement } = await soldIn('2026-01-10T12:00Z');
   const sales = Array.from({ length: 210 }, (_, month) =>

@@ -42,11 +42,14 @@ const bodies = {
     organizerEmail: uniqueEmail(),
   }),
   'post /operator/reset-links': ({ callers }) => ({ email: callers.seller.email }),
-  'patch /operator/statements/{id}': () => ({ status: 'invoiced' }),
+  'patch /operator/statements/{id}': () => ({ status: 'open' }),
   'post /shop/sales': sale,
   'post /shop/sales/batch': (fixture) => ({ sales: [sale(fixture)] }),
   'post /shop/refunds': async ({ event }) => ({
     reference: randomUUID(),
+    saleReference: (await event.sell({ alreadyPaid: true })).reference,
+  }),
+  'post /shop/withdrawals': async ({ event }) => ({
     saleReference: (await event.sell({ alreadyPaid: true })).reference,
   }),
   'put /events/{id}/images': ({ images }) => ({ images }),

@@ -107,8 +107,9 @@ test('part refunds round down, take unused tickets first and end on the remainde
   const { event, shop, refund, figures } = await openShop();
   const sale = await event.sell({ quantity: 3, amountCents: 1000 });
   const [used, second, third] = sale.tickets.map(({ code }) => code);
-  await shop.ok.post(`/shop/tickets/${used.toLowerCase()}/use`);
-  assertRefused(await shop.post(`/shop/tickets/${used}/use`), 409, 'This ticket is already used');
+  const use = (code) => shop.post(`/shop/tickets/${code}/use?eventId=${event.id}`);
+  assert.equal((await use(used.toLowerCase())).status, 204);
+  assertRefused(await use(used), 409, 'This ticket is already used');
 
   const once = () => refund(sale, { quantity: 1, reference: 'R1' });
   assert.deepEqual([(await once()).body.codes, (await once()).body.codes], [[second], [second]]);

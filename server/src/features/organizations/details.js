@@ -1,3 +1,4 @@
+import currencyCodes from 'currency-codes';
 import { invalidField } from '../../http/errors.js';
 
 export const currency = {
@@ -16,7 +17,10 @@ export function organizationDetails({ name, currency, timezone }) {
   return {
     name,
     currency,
-    currencyDigits: format.resolvedOptions().maximumFractionDigits,
+    // Intl gives the digits in everyday use, and shops count in those of ISO 4217. Its list lacks
+    // only the newest and the withdrawn currencies.
+    currencyDigits:
+      currencyCodes.code(currency)?.digits ?? format.resolvedOptions().maximumFractionDigits,
     timezone,
   };
 }

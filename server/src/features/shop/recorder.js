@@ -1,54 +1,46 @@
 import { retryRaces } from '../../database/retry.js';
 import { ApiError } from '../../http/errors.js';
+import { inGroups } from './groups.js';
 
-// The database tells sockets of each sale in a group up to this size.
-const LARGEST_GROUP = 200;
+function unlessRefused({ refusal, field, ...answer }) {
+  if (!refusal) return answer;
+  const { status, code, message } = refusal;
+  throw new ApiError(status, code, message, field ? { [field]: message } : undefined);
+}
 
-/**
- * Stores shop sales. While one statement is under way for a shop, its further sales wait and go
- * together in the next, so a rush takes one lock and one commit a group, and a lone sale no delay.
- */
+const oneByOne = (answerAll, keysOf) => {
+  const answer = inGroups(answerAll, keysOf);
+  return (shopKeyId, request) => answer(shopKeyId, request).then(unlessRefused);
+};
+
+/** Stores what shops report. Each SQL function takes a group of requests and answers every one. */
 export function createRecorder(database) {
-  const waitingByShop = new Map();
-
-  async function record(shopKeyId, sales, allOrNothing) {
-    const { rows } = await retryRaces(() =>
-      database.query({
-        name: 'record-shop-sales',
-        text: 'select * from private.record_shop_sales($1, $2, $3)',
-        values: [shopKeyId, JSON.stringify(sales), allOrNothing],
-      }),
-    );
-    return rows.map((row) => ({ ...row, tickets: row.codes.map((code) => ({ code })) }));
+  async function record(name, shopKeyId, requests, ...options) {
+    const values = [shopKeyId, JSON.stringify(requests), ...options];
+    const text = `select * from private.${name}(${values.map((_, index) => `$${index + 1}`)})`;
+    const { rows } = await retryRaces(() => database.query({ name, text, values }));
+    return rows;
   }
 
-  async function drain(shopKeyId, waiting) {
-    while (waiting.length) {
-      const group = waiting.splice(0, LARGEST_GROUP);
-      const sales = group.map(({ sale }) => sale);
-      const answers = record(shopKeyId, sales, false);
-      await Promise.allSettled([answers]);
-      // The next group sets off first, so that the database works while these replies are written.
-      setImmediate(() => {
-        group.forEach(({ resolve }, index) => resolve(answers.then((all) => all[index])));
-      });
-    }
-    waitingByShop.delete(shopKeyId);
+  async function recordSales(shopKeyId, sales, allOrNothing = false) {
+    const rows = await record('record_shop_sales', shopKeyId, sales, allOrNothing);
+    return rows.map((row) => ({
+      ...row,
+      tickets: row.codes.map((code) => ({ code })),
+      withdrawn: row.withdrawn || undefined,
+    }));
   }
 
   return {
-    recordBatch: (shopKeyId, sales) => record(shopKeyId, sales, true),
-
-    async recordSale(shopKeyId, sale) {
-      const { refusal, ...answer } = await new Promise((resolve) => {
-        const waiting = waitingByShop.get(shopKeyId) ?? [];
-        waiting.push({ sale, resolve });
-        if (waitingByShop.has(shopKeyId)) return;
-        waitingByShop.set(shopKeyId, waiting);
-        drain(shopKeyId, waiting);
-      });
-      if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message);
-      return answer;
-    },
+    recordBatch: (shopKeyId, sales) => recordSales(shopKeyId, sales, true),
+    recordSale: oneByOne(recordSales),
+    recordRefund: oneByOne(
+      (shopKeyId, refunds) => record('record_refunds', shopKeyId, refunds),
+      ({ reference, saleReference }) => [`refund ${reference}`, `sale ${saleReference}`],
+    ),
+    recordWithdrawal: oneByOne(
+      (shopKeyId, withdrawals) => record('record_withdrawals', shopKeyId, withdrawals),
+      ({ saleReference }) => [`sale ${saleReference}`],
+    ),
   };
 }

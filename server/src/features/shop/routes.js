@@ -1,9 +1,8 @@
 import { formatCount } from '#core/money';
 import { MINUTE } from '#core/time';
-import { retryRaces } from '../../database/retry.js';
 import { ApiError, invalidField } from '../../http/errors.js';
 import { wholeList } from '../../http/paging.js';
-import { noContent, object, page } from '../../http/schemas.js';
+import { described, noContent, object, page, text, uuid } from '../../http/schemas.js';
 import { createRecorder } from './recorder.js';
 import * as schemas from './schemas.js';
 
@@ -18,26 +17,38 @@ function refuseFuture(instant, field) {
 
 function checkedSale(sale, fieldPrefix = '') {
   refuseFuture(sale.createdAt, `${fieldPrefix}createdAt`);
-  return {
-    ...sale,
-    sellerCode: sale.sellerCode || null,
-    buyerProvince: sale.buyerProvince || null,
-  };
+  if (sale.barcodes?.length && sale.barcodes.length !== sale.quantity) {
+    const field = `${fieldPrefix}barcodes`;
+    throw invalidField(field, `${field} must hold one for each ticket`);
+  }
+  return Object.fromEntries(Object.entries(sale).filter(([, value]) => value !== ''));
 }
+
+function checkedRefund(refund) {
+  const { quantity, codes, amountCents, refundedAt } = refund;
+  refuseFuture(refundedAt, 'refundedAt');
+  if (quantity && codes && quantity !== codes.length) {
+    throw invalidField('quantity', 'quantity must match the number of codes, or be left out');
+  }
+  if (amountCents === 0 && !quantity && !codes) {
+    throw invalidField('amountCents', 'amountCents must be at least 1 when no ticket is refunded');
+  }
+  return refund;
+}
+
+const sendRecorded = (reply, answer) => reply.code(answer.repeated ? 200 : 201).send(answer);
 
 export default async function shopRoutes(app) {
   const { database } = app;
-  const { recordSale, recordBatch } = createRecorder(database);
-  // Single sales take no turns: the recorder already sends a shop's one statement at a time.
-  const queryInTurn = (request, text, values) => request.inTurn(() => database.query(text, values));
+  const { recordSale, recordBatch, recordRefund, recordWithdrawal } = createRecorder(database);
+  // Single reports take no turns: the recorder already sends a shop's one group at a time.
+  const queryInTurn = (request, sql, values) => request.inTurn(() => database.query(sql, values));
 
   app.post('/shop/sales', {
     config,
     schema: { summary: 'Record a sale', body: schemas.sale, response: schemas.saleReplies },
-    async handler({ shopKeyId, body }, reply) {
-      const answer = await recordSale(shopKeyId, checkedSale(body));
-      return reply.code(answer.repeated ? 200 : 201).send(answer);
-    },
+    handler: async ({ shopKeyId, body }, reply) =>
+      sendRecorded(reply, await recordSale(shopKeyId, checkedSale(body))),
   });
 
   app.post('/shop/sales/batch', {
@@ -64,23 +75,23 @@ export default async function shopRoutes(app) {
   app.post('/shop/refunds', {
     config,
     schema: {
-      summary: 'Refund a quantity of a sale, the tickets named, or all that is left',
+      summary: 'Refund tickets of a sale, an amount, both, or all that is left',
       body: schemas.refund,
-      response: schemas.refundReplies,
+      response: schemas.reversalReplies,
     },
-    async handler(request, reply) {
-      const { shopKeyId, body } = request;
-      const { reference, saleReference, quantity, codes, refundedAt } = body;
-      refuseFuture(refundedAt, 'refundedAt');
-      if (quantity && codes && quantity !== codes.length) {
-        throw invalidField('quantity', 'quantity must match the number of codes, or be left out');
-      }
-      const values = [shopKeyId, reference, saleReference, quantity, codes, refundedAt];
-      const { rows } = await retryRaces(() =>
-        queryInTurn(request, 'select * from private.record_refund($1, $2, $3, $4, $5, $6)', values),
-      );
-      return reply.code(rows[0].repeated ? 200 : 201).send(rows[0]);
+    handler: async ({ shopKeyId, body }, reply) =>
+      sendRecorded(reply, await recordRefund(shopKeyId, checkedRefund(body))),
+  });
+
+  app.post('/shop/withdrawals', {
+    config,
+    schema: {
+      summary: 'Take a sale whose payment never came out of every figure, fee included',
+      body: schemas.withdrawal,
+      response: schemas.reversalReplies,
     },
+    handler: async ({ shopKeyId, body }, reply) =>
+      sendRecorded(reply, await recordWithdrawal(shopKeyId, body)),
   });
 
   app.get('/shop/events', {
@@ -100,13 +111,17 @@ export default async function shopRoutes(app) {
   app.post('/shop/tickets/:code/use', {
     config,
     schema: {
-      summary: 'Mark a ticket used. 409 if it is used or void already',
-      params: object({ code: schemas.code }),
+      summary: "Admit a ticket, by its code or the shop's own barcode",
+      params: object({ code: text(schemas.shopLimits.nameLength) }),
+      querystring: object(
+        {},
+        { eventId: described(uuid, "Unset: from 12 hours before the ticket's event to 12 after") },
+      ),
       response: { 204: noContent },
     },
     async handler(request, reply) {
-      const { shopKeyId, params } = request;
-      await queryInTurn(request, 'select private.use_ticket($1, $2)', [shopKeyId, params.code]);
+      const values = [request.shopKeyId, request.params.code, request.query.eventId];
+      await queryInTurn(request, 'select private.use_ticket($1, $2, $3)', values);
       return reply.code(204).send();
     },
   });
