@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { assertStartRefused } from '../faults/support.js';
 import { scratchDeployment } from '../support/deployment.js';
 
-const embedded = (t) => scratchDeployment(t, { serverUrl: null });
+const embedded = (t) => scratchDeployment(t, { serverUrl: null, migrated: true });
 
 test('in a DATA_DIR that others may read, old and new files are their owner’s alone', async (t) => {
   const { env, inspect } = await embedded(t);

@@ -17,7 +17,7 @@ import {
 const options = { skip: noSmallDisks, timeout: 180_000 };
 
 async function onSmallDisk(t) {
-  const deployment = await scratchDeployment(t, { serverUrl: null });
+  const deployment = await scratchDeployment(t, { serverUrl: null, migrated: true });
   const disk = await smallDisk(160);
   t.after(disk.remove);
   cpSync(deployment.env.DATA_DIR, disk.folder, { recursive: true });
