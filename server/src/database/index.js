@@ -9,7 +9,7 @@ import { createHealth } from './health.js';
 import { CHANNEL, keepListening } from './listener.js';
 import { migrate } from './migrate.js';
 import { createPool } from './pool.js';
-import { requireFitDatabase } from './requirements.js';
+import { requireFitDatabase, requireNotifications } from './requirements.js';
 import { createWatchdog } from './watchdog.js';
 
 export { isUnavailable } from './errors.js';
@@ -54,6 +54,7 @@ function connectToServer({ config }, subscribers, { onFault, log }) {
   return {
     pool: createPool(config, { setUp, watch, outage, onFault }),
     async start() {
+      await requireNotifications(config);
       const stopListening = await keepListening(config, { ...subscribers, log });
       return () => Promise.all([stopListening(), stopWatching()]);
     },

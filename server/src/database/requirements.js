@@ -1,3 +1,8 @@
+import { once } from 'node:events';
+import { createPool } from './pool.js';
+
+const ECHO_MS = 5000;
+
 async function requireUtf8({ query }) {
   const [{ server_encoding: encoding }] = (await query('SHOW server_encoding')).rows;
   if (encoding === 'UTF8') return;
@@ -27,6 +32,24 @@ async function shutOthersOut({ query }) {
     );
   }
   await query(`SELECT pg_advisory_xact_lock(hashtextextended('connect', 0)); ${open.shutOut}`);
+}
+
+/** A pooler that shares sessions drops notifications, and screens would say Live but never move. */
+export async function requireNotifications(config) {
+  let listener;
+  const pool = createPool(config, { setUp: (client) => (listener ??= client) });
+  async function hearsEcho({ query }) {
+    await query('LISTEN event_sales_echo');
+    const signal = AbortSignal.timeout(ECHO_MS);
+    const echo = once(listener, 'notification', { signal }).catch(() => false);
+    await pool.withConnection((other) => other.query('NOTIFY event_sales_echo'));
+    return echo;
+  }
+  if (await pool.withConnection(hearsEcho).finally(pool.close)) return;
+  throw new Error(
+    'Notifications do not get through DATABASE_URL, as with a pooler in transaction mode. ' +
+      'Connect to PostgreSQL directly, or through a pooler in session mode.',
+  );
 }
 
 /** What a start and a restore need of a database before they store anything in it. */

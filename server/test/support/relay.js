@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { Transform } from 'node:stream';
 
 /**
  * Stands between a client and the database at `databaseUrl` until test `t` ends. `goSilent` swallows
  * the bytes of open connections with both ends left open, as a pulled cable does. With
- * `{newOnesToo: true}` it does the same to later ones, until `comeBack`.
+ * `{newOnesToo: true}` it does the same to later ones, until `comeBack`. `passes(bytes)` can
+ * drop what the database sends.
  */
-export async function relayTo(t, databaseUrl) {
+export async function relayTo(t, databaseUrl, { passes = () => true } = {}) {
   const url = new URL(databaseUrl);
   const { hostname, port } = url;
   const sockets = [];
@@ -18,7 +20,8 @@ export async function relayTo(t, databaseUrl) {
     if (swallowsNewOnes) return;
     const far = net.connect(port || 5432, hostname);
     keep(far);
-    near.pipe(far).pipe(near);
+    const transform = (bytes, _encoding, done) => done(null, passes(bytes) ? bytes : undefined);
+    near.pipe(far).pipe(new Transform({ transform })).pipe(near);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   t.after(() => {

@@ -18,6 +18,7 @@ import {
   untilHealthy,
 } from '../support.js';
 
+const NOTIFICATION = 'A'.charCodeAt(0);
 const SAMPLE_BACKUP = fileURLToPath(new URL('../../released/0.2.0.backup', import.meta.url));
 
 let cluster;
@@ -114,6 +115,12 @@ describe('a PostgreSQL that ails', { concurrency: true, timeout: 90_000 }, () =>
     await untilHealthy(server);
     await organization.shop.ok.post('/shop/sales/batch', refused.batch);
     assert.equal(await sold(), 1 + refused.sold + 500);
+  });
+
+  test('behind a pooler that drops notifications: a start says so', async (t) => {
+    const { env, url } = await newDeployment(t);
+    const relay = await relayTo(t, url, { passes: (bytes) => bytes[0] !== NOTIFICATION });
+    await assertStartRefused({ ...env, DATABASE_URL: relay.url }, /pooler in session mode/);
   });
 
   for (const encoding of ['LATIN1', 'SQL_ASCII']) {
