@@ -238,6 +238,24 @@ create function private.account_exists(person uuid) returns boolean
 language sql stable security definer set search_path = ''
 return exists (select from private.accounts where id = person);
 
+create function private.close_organization(organization uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+begin
+  update app.organizations set closed_at = coalesce(closed_at, now()) where id = organization;
+  if not found then
+    perform app.refuse(404, 'not_found', 'Organization not found');
+  end if;
+  update app.events set status = 'closed'
+  where organization_id = organization and status = 'on_sale';
+  delete from private.shop_key_secrets
+  where shop_key_id in (select id from app.shop_keys where organization_id = organization);
+  update app.shop_keys set revoked_at = now()
+  where organization_id = organization and revoked_at is null;
+  delete from private.invitations where organization_id = organization;
+  perform private.depart(id)
+  from app.memberships where organization_id = organization and left_at is null;
+end $$;
+
 create function private.keep_invitations_with_account() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
@@ -317,6 +335,24 @@ begin
   select email, link.email into former_address, new_address
   from private.accounts where id = link.user_id;
   perform private.set_email(link.user_id, link.email);
+end $$;
+
+create or replace function private.keep_an_organizer() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  organization_name text;
+begin
+  -- Two organizers who step down at once take turns here, and the second sees the first gone.
+  select name into organization_name from app.organizations
+  where id = old.organization_id and closed_at is null for no key update;
+  if found and not exists (
+    select from app.memberships
+    where organization_id = old.organization_id and role = 'organizer' and active
+  ) then
+    perform app.refuse(409, 'last_organizer', format(
+      '%s needs an organizer. Make someone else an organizer in Team first.', organization_name));
+  end if;
+  return null;
 end $$;
 
 create function private.sign_out(hashes bytea[], given_key uuid) returns boolean
@@ -461,6 +497,25 @@ begin
   perform private.announce_resync(event, app.whole_event()::text) where member is not null;
 end $$;
 
+create or replace function private.find_shop_key(hash bytea) returns uuid
+language plpgsql security definer set search_path = '' as $$
+declare
+  key_id uuid;
+  is_paused boolean;
+begin
+  select k.id, k.paused into key_id, is_paused
+  from private.shop_key_secrets s join app.shop_keys k on k.id = s.shop_key_id
+  where s.key_hash = hash and k.revoked_at is null;
+  -- A 503, so that the shop keeps its sales and sends them again.
+  if is_paused then
+    perform app.refuse(503, 'shop_key_paused',
+      'This shop key is paused after a restore. Try again once an organizer has resumed it in the app');
+  end if;
+  update app.shop_keys set last_used_at = now()
+  where id = key_id and (last_used_at is null or last_used_at < now() - interval '1 minute');
+  return key_id;
+end $$;
+
 create function app.create_shop_key(organization uuid, key_id uuid, key_name text, hash bytea)
 returns void language plpgsql security definer set search_path = '' as $$
 begin
@@ -509,6 +564,22 @@ begin
       coalesce(new.event_id, old.event_id), coalesce(new.membership_id, old.membership_id));
   end if;
   return null;
+end $$;
+
+create function app.resume_shop_key(shop_key uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  organization uuid;
+begin
+  update app.shop_keys set paused = false
+  where id = shop_key and revoked_at is null
+    and organization_id in (select app.organization_ids('organizer'))
+  returning organization_id into organization;
+  if not found then
+    perform app.refuse(404, 'not_found', 'Shop key not found');
+  end if;
+  perform private.announce_access(user_id)
+  from app.memberships where organization_id = organization and role = 'organizer' and active;
 end $$;
 
 create function private.lock_events_of(organization uuid, requests json) returns uuid[]
@@ -1230,6 +1301,20 @@ begin
     select sold >= e.capacity from app.tallies where event_id = e.id and audience = app.whole_event());
 end $$;
 
+create function private.all_organizations()
+returns table (id uuid, name text, closed_at timestamptz, organizer_emails text[],
+  members bigint, events_on_sale bigint)
+language sql stable security definer set search_path = '' as $$
+  select o.id, o.name, o.closed_at,
+    array(
+      select a.email from app.memberships m join private.accounts a on a.id = m.user_id
+      where m.organization_id = o.id and m.role = 'organizer' and m.active order by a.email),
+    (select count(*) from app.memberships m where m.organization_id = o.id and m.active),
+    (select count(*) from app.events e
+      where e.organization_id = o.id and app.status_now(e.status, e.ends_at) = 'on_sale')
+  from app.organizations o
+$$;
+
 create view private.valid_invitations as
 select i.*, sender.role as sender_role,
   coalesce((select email from private.accounts where id = i.user_id), i.email) as account_email
@@ -1699,6 +1784,14 @@ end $$;
 create trigger note_spells after insert or delete on app.event_assignments
   for each row execute function private.note_spells();
 
+create function private.end_restored_access() returns void language sql as $$
+  delete from private.sessions;
+  delete from private.links;
+  delete from private.invitations;
+  update app.profiles set push_token = null where push_token is not null;
+  update app.shop_keys set paused = true where revoked_at is null;
+$$;
+
 create function private.record_refunds(key_id uuid, requests json)
 returns table (codes text[], repeated boolean, refusal json, field text)
 language plpgsql security definer set search_path = ''
@@ -1822,10 +1915,13 @@ grant execute on function app.invitation_outcome to event_sales_member;
 grant execute on function app.invite to event_sales_member;
 grant execute on function app.record_payment to event_sales_member;
 grant execute on function app.recorder_name to event_sales_member;
+grant execute on function app.resume_shop_key to event_sales_member;
 grant execute on function app.set_commission to event_sales_member;
 grant execute on function app.type_name_key to event_sales_member;
 grant execute on function private.accept_with_account to event_sales_gateway;
 grant execute on function private.account_exists to event_sales_gateway;
+grant execute on function private.all_organizations to event_sales_gateway;
+grant execute on function private.close_organization to event_sales_gateway;
 grant execute on function private.confirm_email to event_sales_gateway;
 grant execute on function private.note_invitation_mailed to event_sales_gateway;
 grant execute on function private.preview_invitation to event_sales_gateway;

@@ -15,6 +15,9 @@ async function refusal(response, address) {
   return answer.message ?? `${address} answered with status ${response.status}.`;
 }
 
+/** A name must not be able to send escape codes to the operator's terminal. */
+export const printable = (text) => text.replace(/\p{Cc}/gu, ' ');
+
 /** Adds a command that talks to the running server. Its options go to `callServer`. */
 export const operatorCommand = (parent, name) =>
   parent.command(name).option('--server <url>', 'the running server (default: HOST and PORT)');

@@ -130,8 +130,8 @@ declare
 begin
   -- Two organizers who step down at once take turns here, and the second sees the first gone.
   select name into organization_name from app.organizations
-  where id = old.organization_id for no key update;
-  if not exists (
+  where id = old.organization_id and closed_at is null for no key update;
+  if found and not exists (
     select from app.memberships
     where organization_id = old.organization_id and role = 'organizer' and active
   ) then

@@ -4,7 +4,8 @@ create table app.organizations (
   currency char(3) not null default 'EUR' check (currency ~ '^[A-Z]{3}$'),
   currency_digits smallint not null default 2 check (currency_digits between 0 and 4),
   timezone text not null,
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  closed_at timestamptz
 );
 create trigger check_timezone before insert or update of timezone on app.organizations
   for each row execute function app.check_timezone();

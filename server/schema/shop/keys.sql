@@ -4,7 +4,8 @@ create table app.shop_keys (
   name text not null check (length(name) between 1 and 80),
   created_at timestamptz not null default now(),
   last_used_at timestamptz,
-  revoked_at timestamptz
+  revoked_at timestamptz,
+  paused boolean not null default false
 );
 create index on app.shop_keys (organization_id);
 
@@ -23,10 +24,17 @@ alter table private.shop_key_secrets enable row level security;
 create function private.find_shop_key(hash bytea) returns uuid
 language plpgsql security definer set search_path = '' as $$
 declare
-  key_id uuid := (
-    select k.id from private.shop_key_secrets s join app.shop_keys k on k.id = s.shop_key_id
-    where s.key_hash = hash and k.revoked_at is null);
+  key_id uuid;
+  is_paused boolean;
 begin
+  select k.id, k.paused into key_id, is_paused
+  from private.shop_key_secrets s join app.shop_keys k on k.id = s.shop_key_id
+  where s.key_hash = hash and k.revoked_at is null;
+  -- A 503, so that the shop keeps its sales and sends them again.
+  if is_paused then
+    perform app.refuse(503, 'shop_key_paused',
+      'This shop key is paused after a restore. Try again once an organizer has resumed it in the app');
+  end if;
   update app.shop_keys set last_used_at = now()
   where id = key_id and (last_used_at is null or last_used_at < now() - interval '1 minute');
   return key_id;

@@ -1,8 +1,5 @@
 import { formatMoney } from '#core/money';
-import { callServer, operatorCommand } from '../operator-client.js';
-
-// A name must not be able to send escape codes to the operator's terminal.
-const printable = (text) => text.replace(/\p{Cc}/gu, ' ');
+import { callServer, operatorCommand, printable } from '../operator-client.js';
 
 const lineOf = (statement) =>
   [

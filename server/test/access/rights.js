@@ -36,6 +36,8 @@ export const publicRoutes = [
 /** Every other route: who may call it and, where it takes one, a valid body for the fixture. */
 export const rights = {
   'post /operator/organizations': [['operator']],
+  'get /operator/organizations': [['operator']],
+  'post /operator/organizations/{id}/close': [['operator']],
   'post /operator/reset-links': [['operator']],
   'get /operator/statements': [['operator']],
   'patch /operator/statements/{id}': [['operator']],
@@ -65,6 +67,7 @@ export const rights = {
   'post /organizations/{id}/leave': [TEAM],
   'get /organizations/{id}/shop-keys': [ORGANIZER],
   'post /organizations/{id}/shop-keys': [ORGANIZER, () => ({ name: 'Second' })],
+  'post /shop-keys/{id}/resume': [ORGANIZER],
   'delete /shop-keys/{id}': [ORGANIZER],
   'get /organizations/{id}/statements': [ORGANIZER],
   'get /statements/{id}': [ORGANIZER],

@@ -10,7 +10,7 @@ import { createOrganization } from '../support/world.js';
 
 async function restored(t, file) {
   const target = await scratchDeployment(t);
-  const { code, stderr } = await runCommand(['restore', file], target.env);
+  const { code, stderr } = await runCommand(['restore', file, '--keep-access'], target.env);
   assert.equal(code, 0, stderr);
   return target;
 }

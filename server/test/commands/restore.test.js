@@ -15,7 +15,7 @@ import { contents, tradingOrganization } from '../support/trade.js';
 function restore({ env }, bytes) {
   const file = path.join(env.DATA_DIR, 'given.backup');
   writeFileSync(file, bytes);
-  return runCommand(['restore', file], env);
+  return runCommand(['restore', file, '--keep-access'], env);
 }
 
 async function assertRefused(target, bytes, reason) {

@@ -1,9 +1,11 @@
-// Each release leaves a backup of sample data that it made, and beside it a .json file with some of
-// its replies about that data. Neither is ever made again: later code must read them as they are.
+// Each release leaves a backup and a data folder of sample data that it made, and a .json file with
+// some of its replies about that data. None is ever made again: later code must read them as they are.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { brotliDecompressSync } from 'node:zlib';
 import { signInAgain } from '../accounts/support.js';
 import { scratchDeployment } from '../support/deployment.js';
 import { runCommand } from '../support/process.js';
@@ -22,13 +24,32 @@ function inShapeOf(recorded, actual) {
   );
 }
 
-for (const release of RELEASES) {
-  // A restore builds that release's database and fills it, then migrates it as a start would.
-  test(`data stored by release ${release} opens whole`, async (t) => {
+async function fromBackup(t, release) {
+  const deployment = await scratchDeployment(t);
+  const command = ['restore', beside(`${release}.backup`), '--keep-access'];
+  const { code, stderr } = await runCommand(command, deployment.env);
+  assert.equal(code, 0, stderr);
+  return deployment;
+}
+
+async function fromFolder(t, release) {
+  const deployment = await scratchDeployment(t, { serverUrl: null });
+  const cwd = deployment.env.DATA_DIR;
+  rmSync(`${cwd}/database`, { recursive: true });
+  const input = brotliDecompressSync(readFileSync(beside(`${release}.folder.tar.br`)));
+  execFileSync('tar', ['xpf', '-'], { cwd, input });
+  return deployment;
+}
+
+const samples = RELEASES.flatMap((release) => [
+  { release, kind: 'backup', open: fromBackup },
+  { release, kind: 'data folder', open: fromFolder },
+]).filter(({ open }) => open === fromBackup || !process.env.TEST_DATABASE_URL);
+
+for (const { release, kind, open } of samples) {
+  test(`a ${kind} made by release ${release} opens whole`, async (t) => {
     const { replies, sale } = JSON.parse(readFileSync(beside(`${release}.json`)));
-    const deployment = await scratchDeployment(t);
-    const restore = await runCommand(['restore', beside(`${release}.backup`)], deployment.env);
-    assert.equal(restore.code, 0, restore.stderr);
+    const deployment = await open(t, release);
     const server = await deployment.start();
     await server.verify();
 

@@ -14,6 +14,7 @@ export const {
   useLeaveOrganizationMutation,
   useMyEventsInfiniteQuery,
   useMyTotalsQuery,
+  useResumeShopKeyMutation,
   useRevokeShopKeyMutation,
   useShopKeysQuery,
   useSignOutDeviceMutation,
@@ -67,7 +68,11 @@ export const {
     }),
     revokeShopKey: build.mutation({
       query: (id) => ({ method: 'DELETE', url: `/shop-keys/${id}` }),
-      invalidatesTags: ['ShopKeys'],
+      invalidatesTags: ['ShopKeys', 'Profile'],
+    }),
+    resumeShopKey: build.mutation({
+      query: (id) => ({ method: 'POST', url: `/shop-keys/${id}/resume` }),
+      invalidatesTags: ['ShopKeys', 'Profile'],
     }),
   }),
 });

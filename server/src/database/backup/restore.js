@@ -87,9 +87,10 @@ async function load(connection, file, header, onProgress) {
 
 /**
  * Restores `file` into an empty database: builds the schema that the backup was made with, loads
- * every row in one transaction, then migrates on. Returns the backup's header.
+ * every row in one transaction, then migrates on. Unless `keepAccess`, no token in it works
+ * afterwards. Returns the backup's header.
  */
-export async function restoreBackup(file, settings, { onChecking, onLoading } = {}) {
+export async function restoreBackup(file, settings, { keepAccess, onChecking, onLoading } = {}) {
   const header = await readBackup(createReadStream(file), {
     onHeader: requireKnownSchema,
     onProgress: onChecking,
@@ -107,7 +108,10 @@ export async function restoreBackup(file, settings, { onChecking, onLoading } = 
     await pool.withConnection((owner) => migrate(owner, { count: header.migrations.length }));
     await pool.inTransaction('BEGIN', (owner) => load(owner, file, header, onLoading));
     await pool.withConnection(migrate);
-    await pool.inTransaction('BEGIN', markFinished);
+    await pool.inTransaction('BEGIN', async (owner) => {
+      if (!keepAccess) await owner.query('SELECT private.end_restored_access()');
+      await markFinished(owner);
+    });
   } finally {
     await pool.close();
     await engine.close();

@@ -2,6 +2,7 @@ import { claimId, repeatHeaders } from '../../http/create-once.js';
 import { wholeList } from '../../http/paging.js';
 import {
   createdOrRepeated,
+  boolean,
   described,
   idParams,
   instant,
@@ -16,7 +17,13 @@ import {
 import { newToken } from '../../http/tokens.js';
 import { asRole } from './queries.js';
 
-const shopKey = object({ id: uuid, name, createdAt: instant, lastUsedAt: nullable(instant) });
+const shopKey = object({
+  id: uuid,
+  name,
+  createdAt: instant,
+  lastUsedAt: nullable(instant),
+  paused: described(boolean, 'After a restore, until it is resumed'),
+});
 
 export default async function shopKeyRoutes(app) {
   app.post(
@@ -62,13 +69,28 @@ export default async function shopKeyRoutes(app) {
     async (request) => {
       const { rows } = await asRole(request, 'organizer', ({ query }) =>
         query(
-          `select id, name, created_at as "createdAt", last_used_at as "lastUsedAt"
+          `select id, name, created_at as "createdAt", last_used_at as "lastUsedAt", paused
            from app.shop_keys where organization_id = $1 and revoked_at is null
            order by created_at desc`,
           [request.params.id],
         ),
       );
       return wholeList(rows);
+    },
+  );
+
+  app.post(
+    '/shop-keys/:id/resume',
+    {
+      schema: {
+        summary: 'Let a shop key that a restore paused work again',
+        params: idParams,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await request.sql('select app.resume_shop_key($1)', [request.params.id]);
+      return reply.code(204).send();
     },
   );
 

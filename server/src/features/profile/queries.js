@@ -20,6 +20,8 @@ export async function readProfile(db) {
   const { rows } = await db.query(
     `select m.id, o.id as "organizationId", o.name as "organizationName", o.currency,
        o.currency_digits as "currencyDigits", o.timezone, m.role, m.seller_code as "sellerCode",
+       exists (select from app.shop_keys k
+         where k.organization_id = o.id and k.paused and k.revoked_at is null) as "hasPausedKeys",
        m.role = 'organizer' and not exists (
          select from app.memberships other
          where other.organization_id = o.id and other.id <> m.id

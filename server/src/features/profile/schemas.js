@@ -20,6 +20,7 @@ const membership = object({
   timezone: string,
   role,
   sellerCode: string,
+  hasPausedKeys: described(boolean, 'For an organizer: a shop key waits to be resumed'),
   soleOrganizer: described(boolean, 'You cannot leave until someone else is an organizer'),
 });
 

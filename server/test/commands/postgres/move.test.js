@@ -16,7 +16,7 @@ test('a backup moves everything from embedded to PostgreSQL and back', async (t)
     await server.stop();
 
     const target = await scratchDeployment(t, options);
-    const { code, stderr } = await runCommand(['restore', file], target.env);
+    const { code, stderr } = await runCommand(['restore', file, '--keep-access'], target.env);
     assert.equal(code, 0, stderr);
     assert.deepEqual(await target.inspect(contents), await source.inspect(contents));
 

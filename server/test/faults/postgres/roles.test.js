@@ -33,7 +33,7 @@ for (const power of ['SUPERUSER', 'CREATEROLE', 'NOCREATEROLE']) {
     const file = path.join(env.DATA_DIR, 'all.backup');
     assert.equal((await server.command('backup', file)).code, 0);
     const second = await newDatabase('second');
-    const restored = await runCommand(['restore', file], second);
+    const restored = await runCommand(['restore', file, '--keep-access'], second);
     assert.equal(restored.code, 0, restored.stderr);
 
     for (const each of [server, await deployment.start(second)]) {

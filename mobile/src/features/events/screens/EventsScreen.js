@@ -4,6 +4,7 @@ import { membershipsAs, useProfile } from '../../../api/profileApi';
 import { EmptyState, IconButton, PagedList, Screen, Segment } from '../../../components';
 import { useOffline, usePaced } from '../../../sync';
 import EventRow from '../components/EventRow';
+import PausedKeys from '../components/PausedKeys';
 import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 
 const PERIODS = [
@@ -55,7 +56,12 @@ const Events = memo(({ navigation, query, when, onWhen }) => {
       <PagedList
         query={query}
         skeleton={SKELETON}
-        header={<Segment label="Events to show" options={PERIODS} value={when} onChange={onWhen} />}
+        header={
+          <>
+            <PausedKeys />
+            <Segment label="Events to show" options={PERIODS} value={when} onChange={onWhen} />
+          </>
+        }
         empty={when === 'past' ? NO_PAST_EVENTS : <NoUpcomingEvents create={create} />}
         renderItem={renderRow}
       />

@@ -1,10 +1,13 @@
 import { deviceZone, formatAgo } from '@event-sales/core/time';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   Card,
+  Notice,
   OnlineButton,
+  Pill,
   QueryView,
   Row,
   RowGroup,
@@ -12,31 +15,65 @@ import {
   Text,
 } from '../../../components';
 import { useOffline } from '../../../sync';
-import { useRevokeShopKeyMutation, useShopKeysQuery } from '../accountApi';
+import { space } from '../../../theme';
+import {
+  useResumeShopKeyMutation,
+  useRevokeShopKeyMutation,
+  useShopKeysQuery,
+} from '../accountApi';
 import NewShopKeySheet from './NewShopKeySheet';
 
-const KeyRow = ({ id, name, lastUsedAt }) => {
+const RevokeButton = ({ id, name }) => {
   const [revoke] = useRevokeShopKeyMutation();
   return (
-    <Row
-      icon="key-variant"
-      title={name}
-      subtitle={lastUsedAt ? `Last used ${formatAgo(lastUsedAt, deviceZone())}` : 'Never used'}
-      right={
-        <OnlineButton
-          compact
-          label="Revoke"
-          aria-label={`Revoke ${name}`}
-          question={{
-            title: `Revoke ${name}?`,
-            message: 'The shop that uses this key can no longer record sales. Past sales stay.',
-            action: 'Revoke',
-          }}
-          run={() => revoke(id).unwrap()}
-          done="Key revoked"
-        />
-      }
+    <OnlineButton
+      compact
+      label="Revoke"
+      aria-label={`Revoke ${name}`}
+      question={{
+        title: `Revoke ${name}?`,
+        message: 'The shop that uses this key can no longer record sales. Past sales stay.',
+        action: 'Revoke',
+      }}
+      run={() => revoke(id).unwrap()}
+      done="Key revoked"
     />
+  );
+};
+
+const KeyRow = ({ id, name, lastUsedAt, paused }) => {
+  const [resume] = useResumeShopKeyMutation();
+  const revoke = <RevokeButton id={id} name={name} />;
+  return (
+    <View>
+      <Row
+        icon="key-variant"
+        title={name}
+        subtitle={lastUsedAt ? `Last used ${formatAgo(lastUsedAt, deviceZone())}` : 'Never used'}
+        right={
+          paused ? (
+            <View>
+              <Pill label="Paused" tone="warning" />
+            </View>
+          ) : (
+            revoke
+          )
+        }
+      />
+      {paused && (
+        <View style={styles.choices}>
+          {revoke}
+          <OnlineButton
+            compact
+            kind="primary"
+            label="Resume"
+            aria-label={`Resume ${name}`}
+            run={() => resume(id).unwrap()}
+            done="Key resumed"
+          />
+        </View>
+      )}
+    </View>
   );
 };
 
@@ -50,6 +87,12 @@ const ShopKeys = ({ organizationId }) => {
         <Text variant="detail" tone="muted">
           Your web shop sends its Online and Link sales with a key. Give each shop its own.
         </Text>
+        {keys.currentData?.items.some(({ paused }) => paused) && (
+          <Notice tone="warning">
+            The server was restored from a backup, so a key that you had revoked may be back. Resume
+            the keys that your shops use, and revoke the rest.
+          </Notice>
+        )}
         <QueryView query={keys} skeleton={[56]}>
           {({ items }) =>
             items.length > 0 && (
@@ -77,5 +120,15 @@ const ShopKeys = ({ organizationId }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingBottom: space.md,
+  },
+});
 
 export default ShopKeys;
