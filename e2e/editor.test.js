@@ -1,23 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import sharp from 'sharp';
 import { createOrganization } from '../server/test/support/world.js';
 import { useApp } from './support/app.js';
+import { addImage, poster, storePosters } from './support/images.js';
 
 const { server, openPhone } = useApp();
-
-const poster = (background) =>
-  sharp({ create: { width: 300, height: 200, channels: 3, background } })
-    .png()
-    .toBuffer();
-
-async function addImage(phone, buffer) {
-  const [chooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.tap('Add image'),
-  ]);
-  await chooser.setFiles({ name: 'poster.png', mimeType: 'image/png', buffer });
-}
 
 const drawsImages = (phone, count) =>
   phone.page.waitForFunction(
@@ -87,9 +74,7 @@ test('a duplicate has "(copy)", the types and images, no dates and no sales', as
     ],
   });
   await event.sell();
-  const posters = await Promise.all(['teal', 'orange'].map(poster));
-  const images = posters.map((bytes) => ({ data: bytes.toString('base64') }));
-  await organizer.ok.put(`/events/${event.id}/images`, { images });
+  await storePosters(organizer, event, ['teal', 'orange']);
 
   const phone = await openPhone(organizer, { path: `event-editor?duplicateOf=${event.id}` });
   assert.equal(await phone.field('Name').inputValue(), `${'N'.repeat(113)} (copy)`);

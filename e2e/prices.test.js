@@ -55,6 +55,8 @@ test('editing a type keeps its capacity above its sales, and a price set meanwhi
   await phone.fill({ Capacity: '4' });
   await phone.tap('Active', 'switch');
   await phone.tap('Save');
+  await phone.tap('Save and stop sales');
+  await phone.sees('No ticket type is active, so nothing can be sold.');
   await phone.sees('Capacity 4');
   await phone.sees('Inactive');
   await phone.sees('€18.00');

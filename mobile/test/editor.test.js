@@ -9,6 +9,7 @@ import { renderScreen } from './support/renderScreen';
 
 const memberships = [{ organizationId: 'norte', timezone: 'Europe/Zurich' }];
 const NewEvent = () => <EventForm memberships={memberships} />;
+const cropperError = (code) => Object.assign(new Error(code), { code });
 const press = async (name) => {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
@@ -28,7 +29,8 @@ test('a picked date and time shows as it was picked', async () => {
 });
 
 test('denied photo access says what to do', async () => {
-  launchImageLibrary.mockResolvedValue({ errorCode: 'permission' });
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
+  ImageCropper.openCropper.mockRejectedValueOnce(cropperError('E_NO_LIBRARY_PERMISSION'));
   await renderScreen(NewEvent);
   await press('Add image');
   expect(screen.getByText('Allow photo access to add images')).toBeTruthy();
@@ -39,7 +41,7 @@ test('up to five cropped photos are added, and a cancelled crop adds none', asyn
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///photo.jpg' }] });
   ImageCropper.openCropper
     .mockResolvedValue({ mime: 'image/jpeg', data: 'AAAA' })
-    .mockRejectedValueOnce({ code: 'E_PICKER_CANCELLED' });
+    .mockRejectedValueOnce(cropperError('E_PICKER_CANCELLED'));
   await renderScreen(NewEvent);
   await press('Add image');
   expect(screen.queryByLabelText('Image 1')).toBeNull();

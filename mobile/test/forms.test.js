@@ -64,3 +64,14 @@ test('offline, a form is disabled and says why', async () => {
   expect(saveButton()).toBeDisabled();
   expect(screen.getByText(/You are offline/)).toBeVisible();
 });
+
+test('a refusal goes once the person edits what it was about', async () => {
+  await openForm(() => Promise.reject({ message: 'No', fields: { email: 'Taken', other: 'Odd' } }));
+  await type('Email', 'ana@example.com');
+  await save();
+  await type('Seats', '2');
+  expect(screen.queryByText('No')).toBeNull();
+  expect(screen.getByText('Taken')).toBeVisible();
+  await type('Email', 'ben@example.com');
+  expect(screen.queryByText('Taken')).toBeNull();
+});

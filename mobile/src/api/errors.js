@@ -7,6 +7,13 @@ export const NO_ACCESS = 'no_professional_access';
 
 export const isUnreachable = (error) => error?.code === UNREACHABLE;
 
+export const isClash = (error) => error.code === 'edit_clash';
+
+/** For a deletion's `catch`: what is already gone, as after a lost reply, counts as deleted. */
+export const unlessGone = (error) => {
+  if (error.code !== 'not_found') throw error;
+};
+
 /** The server, not a proxy on the way, says that this person may not see the thing or it is gone. */
 export const isRefusal = (error) => [403, 404].includes(error?.status) && error.code !== UNEXPECTED;
 

@@ -1,11 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-const Touchable = ({ label, disabled = false, style, ...props }) => (
+import { useSingleTap } from './useSingleTap';
+
+const Touchable = ({ label, disabled = false, style, onPress, ...props }) => (
   <Pressable
     role="button"
     aria-label={label}
     disabled={disabled}
     style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    onPress={useSingleTap(onPress)}
     {...props}
   />
 );

@@ -1,44 +1,35 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-let state = { hosts: [], dialog: null, toast: null };
-const listeners = new Set();
+import { sharedValue } from '../utils/sharedValue';
 
-const update = (change) => {
-  state = { ...state, ...change };
-  listeners.forEach((listener) => listener());
-};
+/** The open question. It stays, with its `answer`, until its window has gone. */
+export const dialog = sharedValue(null);
 
-const subscribe = (listener) => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+export const answerDialog = (answer) => dialog.get() && dialog.set({ answer, ...dialog.get() });
+
+export const settleDialog = () => {
+  const { resolve, answer = false } = dialog.get() ?? {};
+  dialog.set(null);
+  resolve?.(answer);
 };
 
 /** Asks a question in a dialog, and resolves to whether it was confirmed. */
 export const confirm = (question) =>
   new Promise((resolve) => {
-    state.dialog?.answer(false);
-    const answer = (confirmed) => {
-      update({ dialog: null });
-      resolve(confirmed);
-    };
-    update({ dialog: { ...question, answer } });
+    settleDialog();
+    dialog.set({ question, resolve });
   });
 
-export const toast = (message, tone = 'good') => {
+export const toasts = sharedValue([]);
+
+const without = (id) => toasts.get().filter((shown) => shown.id !== id);
+
+/** A toast takes the place of an earlier one with its `id`, and shows beside any other. */
+export const toast = (message, tone = 'good', id = 'outcome') => {
   AccessibilityInfo.announceForAccessibility(message);
-  update({ toast: { message, tone } });
+  toasts.set([...without(id), { id, message, tone }]);
 };
 
-export const hideToast = () => update({ toast: null });
+export const hideToast = (id) => toasts.set(without(id));
 
-/** A sheet is a window of its own that covers the app, so only the newest host draws overlays. */
-export const useOverlays = () => {
-  const host = useId();
-  useEffect(() => {
-    update({ hosts: [...state.hosts, host] });
-    return () => update({ hosts: state.hosts.filter((other) => other !== host) });
-  }, [host]);
-  const current = useSyncExternalStore(subscribe, () => state);
-  return current.hosts.at(-1) === host ? current : {};
-};
+export const hideToasts = () => toasts.set([]);

@@ -20,9 +20,13 @@ const crop = (path) =>
 export const pickPhoto = async () => {
   const { didCancel, errorCode, assets } = await launchImageLibrary({ mediaType: 'photo' });
   if (didCancel) return null;
-  if (errorCode) throw Object.assign(new Error(errorCode), { denied: errorCode === 'permission' });
+  if (errorCode) throw new Error(errorCode);
   return crop(assets[0].uri).then(
     ({ mime, data }) => `data:${mime};base64,${data}`,
-    (error) => (error.code === 'E_PICKER_CANCELLED' ? null : Promise.reject(error)),
+    (error) => {
+      if (error.code === 'E_PICKER_CANCELLED') return null;
+      // The system's picker needs no permission. The cropper asks for one, up to Android 10.
+      throw Object.assign(error, { denied: error.code === 'E_NO_LIBRARY_PERMISSION' });
+    },
   );
 };

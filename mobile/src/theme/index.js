@@ -7,6 +7,8 @@ export const colors = {
   border: 'rgba(255, 255, 255, 0.15)',
   scrim: 'rgba(0, 0, 0, 0.72)',
   clear: 'transparent',
+  // What shows through the transparent parts of a picked picture.
+  paper: '#FFFFFF',
   accent: '#FFCC00',
   onAccent: '#000000',
   text: '#FFFFFF',

@@ -38,7 +38,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./mocks/Modal'));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => {
+    require('./mocks/Modal').assertCanPresent();
+    return { success: true };
+  }),
+}));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
   openCropper: jest.fn(),

@@ -18,6 +18,7 @@ export const OfflineNote = () =>
 const SubmitButton = ({ form, disabled, ...button }) => (
   <View style={styles.foot}>
     {!!form.message && <Notice tone="error">{form.message}</Notice>}
+    {form.remedy && <Button kind="secondary" {...form.remedy} />}
     <OfflineNote />
     <Button
       busy={form.busy}

@@ -2,22 +2,27 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { confirm } from '../../services/overlays';
+import { sayStillSaving, useSaving } from './saving';
 
-export const confirmDiscard = () =>
-  confirm({
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    action: 'Discard',
-    cancel: 'Keep editing',
-    danger: true,
-  });
+export const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  action: 'Discard',
+  cancel: 'Keep editing',
+  danger: true,
+};
 
-/** Asks before a screen with unsaved input closes. Call the result before leaving after a save. */
+/**
+ * Asks before a screen with unsaved input closes, and keeps it open during a save. Call the result
+ * before leaving after a save.
+ */
 export const useLeaveGuard = (dirty) => {
   const navigation = useNavigation();
+  const saving = useSaving();
   const released = useRef(false);
-  usePreventRemove(dirty, async ({ data }) => {
-    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(dirty || saving, async ({ data }) => {
+    if (saving && !released.current) sayStillSaving();
+    else if (released.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
   });
   return () => {
     released.current = true;

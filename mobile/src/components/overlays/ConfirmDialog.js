@@ -1,39 +1,50 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { navigationRef } from '../../services/navigation';
+import { answerDialog, settleDialog } from '../../services/overlays';
 import { centered, colors, outline, radius, space } from '../../theme';
 import Button from '../Button';
 import Text from '../Text';
+import Overlay from './Overlay';
 
-const ConfirmDialog = ({ title, message, action, cancel = 'Cancel', danger, answer }) => (
-  <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
-    <View style={styles.scrim}>
-      <View role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          <Text variant="detail" tone="muted">
-            {message}
-          </Text>
-          <View style={styles.buttons}>
-            <Button
-              kind="secondary"
-              label={cancel}
-              onPress={() => answer(false)}
-              style={styles.button}
-            />
-            <Button
-              kind={danger ? 'danger' : 'primary'}
-              label={action}
-              onPress={() => answer(true)}
-              style={styles.button}
-            />
-          </View>
-        </ScrollView>
+const decline = () => answerDialog(false);
+const currentScreen = () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.key;
+
+/** A question belongs to the screen that asked it, and goes when that does, as at a session's end. */
+const declineOnLeaving = () => {
+  const asker = currentScreen();
+  return navigationRef.addListener('state', () => currentScreen() !== asker && decline());
+};
+
+const ConfirmDialog = ({ visible, title, message, action, cancel = 'Cancel', danger }) => {
+  useEffect(declineOnLeaving, []);
+  return (
+    <Overlay visible={visible} label={title} onRequestClose={decline} onClosed={settleDialog}>
+      <View style={styles.scrim}>
+        <View role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            <Text variant="detail" tone="muted">
+              {message}
+            </Text>
+            <View style={styles.buttons}>
+              <Button kind="secondary" label={cancel} onPress={decline} style={styles.button} />
+              <Button
+                kind={danger ? 'danger' : 'primary'}
+                label={action}
+                onPress={() => answerDialog(true)}
+                style={styles.button}
+              />
+            </View>
+          </ScrollView>
+        </View>
       </View>
-    </View>
-  </Modal>
-);
+    </Overlay>
+  );
+};
 
 const styles = StyleSheet.create({
   scrim: { ...centered, flex: 1, padding: space.xxl, backgroundColor: colors.scrim },

@@ -1,13 +1,13 @@
-import { useOverlays } from '../../services/overlays';
+import { dialog } from '../../services/overlays';
 import ConfirmDialog from './ConfirmDialog';
-import Toast from './Toast';
+import ToastHost from './ToastHost';
 
-const OverlayHost = ({ overSheet }) => {
-  const { dialog, toast } = useOverlays();
+const OverlayHost = () => {
+  const asked = dialog.use();
   return (
     <>
-      {toast && <Toast toast={toast} atTop={overSheet} />}
-      {dialog && <ConfirmDialog {...dialog} />}
+      <ToastHost />
+      {asked && <ConfirmDialog {...asked.question} visible={asked.answer === undefined} />}
     </>
   );
 };

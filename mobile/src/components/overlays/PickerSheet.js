@@ -50,7 +50,6 @@ const PickerSheet = ({ options, value, onChange, onEndReached, ...sheet }) => {
             aria-label="Search"
             placeholder="Search"
             autoCorrect={false}
-            value={search}
             onChangeText={setSearch}
           />
         </View>

@@ -1,68 +1,97 @@
+import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '../../services/motion';
+import { confirm } from '../../services/overlays';
 import { colors, inline, outline, radius, size, space } from '../../theme';
-import { confirmDiscard } from '../forms/useLeaveGuard';
+import { sayStillSaving, useSaving } from '../forms/saving';
+import { DISCARD } from '../forms/useLeaveGuard';
 import IconButton from '../IconButton';
 import { KeyboardAvoidingView } from '../keyboard';
 import Text from '../Text';
-import OverlayHost from './OverlayHost';
+import { useSingleTap } from '../useSingleTap';
+import Overlay from './Overlay';
+import ToastHost from './ToastHost';
 
-const Sheet = ({ visible, title, onClose, onClosed, dirty, scroll = true, children }) => {
+/** `closeQuestion` is asked before the person closes it. While `dirty`, that is whether to discard. */
+const Sheet = ({
+  visible,
+  title,
+  onClose,
+  onClosed,
+  dirty,
+  closeQuestion = dirty && DISCARD,
+  scroll = true,
+  children,
+}) => {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 1 : 220;
+  const saving = useSaving();
+  const [onScreen, setOnScreen] = useState(false);
   const close = async () => {
-    if (!dirty || (await confirmDiscard())) onClose();
+    if (!visible) return;
+    if (saving) sayStillSaving();
+    else if (!closeQuestion || (await confirm(closeQuestion))) onClose();
   };
+  const tapOutside = useSingleTap(close);
   return (
-    <Modal
-      isVisible={visible}
-      aria-label={title}
-      onBackButtonPress={close}
-      onModalHide={onClosed}
-      customBackdrop={<View style={styles.scrim} />}
-      backdropOpacity={1}
-      animationInTiming={duration}
-      animationOutTiming={duration}
-      backdropTransitionOutTiming={1}
-      statusBarTranslucent
-      navigationBarTranslucent
-      style={styles.modal}
+    <Overlay
+      visible={visible || onScreen}
+      label={title}
+      hosting={visible}
+      onRequestClose={close}
+      onClosed={onClosed}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.room}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={close}
-          style={[styles.outside, { minHeight: insets.top + space.xxl }]}
-        />
-        <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.head}>
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="heading"
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" tone="muted" onPress={close} />
+      <Modal
+        coverScreen={false}
+        isVisible={visible}
+        onModalWillShow={() => setOnScreen(true)}
+        onModalHide={() => setOnScreen(false)}
+        customBackdrop={<View style={styles.scrim} />}
+        backdropOpacity={1}
+        animationInTiming={duration}
+        animationOutTiming={duration}
+        backdropTransitionOutTiming={1}
+        style={styles.modal}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.room}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={tapOutside}
+            style={[styles.outside, { minHeight: insets.top + space.xxl }]}
+          />
+          <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+            <View style={styles.head}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" tone="muted" onPress={close} />
+            </View>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
           </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </View>
-      </KeyboardAvoidingView>
-      {/* A closing sheet hosts nothing, or a dialog would remount under the finger as it goes. */}
-      {visible && <OverlayHost overSheet />}
-    </Modal>
+        </KeyboardAvoidingView>
+        {/* A sheet that is sliding away takes no more taps. */}
+        {visible ? <ToastHost atTop /> : <View style={StyleSheet.absoluteFill} />}
+      </Modal>
+    </Overlay>
   );
 };
 

@@ -32,5 +32,6 @@ export const {
   useCreateEventMutation,
   useEditEventMutation,
   useEventToEditQuery,
+  useLazyEventToEditQuery,
   useSetEventImagesMutation,
 } = editorApi;

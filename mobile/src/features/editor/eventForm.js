@@ -37,7 +37,7 @@ export const eventSchema = (saved) =>
       message: 'Enter an address like https://example.com/tickets',
       excludeEmptyString: true,
     }),
-    images: array(),
+    images: array().max(limits.eventImages, `Keep at most ${limits.eventImages} images`),
   });
 
 export const blankValues = ({ organizationId, timezone }) => ({
@@ -84,6 +84,14 @@ export const copiedValues = (event) => ({
 export const endsSales = (values, saved) =>
   saved?.status === 'on_sale' &&
   Date.parse(instantOf('endsAt', values, saved).instant) <= Date.now();
+
+/** Whether an event that will never sell again is being given a later end that is still to come. */
+export const postponesInVain = (values, saved) => {
+  if (!saved || saved.status === 'draft') return false;
+  const [oldEnd, now] = [Date.parse(saved.endsAt), Date.now()];
+  if (saved.status === 'on_sale' && oldEnd > now) return false;
+  return Date.parse(instantOf('endsAt', values, saved).instant) > Math.max(oldEnd, now);
+};
 
 /** The form's cast values as the server takes them. */
 export const detailsOf = (values, saved) => ({

@@ -2,6 +2,10 @@ import { api } from '../../api/api';
 import { usePolling } from '../../sync';
 
 const typesOf = (eventId) => [{ type: 'TicketTypes', id: eventId }];
+const typesAndEvent = (_result, _error, { eventId }) => [
+  ...typesOf(eventId),
+  { type: 'Event', id: eventId },
+];
 const providesTags = ['PriceChanges'];
 
 const pricesApi = api
@@ -22,10 +26,19 @@ const pricesApi = api
                 headers: { 'Idempotency-Key': key },
                 data,
               },
-        invalidatesTags: (_result, _error, { eventId }) => [
-          ...typesOf(eventId),
-          { type: 'Event', id: eventId },
-        ],
+        invalidatesTags: typesAndEvent,
+      }),
+      deleteTicketType: build.mutation({
+        query: ({ id }) => ({ method: 'DELETE', url: `/ticket-types/${id}` }),
+        invalidatesTags: typesAndEvent,
+      }),
+      orderTicketTypes: build.mutation({
+        query: ({ eventId, ...data }) => ({
+          method: 'PUT',
+          url: `/events/${eventId}/ticket-type-order`,
+          data,
+        }),
+        invalidatesTags: typesAndEvent,
       }),
       priceChanges: build.query({
         query: (typeId) => `/ticket-types/${typeId}/price-changes`,
@@ -52,5 +65,11 @@ export const useTicketTypes = (eventId) => pricesApi.useTicketTypesQuery(eventId
 export const usePriceChanges = (typeId, { skip }) =>
   pricesApi.usePriceChangesQuery(typeId, { ...usePolling(), skip });
 
-export const { useCancelPriceChangeMutation, useSaveTicketTypeMutation, useSchedulePriceMutation } =
-  pricesApi;
+export const {
+  useCancelPriceChangeMutation,
+  useDeleteTicketTypeMutation,
+  useLazyTicketTypesQuery,
+  useOrderTicketTypesMutation,
+  useSaveTicketTypeMutation,
+  useSchedulePriceMutation,
+} = pricesApi;

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
+  Button,
   ChoiceField,
   confirm,
   DateTimeField,
+  EventStateNote,
   SubmitButton,
   TextField,
   TimeZoneField,
@@ -13,10 +15,18 @@ import {
   useLeaveGuard,
   useSubmitForm,
 } from '../../../components';
-import { blankValues, copiedValues, endsSales, eventSchema, savedValues } from '../eventForm';
+import {
+  blankValues,
+  copiedValues,
+  endsSales,
+  eventSchema,
+  postponesInVain,
+  savedValues,
+} from '../eventForm';
 import { useSaveEvent } from '../useSaveEvent';
 import CopiedTypes from './CopiedTypes';
 import ImagesField from './ImagesField';
+import StaysClosed, { CLOSED_MEANWHILE } from './StaysClosed';
 
 const ENDS_SALES = {
   title: 'Close sales?',
@@ -26,12 +36,21 @@ const ENDS_SALES = {
   danger: true,
 };
 
-const firstValues = ({ saved, original, memberships }) => {
+const questionFor = (values, saved) => {
+  if (endsSales(values, saved)) return ENDS_SALES;
+  return saved?.status === 'on_sale' && postponesInVain(values, saved) && CLOSED_MEANWHILE;
+};
+
+const firstValues = ({ saved, original, typed, memberships }) => {
+  if (typed) return { ...typed, shopUrl: '' };
   if (saved) return savedValues(saved);
   return original ? copiedValues(original) : blankValues(memberships[0]);
 };
 
-/** Edits `saved`, duplicates `original`, or creates an event in one of `memberships`. */
+/**
+ * Edits `saved`, duplicates `original`, or creates an event in one of `memberships`. An edit can
+ * become a duplicate: `onDuplicate` gets what was `typed`.
+ */
 const EventForm = (props) => {
   const navigation = useNavigation();
   // Changes are measured from the event as it was when the form opened.
@@ -42,19 +61,24 @@ const EventForm = (props) => {
     schema: eventSchema(saved),
     defaultValues: firstValues(start),
     onSubmit: async (values) => {
-      if (endsSales(values, saved) && !(await confirm(ENDS_SALES))) return;
-      await save(values);
+      const question = questionFor(values, saved);
+      if (question && !(await confirm(question))) return;
+      const id = await save(form, values);
       release();
       toast(saved ? 'Event saved' : 'Draft created');
       if (saved) navigation.goBack();
-      else navigation.popToTop();
+      else navigation.popTo('Events', { created: id });
     },
   });
   const release = useLeaveGuard(form.dirty);
-  const startsAt = useWatch({ control: form.control, name: 'startsAt' });
+  const [startsAt, timezone, shopUrl] = useWatch({
+    control: form.control,
+    name: ['startsAt', 'timezone', 'shopUrl'],
+  });
 
   return (
     <>
+      <EventStateNote event={saved} />
       {memberships.length > 1 && (
         <ChoiceField
           form={form}
@@ -70,7 +94,19 @@ const EventForm = (props) => {
       <TextField form={form} name="venue" label="Venue" kind="name" />
       <DateTimeField form={form} name="startsAt" label="Starts" />
       <DateTimeField form={form} name="endsAt" label="Ends" near={startsAt} />
-      <TimeZoneField form={form} hint="The start and end are the times at the venue." />
+      <StaysClosed
+        form={form}
+        event={saved}
+        onDuplicate={() => props.onDuplicate(form.getValues())}
+      />
+      <TimeZoneField
+        form={form}
+        hint={
+          saved && timezone !== saved.timezone
+            ? 'The start, the end and any scheduled price changes keep their local times.'
+            : 'The start and end are the times at the venue.'
+        }
+      />
       <TextField form={form} name="capacity" label="Total capacity" kind="count" />
       <ImagesField form={form} />
       <TextField form={form} name="description" label="Description" multiline />
@@ -81,6 +117,14 @@ const EventForm = (props) => {
         kind="url"
         hint="Optional. The page that sellers' links lead to."
       />
+      {!!original?.shopUrl && !shopUrl && (
+        <Button
+          compact
+          kind="quiet"
+          label="Use the original's shop address"
+          onPress={() => form.setValue('shopUrl', original.shopUrl, { shouldDirty: true })}
+        />
+      )}
       {original && <CopiedTypes original={original} />}
       <SubmitButton form={form} label="Save" />
     </>

@@ -1,29 +1,32 @@
 import { limits } from '@event-sales/core/limits';
-import { Image } from 'expo-image';
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Button, EventImage, Field, Icon, IconButton, Touchable } from '../../../components';
+import { Button, Field, Icon, Touchable } from '../../../components';
 import { pickPhoto } from '../../../services/photos';
 import { centered, colors, outline, radius, space } from '../../../theme';
+import { moved } from '../../../utils/lists';
+import ImageTile, { TILE_WIDTH } from './ImageTile';
 
 const DENIED = 'Allow photo access to add images';
 const UNREADABLE = 'That file cannot be read as a picture. Choose another';
 
-/** Its value lists stored images as `{ path }` and newly picked ones as `{ uri }`. */
+/** Its value lists stored images as `{ path }` and newly picked ones as `{ key, uri }`. */
 const ImagesField = ({ form }) => {
-  const { value: images, onChange } = useController({
-    control: form.control,
-    name: 'images',
-  }).field;
+  const { field, fieldState } = useController({ control: form.control, name: 'images' });
+  const { value: images, onChange } = field;
   const [problem, setProblem] = useState(null);
 
   const add = async () => {
     setProblem(null);
     try {
       const uri = await pickPhoto();
-      if (uri) onChange([...form.getValues('images'), { uri }].slice(0, limits.eventImages));
+      if (uri)
+        onChange(
+          [...form.getValues('images'), { key: nanoid(), uri }].slice(0, limits.eventImages),
+        );
     } catch (error) {
       setProblem(error.denied ? DENIED : UNREADABLE);
     }
@@ -33,34 +36,21 @@ const ImagesField = ({ form }) => {
     <Field
       label="Images"
       hint={`Up to ${limits.eventImages}. The first is the cover.`}
-      error={problem}
+      error={problem ?? fieldState.error?.message}
     >
       <View style={styles.tiles}>
-        {images.map(({ path, uri }, index) => (
-          <View key={path ?? index} style={styles.tile}>
-            {path ? (
-              <EventImage
-                path={path}
-                label={`Image ${index + 1}`}
-                style={StyleSheet.absoluteFill}
-              />
-            ) : (
-              <Image
-                source={{ uri }}
-                accessibilityLabel={`Image ${index + 1}`}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-            <IconButton
-              icon="close"
-              label={`Remove image ${index + 1}`}
-              style={styles.remove}
-              onPress={() => onChange(images.filter((_image, other) => other !== index))}
-            />
-          </View>
+        {images.map((image, index) => (
+          <ImageTile
+            key={image.path ?? image.key}
+            image={image}
+            place={index + 1}
+            count={images.length}
+            onMove={(step) => onChange(moved(images, index, step))}
+            onRemove={() => onChange(images.filter((other) => other !== image))}
+          />
         ))}
         {images.length < limits.eventImages && (
-          <Touchable label="Add image" style={styles.tile} onPress={add}>
+          <Touchable label="Add image" style={styles.add} onPress={add}>
             <Icon name="image-plus" tone="accent" size={28} />
           </Touchable>
         )}
@@ -79,16 +69,14 @@ const ImagesField = ({ form }) => {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: {
+  add: {
     ...centered,
     ...outline,
-    width: 108,
-    height: 108,
-    overflow: 'hidden',
+    width: TILE_WIDTH,
+    height: TILE_WIDTH,
     borderRadius: radius.md,
     backgroundColor: colors.card,
   },
-  remove: { position: 'absolute', top: 0, right: 0, backgroundColor: colors.scrim },
 });
 
 export default ImagesField;

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { membershipsAs, useProfile } from '../../../api/profileApi';
 import { EmptyState, FormScreen, QueryView } from '../../../components';
 import EventForm from '../components/EventForm';
@@ -20,21 +22,29 @@ const NewEvent = () => {
   );
 };
 
-const StoredEvent = ({ id, copying }) => (
-  <FormScreen title={copying ? 'Duplicate event' : 'Edit event'}>
-    <QueryView query={useEventToEditQuery(id)} skeleton={[72, 72, 72, 72, 72]}>
-      {(event) => {
-        if (event.role === 'seller') return <NotAllowed />;
-        return copying ? <EventForm original={event} /> : <EventForm saved={event} />;
-      }}
-    </QueryView>
-  </FormScreen>
-);
+const StoredEvent = ({ id, asCopy }) => {
+  const [typed, setTyped] = useState(null);
+  const copying = asCopy || !!typed;
+  return (
+    <FormScreen title={copying ? 'Duplicate event' : 'Edit event'}>
+      <QueryView query={useEventToEditQuery(id)} skeleton={[72, 72, 72, 72, 72]}>
+        {(event) => {
+          if (event.role === 'seller') return <NotAllowed />;
+          return copying ? (
+            <EventForm key="copy" original={event} typed={typed} />
+          ) : (
+            <EventForm saved={event} onDuplicate={setTyped} />
+          );
+        }}
+      </QueryView>
+    </FormScreen>
+  );
+};
 
 const EventEditorScreen = ({ route }) => {
   const { eventId, duplicateOf } = route.params ?? {};
   const id = duplicateOf ?? eventId;
-  return id ? <StoredEvent key={id} id={id} copying={!!duplicateOf} /> : <NewEvent />;
+  return id ? <StoredEvent key={id} id={id} asCopy={!!duplicateOf} /> : <NewEvent />;
 };
 
 export default EventEditorScreen;

@@ -2,8 +2,10 @@ import { formatMoney, parsePrice } from '@event-sales/core/money';
 import { fromWallClock } from '@event-sales/core/time';
 import {
   DateTimeField,
+  EventStateNote,
   QueryView,
   RowGroup,
+  salesAreOver,
   Sheet,
   SubmitButton,
   Text,
@@ -18,6 +20,7 @@ import PriceChangeRow from './PriceChangeRow';
 const ScheduledChangesSheet = ({ event, type, ...sheet }) => {
   const changes = usePriceChanges(type.id, { skip: !sheet.visible });
   const [schedule] = useSchedulePriceMutation();
+  const isOver = salesAreOver(event);
   const form = useSubmitForm({
     schema: priceChangeSchema(event),
     defaultValues: { newPriceCents: '', effectiveAt: '' },
@@ -44,23 +47,31 @@ const ScheduledChangesSheet = ({ event, type, ...sheet }) => {
               ))}
             </RowGroup>
           ) : (
-            <Text tone="muted">No changes yet. Schedule one below.</Text>
+            <Text tone="muted">
+              {isOver ? 'No change was scheduled.' : 'No changes yet. Schedule one below.'}
+            </Text>
           )
         }
       </QueryView>
-      <TextField
-        form={form}
-        name="newPriceCents"
-        label={`New price (${event.currency})`}
-        kind="price"
-      />
-      <DateTimeField
-        form={form}
-        name="effectiveAt"
-        label="Takes effect"
-        hint={`In the event's time zone, ${event.timezone}`}
-      />
-      <SubmitButton form={form} label="Schedule change" />
+      {isOver ? (
+        <EventStateNote event={event} />
+      ) : (
+        <>
+          <TextField
+            form={form}
+            name="newPriceCents"
+            label={`New price (${event.currency})`}
+            kind="price"
+          />
+          <DateTimeField
+            form={form}
+            name="effectiveAt"
+            label="Takes effect"
+            hint={`In the event's time zone, ${event.timezone}`}
+          />
+          <SubmitButton form={form} label="Schedule change" />
+        </>
+      )}
     </Sheet>
   );
 };

@@ -1,10 +1,17 @@
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Pill, Row, Text } from '../../../components';
+import { Button, Card, Pill, Row, salesAreOver, Text } from '../../../components';
 import { useOffline } from '../../../sync';
 import { inline, space } from '../../../theme';
 
-const TicketTypeCard = ({ type, event, onEdit, onSchedule }) => (
+const pillOf = (type, event) => {
+  if (!type.active) return { label: 'Inactive', tone: 'muted' };
+  return salesAreOver(event)
+    ? { label: 'Off sale', tone: 'muted' }
+    : { label: 'Active', tone: 'good' };
+};
+
+const TicketTypeCard = ({ type, event, menu, onEdit, onSchedule }) => (
   <Card style={styles.card}>
     <Row
       title={type.name}
@@ -12,7 +19,10 @@ const TicketTypeCard = ({ type, event, onEdit, onSchedule }) => (
         type.capacity === null ? 'No limit of its own' : `Capacity ${formatCount(type.capacity)}`
       }
       right={
-        type.active ? <Pill label="Active" tone="good" /> : <Pill label="Inactive" tone="muted" />
+        <View style={styles.corner}>
+          <Pill {...pillOf(type, event)} />
+          {menu}
+        </View>
       }
     />
     <Text variant="figure" tone={type.active ? 'accent' : 'muted'}>
@@ -44,6 +54,7 @@ const TicketTypeCard = ({ type, event, onEdit, onSchedule }) => (
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.sm },
+  corner: { ...inline, gap: 0, marginRight: -space.md },
   actions: { ...inline, flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
   action: { flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Button, EmptyState, OfflineNote } from '../../../components';
+import { Button, EmptyState, EventStateNote, Notice, OfflineNote } from '../../../components';
 import { useOffline } from '../../../sync';
 import ScheduledChangesSheet from './ScheduledChangesSheet';
 import TicketTypeCard from './TicketTypeCard';
+import TicketTypeMenu from './TicketTypeMenu';
 import TicketTypeSheet from './TicketTypeSheet';
 
 const TicketTypeList = ({ event, types }) => {
@@ -15,6 +16,9 @@ const TicketTypeList = ({ event, types }) => {
     visible: sheet.visible,
     onClose: () => setSheet((current) => ({ ...current, visible: false })),
   };
+  const active = types.filter((type) => type.active);
+  const isLastOnSale = (type) =>
+    event.status === 'on_sale' && active.length === 1 && active[0].id === type?.id;
   const add = {
     icon: 'plus',
     label: 'Add ticket type',
@@ -24,11 +28,23 @@ const TicketTypeList = ({ event, types }) => {
 
   return (
     <>
+      <EventStateNote event={event} />
+      {event.status === 'on_sale' && active.length === 0 && (
+        <Notice tone="warning">No ticket type is active, so nothing can be sold.</Notice>
+      )}
       {types.map((type) => (
         <TicketTypeCard
           key={type.id}
           type={type}
           event={event}
+          menu={
+            <TicketTypeMenu
+              event={event}
+              type={type}
+              types={types}
+              isLastOnSale={isLastOnSale(type)}
+            />
+          }
           onEdit={() => open('type', type)}
           onSchedule={() => open('changes', type)}
         />
@@ -44,11 +60,18 @@ const TicketTypeList = ({ event, types }) => {
         />
       )}
       <OfflineNote />
-      {sheet.kind === 'type' && <TicketTypeSheet key={sheet.key} type={sheet.type} {...shared} />}
+      {sheet.kind === 'type' && (
+        <TicketTypeSheet
+          key={sheet.key}
+          type={sheet.type}
+          isLastOnSale={isLastOnSale(sheet.type)}
+          {...shared}
+        />
+      )}
       {sheet.kind === 'changes' && (
         <ScheduledChangesSheet
           key={sheet.key}
-          type={types.find(({ id }) => id === sheet.type.id)}
+          type={types.find(({ id }) => id === sheet.type.id) ?? sheet.type}
           {...shared}
         />
       )}

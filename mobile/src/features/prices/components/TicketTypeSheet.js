@@ -1,21 +1,31 @@
-import { formatDecimal, parsePrice } from '@event-sales/core/money';
+import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useChangedFields } from '../../../api/useChangedFields';
 import { useCreateOnce } from '../../../api/useCreateOnce';
 import {
+  confirm,
   Row,
   Sheet,
   SubmitButton,
   TextField,
   toast,
   Toggle,
+  useEditSaver,
   useSubmitForm,
 } from '../../../components';
-import { useSaveTicketTypeMutation } from '../pricesApi';
+import { useLazyTicketTypesQuery, useSaveTicketTypeMutation } from '../pricesApi';
 import { ticketTypeSchema } from '../schemas';
 
 const BLANK = { name: '', priceCents: '', capacity: '', active: true };
+
+const STOPS_SALES = {
+  title: 'Stop all sales?',
+  message:
+    'This is the only active ticket type. Nothing can be sold or generated until one is active again.',
+  action: 'Save and stop sales',
+  cancel: 'Keep editing',
+  danger: true,
+};
 
 const toFields = ({ name, priceCents, capacity, active }, event) => ({
   name,
@@ -24,27 +34,36 @@ const toFields = ({ name, priceCents, capacity, active }, event) => ({
   active,
 });
 
-/** Edits `type`, or adds a ticket type when there is none. */
-const TicketTypeSheet = ({ event, type, ...sheet }) => {
+/** Edits `type` as it was when the sheet opened, or adds a ticket type when there is none. */
+const TicketTypeSheet = ({ event, type, isLastOnSale, ...sheet }) => {
+  const eventId = event.id;
   const [save] = useSaveTicketTypeMutation();
+  const [fetchTypes] = useLazyTicketTypesQuery();
   const createOnce = useCreateOnce(save);
-  const changedFields = useChangedFields();
   const stored = useRef(type);
+  const saveEdit = useEditSaver({
+    send: (edit) => save({ eventId, id: stored.current.id, ...edit }).unwrap(),
+    reread: async () => {
+      const { items } = await fetchTypes(eventId).unwrap();
+      return items.find(({ id }) => id === stored.current.id) ?? stored.current;
+    },
+    toFields: (latest) => toFields(latest, event),
+    describe: { priceCents: ({ priceCents }) => formatMoney(priceCents, event) },
+    isNew: !type,
+  });
   const form = useSubmitForm({
     schema: ticketTypeSchema(event),
     defaultValues: type ? toFields(type, event) : BLANK,
     onSubmit: async ({ priceCents: typed, ...fields }) => {
-      const eventId = event.id;
+      if (isLastOnSale && !fields.active && !(await confirm(STOPS_SALES))) return;
       const wanted = { ...fields, priceCents: parsePrice(typed, event).cents };
       stored.current ??= await createOnce({ eventId, ...wanted });
-      // An untouched price is left out: a scheduled one may have taken over since the sheet opened.
-      const changes = changedFields(stored.current, wanted);
-      if (changes) await save({ eventId, id: stored.current.id, ...changes }).unwrap();
+      await saveEdit(form, stored.current, wanted);
       sheet.onClose();
       toast('Ticket type saved');
     },
   });
-  const { field: active } = useController({ control: form.control, name: 'active' });
+  const { field: active, fieldState } = useController({ control: form.control, name: 'active' });
 
   return (
     <Sheet title={type ? 'Edit ticket type' : 'New ticket type'} dirty={form.dirty} {...sheet}>
@@ -67,7 +86,12 @@ const TicketTypeSheet = ({ event, type, ...sheet }) => {
       />
       <Row
         title="Active"
-        subtitle="Only active types can be sold or generated"
+        tone={fieldState.invalid ? 'error' : undefined}
+        subtitle={
+          fieldState.invalid
+            ? 'Someone else has switched this'
+            : 'Only active types can be sold or generated'
+        }
         right={<Toggle label="Active" value={active.value} onChange={active.onChange} />}
       />
       <SubmitButton form={form} label="Save" />

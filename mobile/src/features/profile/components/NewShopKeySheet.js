@@ -14,6 +14,13 @@ import { useCreateShopKeyMutation } from '../accountApi';
 
 const schema = object({ name: requiredText('Give the key a name') });
 
+const SHOWN_ONCE = {
+  title: 'Have you copied the key?',
+  message: 'It is shown only once.',
+  action: 'Yes, close',
+  cancel: 'Go back to the key',
+};
+
 const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
   const [create, { data: created, reset }] = useCreateShopKeyMutation();
   const form = useSubmitForm({
@@ -29,7 +36,8 @@ const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
     <Sheet
       visible={visible}
       title="New shop key"
-      dirty={form.dirty && !created}
+      dirty={form.dirty}
+      closeQuestion={created && SHOWN_ONCE}
       onClose={onClose}
       onClosed={forget}
     >

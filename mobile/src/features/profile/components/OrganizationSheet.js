@@ -1,11 +1,14 @@
+import { useState } from 'react';
 import { object, string } from 'yup';
 
+import { profileApi } from '../../../api/profileApi';
 import {
   Sheet,
   SubmitButton,
   TextField,
   TimeZoneField,
   toast,
+  useEditSaver,
   useSubmitForm,
 } from '../../../components';
 import { requiredText } from '../../../utils/rules';
@@ -13,34 +16,46 @@ import { useUpdateOrganizationMutation } from '../accountApi';
 
 const schema = object({ name: requiredText("Enter the organization's name"), timezone: string() });
 
-const OrganizationSheet = ({ membership, visible, onClose }) => {
+const detailsOf = ({ organizationName, timezone }) => ({ name: organizationName, timezone });
+
+const OrganizationForm = ({ membership, ...sheet }) => {
   const [update] = useUpdateOrganizationMutation();
-  const values = { name: membership.organizationName, timezone: membership.timezone };
+  const [fetchProfile] = profileApi.useLazyProfileQuery();
+  const [opened] = useState(detailsOf(membership));
+  const saveEdit = useEditSaver({
+    send: (edit) => update({ id: membership.organizationId, ...edit }).unwrap(),
+    reread: async () => {
+      const { memberships } = await fetchProfile().unwrap();
+      return detailsOf(memberships.find(({ id }) => id === membership.id) ?? membership);
+    },
+  });
   const form = useSubmitForm({
     schema,
-    values,
-    onSubmit: async (changes) => {
-      await update({ id: membership.organizationId, ...changes }).unwrap();
+    defaultValues: opened,
+    onSubmit: async (values) => {
+      await saveEdit(form, opened, values);
       toast('Organization saved');
-      onClose();
+      sheet.onClose();
     },
   });
   return (
-    <Sheet
-      visible={visible}
-      title="Edit organization"
-      dirty={form.dirty}
-      onClose={onClose}
-      onClosed={() => form.reset(values)}
-    >
+    <Sheet title="Edit organization" dirty={form.dirty} {...sheet}>
       <TextField form={form} name="name" label="Name" kind="name" />
       <TimeZoneField
         form={form}
-        hint="For statements and new events. Existing events keep their own."
+        hint="For new events and later sales. Existing events keep their own zone, and sales already booked stay in their month."
       />
       <SubmitButton form={form} label="Save" />
     </Sheet>
   );
+};
+
+/** Each opening starts a new form, from the organization as it is then. */
+const OrganizationSheet = (props) => {
+  const { visible } = props;
+  const [opening, setOpening] = useState({ visible, count: 0 });
+  if (visible !== opening.visible) setOpening({ visible, count: opening.count + Number(visible) });
+  return <OrganizationForm key={opening.count} {...props} />;
 };
 
 export default OrganizationSheet;
