@@ -9,14 +9,16 @@ const byMethod = (make) => Object.fromEntries(METHODS.map((name) => [name, make(
  */
 export function createClient(url, token) {
   async function send(method, path, body, headers) {
+    const isFile = Buffer.isBuffer(body);
+    const type = isFile ? 'application/octet-stream' : 'application/json';
     const response = await fetch(url + path, {
       method: method.toUpperCase(),
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(body !== undefined && { 'content-type': type }),
         ...headers,
       },
-      body: JSON.stringify(body),
+      body: isFile ? body : JSON.stringify(body),
     });
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
     return {

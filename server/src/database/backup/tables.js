@@ -1,4 +1,4 @@
-/** The schemas that migrations create, and so everything that a backup holds. */
+/** The schemas that migrations create, and so what a backup holds, but for unlogged tables. */
 export const SCHEMAS = ['app', 'private'];
 
 /** Each table's quoted name and its columns in order; `stored` leaves out the generated ones. */
@@ -11,7 +11,7 @@ export async function listTables({ query }) {
      FROM pg_class c
      JOIN pg_namespace n ON n.oid = c.relnamespace
      JOIN pg_attribute a ON a.attrelid = c.oid AND a.attnum > 0 AND NOT a.attisdropped
-     WHERE c.relkind = 'r' AND n.nspname = ANY($1)
+     WHERE c.relkind = 'r' AND c.relpersistence = 'p' AND n.nspname = ANY($1)
      GROUP BY 1, 2 ORDER BY 1`,
     [SCHEMAS],
   );
