@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import Fastify, { LogController } from 'fastify';
-import { loadZoneRules } from './database/zone-rules.js';
 import { guardRoutes } from './http/access.js';
 import { handleBrokenRequest } from './http/broken-requests.js';
 import { handleError, handleNotFound } from './http/errors.js';
@@ -29,7 +28,6 @@ export async function buildApp({ settings, database }) {
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_MS,
     routerOptions: { maxParamLength: PATH_PART_LENGTH },
-    pluginTimeout: 0,
     frameworkErrors: handleError,
     clientErrorHandler: handleBrokenRequest,
   });
@@ -39,7 +37,6 @@ export async function buildApp({ settings, database }) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
 
-  app.addHook('onReady', async () => database.opened?.then(() => database.asOwner(loadZoneRules)));
   readInput(app);
   allowJobs(app);
   takeTurns(app);

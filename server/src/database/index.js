@@ -11,6 +11,7 @@ import { migrate } from './migrate.js';
 import { createPool } from './pool.js';
 import { requireFitDatabase, requireNotifications } from './requirements.js';
 import { createWatchdog } from './watchdog.js';
+import { loadZoneRules } from './zone-rules.js';
 
 export { isUnavailable } from './errors.js';
 
@@ -77,6 +78,7 @@ function upgrade({ config, outage }) {
     await requireFitDatabase(owner);
     await requireNoUnfinishedRestore(owner);
     await migrate(owner);
+    await loadZoneRules(owner);
   }
   return pool.withConnection(checkAndMigrate).finally(pool.close);
 }

@@ -9,6 +9,7 @@ import pg from 'pg';
 import { openEngine } from '../../src/database/engine.js';
 import { migrate, migrationNames } from '../../src/database/migrate.js';
 import { createPool } from '../../src/database/pool.js';
+import { loadZoneRules } from '../../src/database/zone-rules.js';
 import './wasm.js';
 
 const cache = fileURLToPath(new URL('../../../node_modules/.cache/event-sales', import.meta.url));
@@ -26,6 +27,8 @@ export async function withOwner({ DATABASE_URL, DATA_DIR }, work) {
   const pool = createPool(engine.config);
   return pool.withConnection(work).finally(pool.close).finally(engine.close);
 }
+
+const prepare = (connection) => migrate(connection).then(() => loadZoneRules(connection));
 
 function migrationsDigest() {
   const hash = createHash('md5');
@@ -59,7 +62,7 @@ async function embeddedTemplate(migrated) {
     await Promise.all(outdated.map((name) => removeFolder(path.join(cache, name))));
     const DATA_DIR = `${folder}.new`;
     if (migrated) await copyEmbedded(await embeddedTemplate(false), DATA_DIR);
-    await withOwner({ DATA_DIR }, (connection) => migrated && migrate(connection));
+    await withOwner({ DATA_DIR }, (connection) => migrated && prepare(connection));
     await rename(DATA_DIR, folder);
   });
   return folder;
@@ -79,7 +82,7 @@ async function migratedTemplate(serverUrl) {
     if (rowCount > 0) return name;
     await turn.query(`DROP DATABASE IF EXISTS ${name}_new`);
     await createDatabase(serverUrl, `${name}_new`, 'template0');
-    await withOwner({ DATABASE_URL: urlOf(serverUrl, `${name}_new`) }, migrate);
+    await withOwner({ DATABASE_URL: urlOf(serverUrl, `${name}_new`) }, prepare);
     await turn.query(`ALTER DATABASE ${name}_new RENAME TO ${name}`);
     return name;
   } finally {
