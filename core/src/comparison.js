@@ -20,14 +20,10 @@ export function samePoint(time, event, other) {
   return zone.untils.findLast((jump) => jump <= point);
 }
 
-/** When, on the event's own clock, what is known of the earlier one runs out. */
-export const expiryOf = (earlier, event) =>
-  earlier?.knownUntil ? samePoint(Date.parse(earlier.knownUntil), earlier, event) : Infinity;
-
 /** The earlier event's four channels at the point where `event` is `now`; null if not known. */
 export function earlierChannels(earlier, event, now) {
-  if (!earlier || now > expiryOf(earlier, event)) return null;
   const point = samePoint(now, event, earlier);
+  if (earlier.knownUntil && point > Date.parse(earlier.knownUntil)) return null;
   return byChannel([
     ...CHANNELS.map((channel) => ({ channel, ...earlier.channels[channel] })),
     ...earlier.coming.filter(({ at }) => Date.parse(at) < point),

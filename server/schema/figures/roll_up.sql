@@ -17,6 +17,8 @@ declare
   chunk_bytes constant int := 6000;
   most_names constant int := 500;
   history_until constant timestamptz := now() - interval '15 minutes';
+  -- By event. They go out with its last change.
+  milestones json;
 begin
   with change as materialized (
     select c.*, l.*, direction * c.quantity as sold, direction * c.amount_cents as revenue,
@@ -98,6 +100,9 @@ begin
     refund_cents = t.refund_cents + excluded.refund_cents,
     team_cents = t.team_cents + excluded.team_cents;
 
+  select json_object_agg(event_id, private.reach_milestones(event_id)) into milestones
+  from (select distinct event_id from unnest(changes) where kind = 'sale') selling;
+
   perform private.announce(
     json_build_object('kind', 'changes', 'eventId', event_id, 'items', json_agg(item order by place)))
   from (
@@ -117,6 +122,7 @@ begin
         'ticketTypeName', (select name from app.ticket_types t where t.id = ticket_type_id),
         'channel', channel, 'quantity', quantity, 'amountCents', amount_cents,
         'news', private.is_news(kind, channel, created_at >= history_until),
+        'milestones', case when later = 0 then milestones -> event_id::text end,
         'withdrawn', withdrawn_at is not null,
         'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) as item
       from (

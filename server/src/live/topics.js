@@ -7,7 +7,7 @@ const TICK_MS = 50;
 /** A few milliseconds of writing, after which requests get their turn. */
 const WRITES_A_TURN = 100;
 
-const messageOf = (eventId, change, seq) => ({
+const messageOf = (eventId, change, seq, milestones) => ({
   type: change.type,
   eventId,
   seq,
@@ -22,6 +22,7 @@ const messageOf = (eventId, change, seq) => ({
   sellerName: change.sellerName ?? null,
   ...(change.news && { news: true }),
   ...(change.withdrawn && { withdrawn: true }),
+  ...(milestones && { milestones }),
 });
 
 /**
@@ -58,7 +59,8 @@ export class Topics {
     const everything = topics?.get(WHOLE_EVENT);
     for (const change of items) {
       const own = topics?.get(change.sellerId);
-      if (everything) this.#queue(everything, messageOf(eventId, change, change.seq));
+      if (everything)
+        this.#queue(everything, messageOf(eventId, change, change.seq, change.milestones));
       if (own) this.#queue(own, messageOf(eventId, change, change.sellerSeq));
     }
   }

@@ -37,6 +37,10 @@ export const channelBucketsWhere = (condition) => `
 export const recent = (grain, hours) =>
   channelBucketsWhere(`grain = '${grain}' and starts_at > now() - interval '${hours} hours'`);
 
+export const NEWS = `
+  select news_sold as sold, news_cents as "revenueCents" from app.tallies
+  where event_id = $1 and audience = $2`;
+
 export const TARGETS = 'select measure, amount from app.event_targets where event_id = $1';
 
 export const MILESTONES = `

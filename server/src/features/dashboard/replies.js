@@ -8,6 +8,7 @@ import {
   CHANNEL_TOTALS,
   DAYS,
   MILESTONES,
+  NEWS,
   newestSales,
   recent,
   SELLERS,
@@ -27,13 +28,17 @@ const readDashboardParts = readerOf('figures-dashboard', {
   latestSales: newestSales(LATEST_SALES),
   milestones: MILESTONES,
   targets: TARGETS,
+  news: NEWS,
 });
 const readChannelParts = readerOf('figures-channel', { days: DAYS, ticketTypes: TICKET_TYPES });
 const readSellers = readerOf('figures-sellers', { sellers: SELLERS });
 const readSales = readerOf('figures-sales', { sales: newestSales(SALES_A_PAGE + 1, ['$4', '$5']) });
 
 export async function readDashboard(query, scope) {
-  const { days, lastDays, totals, targets, ...lists } = await readDashboardParts(query, scope);
+  const { days, lastDays, totals, targets, news, ...lists } = await readDashboardParts(
+    query,
+    scope,
+  );
   const dateOf = (instant) => localDate(instant, scope.timezone);
   const today = dateOf(scope.updatedAt);
   return {
@@ -42,6 +47,7 @@ export async function readDashboard(query, scope) {
     ...(await readTrend(query, scope, { days })),
     channels: byChannel(totals),
     target: targets[0] ?? null,
+    news: sum(news),
     days: lastDays
       .map((day) => ({ ...day, date: dateOf(Date.parse(day.at)) }))
       .filter(({ date }) => date >= today),

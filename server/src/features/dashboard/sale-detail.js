@@ -12,7 +12,7 @@ export async function readSale(query, scope, saleId) {
          from app.sale_reversals where sale_id = s.id order by reversed_at, id
        ) reversal) as reversals
      from app.sales s join app.sale_receipts receipt on receipt.id = $2
-     where s.id = $2 and s.event_id = $1`,
+     where s.id = $2 and s.event_id = $1 and s.withdrawn_at is null`,
     [scope.id, saleId],
   );
   return { ...scope, ...oneRow(found, 'Sale') };

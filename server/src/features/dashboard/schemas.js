@@ -115,6 +115,7 @@ export const dashboardFields = {
   minutes: described(channelBuckets, 'The last hour'),
   days: described(listOf(object({ date: string, channel, ...figures })), 'Today'),
   latestSales: listOf(sale),
+  news: described(object(figures), 'All that was reported as it sold, with no refund taken off'),
   milestones: described(listOf(milestone), 'None for a seller'),
   target: described(
     nullable(object({ measure: { type: 'string', enum: TARGET_MEASURES }, amount: integer })),
