@@ -46,9 +46,10 @@ begin
 end $$;
 grant execute on function app.refuse to event_sales_member, event_sales_gateway;
 
--- Tells every server process, when the transaction commits.
+-- Tells every server process, when the transaction commits, unless it has asked to be quiet.
 create function private.announce(message json) returns void language sql
-return pg_notify('event_sales', message::text);
+return case when current_setting('app.quiet', true) is distinct from 'on'
+  then pg_notify('event_sales', message::text) end;
 
 -- 50 random bits in Crockford's alphabet. The overlay drops the UUID's fixed version bits.
 create function private.random_code() returns text language sql volatile

@@ -113,6 +113,7 @@ begin
   end loop;
 
   if cardinality(accepted) > 0 then
+    perform private.replace_imported(accepted);
     perform private.store_sales(accepted, holders);
   end if;
   return query
