@@ -1,6 +1,7 @@
 import { api } from '../src/api/api';
 import { toApiError } from '../src/api/errors';
 import { createAppStore } from '../src/store';
+import { withSync } from '../src/sync';
 import { storedText } from './support/app';
 
 const { endpoints } = api.enhanceEndpoints({ addTagTypes: ['Note'] }).injectEndpoints({
@@ -13,7 +14,7 @@ const reply = jest.fn();
 
 const start = () =>
   new Promise((resolve) => {
-    const app = createAppStore([{ keptEndpoints: ['note'] }]);
+    const app = createAppStore(withSync([{ keptEndpoints: ['note'] }]));
     app.persistor.subscribe(() => app.persistor.getState().bootstrapped && resolve(app));
   });
 

@@ -1,20 +1,11 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { REHYDRATE } from 'redux-persist';
 
-import { isUnreachable } from './errors';
-import { serverAnswered, serverUnreachable, synced } from './reachability';
-
-const baseQuery = async (query, { dispatch, extra, signal, type }) => {
-  const config = typeof query === 'string' ? { url: query } : query;
-  try {
-    const data = await extra.client.request({ signal, ...config });
-    if (!config.anonymous) dispatch(type === 'query' ? synced() : serverAnswered());
-    return { data };
-  } catch (error) {
-    if (isUnreachable(error) && !config.anonymous && !signal.aborted) dispatch(serverUnreachable());
-    return { error };
-  }
-};
+const baseQuery = (query, { extra, signal }) =>
+  extra.client.request({ signal, ...(typeof query === 'string' ? { url: query } : query) }).then(
+    (data) => ({ data }),
+    (error) => ({ error }),
+  );
 
 /** Features add their own endpoints and tags to this. */
 export const api = createApi({
@@ -29,3 +20,7 @@ export const api = createApi({
       : undefined,
   endpoints: () => ({}),
 });
+
+/** Adds the one endpoint that `define(build)` gives, and returns it. */
+export const addEndpoint = (name, define) =>
+  api.injectEndpoints({ endpoints: (build) => ({ [name]: define(build) }) }).endpoints[name];

@@ -1,19 +1,31 @@
 import axios from 'axios';
 
-import { NO_ACCESS, toApiError } from './errors';
+import { isUnreachable, NO_ACCESS, toApiError } from './errors';
 import { createTokens } from './tokens';
 
 const TIMEOUT_MS = 15_000;
 
+/** The server itself gave this answer, not a proxy on the way. */
+export const isFromServer = (error) => !!error.status && error.code !== 'unexpected';
+
 /**
  * The app's one way to its server. `request` takes an axios config, resolves to the body and
  * rejects with an API error. Calls carry the session's token unless marked `anonymous`.
+ * `onReply(askedAt)` hears of every reply from the server, and `onSilence` of a signed-in call with none.
  */
-export const createClient = ({ secret, serverUrl, isSignedIn, onSessionEnded }) => {
+export const createClient = ({
+  secret,
+  serverUrl,
+  isSignedIn,
+  onSessionEnded,
+  onReply,
+  onSilence,
+}) => {
   const http = axios.create({ timeout: TIMEOUT_MS, headers: secret.headers });
 
-  const send = (config, accessToken) =>
-    http
+  const send = (config, accessToken) => {
+    const askedAt = Date.now();
+    return http
       .request({
         baseURL: serverUrl(),
         ...config,
@@ -25,9 +37,17 @@ export const createClient = ({ secret, serverUrl, isSignedIn, onSessionEnded }) 
         },
       })
       .then(
-        (response) => response.data,
-        (error) => Promise.reject(toApiError(error)),
+        (response) => {
+          onReply?.(askedAt);
+          return response.data;
+        },
+        (failure) => {
+          const error = toApiError(failure);
+          if (isFromServer(error)) onReply?.(askedAt);
+          throw error;
+        },
       );
+  };
 
   const tokens = createTokens({
     secret,
@@ -48,6 +68,7 @@ export const createClient = ({ secret, serverUrl, isSignedIn, onSessionEnded }) 
     if (anonymous) return send(config);
     return sendSignedIn(config).catch((error) => {
       if (error.code === NO_ACCESS) onSessionEnded(error);
+      if (isUnreachable(error) && isSignedIn() && !config.signal?.aborted) onSilence?.();
       throw error;
     });
   };

@@ -3,18 +3,13 @@ import { api } from './api';
 export const storeReplyAsProfile = async (_changes, { dispatch, getState, queryFulfilled }) => {
   // The caller shows a failure.
   const reply = await queryFulfilled.catch(() => null);
-  if (!reply) return;
   // The person may have signed out while waiting.
-  const store = () =>
-    selectProfile(getState())?.id === reply.data.id && dispatch(storeProfile(reply.data));
-  store();
+  if (!reply || selectProfile(getState())?.id !== reply.data.id) return;
 
   // A fetch under way may have been read before this save, and its reply would undo it on screen.
-  const fetching = dispatch(profileApi.util.getRunningQueryThunk('profile'));
-  if (!fetching) return;
-  await fetching;
-  store();
-  dispatch(profileApi.util.invalidateTags(['Profile']));
+  const { isLoading } = selectProfileQuery(getState());
+  dispatch(storeProfile(reply.data, { ignoreEarlierFetches: true, keepRequestState: isLoading }));
+  if (isLoading) dispatch(profileApi.util.invalidateTags(['Profile']));
 };
 
 /** The signed-in person and their roles, which navigation and most features read. */
@@ -28,8 +23,8 @@ export const profileApi = api.enhanceEndpoints({ addTagTypes: ['Profile'] }).inj
   }),
 });
 
-export const storeProfile = (value) =>
-  profileApi.util.upsertQueryEntries([{ endpointName: 'profile', arg: undefined, value }]);
+export const storeProfile = (value, options) =>
+  profileApi.util.upsertQueryEntries([{ endpointName: 'profile', arg: undefined, value }], options);
 
 export const { useProfileQuery, useUpdateProfileMutation } = profileApi;
 

@@ -7,6 +7,7 @@ import { SetShownQueries } from '../sync';
 import { colors, space } from '../theme';
 import Header from './Header';
 import { KeyboardAwareScrollView } from './keyboard';
+import LateWriteNotice from './LateWriteNotice';
 import StaleBanner from './StaleBanner';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -24,6 +25,7 @@ const Frame = ({ children, ...header }) => {
     <View style={[styles.page, clearOfEdges]}>
       {!!header.title && <Header {...header} />}
       <StaleBanner shown={shown} />
+      <LateWriteNotice />
       <SetShownQueries value={setShown}>{children}</SetShownQueries>
     </View>
   );

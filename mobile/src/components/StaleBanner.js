@@ -1,27 +1,24 @@
 import { deviceZone, formatRecent } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { selectStale } from '../store/connectionSlice';
+import { useStaleness } from '../sync';
 import { centered, space, tint } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
 const ZONE = deviceZone();
 
-const selectWords = (state, shown) => {
-  const isOffline = selectStale(state);
-  if (!state.session.signedIn || !(isOffline || shown.some(({ failed }) => failed))) return null;
-  const cause = isOffline ? 'Offline' : 'Could not update';
-  const times = shown.map(({ readAt }) => readAt);
-  const oldest = times.length > 0 ? Math.min(...times) : state.connection.syncedAt;
-  return oldest ? `${cause} — showing data from ${formatRecent(oldest, ZONE)}` : cause;
+const WORDS = {
+  offline: (time) => (time ? `Offline — showing data from ${time}` : 'Offline'),
+  failed: (time) => `Could not update — showing data from ${time}`,
+  notLive: (time) => (time ? `Reconnecting — showing data from ${time}` : 'Reconnecting'),
 };
 
 /** Says when what is on screen may be out of date, and how old it is. */
 const StaleBanner = ({ shown }) => {
-  const words = useSelector((state) => selectWords(state, Object.values(shown)));
-  if (!words) return null;
+  const stale = useStaleness(shown);
+  if (!stale) return null;
+  const words = WORDS[stale.cause](stale.readAt && formatRecent(stale.readAt, ZONE));
   return (
     <View accessible role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} tone="warning" />

@@ -1,4 +1,4 @@
-import sync from '../sync';
+import { withSync } from '../sync';
 import alerts from './alerts';
 import auth from './auth';
 import billing from './billing';
@@ -14,8 +14,7 @@ import tickets from './tickets';
 import widget from './widget';
 
 /** What each feature adds to the app. docs/app.md describes the shape. */
-export const features = [
-  sync,
+export const features = withSync([
   auth,
   events,
   dashboard,
@@ -29,7 +28,7 @@ export const features = [
   report,
   billing,
   profile,
-];
+]);
 
 export const screens = features.flatMap((feature) => feature.screens ?? []);
 

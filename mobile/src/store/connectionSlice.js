@@ -1,40 +1,90 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isFulfilled } from '@reduxjs/toolkit';
 
-import { serverAnswered, serverUnreachable, synced } from '../api/reachability';
+const initialState = {
+  /** When the device said that it has no network, unless the server has answered since. */
+  networkLostAt: null,
+  reachable: true,
+  /** Since when the socket has been ready, and whether it is failing. */
+  connectedAt: null,
+  liveDown: false,
+  /** Over how long the server wants its phones to spread what they would all do at once. */
+  spreadMs: 0,
+  /** Event id → when its figures were put in line to be fetched again. */
+  outdatedAt: {},
+  syncedAt: null,
+};
+
+const timed = (reducer) => ({
+  prepare: (payload) => ({ payload, meta: { at: Date.now() } }),
+  reducer,
+});
+
+const isRead = (action) => isFulfilled(action) && action.meta.arg?.type === 'query';
 
 const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { hasNetwork: true, reachable: true, liveDown: false, syncedAt: null },
+  initialState,
   reducers: {
-    networkChanged: (state, { payload }) => {
-      state.hasNetwork = payload;
+    networkChanged: timed((state, { payload: hasNetwork, meta }) => {
+      state.networkLostAt = hasNetwork ? null : meta.at;
+    }),
+    serverUnreachable: (state) => {
+      state.reachable = false;
     },
-    liveDownChanged: (state, { payload }) => {
-      state.liveDown = payload;
+    serverAnswered: (state, { payload: { askedAt } }) => {
+      state.reachable = true;
+      if (askedAt > state.networkLostAt) state.networkLostAt = null;
     },
+    socketReady: timed((state, { meta }) => {
+      Object.assign(state, {
+        reachable: true,
+        connectedAt: meta.at,
+        liveDown: false,
+        outdatedAt: {},
+      });
+    }),
+    socketHeard: timed((state, { meta }) => {
+      Object.assign(state, { reachable: true, syncedAt: meta.at });
+    }),
+    socketDown: (state) => {
+      // A socket that never opens proves nothing: some networks block sockets alone.
+      if (state.connectedAt) state.reachable = false;
+      Object.assign(state, { connectedAt: null, liveDown: true });
+    },
+    socketClosed: (state) => {
+      Object.assign(state, { connectedAt: null, liveDown: false, spreadMs: 0 });
+    },
+    spreadChanged: (state, { payload }) => {
+      state.spreadMs = payload;
+    },
+    eventOutdated: timed((state, { payload: eventId, meta }) => {
+      state.outdatedAt[eventId] = meta.at;
+    }),
     syncForgotten: (state) => {
       Object.assign(state, { reachable: true, liveDown: false, syncedAt: null });
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(serverUnreachable, (state) => {
-        state.reachable = false;
-      })
-      .addCase(serverAnswered, (state) => {
-        state.reachable = true;
-      })
-      .addCase(synced, (state, { payload }) => {
-        Object.assign(state, { reachable: true, syncedAt: payload });
-      }),
+    builder.addMatcher(isRead, (state, { meta }) => {
+      state.syncedAt = meta.fulfilledTimeStamp;
+    }),
 });
 
-export const { liveDownChanged, networkChanged, syncForgotten } = connectionSlice.actions;
+export const {
+  eventOutdated,
+  networkChanged,
+  serverAnswered,
+  serverUnreachable,
+  socketClosed,
+  socketDown,
+  socketHeard,
+  socketReady,
+  spreadChanged,
+  syncForgotten,
+} = connectionSlice.actions;
 
-/** Calls cannot get through, so nothing can be saved. */
-export const selectOffline = ({ connection }) => !connection.hasNetwork || !connection.reachable;
-
-/** What is on screen may be out of date: the app is offline, or only its socket is down. */
-export const selectStale = (state) => selectOffline(state) || state.connection.liveDown;
+/** The one meaning of "offline", for the banner and the buttons alike. Any reply ends it. */
+export const selectOffline = ({ connection }) =>
+  connection.networkLostAt !== null || !connection.reachable;
 
 export default connectionSlice.reducer;

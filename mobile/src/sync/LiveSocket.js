@@ -2,43 +2,43 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { api } from '../api/api';
-import { synced } from '../api/reachability';
 import { useForeground } from '../services/foreground';
-import { liveDownChanged } from '../store/connectionSlice';
+import {
+  eventOutdated,
+  selectOffline,
+  socketClosed,
+  socketDown,
+  socketHeard,
+  socketReady,
+  spreadChanged,
+} from '../store/connectionSlice';
 import { getTokens } from '../store/sessionActions';
 import { selectServerUrl } from '../store/sessionSlice';
 import { feed } from './feed';
-import { connectedChanged } from './liveSlice';
+import { mergeBacklog } from './merging';
 import { openLiveSocket } from './socket';
 
-const SYNCED_EVERY_MS = 1000;
+const HEARD_EVERY_MS = 1000;
 
-const connect = (dispatch, serverUrl) => {
-  let syncedAt = 0;
+const connect = (serverUrl) => (dispatch, getState) => {
+  let heardAt = 0;
   const reloadAccess = () => dispatch(api.util.invalidateTags(['Profile', 'Events', 'Event']));
-  const setConnected = (connected, down) => {
-    dispatch(connectedChanged(connected ? Date.now() : null));
-    dispatch(liveDownChanged(down));
-  };
-  let wasDown = false;
 
   const socket = openLiveSocket({
     serverUrl,
     tokens: dispatch(getTokens()),
     onRefused: reloadAccess,
     onReady: () => {
-      setConnected(true, false);
-      feed.attach(socket.send);
-      // An `access` message may have been missed meanwhile.
-      if (wasDown) reloadAccess();
-      wasDown = false;
+      // An `access` message may have been missed. The end of Offline fetches everything anyway.
+      if (getState().connection.liveDown && !selectOffline(getState())) reloadAccess();
+      dispatch(socketReady());
+      feed.attach(socket.send, () => dispatch(mergeBacklog()));
     },
-    onDown: () => {
-      wasDown = true;
-      setConnected(false, true);
-    },
+    onDown: () => dispatch(socketDown()),
+    onSpread: (spreadMs) => dispatch(spreadChanged(spreadMs)),
     onMessage: (message) => {
-      if (Date.now() - syncedAt >= SYNCED_EVERY_MS) syncedAt = dispatch(synced()).payload;
+      if (Date.now() - heardAt >= HEARD_EVERY_MS) heardAt = dispatch(socketHeard()).meta.at;
+      if (message.type === 'resync' && message.spreadMs) dispatch(eventOutdated(message.eventId));
       if (message.eventId) feed.receive(message);
       if (message.type === 'access') {
         reloadAccess();
@@ -50,7 +50,7 @@ const connect = (dispatch, serverUrl) => {
   return () => {
     socket.close();
     feed.detach();
-    setConnected(false, false);
+    dispatch(socketClosed());
   };
 };
 
@@ -58,10 +58,10 @@ const connect = (dispatch, serverUrl) => {
 const LiveSocket = () => {
   const dispatch = useDispatch();
   const serverUrl = useSelector(selectServerUrl);
-  const hasNetwork = useSelector((state) => state.connection.hasNetwork);
+  const hasNetwork = useSelector((state) => state.connection.networkLostAt === null);
   const wanted = useForeground() && hasNetwork;
   useEffect(
-    () => (wanted ? connect(dispatch, serverUrl) : undefined),
+    () => (wanted ? dispatch(connect(serverUrl)) : undefined),
     [dispatch, serverUrl, wanted],
   );
   return null;

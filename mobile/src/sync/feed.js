@@ -25,10 +25,13 @@ export const createFeed = () => {
   const lastSeqs = new Map();
   const refused = new Set();
   const interruptedAt = new Map();
+  /** Event id → the timer of a `resync` that waits for this phone's turn. */
+  const turns = new Map();
   // One backlog for all events, so that its size does not grow with their number.
   let backlog = [];
   let backlogs = new Map();
   let send = null;
+  let onBacklog;
   let waiting = [];
   let pause = null;
   let holds = 0;
@@ -71,20 +74,28 @@ export const createFeed = () => {
     setBacklog([]);
     [...lastSeqs.keys()].forEach(interrupt);
     lastSeqs.clear();
+    turns.forEach((timer) => clearTimeout(timer));
+    turns.clear();
     refused.clear();
   };
 
   const addToBacklog = (batch) => {
     let changes = [];
+    const flush = () => {
+      if (changes.length === 0) return;
+      setBacklog(remember(backlog, changes));
+      changes = [];
+      onBacklog?.();
+    };
     for (const message of batch) {
       if (isChange(message)) {
         changes.push(message);
       } else {
-        changes = changes.filter(({ eventId }) => eventId !== message.eventId);
+        flush();
         interrupt(message.eventId);
       }
     }
-    if (changes.length > 0) setBacklog(remember(backlog, changes));
+    flush();
   };
 
   const endPause = () => {
@@ -108,6 +119,16 @@ export const createFeed = () => {
     }
   }
 
+  /** Leaves out a repeat, and a message whose event is no longer followed. */
+  const take = (message) => {
+    const { type, eventId, seq } = message;
+    if (!lastSeqs.has(eventId) || (isChange(message) && seq <= lastSeqs.get(eventId))) return;
+    lastSeqs.set(eventId, isChange(message) ? seq : 0);
+    if (type === 'error') refused.add(eventId);
+    waiting.push(message);
+    deliver();
+  };
+
   return {
     /** An event's latest changes, as far as they have been handed out. */
     backlogOf: (eventId) => backlogs.get(eventId) ?? [],
@@ -127,15 +148,18 @@ export const createFeed = () => {
       };
     },
 
-    /** Takes a message, unless it is a repeat or its event is no longer followed. */
+    /** Takes a message. A `resync` for a large audience takes effect at a random moment of its spread. */
     receive: (message) => {
-      const { type, eventId, seq } = message;
-      if (!lastSeqs.has(eventId) || (isChange(message) && seq <= lastSeqs.get(eventId))) return;
-      lastSeqs.set(eventId, isChange(message) ? seq : 0);
-      if (type === 'error') refused.add(eventId);
-      waiting.push(message);
-      deliver();
+      const { type, eventId, spreadMs } = message;
+      if (type !== 'resync' || !spreadMs) return take(message);
+      const takeTurn = () => {
+        turns.delete(eventId);
+        take(message);
+      };
+      if (!turns.has(eventId)) turns.set(eventId, setTimeout(takeTurn, Math.random() * spreadMs));
     },
+
+    awaitsTurn: (eventId) => turns.has(eventId),
 
     /** Keeps the next batch back while a screen draws the last. Returns how to let go. */
     hold: () => {
@@ -154,8 +178,9 @@ export const createFeed = () => {
       syncFollows();
     },
 
-    /** Starts afresh on a new connection. */
-    attach: (sendMessage) => {
+    /** Starts afresh on a new connection. `onGrowth` is called when the backlog grows, before any follower. */
+    attach: (sendMessage, onGrowth) => {
+      onBacklog = onGrowth;
       send = sendMessage;
       forgetFollows();
       syncFollows();

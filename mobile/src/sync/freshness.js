@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
+import { selectOffline } from '../store/connectionSlice';
+import { selectSignedIn } from '../store/sessionSlice';
 
 const POLL_MS = 10_000;
 
@@ -40,6 +43,22 @@ export const useFreshness = (query) => {
     wasAway.current = !focused;
   }, [focused]);
 };
+
+const causeOf = (state, shown) => {
+  if (selectOffline(state)) return 'offline';
+  if (shown.some(({ failed }) => failed)) return 'failed';
+  return state.connection.liveDown ? 'notLive' : null;
+};
+
+/** Null, or why a screen's `shown` queries may be out of date and when the oldest was read. */
+export const useStaleness = (shown) =>
+  useSelector((state) => {
+    const queries = Object.values(shown);
+    const cause = selectSignedIn(state) && causeOf(state, queries);
+    if (!cause) return null;
+    const times = queries.map(({ readAt }) => readAt);
+    return { cause, readAt: times.length > 0 ? Math.min(...times) : state.connection.syncedAt };
+  }, shallowEqual);
 
 /** Query options for figures that no live message keeps current. */
 export const usePolling = () => ({

@@ -1,18 +1,14 @@
-import { catchUpLiveReplies } from './liveQuery';
-import live from './liveSlice';
-import LiveSocket from './LiveSocket';
-
-export { SetShownQueries, useFreshness, usePolling } from './freshness';
+export { SetShownQueries, useFreshness, usePolling, useStaleness } from './freshness';
 export { useLiveChanges, useLiveStatus, useOffline } from './hooks';
 export { useLiveDashboard } from './liveDashboard';
-export { liveList, liveQuery } from './liveQuery';
+export { liveList } from './liveList';
+export { liveQuery } from './liveQuery';
+export { useFollowed } from './useFollowed';
 export { usePaced } from './usePaced';
+export { useRefetchOnChange } from './useRefetchOnChange';
+export { useServerTime } from './useServerTime';
 export { watchConnection } from './watchConnection';
 export { withLiveDashboard } from './withLiveDashboard';
-
-export default {
-  reducers: { live },
-  middleware: [catchUpLiveReplies],
-  keptEndpoints: ['liveDashboard', 'liveChannel'],
-  whileSignedIn: [LiveSocket],
-};
+export { withSync } from './withSync';
+export { repeatable } from './writes/repeatable';
+export { useLateWrites } from './writes/useLateWrites';

@@ -6,12 +6,22 @@ const LONGEST_RETRY_MS = 30_000;
 /**
  * Keeps a signed-in connection to `/live` until `close()`. `onReady` is called once for each new
  * connection, `onDown` when one is lost, and `onRefused` when the server turns the token away.
+ * `onSpread` hears over how long the server wants its phones to return after an outage.
  */
-export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, onMessage }) => {
+export const openLiveSocket = ({
+  serverUrl,
+  tokens,
+  onReady,
+  onDown,
+  onRefused,
+  onSpread,
+  onMessage,
+}) => {
   let socket = null;
   let isReady = false;
   let isClosed = false;
   let failures = 0;
+  let spreadMs = 0;
   let sentToken = null;
   let refusedToken = null;
   // Waits either for the next attempt or for the next sign of life.
@@ -42,7 +52,8 @@ export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, 
   const retryLater = () => {
     discard();
     onDown();
-    after(Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS), connect);
+    const backOffMs = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
+    after(backOffMs + Math.random() * spreadMs, connect);
     failures += 1;
   };
 
@@ -57,6 +68,12 @@ export const openLiveSocket = ({ serverUrl, tokens, onReady, onDown, onRefused, 
     heardAt = performance.now();
     const message = JSON.parse(data);
     if (message.code === 'unavailable') return retryLater();
+    // Renewed in time, the token never costs the connection, nor the sales made meanwhile.
+    if (message.type === 'expiring') return tokens.renew(sentToken).catch(() => null);
+    if (['ready', 'heartbeat'].includes(message.type) && spreadMs !== (message.spreadMs ?? 0)) {
+      spreadMs = message.spreadMs ?? 0;
+      onSpread(spreadMs);
+    }
     if (message.type !== 'ready') return onMessage(message);
     if (isReady) return;
     isReady = true;

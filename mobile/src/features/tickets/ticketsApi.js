@@ -1,5 +1,8 @@
+import { formatCount } from '@event-sales/core/money';
+
 import { api } from '../../api/api';
 import { paged } from '../../api/paging';
+import { repeatable } from '../../sync';
 
 const ticketsApi = api
   .enhanceEndpoints({ addTagTypes: ['Tickets', 'TicketTypes', 'Event', 'Events', 'Team'] })
@@ -10,21 +13,6 @@ const ticketsApi = api
         ...paged((eventId) => ({ url: `/events/${eventId}/tickets` })),
         providesTags: ['Tickets'],
       }),
-      generateTickets: build.mutation({
-        query: ({ eventId, key, data }) => ({
-          method: 'POST',
-          url: `/events/${eventId}/tickets`,
-          headers: { 'Idempotency-Key': key },
-          data,
-        }),
-        // Also after a refusal, which means that the price, the quota or the seats have moved.
-        invalidatesTags: (_result, _error, { eventId: id }) => [
-          'Tickets',
-          'Events',
-          { type: 'Event', id },
-          { type: 'TicketTypes', id },
-        ],
-      }),
       voidTicket: build.mutation({
         query: (id) => ({ method: 'POST', url: `/tickets/${id}/void` }),
         invalidatesTags: ['Team', 'Tickets'],
@@ -32,5 +20,23 @@ const ticketsApi = api
     }),
   });
 
-export const { useEventTicketsInfiniteQuery, useGenerateTicketsMutation, useVoidTicketMutation } =
-  ticketsApi;
+export const { useEventTicketsInfiniteQuery, useVoidTicketMutation } = ticketsApi;
+
+export const useGenerateTickets = repeatable('generateTickets', {
+  query: ({ eventId, order, expectedPriceCents }) => ({
+    url: `/events/${eventId}/tickets`,
+    data: { ...order, expectedPriceCents },
+  }),
+  // A repeat keeps its first price, so that the server answers with the same tickets.
+  identify: ({ eventId, order }) => [eventId, order],
+  describe: ({ order, typeName }) =>
+    `Generate ${formatCount(order.quantity)} × ${typeName} for ${order.holderName}`,
+  opens: ({ eventId }) => ['Events', 'GeneratedTickets', { eventId }],
+  // Also after a refusal, which means that the price, the quota or the seats have moved.
+  invalidatesTags: (_reply, _error, { eventId: id }) => [
+    'Tickets',
+    'Events',
+    { type: 'Event', id },
+    { type: 'TicketTypes', id },
+  ],
+});

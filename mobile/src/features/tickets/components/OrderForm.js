@@ -14,7 +14,7 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { countRule, emailRule, requiredText } from '../../../utils/rules';
-import { useGenerateOnce } from '../useGenerateOnce';
+import { useGenerateTickets } from '../ticketsApi';
 
 const KINDS = [
   { value: 'ticket', label: 'Ticket' },
@@ -45,7 +45,7 @@ const quantityHint = (event) => {
 };
 
 const OrderForm = ({ event, types, onMade }) => {
-  const generate = useGenerateOnce(event.id);
+  const generate = useGenerateTickets();
   const onOffer = types.filter(({ active }) => active);
   const typeOf = (id) => types.find((type) => type.id === id);
   const form = useSubmitForm({
@@ -60,7 +60,12 @@ const OrderForm = ({ event, types, onMade }) => {
     onSubmit: async (order) => {
       const { name, priceCents } = typeOf(order.ticketTypeId);
       const invited = order.kind === 'invitation';
-      const tickets = await generate(order, invited ? undefined : priceCents);
+      const { tickets } = await generate({
+        eventId: event.id,
+        order,
+        typeName: name,
+        expectedPriceCents: invited ? undefined : priceCents,
+      });
       onMade({
         codes: tickets.map(({ code }) => code),
         channel: invited ? 'guest' : 'generated',

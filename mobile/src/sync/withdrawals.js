@@ -1,15 +1,12 @@
-import { api } from '../api/api';
 import { selectProfile } from '../api/profileApi';
-import { withdrawn } from './queryCache';
+import { selectEntries, withdrawn } from './cache';
+import { askAgain } from './refetching';
 
 const confirm =
-  ([queryCacheKey, { endpointName, originalArgs }]) =>
+  ([cacheKey, { endpointName, originalArgs }]) =>
   async (dispatch) => {
-    // A request under way may have been read before the change, so it does not count.
-    await dispatch(api.util.getRunningQueryThunk(endpointName, originalArgs));
-    const options = { subscribe: false, forceRefetch: true };
-    const { error } = await dispatch(api.endpoints[endpointName].initiate(originalArgs, options));
-    if (error) dispatch(withdrawn(queryCacheKey));
+    const { error } = await dispatch(askAgain(endpointName, originalArgs));
+    if (error) dispatch(withdrawn(cacheKey));
   };
 
 /**
@@ -21,7 +18,7 @@ export const confirmAfterLostRights = (store) => (next) => (action) => {
   const result = next(action);
   const after = selectProfile(store.getState());
   if (before && after && before.rightsVersion !== after.rightsVersion) {
-    Object.entries(store.getState().api.queries)
+    Object.entries(selectEntries(store.getState()))
       .filter(([, { endpointName }]) => endpointName !== 'profile')
       .forEach((entry) => store.dispatch(confirm(entry)));
   }

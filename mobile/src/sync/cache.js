@@ -3,11 +3,15 @@ import { createTransform } from 'redux-persist';
 
 import { api } from '../api/api';
 import { isRefusal } from '../api/errors';
+import { stored } from '../store/stored';
 
 const MAX_ENTRIES = 80;
 const MAX_PAGES = 3;
 // Android cannot read back a stored value of more than about 2 MB.
 const MAX_CHARACTERS = 1_000_000;
+
+/** Cache key → `{ endpointName, originalArgs, data, … }` */
+export const selectEntries = (state) => state[api.reducerPath].queries;
 
 const isProfile = ([, entry]) => Number(entry.endpointName === 'profile');
 
@@ -35,19 +39,19 @@ const toStored = ({ endpointName, originalArgs, requestId, fulfilledTimeStamp, d
   data: data?.pageParams ? firstPages(data) : data,
 });
 
-export const boundedQueries = (endpoints) =>
+const boundedQueries = (endpoints) =>
   createTransform(
     (queries) => {
       let room = MAX_CHARACTERS;
-      const stored = {};
+      const fitting = {};
       for (const [key, entry] of keptEntries(queries, endpoints)) {
         const storable = toStored(entry);
         const { length } = JSON.stringify(storable);
         if (length > room) continue;
-        stored[key] = storable;
+        fitting[key] = storable;
         room -= length;
       }
-      return stored;
+      return fitting;
     },
     null,
     { whitelist: ['queries'] },
@@ -57,16 +61,15 @@ export const boundedQueries = (endpoints) =>
  * RTK Query drops an entry that no screen is showing as soon as it may be stale. Offline, stale
  * is all there is, so kept entries stay. A screen fetches again whenever it opens.
  */
-export const keepUnusedEntries = (endpoints) => (store) => (next) => (action) => {
-  const isKept =
-    api.internalActions.removeQueryResult.match(action) &&
-    keptEntries(store.getState().api.queries, endpoints).some(
-      ([key]) => key === action.payload.queryCacheKey,
-    );
-  return isKept ? action : next(action);
+const withKeptEntries = (before, after, endpoints) => {
+  const isDropped = (key) => !(key in after.queries);
+  if (before.queries === after.queries || !Object.keys(before.queries).some(isDropped))
+    return after;
+  const kept = keptEntries(before.queries, endpoints).filter(([key]) => isDropped(key));
+  return { ...after, queries: { ...after.queries, ...Object.fromEntries(kept) } };
 };
 
-/** The reply to `requestId`, with what has been merged into it, is as good as one read `at`. */
+/** The replies to `requestIds`, with what has been merged into them, are as good as if read `at`. */
 export const stillCurrent = createAction('cache/stillCurrent');
 
 /** The reply under this cache key may no longer be shown or stored. */
@@ -78,17 +81,29 @@ const withoutReply = (state, key) =>
     delete queries[key]?.fulfilledTimeStamp;
   });
 
-const restamped = (state, { requestId, at }) =>
+const restamped = (state, { requestIds, at }) =>
   createNextState(state, ({ queries }) => {
-    const entry = Object.values(queries).find((each) => each.requestId === requestId);
-    if (entry) entry.fulfilledTimeStamp = at;
+    for (const entry of Object.values(queries)) {
+      if (requestIds.includes(entry.requestId)) entry.fulfilledTimeStamp = at;
+    }
   });
 
-export const cacheReducer = (state, action) => {
+const reducerKeeping = (endpoints) => (state, action) => {
   if (stillCurrent.match(action)) return restamped(state, action.payload);
   if (withdrawn.match(action)) return withoutReply(state, action.payload);
   const next = api.reducer(state, action);
+  if (!state?.queries || api.util.resetApiState.match(action)) return next;
   // RTK Query keeps the last reply through any failure, a refusal included.
-  const isRefused = isRejectedWithValue(action) && isRefusal(action.payload);
-  return isRefused ? withoutReply(next, action.meta.arg.queryCacheKey) : next;
+  if (isRejectedWithValue(action) && isRefusal(action.payload)) {
+    return withoutReply(next, action.meta.arg.queryCacheKey);
+  }
+  return withKeptEntries(state, next, endpoints);
 };
+
+/** The query cache, with the replies of these endpoints kept for offline use and across restarts. */
+export const createCacheReducer = (endpoints) =>
+  stored(api.reducerPath, reducerKeeping(endpoints), {
+    whitelist: ['queries'],
+    transforms: [boundedQueries(endpoints)],
+    stateReconciler: false,
+  });

@@ -1,0 +1,53 @@
+import { api } from '../api/api';
+import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
+
+/** Resolves once no request for this reply is under way. */
+export const untilAnswered = api.util.getRunningQueryThunk;
+
+/** Reads a reply anew. A request under way may have been read before the change, so it does not count. */
+export const askAgain =
+  (endpointName, arg, isStillWanted = () => true) =>
+  async (dispatch) => {
+    await dispatch(untilAnswered(endpointName, arg));
+    if (!isStillWanted()) return {};
+    const options = { subscribe: false, forceRefetch: true };
+    return dispatch(api.endpoints[endpointName].initiate(arg, options));
+  };
+
+/** A random wait that keeps the phones of a busy server apart. It is 0 on a quiet one. */
+export const drawTurn = () => (_dispatch, getState) =>
+  Math.random() * getState().connection.spreadMs;
+
+/**
+ * Gathers the events that `want(eventIds)` names, and calls `refetch(eventIds, isStillWanted)` for
+ * them: one call at a time, `betweenMs` apart, again after a failure, until `stop()`.
+ */
+export const createRefetcher = (refetch, { betweenMs, waitMs = () => 0 }) => {
+  const wanted = new Set();
+  let timer = null;
+  let isStopped = false;
+
+  const run = async () => {
+    const taken = new Set(wanted);
+    wanted.clear();
+    const { error } = await refetch(taken, () => !isStopped);
+    if (isStopped) return;
+    const failed = isWorthRetrying(error);
+    const resume = () => {
+      timer = null;
+      want(failed ? taken : []);
+    };
+    timer = setTimeout(resume, failed ? RETRY_AFTER_MS : betweenMs);
+  };
+
+  function want(eventIds) {
+    eventIds.forEach((eventId) => wanted.add(eventId));
+    if (wanted.size > 0) timer ??= setTimeout(run, waitMs());
+  }
+
+  const stop = () => {
+    isStopped = true;
+    clearTimeout(timer);
+  };
+  return { want, stop };
+};

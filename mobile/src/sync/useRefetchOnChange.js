@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useLatest } from '../utils/useLatest';
+import { askAgain, createRefetcher, drawTurn } from './refetching';
+import { useFollowed } from './useFollowed';
+
+/**
+ * For a reply that has no merge: fetches `query` again when one of the events (an id or a list of
+ * ids) sells or is edited, at most every `everyMs` and only while its screen is in view. Gives `query`.
+ */
+export const useRefetchOnChange = (query, events, { everyMs = 3000 } = {}) => {
+  const dispatch = useDispatch();
+  const eventIds = useIsFocused() && !query.isUninitialized ? [events].flat() : [];
+
+  const refetch = useLatest((isStillWanted) =>
+    query.endpointName
+      ? dispatch(askAgain(query.endpointName, query.originalArgs, isStillWanted))
+      : {},
+  );
+  const refetcher = useRef(null);
+  useEffect(() => {
+    refetcher.current = createRefetcher((_eventIds, isStillWanted) => refetch(isStillWanted), {
+      betweenMs: everyMs,
+      waitMs: () => dispatch(drawTurn()),
+    });
+    return refetcher.current.stop;
+  }, [dispatch, everyMs, refetch]);
+
+  useFollowed(eventIds, () => refetcher.current.want(eventIds));
+  return query;
+};
