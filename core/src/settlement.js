@@ -41,11 +41,16 @@ export function totalsOf(balances) {
   };
 }
 
-// Every seller on the event is listed from the start, so a newcomer who generates is a manager.
+export const EMPTY_BALANCE = Object.freeze({
+  ...Object.fromEntries(BALANCE_FIGURES.map((figure) => [figure, 0])),
+  ...{ sold: 0, revenueCents: 0, terms: 'none', ...NO_TERMS, active: true, wasSettled: false },
+});
+
+// If a newcomer who generates is a seller after all, the server asks for another fetch.
 const newcomer = ({ sellerId, sellerName }) => ({
-  ...{ membershipId: sellerId, displayName: sellerName, active: true },
-  ...{ sold: 0, revenueCents: 0, cashCents: 0, paidCents: 0, wasSettled: false },
-  ...{ terms: 'none', ...NO_TERMS },
+  ...EMPTY_BALANCE,
+  membershipId: sellerId,
+  displayName: sellerName,
 });
 
 function afterChange(before, change, eventTerms) {

@@ -544,6 +544,11 @@ begin
   where id = new.seller_membership_id and role = 'seller'
   on conflict (event_id, membership_id) do update set sold_as_seller = true
   where not b.sold_as_seller;
+  -- An open settlement may not know yet that the terms apply to this person.
+  if found then
+    perform private.announce_resync(new.event_id, app.whole_event()::text)
+    from app.event_terms(new.event_id);
+  end if;
   return null;
 end $$;
 
@@ -1703,8 +1708,9 @@ begin
   where organization_id = organization and email = address;
 
   select bool_or(held.event_id is null),
-    json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', kept.quota)
-      order by e.starts_at) filter (where kept.quota is distinct from asked.quota)
+    json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', kept.quota,
+      'isOnEvent', held.event_id is not null) order by e.starts_at)
+      filter (where held.event_id is not null or kept.quota is distinct from asked.quota)
   into adds_events, kept_quotas
   from jsonb_to_recordset(assignments) asked ("eventId" uuid, quota int)
   join app.events e on e.id = asked."eventId" and e.organization_id = organization

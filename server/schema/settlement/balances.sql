@@ -102,6 +102,11 @@ begin
   where id = new.seller_membership_id and role = 'seller'
   on conflict (event_id, membership_id) do update set sold_as_seller = true
   where not b.sold_as_seller;
+  -- An open settlement may not know yet that the terms apply to this person.
+  if found then
+    perform private.announce_resync(new.event_id, app.whole_event()::text)
+    from app.event_terms(new.event_id);
+  end if;
   return null;
 end $$;
 create trigger note_sale_as_seller after insert on app.sales

@@ -32,6 +32,7 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
       images: imagePaths[0].split('/').pop(),
       channels: 'link',
       memberships: seller.membershipId,
+      membershipId: seller.membershipId,
       'shop-keys': shop.keyId,
       'ticket-types': typeId,
       'price-changes': (await organizer.ok.post(`/ticket-types/${typeId}/price-changes`, change))

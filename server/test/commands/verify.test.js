@@ -31,6 +31,14 @@ for (const [table, figures] of Object.entries({
   sales_buckets: ['sold', 'revenue_cents'],
   sales_facets: ['sold', 'revenue_cents'],
   ledger: ['shop_gross_cents', 'fee_cents', 'refund_cents', 'team_cents'],
+  balances: [
+    'sold',
+    'revenue_cents',
+    'cash_cents',
+    'commission_cents',
+    'paid_cents',
+    'balance_cents',
+  ],
 })) {
   test(`any figure of ${table} that is off by one is named, as is a lost row`, async () => {
     for (const figure of figures) {
@@ -42,6 +50,17 @@ for (const [table, figures] of Object.entries({
     assert.deepEqual(await foundAfter(`DELETE FROM app.${table}`), all);
   });
 }
+
+test('a lost payment and altered terms show in the balances', async () => {
+  const [balance, commission, paid] = ['balance', 'commission', 'paid'].map(
+    (figure) => `balances.${figure}_cents`,
+  );
+  assert.deepEqual(await foundAfter('DELETE FROM app.payments'), [balance, paid]);
+  assert.deepEqual(await foundAfter('UPDATE app.commission_terms SET percent = 20'), [
+    balance,
+    commission,
+  ]);
+});
 
 test('a bucket in the wrong hour is caught although the totals agree', async () => {
   const found = await foundAfter(`UPDATE app.sales_buckets

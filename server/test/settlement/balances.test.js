@@ -218,6 +218,16 @@ test('a payment reaches the managers and that seller at once, and no other selle
   for (const { socket } of sockets) socket.close();
 });
 
+test('an open settlement is told to fetch again when a new seller first earns', async () => {
+  const { organization, organizer, event } = await anaHolds45();
+  await setTerms(organizer, event, 10);
+  const live = await openSocket(server, organizer, [event]);
+  const ben = await organization.invite('seller', { events: [event] });
+  for (const quantity of [1, 2]) await event.generate(ben, { quantity });
+  for (const type of ['resync', 'sale', 'sale']) assert.equal((await live.next()).type, type);
+  live.socket.close();
+});
+
 test('open balances add up by currency, over the events that the reader manages', async () => {
   const { organization, organizer, event, ana, diego } = await anaHolds45();
   const second = await organization.createEvent();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { listTables } from '../../src/database/backup/tables.js';
+import { pay, setTerms } from '../settlement/support.js';
 import { createOrganization } from './world.js';
 
 /** An organization with sales in every channel, a refund, a void and awkward text. */
@@ -17,6 +18,8 @@ export async function tradingOrganization(server) {
   const { tickets } = await event.generate(seller, { quantity: 2 });
   await event.generate(seller, { kind: 'invitation' });
   await organization.organizer.ok.post(`/tickets/${tickets[0].id}/void`);
+  await setTerms(organization.organizer, event, 12.5, 50);
+  await pay(organization.organizer, event, seller, 500, { note: 'At the "door"' });
   return { ...organization, event, seller };
 }
 

@@ -30,7 +30,7 @@ test('a list is answered person by person, as its preview said, and is safe to r
 
   const foreseen = (await send('preview')).map(told);
   assert.deepEqual(foreseen, [
-    ...[['invited'], ['adds_events', 3], ['already_member']],
+    ...[['invited'], ['adds_events', 3], ['already_member', 9, 9]],
     ...[['other_role'], ['deactivated'], ['yourself']],
   ]);
   assert.equal(await pending(), 0);

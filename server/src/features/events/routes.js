@@ -46,6 +46,7 @@ async function createEvent(query, id, { body: event }) {
   if (!duplicatedFrom) return;
   await query('select app.copy_ticket_types($1, $2)', [duplicatedFrom, id]);
   await copyImages(query, duplicatedFrom, { id, organizationId });
+  if (event.copyTeam ?? true) await query('select app.copy_team($1, $2)', [duplicatedFrom, id]);
 }
 
 export default async function eventRoutes(app) {
@@ -62,7 +63,14 @@ export default async function eventRoutes(app) {
       headers: repeatHeaders,
       body: is.object(
         { organizationId: is.uuid, ...essentials },
-        { ...details, duplicatedFrom: is.described(is.uuid, 'Copies its ticket types and images') },
+        {
+          ...details,
+          duplicatedFrom: is.described(is.uuid, 'Copies its ticket types and images'),
+          copyTeam: is.described(
+            is.boolean,
+            "Unless false, a duplicate gets the original's active team, quotas and terms",
+          ),
+        },
       ),
       response: is.createdOrRepeated(is.created),
     },

@@ -1,3 +1,5 @@
+import { balances } from './balances.js';
+
 // What each rollup must hold for event $1, worked out from its sales alone. This deliberately
 // shares nothing but local time with the functions that keep the rollups. `expected` gives the keys
 // and then the figures, in any number of rows that add up. `records` are checked but never rebuilt.
@@ -72,6 +74,7 @@ export const rollups = [
         ${when(`kind = 'refund'`, 'r.amount_cents')}, ${when(`not ${FROM_SHOP}`, '-r.amount_cents')}
       from ${REVERSALS}`,
   },
+  balances,
   {
     name: 'sales',
     records: true,

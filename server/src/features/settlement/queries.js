@@ -35,8 +35,9 @@ export async function readSettlement(query, event) {
 
 /** One member's payments and the changes to their terms, latest first. */
 export async function readHistory(query, event, membershipId) {
-  const member = 'select from app.members where id = $1 and organization_id = $2';
-  oneRow(await query(member, [membershipId, event.organizationId]), 'Team member');
+  const member = `select display_name as "displayName" from app.members
+    where id = $1 and organization_id = $2`;
+  const person = oneRow(await query(member, [membershipId, event.organizationId]), 'Team member');
   const { rows: payments } = await query(
     `select id, amount_cents as "amountCents", balance_after_cents as "balanceAfterCents", note,
        corrects_payment_id as "correctsPaymentId", recorded_at as "recordedAt",
@@ -51,7 +52,7 @@ export async function readHistory(query, event, membershipId) {
      where event_id = $1 and (membership_id = $2 or membership_id is null) order by position desc`,
     [event.id, membershipId],
   );
-  return { payments, termChanges };
+  return { ...person, payments, termChanges };
 }
 
 const OPEN_BY_EVENT = `

@@ -68,6 +68,7 @@ export const settlement = object({
 });
 
 export const history = object({
+  displayName: nullable(string),
   payments: listOf(
     object({
       id: uuid,

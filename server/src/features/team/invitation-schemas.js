@@ -35,7 +35,7 @@ const outcome = {
   membershipId: nullable(uuid),
   displayName: nullable(string),
   keptQuotas: described(
-    listOf(eventQuota),
+    listOf(object({ ...eventQuota.properties, isOnEvent: is.boolean })),
     'Quotas that hold in place of those asked for: they are on the event, or were given one before',
   ),
 };

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { addPeriods, midnightOf } from '#core/periods';
 import { invalidField, oneRow } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
 import { PAGE_SIZE } from './schemas.js';
@@ -92,11 +92,10 @@ export const RANKS = {
 async function spansOf(query, organizationId, { from = '2000-01-01', to = '2999-12-31' }) {
   if (to < from) throw invalidField('to', 'The last day cannot be before the first');
   const zones = 'select distinct timezone from app.events where organization_id = $1';
-  const dayAfter = moment.utc(to).add(1, 'day').format('YYYY-MM-DD');
   return (await query(zones, [organizationId])).rows.map(({ timezone }) => ({
     timezone,
-    since: moment.tz(from, timezone),
-    until: moment.tz(dayAfter, timezone),
+    since: midnightOf(from, timezone),
+    until: midnightOf(addPeriods(to, 1, 'day'), timezone),
   }));
 }
 
