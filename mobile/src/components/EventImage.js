@@ -7,9 +7,9 @@ import { selectServerUrl } from '../store/sessionSlice';
 import { useOffline } from '../sync';
 
 /** A stored image. Its path never shows another picture, so a phone keeps it for offline use. */
-const EventImage = ({ path, label = '', style }) => {
+const EventImage = ({ path, thumbnail, label = '', style }) => {
   const dispatch = useDispatch();
-  const uri = useSelector(selectServerUrl) + path;
+  const uri = useSelector(selectServerUrl) + path + (thumbnail ? '?size=thumbnail' : '');
   const offline = useOffline();
   const [token, setToken] = useState(null);
 

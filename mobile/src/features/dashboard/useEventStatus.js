@@ -1,5 +1,6 @@
-import { attempt, confirm } from '../../components';
+import { attempt, confirm, toast } from '../../components';
 import { useOffline } from '../../sync';
+import { useDeleteDraft } from '../editor';
 import { useChangeEventStatusMutation } from './dashboardApi';
 
 const ALREADY_OVER = {
@@ -8,14 +9,16 @@ const ALREADY_OVER = {
   cancel: 'Keep draft',
 };
 
+// By the status that the server reports: a draft whose end has passed closes as it goes on sale.
+const OUTCOMES = { on_sale: 'Now on sale', closed: 'Sales closed', cancelled: 'Event cancelled' };
+
 const MOVES = [
-  { from: ['draft'], to: 'on_sale', icon: 'play', title: 'Put on sale', done: 'Now on sale' },
+  { from: ['draft'], to: 'on_sale', icon: 'play', title: 'Put on sale' },
   {
     from: ['on_sale'],
     to: 'closed',
     icon: 'lock',
     title: 'Close sales',
-    done: 'Sales closed',
     question: {
       title: 'Close sales?',
       message: 'No more tickets can be sold or generated, and sales cannot be reopened.',
@@ -28,7 +31,6 @@ const MOVES = [
     icon: 'cancel',
     tone: 'error',
     title: 'Cancel event',
-    done: 'Event cancelled',
     question: {
       title: 'Cancel this event?',
       message: 'This cannot be undone. It refunds nothing: make any refunds in your shop.',
@@ -37,13 +39,14 @@ const MOVES = [
   },
 ];
 
-/** The changes of status open to the reader, each as a menu option. */
+/** The changes of status open to the reader, and a draft's deletion, each as a menu option. */
 export const useEventStatus = (event) => {
   const offline = useOffline();
   const [changeStatus, { isLoading }] = useChangeEventStatusMutation();
+  const deleteDraft = useDeleteDraft(event.id);
   if (event.role === 'seller') return [];
-  return MOVES.filter(({ from }) => from.includes(event.status)).map(
-    ({ to, icon, tone, title, done, question }) => ({
+  const moves = MOVES.filter(({ from }) => from.includes(event.status)).map(
+    ({ to, icon, tone, title, question }) => ({
       icon,
       tone,
       title,
@@ -52,8 +55,13 @@ export const useEventStatus = (event) => {
         const hasEnded = Date.parse(event.endsAt) <= Date.now();
         const asked = question ?? (hasEnded && ALREADY_OVER);
         if (asked && !(await confirm({ ...asked, action: title, danger: true }))) return;
-        await attempt(changeStatus({ id: event.id, status: to }).unwrap(), done);
+        await attempt(
+          changeStatus({ id: event.id, status: to })
+            .unwrap()
+            .then(({ status }) => toast(OUTCOMES[status])),
+        );
       },
     }),
   );
+  return event.status === 'draft' ? [...moves, deleteDraft] : moves;
 };

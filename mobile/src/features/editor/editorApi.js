@@ -18,6 +18,10 @@ const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).inj
         data,
       })),
       editEvent: change(({ id, ...data }) => ({ method: 'PATCH', url: `/events/${id}`, data })),
+      deleteDraft: build.mutation({
+        query: (id) => ({ method: 'DELETE', url: `/events/${id}` }),
+        invalidatesTags: ['Events'],
+      }),
       setEventImages: change(({ id, ...data }) => ({
         method: 'PUT',
         url: `/events/${id}/images`,
@@ -30,6 +34,7 @@ const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).inj
 
 export const {
   useCreateEventMutation,
+  useDeleteDraftMutation,
   useEditEventMutation,
   useEventToEditQuery,
   useLazyEventToEditQuery,

@@ -2,6 +2,8 @@ import { Image } from 'expo-image';
 
 import EventEditorScreen from './screens/EventEditorScreen';
 
+export { useDeleteDraft } from './useDeleteDraft';
+
 export default {
   screens: [
     { name: 'EventEditor', tab: 'Events', path: 'event-editor', component: EventEditorScreen },

@@ -14,7 +14,8 @@ async function listTickets(query, cursor, sales, values) {
     `select t.*, s.channel, s.created_at as "createdAt", s.id as "saleId",
        (select name from app.ticket_types where id = s.ticket_type_id) as "ticketTypeName", e.*
      from (${sales}) s, lateral (
-       select id as "eventId", name as "eventName", timezone
+       select id as "eventId", name as "eventName", timezone,
+         app.status_now(status, ends_at) as "eventStatus"
        from app.events where id = s.event_id offset 0
      ) e, lateral (
        select id, code, status, holder_name as "holderName", position from app.tickets

@@ -15,6 +15,7 @@ const ticket = is.object({
   ticketTypeName: is.string,
   eventId: is.uuid,
   eventName: is.string,
+  eventStatus: is.string,
   timezone: is.string,
   createdAt: is.instant,
 });

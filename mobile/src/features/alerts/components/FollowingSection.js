@@ -2,7 +2,7 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
 import { useProfile } from '../../../api/profileApi';
-import { attempt, Row, RowGroup, Toggle } from '../../../components';
+import { attempt, EventStatePill, Row, RowGroup, Toggle } from '../../../components';
 import { notifications } from '../../../services/notifications';
 import { useLiveDashboard } from '../../../sync';
 import { useAlertSetting } from '../useAlertSetting';
@@ -28,6 +28,7 @@ const FollowingSection = () => {
       <Row
         icon={eventId ? 'bell-ring' : 'bell-outline'}
         {...describe(eventId, event)}
+        right={<EventStatePill event={event} />}
         onPress={() => navigation.navigate('Following')}
       />
       <Row

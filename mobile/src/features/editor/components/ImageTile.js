@@ -12,7 +12,8 @@ const ImageTile = ({ image: { path, uri }, place, count, onMove, onRemove }) => 
     <View style={styles.picture}>
       {path ? (
         <EventImage
-          path={`${path}?size=thumbnail`}
+          path={path}
+          thumbnail
           label={`Image ${place}`}
           style={StyleSheet.absoluteFill}
         />

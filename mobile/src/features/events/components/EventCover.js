@@ -25,7 +25,7 @@ const EventCover = ({ id, status, path, size }) => {
         </Defs>
         <Rect width={size} height={size} fill={`url(#${gradientId})`} />
       </Svg>
-      {path && <EventImage key={path} path={path} style={StyleSheet.absoluteFill} />}
+      {path && <EventImage key={path} path={path} thumbnail style={StyleSheet.absoluteFill} />}
     </View>
   );
 };

@@ -7,19 +7,24 @@ import {
   Button,
   Card,
   CopyableCode,
+  eventState,
+  EventStatePill,
   ProgressBar,
   QueryView,
+  salesAreOver,
   SectionHead,
   Text,
   Tile,
 } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { usePolling } from '../../../sync';
-import { space } from '../../../theme';
+import { inline, space } from '../../../theme';
 import { useMyEventsInfiniteQuery, useMyTotalsQuery } from '../accountApi';
 
-const quotaWords = ({ generated, quotaInForce }) => {
+const quotaWords = (event) => {
+  const { generated, quotaInForce } = event;
   const used = formatCount(generated);
+  if (salesAreOver(event)) return `${used} generated`;
   if (quotaInForce === null) return `${used} generated · no limit`;
   const left = formatCount(Math.max(quotaInForce - generated, 0));
   return `${used} of ${formatCount(quotaInForce)} generated · ${left} left`;
@@ -29,14 +34,17 @@ const EventCard = ({ event, money }) => {
   const { eventId, quotaInForce } = event;
   return (
     <Card
-      stripe="accent"
+      stripe={eventState(event)?.tone ?? 'accent'}
       onPress={() => openInTab('Events', 'Dashboard', { eventId })}
       style={styles.event}
     >
       <View>
-        <Text variant="strong" numberOfLines={2}>
-          {event.name}
-        </Text>
+        <View style={inline}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
+            {event.name}
+          </Text>
+          <EventStatePill event={event} />
+        </View>
         <Text variant="caption" tone="muted">
           {formatDateTime(event.startsAt, event.timezone)}
         </Text>
@@ -44,7 +52,9 @@ const EventCard = ({ event, money }) => {
       <Text variant="label">
         {formatCount(event.sold)} sold · {formatMoney(event.revenueCents, money)}
       </Text>
-      {quotaInForce !== null && <ProgressBar value={event.generated} max={quotaInForce} />}
+      {quotaInForce !== null && !salesAreOver(event) && (
+        <ProgressBar value={event.generated} max={quotaInForce} />
+      )}
       <Text variant="caption" tone="muted">
         {quotaWords(event)}
       </Text>
@@ -108,6 +118,7 @@ const SellerFigures = ({ membership }) => {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: { flexBasis: 'auto' },
+  name: { flex: 1 },
   event: { gap: space.sm },
 });
 

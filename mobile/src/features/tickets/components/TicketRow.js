@@ -1,11 +1,23 @@
 import { formatDateTime } from '@event-sales/core/time';
-import { Pill, Row } from '../../../components';
-import { channelLooks } from '../../../theme';
+import { StyleSheet, View } from 'react-native';
+import { EventStatePill, Pill, Row } from '../../../components';
+import { channelLooks, space } from '../../../theme';
 import { typeLabel } from '../sharing';
 
 const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Voided', tone: 'muted' } };
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
+
+const Standing = ({ ticket: { status, eventStatus }, actions }) => {
+  if (status !== 'valid') return <Pill {...SPENT[status]} />;
+  // Closed sales leave a ticket good for the door. A cancellation does not.
+  return (
+    <View style={styles.standing}>
+      {eventStatus === 'cancelled' && <EventStatePill event={{ status: eventStatus }} />}
+      {actions}
+    </View>
+  );
+};
 
 /** `actions` show while the ticket is valid. */
 const TicketRow = ({ ticket, withEvent, actions }) => (
@@ -18,8 +30,12 @@ const TicketRow = ({ ticket, withEvent, actions }) => (
       withEvent && ticket.eventName,
       formatDateTime(ticket.createdAt, ticket.timezone),
     )}
-    right={ticket.status === 'valid' ? actions : <Pill {...SPENT[ticket.status]} />}
+    right={<Standing ticket={ticket} actions={actions} />}
   />
 );
+
+const styles = StyleSheet.create({
+  standing: { alignItems: 'flex-end', gap: space.xs },
+});
 
 export default TicketRow;

@@ -1,5 +1,12 @@
 import { View } from 'react-native';
-import { EmptyState, IconButton, PagedList, Screen } from '../../../components';
+import {
+  EmptyState,
+  eventState,
+  EventStateNote,
+  IconButton,
+  PagedList,
+  Screen,
+} from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import { inline } from '../../../theme';
 import TicketRow from '../components/TicketRow';
@@ -9,19 +16,21 @@ import { useEventTicketsInfiniteQuery } from '../ticketsApi';
 
 const Actions = ({ event, ticket }) => (
   <View>
-    <View style={inline}>
-      <IconButton
-        icon="content-copy"
-        label={`Copy ticket ${ticket.code}`}
-        onPress={() => copyCodes([ticket.code])}
-      />
-      <IconButton
-        icon="share-variant"
-        label={`Share ticket ${ticket.code}`}
-        disabled={!event}
-        onPress={() => shareCodes(event, ticket, [ticket.code])}
-      />
-    </View>
+    {event?.status !== 'cancelled' && (
+      <View style={inline}>
+        <IconButton
+          icon="content-copy"
+          label={`Copy ticket ${ticket.code}`}
+          onPress={() => copyCodes([ticket.code])}
+        />
+        <IconButton
+          icon="share-variant"
+          label={`Share ticket ${ticket.code}`}
+          disabled={!event}
+          onPress={() => shareCodes(event, ticket, [ticket.code])}
+        />
+      </View>
+    )}
     {event && event.role !== 'seller' && <VoidButton ticket={ticket} />}
   </View>
 );
@@ -34,10 +43,14 @@ const GeneratedTicketsScreen = ({ route, eventQuery }) => {
       <PagedList
         ruled
         query={tickets}
+        header={eventState(event) && <EventStateNote event={event} />}
         onRefresh={eventQuery.refetch}
         skeleton={[64, 64, 64]}
         renderItem={({ item }) => (
-          <TicketRow ticket={item} actions={<Actions event={event} ticket={item} />} />
+          <TicketRow
+            ticket={{ ...item, eventStatus: event?.status }}
+            actions={<Actions event={event} ticket={item} />}
+          />
         )}
         empty={
           <EmptyState
