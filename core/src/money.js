@@ -18,6 +18,9 @@ export const formatCount = (count) => countFormat.format(count);
 /** 1 → "1 ticket", 1248 → "1,248 tickets" */
 export const formatTickets = (count) => `${formatCount(count)} ticket${count === 1 ? '' : 's'}`;
 
+/** 12.5 → "12.5%" */
+export const formatRate = (percent) => `${formatCount(percent)}%`;
+
 /** 1550 → "15.50", for fields and spreadsheets. Cut as text, because dividing would round. */
 export function formatDecimal(cents, { currencyDigits }) {
   const digits = String(Math.abs(cents)).padStart(currencyDigits + 1, '0');
@@ -52,12 +55,26 @@ function splitNumber(text) {
   return { whole: whole.replace(/\D/g, ''), fraction };
 }
 
-/** Reads a typed price. Gives `{ cents }`, or `{ error }` to show beside the field. */
-export function parsePrice(text, money) {
+const PRICE = {
+  range: [0, limits.priceCents],
+  missing: 'Enter a price',
+  tooLow: 'A price cannot be negative',
+  tooHigh: (most) => `The highest price is ${most}`,
+  unreadable: (currency, example) => `Enter a price in ${currency}, such as ${example}`,
+};
+const AMOUNT = {
+  range: [1, limits.paymentCents],
+  missing: 'Enter an amount',
+  tooLow: 'Enter an amount above 0',
+  tooHigh: (most) => `The highest amount is ${most}`,
+  unreadable: (currency, example) => `Enter an amount in ${currency}, such as ${example}`,
+};
+
+function parseMoney(text, money, { range: [least, most], ...errors }) {
   const { currency, currencyDigits } = money;
   const typed = withoutCurrency(text.normalize('NFKC').trim().toUpperCase(), currency);
-  if (!typed) return { error: 'Enter a price' };
-  if (/^[-−]/.test(typed)) return { error: 'A price cannot be negative' };
+  if (!typed) return { error: errors.missing };
+  if (/^[-−]/.test(typed)) return { error: errors.tooLow };
 
   const oneSeparator = /^[1-9]\d{0,2}[.,]\d{3}$/.test(typed) && currencyDigits > 0;
   // With three decimals, "1.500" is how the app itself writes one and a half.
@@ -76,7 +93,7 @@ export function parsePrice(text, money) {
   );
   if (!number) {
     const example = formatDecimal(15 * 10 ** currencyDigits, money);
-    return { error: `Enter a price in ${currency}, such as ${example}` };
+    return { error: errors.unreadable(currency, example) };
   }
 
   const fraction = number.fraction.replace(/0+$/, '');
@@ -85,8 +102,12 @@ export function parsePrice(text, money) {
     return { error: `Prices in ${currency} have ${allowed} decimals` };
   }
   const cents = Number(number.whole + fraction.padEnd(currencyDigits, '0'));
-  if (cents > limits.priceCents) {
-    return { error: `The highest price is ${formatMoney(limits.priceCents, money)}` };
-  }
-  return { cents };
+  if (cents > most) return { error: errors.tooHigh(formatMoney(most, money)) };
+  return cents < least ? { error: errors.tooLow } : { cents };
 }
+
+/** Reads a typed price. Gives `{ cents }`, or `{ error }` to show beside the field. */
+export const parsePrice = (text, money) => parseMoney(text, money, PRICE);
+
+/** The same for money that changes hands, which is never 0 and may be more than any price. */
+export const parseAmount = (text, money) => parseMoney(text, money, AMOUNT);

@@ -3,8 +3,11 @@ import { useController } from 'react-hook-form';
 import Field from './forms/Field';
 import WallClockInput from './forms/WallClockInput';
 
-/** Its value is a wall clock with no zone, "2026-10-24T23:30". An empty picker opens at `near`. */
-const DateTimeField = ({ form, name, label, hint, near, style }) => {
+/**
+ * Its value is a wall clock with no zone, "2026-10-24T23:30", or "2026-10-24" if `dateOnly`. An
+ * empty picker opens at `near`.
+ */
+const DateTimeField = ({ form, name, label, hint, near, dateOnly, style }) => {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange } = field;
   const error = fieldState.error?.message;
@@ -15,6 +18,7 @@ const DateTimeField = ({ form, name, label, hint, near, style }) => {
         label={label}
         value={value}
         near={near}
+        dateOnly={dateOnly}
         invalid={!!error}
         onChange={onChange}
       />

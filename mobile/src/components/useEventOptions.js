@@ -8,6 +8,7 @@ import { itemsOf } from '../api/paging';
 // Each further page would otherwise format every earlier event again.
 const optionOf = weakMapMemoize((event) => ({
   value: event.id,
+  organizationId: event.organizationId,
   label: event.name,
   detail: `${formatDateTime(event.startsAt, event.timezone)} · ${event.organizationName}`,
 }));

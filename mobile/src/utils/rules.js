@@ -38,3 +38,13 @@ export const countRule = ({ min = 0, max = limits.capacity } = {}) =>
     .typeError('Enter a whole number')
     .min(min, `Enter ${min} or more`)
     .max(max, `Enter ${max} or less`);
+
+/** Text that `read` accepts. It answers with an `error` when it does not. */
+export const readableBy = (read) =>
+  string()
+    .ensure()
+    .test((text, { createError }) => {
+      const { error } = read(text);
+      // As a function, so that yup does not treat typed text as a template.
+      return !error || createError({ message: () => error });
+    });

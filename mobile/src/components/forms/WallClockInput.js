@@ -1,4 +1,11 @@
-import { deviceZone, formatDateTime, HOUR, toWallClock } from '@event-sales/core/time';
+import {
+  deviceZone,
+  formatDateTime,
+  formatDay,
+  HOUR,
+  localDate,
+  toWallClock,
+} from '@event-sales/core/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -7,7 +14,7 @@ import SelectBox from './SelectBox';
 
 // The pickers run in UTC, where every wall clock exists once, whatever zone the phone is in.
 const ZONE = 'UTC';
-const asDate = (wallClock) => new Date(`${wallClock}:00Z`);
+const asDate = (value) => new Date(value.includes('T') ? `${value}:00Z` : value);
 const nextHour = () => toWallClock(Date.now() + HOUR, deviceZone()).replace(/\d\d$/, '00');
 
 const askAndroid = (mode, value, onPicked) =>
@@ -19,15 +26,16 @@ const askAndroid = (mode, value, onPicked) =>
     onValueChange: (_event, date) => onPicked(date),
   });
 
-const WallClockInput = ({ label, value, near, invalid, onChange }) => {
+const WallClockInput = ({ label, value, near, invalid, dateOnly, onChange }) => {
   const [wheels, setWheels] = useState(false);
-  const store = (date) => onChange(toWallClock(date, ZONE));
+  const [write, format] = dateOnly ? [localDate, formatDay] : [toWallClock, formatDateTime];
+  const store = (date) => onChange(write(date, ZONE));
 
   const open = () => {
     Keyboard.dismiss();
     const start = asDate(value || near || nextHour());
     if (Platform.OS === 'android') {
-      askAndroid('date', start, (day) => askAndroid('time', day, store));
+      askAndroid('date', start, dateOnly ? store : (day) => askAndroid('time', day, store));
     } else {
       // The wheels report only a turn, so what they first show is taken as chosen.
       if (!value) store(start);
@@ -39,14 +47,14 @@ const WallClockInput = ({ label, value, near, invalid, onChange }) => {
     <>
       <SelectBox
         label={label}
-        text={value ? formatDateTime(asDate(value), ZONE) : undefined}
+        text={value ? format(asDate(value), ZONE) : undefined}
         icon="calendar-clock"
         invalid={invalid}
         onPress={open}
       />
       {wheels && !!value && (
         <DateTimePicker
-          mode="datetime"
+          mode={dateOnly ? 'date' : 'datetime'}
           display="spinner"
           themeVariant="dark"
           timeZoneName={ZONE}

@@ -16,13 +16,13 @@ const inputStyle = {
   fontSize: 16,
 };
 
-const WallClockInput = ({ ref, label, value, invalid, onChange }) => (
+const WallClockInput = ({ ref, label, value, invalid, dateOnly, onChange }) => (
   <View style={boxStyle({ invalid })}>
     <input
       ref={ref}
-      type="datetime-local"
+      type={dateOnly ? 'date' : 'datetime-local'}
       // Without a maximum, the year takes six digits.
-      max="9999-12-31T23:59"
+      max={dateOnly ? '9999-12-31' : '9999-12-31T23:59'}
       aria-label={label}
       aria-invalid={invalid}
       value={value ?? ''}

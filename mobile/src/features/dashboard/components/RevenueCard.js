@@ -1,9 +1,8 @@
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { Card, FittedText, Text } from '../../../components';
+import { Card, FittedText, LiveMark, Text } from '../../../components';
 import { inline, size, space } from '../../../theme';
-import LiveMark from './LiveMark';
 import Pulse from './Pulse';
 import RecentChange from './RecentChange';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
-import { Pill } from '../../../components';
-import { useLiveStatus } from '../../../sync';
+import { useLiveStatus } from '../sync';
+import Pill from './Pill';
 
 const LOOKS = {
   live: { label: 'Live', tone: 'good' },

@@ -1,0 +1,30 @@
+import IconButton from '../IconButton';
+import Input from './Input';
+
+const MOST_CHARACTERS = 100;
+
+const SearchBox = ({ label, value, onChange }) => (
+  <Input
+    icon="magnify"
+    aria-label={label}
+    placeholder={label}
+    autoCapitalize="none"
+    autoCorrect={false}
+    enterKeyHint="search"
+    maxLength={MOST_CHARACTERS}
+    value={value}
+    onChangeText={onChange}
+    right={
+      !!value && (
+        <IconButton
+          icon="close"
+          tone="muted"
+          label="Clear the search"
+          onPress={() => onChange('')}
+        />
+      )
+    }
+  />
+);
+
+export default SearchBox;
