@@ -18,8 +18,12 @@ test('every route has an entry', async () => {
 
 // The fixture's organizers are each the last of their organization.
 const NEEDS_A_SUCCESSOR = ['post /profile/delete', 'post /organizations/{id}/leave'];
-// Its event is on sale and has sold, which only those who may delete are told.
-const KEPT = { 'delete /events/{id}': 'wrong_status', 'delete /ticket-types/{id}': 'has_sales' };
+// Its event is on sale and has sold, and its import is a draft. Only those who may act are told.
+const KEPT = {
+  'post /imports/{id}/undo': 'wrong_status',
+  'delete /events/{id}': 'wrong_status',
+  'delete /ticket-types/{id}': 'has_sales',
+};
 
 let readOnlyFixture;
 for (const [route, [allowed]] of Object.entries(rights)) {

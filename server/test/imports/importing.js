@@ -1,0 +1,34 @@
+import { until } from '../support/until.js';
+
+export const upload = (person, event, file) =>
+  person.post(`/events/${event.id}/imports?name=orders.csv`, Buffer.from(file));
+
+/** A file's draft, with any `corrections` made. */
+export async function draftOf(person, event, file, corrections) {
+  const draft = await person.ok.post(
+    `/events/${event.id}/imports?name=orders.csv`,
+    Buffer.from(file),
+  );
+  return corrections ? person.ok.patch(`/imports/${draft.id}`, corrections) : draft;
+}
+
+/** An import, once it has stopped running. */
+export const settled = (person, { id }, options) =>
+  until(async () => {
+    const record = await person.ok.get(`/imports/${id}`);
+    return record.status !== 'running' && record;
+  }, options);
+
+export async function importFile(person, ...details) {
+  const { id } = await draftOf(person, ...details);
+  return settled(person, await person.ok.post(`/imports/${id}/confirm`));
+}
+
+export const undo = async (person, { id }) =>
+  settled(person, await person.ok.post(`/imports/${id}/undo`));
+
+/** `[sold, revenueCents]` */
+export async function headlineOf(person, event) {
+  const { sold, revenueCents } = await person.ok.get(`/events/${event.id}/summary`);
+  return [sold, revenueCents];
+}
