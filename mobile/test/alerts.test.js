@@ -101,3 +101,16 @@ test('returning to the app tells what was sold meanwhile, less what had alerted'
   await setAppState('active');
   await expectTray(['New sale: 2 × General — €30.00', 'While you were away: 14 tickets, €210.00']);
 });
+
+test('what was sold meanwhile leaves out refunds, history and declined payments', async () => {
+  const { event, refund, shop } = await openFollowing();
+  const earlier = await event.sell({ quantity: 2, amountCents: 8000 });
+  await expectTray(['New sale: 2 × General — €80.00']);
+  await setAppState('background');
+  await event.sell({ quantity: 3 });
+  await refund(earlier);
+  await event.sell({ quantity: 20, createdAt: '2026-01-10T12:00Z' });
+  await shop.post('/shop/withdrawals', { saleReference: (await event.sell()).reference });
+  await setAppState('active');
+  await expectTray(['New sale: 2 × General — €80.00', 'While you were away: 3 tickets, €45.00']);
+});

@@ -47,3 +47,14 @@ test('a second rush leaves the summary of the first as it was', () => {
     'More sales: 6 tickets, €90.00',
   ]);
 });
+
+test('a summary starts from nothing once the rush before it has passed', () => {
+  announcer.fold(event, { sold: 3, revenueCents: 4500 });
+  jest.advanceTimersByTime(10_000);
+  announcer.fold(event, { sold: 250, revenueCents: 375_000 });
+  jest.runAllTimers();
+  expect(latestBodies()).toEqual([
+    'More sales: 3 tickets, €45.00',
+    'More sales: 250 tickets, €3,750.00',
+  ]);
+});

@@ -1,4 +1,3 @@
-import { pace, serverNow } from '@event-sales/core/pace';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -57,10 +56,9 @@ const EventAlerts = ({ eventId, gateway, on }) => {
   const onMissed = useCallback(
     (dashboard, missed, wasAway) => {
       if (!on) return;
-      // A large batch comes with no messages. More than was sold lately is imported history.
-      const lately = pace(dashboard, serverNow(dashboard)).last15Minutes;
       if (wasAway) announcer.away(dashboard, missed);
-      else if (missed.sold <= lately.sold) announcer.fold(dashboard, missed);
+      // A large batch comes with no messages.
+      else announcer.fold(dashboard, missed);
     },
     [announcer, on],
   );

@@ -1,7 +1,7 @@
 import { plus, totalEffect } from '@event-sales/core/figures';
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `heard` is the followed event's totals, as far as this phone has been told of its sales. */
+/** `heard` is the followed event's `news`, as far as this phone has been told of it. */
 const slice = createSlice({
   name: 'alerts',
   initialState: { permission: 'unasked', heard: null },
@@ -13,13 +13,13 @@ const slice = createSlice({
     },
     changesHeard: (state, { payload: changes }) => {
       const { heard } = state;
-      const news = changes.filter(({ eventId, seq }) => eventId === heard?.id && seq > heard.seq);
-      if (news.length === 0) return;
-      const seq = Math.max(...news.map((change) => change.seq));
-      state.heard = { ...plus(heard, totalEffect(news)), seq };
+      const fresh = changes.filter(({ eventId, seq }) => eventId === heard?.id && seq > heard.seq);
+      if (fresh.length === 0 || !heard.news) return;
+      heard.seq = Math.max(...fresh.map(({ seq }) => seq));
+      heard.news = plus(heard.news, totalEffect(fresh.filter(({ news }) => news)));
     },
-    caughtUp: (state, { payload: { id, ownSales, seq, sold, revenueCents } }) => {
-      state.heard = { id, ownSales, seq, sold, revenueCents };
+    caughtUp: (state, { payload: { id, ownSales, seq, news } }) => {
+      state.heard = { id, ownSales, seq, news };
     },
     unfollowed: (state) => {
       state.heard = null;

@@ -31,8 +31,10 @@ export const createAnnouncer = (show) => {
   };
 
   const fold = (event, figures) => {
+    if (summary && Date.now() - summary.grewAt >= RUSH.withinMs) summary = null;
     summary ??= { id: nextId(), event, totals: NOTHING, quiet: false };
     summary.totals = plus(summary.totals, figures);
+    summary.grewAt = Date.now();
     timer ??= setTimeout(showSummary, SUMMARY_EVERY_MS);
   };
 

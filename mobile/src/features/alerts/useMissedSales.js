@@ -8,7 +8,7 @@ import { caughtUp, selectHeard } from './alertsSlice';
 // A reply can overtake the message of a sale that it counts.
 const SETTLE_MS = 1000;
 
-/** Calls `onMissed(event, figures, wasAway)` with what the dashboard counts and no message told. */
+/** Calls `onMissed(event, figures, wasAway)` with the news that the dashboard counts and no message told. */
 export const useMissedSales = ({ currentData: event, isFetching, isError }, onMissed) => {
   const store = useStore();
   const foreground = useForeground();
@@ -17,18 +17,17 @@ export const useMissedSales = ({ currentData: event, isFetching, isError }, onMi
 
   useEffect(() => {
     if (!listening) wasAway.current = true;
-    if (!listening || !event || isFetching || isError) return undefined;
+    if (!listening || !event?.news || isFetching || isError) return undefined;
 
     const readHeard = () => selectHeard(store.getState());
-    if (readHeard()?.id !== event.id || readHeard().ownSales !== event.ownSales) {
-      store.dispatch(caughtUp(event));
-    }
+    const { id, ownSales, news } = readHeard() ?? {};
+    if (id !== event.id || ownSales !== event.ownSales || !news) store.dispatch(caughtUp(event));
     const timer = setTimeout(() => {
       const heard = readHeard();
       if (!heard || event.seq < heard.seq) return;
       const missed = {
-        sold: event.sold - heard.sold,
-        revenueCents: event.revenueCents - heard.revenueCents,
+        sold: event.news.sold - heard.news.sold,
+        revenueCents: Math.max(0, event.news.revenueCents - heard.news.revenueCents),
       };
       store.dispatch(caughtUp(event));
       if (missed.sold > 0) onMissed(event, missed, wasAway.current);
