@@ -58,10 +58,11 @@ return translate(
   'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/',
   '0123456789ABCDEFGHJKMNPQRSTVWXYZ0123456789ABCDEFGHJKMNPQRSTVWXYZ');
 
-create function app.check_timezone() returns trigger language plpgsql as $$
+create function app.check_timezone() returns trigger
+language plpgsql security definer set search_path = '' as $$
 begin
-  perform now() at time zone new.timezone;
+  if not exists (select from private.zone_rules where name = new.timezone) then
+    perform app.refuse(400, 'invalid_input', 'Choose a time zone such as Europe/Madrid', 'timezone');
+  end if;
   return new;
-exception when invalid_parameter_value then
-  perform app.refuse(400, 'invalid_input', 'Choose a time zone such as Europe/Madrid', 'timezone');
 end $$;

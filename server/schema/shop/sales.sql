@@ -115,6 +115,9 @@ begin
   if cardinality(accepted) > 0 then
     perform private.replace_imported(accepted);
     perform private.store_sales(accepted, holders);
+    insert into app.shop_activity (organization_id, event_id, sold_at)
+    select distinct organization, event_id, now() from unnest(accepted) order by event_id
+    on conflict (organization_id, event_id) do update set sold_at = excluded.sold_at;
   end if;
   return query
   select ids[place], coalesce(repeats[place], false), withdrawals[place],

@@ -143,3 +143,30 @@ test('a seller’s statistics are their own sales, and devices count shop sales 
   assert.deepEqual([total(bars.map(({ sold }) => sold)), total(hours), devices.other], [8, 8, 3]);
   assertRefused(await ana.get(`/events/${event.id}/statistics?period=year`), 400);
 });
+
+test('a window of bars opens on the latest sales, and pages past stretches without any', async () => {
+  const event = await norte.createEvent({ status: 'draft', ...endingAt('2026-12-20T12:00Z') });
+  for (const day of ['01-05', '01-06', '01-08', '06-10']) {
+    await event.sell({ createdAt: `2026-${day}T12:00Z`, alreadyPaid: true });
+  }
+  const read = (until) =>
+    norte.organizer.ok.get(
+      `/events/${event.id}/statistics?bars=3${until ? `&until=${until}` : ''}`,
+    );
+  async function walk(from, direction) {
+    const shown = from.bars.map(({ start, sold }) => `${start.slice(5)}:${sold}`).join(' ');
+    return [shown, ...(from[direction] ? await walk(await read(from[direction]), direction) : [])];
+  }
+
+  assert.deepEqual(await walk(await read(), 'earlier'), [
+    '06-08:0 06-09:0 06-10:1',
+    '01-06:1 01-07:0 01-08:1',
+    '01-05:1',
+  ]);
+  assert.deepEqual(await walk(await read('2020-01-01T00:00Z'), 'later'), [
+    '01-05:1',
+    '01-06:1 01-07:0 01-08:1',
+    '06-10:1 06-11:0 06-12:0',
+    '12-18:0 12-19:0 12-20:0',
+  ]);
+});

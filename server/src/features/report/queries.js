@@ -26,6 +26,15 @@ export async function readReport(query, scope) {
      where t.event_id = $1 order by t.sort, t.id`,
     [scope.id, scope.audience],
   );
+  const memo = await query(
+    `select coalesce(sum(commission_cents), 0) as "commissionCents" from app.balances where event_id = $1`,
+    [scope.id],
+  );
   const totalOf = (figure) => [figure, rows.reduce((total, row) => total + row[figure], 0)];
-  return { ...scope, rows, total: Object.fromEntries(REPORT_FIGURES.map(totalOf)) };
+  return {
+    ...scope,
+    ...memo.rows[0],
+    rows,
+    total: Object.fromEntries(REPORT_FIGURES.map(totalOf)),
+  };
 }

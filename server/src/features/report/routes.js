@@ -1,21 +1,17 @@
-import { idParams, integer, listOf, object, string, uuid } from '../../http/schemas.js';
+import { described, idParams, integer, listOf, object, string, uuid } from '../../http/schemas.js';
 import { withScope } from '../dashboard/parts.js';
 import { heading } from '../dashboard/schemas.js';
-import { reportCsv } from './csv.js';
 import { REPORT_FIGURES, readReport } from './queries.js';
 
 const figures = Object.fromEntries(REPORT_FIGURES.map((figure) => [figure, integer]));
 
 const report = object({
   ...heading,
+  status: string,
   rows: listOf(object({ ticketTypeId: uuid, ticketTypeName: string, ...figures })),
   total: object(figures),
+  commissionCents: described(integer, 'A memo, outside the net: what the team has earned'),
 });
-
-const csv = {
-  description: 'UTF-8 with a byte-order mark: a header and one row per ticket type',
-  content: { 'text/csv': { schema: string } },
-};
 
 export default async function reportRoutes(app) {
   app.get(
@@ -28,18 +24,5 @@ export default async function reportRoutes(app) {
       },
     },
     (request) => withScope(request, readReport),
-  );
-
-  app.get(
-    '/events/:id/report.csv',
-    {
-      schema: { summary: 'The same for a spreadsheet', params: idParams, response: { 200: csv } },
-    },
-    async (request, reply) => {
-      const text = reportCsv(await withScope(request, readReport));
-      reply.type('text/csv; charset=utf-8');
-      reply.header('content-disposition', 'attachment; filename="financial-report.csv"');
-      return text;
-    },
   );
 }

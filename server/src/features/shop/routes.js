@@ -4,6 +4,7 @@ import { ApiError, invalidField } from '../../http/errors.js';
 import { wholeList } from '../../http/paging.js';
 import { described, noContent, object, page, text, uuid } from '../../http/schemas.js';
 import { createRecorder } from './recorder.js';
+import { createRefusalLog } from './refusals.js';
 import * as schemas from './schemas.js';
 
 const BATCH_BYTES = 2 * 1024 * 1024;
@@ -41,11 +42,13 @@ const sendRecorded = (reply, answer) => reply.code(answer.repeated ? 200 : 201).
 export default async function shopRoutes(app) {
   const { database } = app;
   const { recordSale, recordBatch, recordRefund, recordWithdrawal } = createRecorder(database);
+  const noteRefusal = createRefusalLog(database);
   // Single reports take no turns: the recorder already sends a shop's one group at a time.
   const queryInTurn = (request, sql, values) => request.inTurn(() => database.query(sql, values));
 
   app.post('/shop/sales', {
     config,
+    onSend: noteRefusal,
     schema: { summary: 'Record a sale', body: schemas.sale, response: schemas.saleReplies },
     handler: async ({ shopKeyId, body }, reply) =>
       sendRecorded(reply, await recordSale(shopKeyId, checkedSale(body))),
@@ -54,6 +57,7 @@ export default async function shopRoutes(app) {
   app.post('/shop/sales/batch', {
     config,
     bodyLimit: BATCH_BYTES,
+    onSend: noteRefusal,
     schema: {
       summary: 'Record many sales, all or nothing. The answers come in the same order',
       body: schemas.batch,
