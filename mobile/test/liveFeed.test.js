@@ -96,3 +96,16 @@ test('with 1,000 events followed, a row of the list gives way to a dashboard', (
     { type: 'follow', eventId: 'fair' },
   ]);
 });
+
+test('resyncs for a large audience wait together for this phone’s turn, while sales go on', () => {
+  const resync = { type: 'resync', eventId: 'gig', spreadMs: 8000 };
+  const staleIds = () => batches.flatMap((batch) => batch.staleIds);
+  jest.spyOn(Math, 'random').mockReturnValueOnce(0.5);
+  [resync, sale(1), resync].forEach(feed.receive);
+  jest.advanceTimersByTime(3999);
+  expect([delivered(), staleIds(), feed.awaitsTurn('gig')]).toEqual([[1], [], true]);
+  jest.advanceTimersByTime(1);
+  expect([staleIds(), feed.awaitsTurn('gig')]).toEqual([['gig'], false]);
+  jest.runAllTimers();
+  expect(staleIds()).toEqual(['gig']);
+});

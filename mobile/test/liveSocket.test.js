@@ -47,7 +47,13 @@ beforeEach(async () => {
   jest.useFakeTimers();
   global.WebSocket = ScriptedSocket;
   sockets = [];
-  calls = { onReady: jest.fn(), onDown: jest.fn(), onRefused: jest.fn(), onMessage: jest.fn() };
+  calls = {
+    onReady: jest.fn(),
+    onDown: jest.fn(),
+    onRefused: jest.fn(),
+    onSpread: jest.fn(),
+    onMessage: jest.fn(),
+  };
   const tokens = {
     renew: async (expired) => (expired ? 'renewed' : 'first'),
     subscribe: (listener) => {
@@ -127,4 +133,13 @@ test('a server that says it cannot hear sales counts as down', async () => {
   latest().emit({ type: 'error', code: 'unavailable' });
   expect(calls.onDown).toHaveBeenCalledTimes(1);
   await expectRetryAfter(1000);
+});
+
+test('a busy server’s phones come back in turns, over the time that its heartbeat gave', async () => {
+  jest.spyOn(Math, 'random').mockReturnValueOnce(0.25);
+  latest().accept();
+  latest().emit({ type: 'heartbeat', spreadMs: 20_000 });
+  expect(calls.onSpread).toHaveBeenCalledWith(20_000);
+  latest().drop();
+  await expectRetryAfter(6000);
 });

@@ -1,12 +1,9 @@
 import axios from 'axios';
 
-import { isUnreachable, NO_ACCESS, toApiError } from './errors';
+import { isFromServer, isUnreachable, NO_ACCESS, toApiError } from './errors';
 import { createTokens } from './tokens';
 
 const TIMEOUT_MS = 15_000;
-
-/** The server itself gave this answer, not a proxy on the way. */
-export const isFromServer = (error) => !!error.status && error.code !== 'unexpected';
 
 /**
  * The app's one way to its server. `request` takes an axios config, resolves to the body and

@@ -14,8 +14,11 @@ export const unlessGone = (error) => {
   if (error.code !== 'not_found') throw error;
 };
 
-/** The server, not a proxy on the way, says that this person may not see the thing or it is gone. */
-export const isRefusal = (error) => [403, 404].includes(error?.status) && error.code !== UNEXPECTED;
+/** The server itself gave this answer, not a proxy on the way. */
+export const isFromServer = (error) => !!error?.status && error.code !== UNEXPECTED;
+
+/** The server says that this person may not see the thing, or that it is gone. */
+export const isRefusal = (error) => isFromServer(error) && [403, 404].includes(error.status);
 
 /** A read that failed so is tried again. An unreachable server's return fetches everything anyway. */
 export const isWorthRetrying = (error) => !!error && !isRefusal(error) && !isUnreachable(error);

@@ -27,6 +27,8 @@ export const createFeed = () => {
   const interruptedAt = new Map();
   /** Event id → the timer of a `resync` that waits for this phone's turn. */
   const turns = new Map();
+  /** Event id → over how long its followers should spread their fetches. */
+  const spreads = new Map();
   // One backlog for all events, so that its size does not grow with their number.
   let backlog = [];
   let backlogs = new Map();
@@ -76,6 +78,7 @@ export const createFeed = () => {
     lastSeqs.clear();
     turns.forEach((timer) => clearTimeout(timer));
     turns.clear();
+    spreads.clear();
     refused.clear();
   };
 
@@ -151,6 +154,7 @@ export const createFeed = () => {
     /** Takes a message. A `resync` for a large audience takes effect at a random moment of its spread. */
     receive: (message) => {
       const { type, eventId, spreadMs } = message;
+      if (!isChange(message)) spreads.set(eventId, spreadMs ?? 0);
       if (type !== 'resync' || !spreadMs) return take(message);
       const takeTurn = () => {
         turns.delete(eventId);
@@ -158,6 +162,10 @@ export const createFeed = () => {
       };
       if (!turns.has(eventId)) turns.set(eventId, setTimeout(takeTurn, Math.random() * spreadMs));
     },
+
+    /** A random wait that keeps apart the many followers of any of these events. With few, it is 0. */
+    drawTurn: (eventIds) =>
+      Math.random() * Math.max(0, ...eventIds.map((id) => spreads.get(id) ?? 0)),
 
     awaitsTurn: (eventId) => turns.has(eventId),
 

@@ -14,10 +14,6 @@ export const askAgain =
     return dispatch(api.endpoints[endpointName].initiate(arg, options));
   };
 
-/** A random wait that keeps the phones of a busy server apart. It is 0 on a quiet one. */
-export const drawTurn = () => (_dispatch, getState) =>
-  Math.random() * getState().connection.spreadMs;
-
 /**
  * Gathers the events that `want(eventIds)` names, and calls `refetch(eventIds, isStillWanted)` for
  * them: one call at a time, `betweenMs` apart, again after a failure, until `stop()`.
@@ -42,7 +38,7 @@ export const createRefetcher = (refetch, { betweenMs, waitMs = () => 0 }) => {
 
   function want(eventIds) {
     eventIds.forEach((eventId) => wanted.add(eventId));
-    if (wanted.size > 0) timer ??= setTimeout(run, waitMs());
+    if (wanted.size > 0) timer ??= setTimeout(run, waitMs([...wanted]));
   }
 
   const stop = () => {

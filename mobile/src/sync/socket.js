@@ -70,7 +70,7 @@ export const openLiveSocket = ({
     if (message.code === 'unavailable') return retryLater();
     // Renewed in time, the token never costs the connection, nor the sales made meanwhile.
     if (message.type === 'expiring') return tokens.renew(sentToken).catch(() => null);
-    if (['ready', 'heartbeat'].includes(message.type) && spreadMs !== (message.spreadMs ?? 0)) {
+    if (message.type === 'heartbeat' && spreadMs !== (message.spreadMs ?? 0)) {
       spreadMs = message.spreadMs ?? 0;
       onSpread(spreadMs);
     }

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { feed } from './feed';
 import { DASHBOARD, SHARED_WITH_ROW } from './liveDashboard';
-import { askAgain, drawTurn } from './refetching';
+import { askAgain } from './refetching';
 import { selectLiveEntries } from './sources';
 
 const NEXT_EVENTS = 3;
@@ -37,11 +38,12 @@ export const useReadyDashboards = (rows) => {
   const unready = useSelector((state) => selectUnready(state, rows, nextRows));
   useEffect(() => {
     if (!unready) return undefined;
+    const eventIds = unready.split(',');
     let isWanted = true;
     const fetchAll = async () => {
-      for (const id of unready.split(',')) await dispatch(askAgain(DASHBOARD, id, () => isWanted));
+      for (const id of eventIds) await dispatch(askAgain(DASHBOARD, id, () => isWanted));
     };
-    const timer = setTimeout(fetchAll, WAIT_MS + dispatch(drawTurn()));
+    const timer = setTimeout(fetchAll, WAIT_MS + feed.drawTurn(eventIds));
     return () => {
       isWanted = false;
       clearTimeout(timer);

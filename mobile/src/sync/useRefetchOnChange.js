@@ -3,7 +3,8 @@ import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useLatest } from '../utils/useLatest';
-import { askAgain, createRefetcher, drawTurn } from './refetching';
+import { feed } from './feed';
+import { askAgain, createRefetcher } from './refetching';
 import { useFollowed } from './useFollowed';
 
 /**
@@ -23,10 +24,10 @@ export const useRefetchOnChange = (query, events, { everyMs = 3000 } = {}) => {
   useEffect(() => {
     refetcher.current = createRefetcher((_eventIds, isStillWanted) => refetch(isStillWanted), {
       betweenMs: everyMs,
-      waitMs: () => dispatch(drawTurn()),
+      waitMs: feed.drawTurn,
     });
     return refetcher.current.stop;
-  }, [dispatch, everyMs, refetch]);
+  }, [everyMs, refetch]);
 
   useFollowed(eventIds, () => refetcher.current.want(eventIds));
   return query;

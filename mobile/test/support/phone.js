@@ -1,30 +1,26 @@
-import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-const networkListeners = new Set();
+import { network, reportNetwork } from './mocks/network';
+
 const appStateListeners = new Set();
-let isConnected = true;
 
 export const resetPhone = () => {
-  isConnected = true;
+  network.isUp = true;
+  reportNetwork();
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((event, listener) => {
     if (event === 'change') appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  NetInfo.addEventListener.mockImplementation((listener) => {
-    networkListeners.add(listener);
-    listener({ isConnected });
-    return () => networkListeners.delete(listener);
-  });
 };
 
-/** What the phone reports about its network. Requests themselves are not blocked. */
-export const setConnected = (connected) =>
+/** Turns the phone's network on or off. With `reported: false`, the phone misses the change. */
+export const setConnected = (connected, { reported = true } = {}) =>
   act(async () => {
-    isConnected = connected;
-    networkListeners.forEach((listener) => listener({ isConnected }));
+    network.isUp = connected;
+    if (reported) reportNetwork();
+    if (!connected) network.sockets.forEach((socket) => socket.terminate());
   });
 
 export const setAppState = (state) =>

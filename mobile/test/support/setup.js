@@ -4,6 +4,7 @@ import { NativeModules } from 'react-native';
 
 import { files } from './mocks/fs';
 import { entries } from './mocks/keychain';
+import { RNCNetInfo, throughNetwork } from './mocks/network';
 import { SalesWidget } from './mocks/salesWidget';
 import { PhoneWebSocket } from './mocks/webSocket';
 import { resetPhone } from './phone';
@@ -16,9 +17,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -53,6 +51,8 @@ jest.mock('react-native-image-crop-picker', () => ({
 }));
 
 NativeModules.SalesWidget = SalesWidget;
+NativeModules.RNCNetInfo = RNCNetInfo;
+global.fetch = throughNetwork(global.fetch);
 global.WebSocket = PhoneWebSocket;
 
 configure({ asyncUtilTimeout: 20_000 });

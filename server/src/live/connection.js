@@ -2,16 +2,15 @@ import { CLOSE_UNAUTHORIZED, socketRules } from '#core/socket';
 import { isUnavailable } from '../database/index.js';
 import { findSession } from '../http/access.js';
 import { Follows } from './follows.js';
-import { framed } from './frames.js';
 import { Outlet } from './outlet.js';
 
 const CLOSE_TOO_MANY_MESSAGES = 1008;
 const CLOSE_SERVER_ERROR = 1011;
 const CLOSE_TRY_LATER = 1013;
 const MOST_MESSAGES_A_BEAT = 5000;
+const WARNING_MS = 60_000;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
-const HEARTBEAT = framed([{ type: 'heartbeat' }]);
 const INVALID_MESSAGE = {
   type: 'error',
   code: 'invalid_message',
@@ -75,7 +74,7 @@ export class Connection {
     this.#messagesThisBeat = 0;
     if (performance.now() - this.#heardAt > socketRules.silenceMs) return this.#socket.terminate();
     this.#socket.ping();
-    if (this.#session) this.#outlet.write(HEARTBEAT);
+    if (this.#session) this.#outlet.send([{ type: 'heartbeat', spreadMs: this.#hub.spreadMs }]);
   }
 
   #receive(data) {
@@ -135,15 +134,27 @@ export class Connection {
 
     this.#hub.identify(this, session.userId);
     this.#session = session;
-    this.#expireIn(session.expiresAt - Date.now());
+    this.#warnThenExpire(session.expiresAt);
     await this.#follows.recheck(session.id);
     this.#outlet.send(messages);
   }
 
+  /** A client that renews its token when warned keeps its connection, and misses no sale. */
+  #warnThenExpire(expiresAt) {
+    const left = expiresAt - Date.now();
+    this.#setDeadline(left - Math.min(WARNING_MS, left / 2), () => {
+      this.#outlet.send([{ type: 'expiring' }]);
+      this.#expireIn(expiresAt - Date.now());
+    });
+  }
+
   #expireIn(ms) {
+    this.#setDeadline(ms, () => this.#close(CLOSE_UNAUTHORIZED, 'No valid token'));
+  }
+
+  #setDeadline(ms, action) {
     clearTimeout(this.#deadline);
-    const expire = () => this.#close(CLOSE_UNAUTHORIZED, 'No valid token');
-    this.#deadline = setTimeout(expire, Math.min(ms, LONGEST_TIMER_MS));
+    this.#deadline = setTimeout(action, Math.min(ms, LONGEST_TIMER_MS));
   }
 
   #close(code, reason) {

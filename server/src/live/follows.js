@@ -1,5 +1,6 @@
 import { socketRules } from '#core/socket';
 import { formats } from '../http/formats.js';
+import { spreadFor } from './spread.js';
 
 const notFound = (eventId) => ({
   type: 'error',
@@ -61,7 +62,14 @@ export class Follows {
     // Join first and read seq afterwards, or a sale between the two would never be sent.
     await this.#place(sessionId, eventIds);
     const events = await this.#place(sessionId, eventIds);
-    this.#outlet.send(events.map(({ id, seq }) => ({ type: 'following', eventId: id, seq })));
+    this.#outlet.send(
+      events.map(({ id, seq }) => ({
+        type: 'following',
+        eventId: id,
+        seq,
+        spreadMs: spreadFor('resync', this.#hub.topics.followersOf(id)),
+      })),
+    );
   }
 
   recheck(sessionId) {

@@ -1,4 +1,5 @@
 import { Connection } from './connection.js';
+import { spreadFor } from './spread.js';
 import { Topics } from './topics.js';
 
 /** This process's sockets, fed by the database's notifications. */
@@ -15,6 +16,11 @@ export class Hub {
       onLost: () => this.#userIds.forEach((_userId, connection) => connection.warnUnavailable()),
       onResume: () => this.#assumeAnythingChanged(),
     });
+  }
+
+  /** Over how long the sockets should come back, should all of them be cut off at once. */
+  get spreadMs() {
+    return spreadFor('reconnect', this.#userIds.size);
   }
 
   accept(socket, stream) {

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { spreadFor } from './spread.js';
 import { Topic } from './topic.js';
 
 /** The audience of organizers and promoters. A seller's audience is their membership. */
@@ -67,15 +68,30 @@ export class Topics {
 
   /** `audience` is one audience, 'sellers', or nothing for every reader. */
   announceResync({ eventId, audience }) {
-    for (const topic of this.#byEvent.get(eventId)?.values() ?? []) {
-      const isForSellers = audience === 'sellers' && topic.audience !== WHOLE_EVENT;
-      const isMeant = !audience || audience === topic.audience || isForSellers;
-      if (isMeant) this.#queue(topic, { type: 'resync', eventId });
-    }
+    const isMeant = (topic) =>
+      !audience ||
+      audience === topic.audience ||
+      (audience === 'sellers' && topic.audience !== WHOLE_EVENT);
+    this.#resync(this.#topicsOf(eventId).filter(isMeant));
   }
 
   resyncAll() {
-    for (const eventId of this.#byEvent.keys()) this.announceResync({ eventId });
+    this.#resync([...this.#byEvent.keys()].flatMap((eventId) => this.#topicsOf(eventId)));
+  }
+
+  followersOf(eventId) {
+    return this.#topicsOf(eventId).reduce((count, { outlets }) => count + outlets.size, 0);
+  }
+
+  #topicsOf(eventId) {
+    return [...(this.#byEvent.get(eventId)?.values() ?? [])];
+  }
+
+  #resync(topics) {
+    const readers = new Set(topics.flatMap(({ outlets }) => [...outlets.keys()]));
+    const spreadMs = spreadFor('resync', readers.size);
+    for (const topic of topics)
+      this.#queue(topic, { type: 'resync', eventId: topic.eventId, spreadMs });
   }
 
   #queue(topic, message) {

@@ -1,5 +1,5 @@
 import { api } from '../../api/api';
-import { usePolling } from '../../sync';
+import { repeatable, usePolling } from '../../sync';
 
 const typesOf = (eventId) => [{ type: 'TicketTypes', id: eventId }];
 const typesAndEvent = (_result, _error, { eventId }) => [
@@ -17,15 +17,11 @@ const pricesApi = api
         providesTags: (_result, _error, eventId) => typesOf(eventId),
       }),
       saveTicketType: build.mutation({
-        query: ({ eventId, id, key, ...data }) =>
-          id
-            ? { method: 'PATCH', url: `/ticket-types/${id}`, data }
-            : {
-                method: 'POST',
-                url: `/events/${eventId}/ticket-types`,
-                headers: { 'Idempotency-Key': key },
-                data,
-              },
+        query: ({ eventId: _eventId, id, ...data }) => ({
+          method: 'PATCH',
+          url: `/ticket-types/${id}`,
+          data,
+        }),
         invalidatesTags: typesAndEvent,
       }),
       deleteTicketType: build.mutation({
@@ -58,6 +54,15 @@ const pricesApi = api
       }),
     }),
   });
+
+export const useAddTicketType = repeatable('addTicketType', {
+  query: ({ eventId, ...data }) => ({ url: `/events/${eventId}/ticket-types`, data }),
+  amendable: true,
+  identify: ({ eventId, name }) => [eventId, name],
+  describe: ({ name }) => `Add the ticket type ${name}`,
+  opens: ({ eventId }) => ['Events', 'Prices', { eventId }],
+  invalidatesTags: typesAndEvent,
+});
 
 // A scheduled price takes over by the clock, with no sale or edit to announce it.
 export const useTicketTypes = (eventId) => pricesApi.useTicketTypesQuery(eventId, usePolling());

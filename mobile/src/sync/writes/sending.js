@@ -1,6 +1,5 @@
 import { api } from '../../api/api';
-import { isFromServer } from '../../api/client';
-import { isFinal } from '../../api/errors';
+import { isFinal, isFromServer } from '../../api/errors';
 import { selectWrites, writeForgotten, writeSent, writeUpdated } from './writesSlice';
 
 const request = ({ name, key, arg }) =>

@@ -1,7 +1,6 @@
 import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { useCreateOnce } from '../../../api/useCreateOnce';
 import {
   confirm,
   Row,
@@ -13,7 +12,7 @@ import {
   useEditSaver,
   useSubmitForm,
 } from '../../../components';
-import { useLazyTicketTypesQuery, useSaveTicketTypeMutation } from '../pricesApi';
+import { useAddTicketType, useLazyTicketTypesQuery, useSaveTicketTypeMutation } from '../pricesApi';
 import { ticketTypeSchema } from '../schemas';
 
 const BLANK = { name: '', priceCents: '', capacity: '', active: true };
@@ -39,7 +38,7 @@ const TicketTypeSheet = ({ event, type, isLastOnSale, ...sheet }) => {
   const eventId = event.id;
   const [save] = useSaveTicketTypeMutation();
   const [fetchTypes] = useLazyTicketTypesQuery();
-  const createOnce = useCreateOnce(save);
+  const add = useAddTicketType();
   const stored = useRef(type);
   const saveEdit = useEditSaver({
     send: (edit) => save({ eventId, id: stored.current.id, ...edit }).unwrap(),
@@ -57,7 +56,7 @@ const TicketTypeSheet = ({ event, type, isLastOnSale, ...sheet }) => {
     onSubmit: async ({ priceCents: typed, ...fields }) => {
       if (isLastOnSale && !fields.active && !(await confirm(STOPS_SALES))) return;
       const wanted = { ...fields, priceCents: parsePrice(typed, event).cents };
-      stored.current ??= await createOnce({ eventId, ...wanted });
+      stored.current ??= await add({ eventId, ...wanted });
       await saveEdit(form, stored.current, wanted);
       sheet.onClose();
       toast('Ticket type saved');

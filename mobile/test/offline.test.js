@@ -1,0 +1,58 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createOrganization, PASSWORD } from '../../server/test/support/world';
+import { launch, signIn } from './support/app';
+import { PhoneWebSocket } from './support/mocks/webSocket';
+import { setConnected } from './support/phone';
+import { withServer } from './support/server';
+
+const server = withServer();
+
+const BANNER = /^Offline — showing data from /;
+const newEvent = () => screen.getByRole('button', { name: 'New event' });
+
+const openEvents = async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  await createEvent();
+  await launch();
+  await signIn(server.url, { email: organizer.email, password: PASSWORD });
+  await screen.findByText('Noche Eléctrica');
+};
+
+const expectOffline = async (offline) => {
+  await waitFor(() => expect(screen.queryAllByText(BANNER)).toHaveLength(Number(offline)));
+  if (offline) expect(newEvent()).toBeDisabled();
+  else expect(newEvent()).toBeEnabled();
+};
+
+afterEach(() => {
+  global.WebSocket = PhoneWebSocket;
+});
+
+test('the banner and the buttons agree while the phone has Wi-Fi and no server', async () => {
+  await openEvents();
+  await setConnected(false, { reported: false });
+  await expectOffline(true);
+  await setConnected(true, { reported: false });
+  await expectOffline(false);
+});
+
+test('a reply ends Offline, even if the phone never says that its network is back', async () => {
+  await openEvents();
+  await setConnected(false);
+  await expectOffline(true);
+  await setConnected(true, { reported: false });
+  await expectOffline(false);
+});
+
+test('a network that blocks only sockets leaves the app usable, and says it is not live', async () => {
+  global.WebSocket = class extends PhoneWebSocket {
+    constructor(url) {
+      super(url);
+      this.terminate();
+    }
+  };
+  await openEvents();
+  await screen.findByText(/^Reconnecting — showing data from /);
+  await expectOffline(false);
+});
