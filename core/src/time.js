@@ -45,6 +45,10 @@ export function formatDate(instant, zone, now = Date.now()) {
 export const formatDay = (instant, zone, now) =>
   `${inZone(instant, zone).format('ddd')} ${formatDate(instant, zone, now)}`;
 
+/** "Saturday 16 Jan" */
+export const formatLongDay = (instant, zone, now) =>
+  `${inZone(instant, zone).format('dddd')} ${formatDate(instant, zone, now)}`;
+
 /** "Sat 16 Jan, 23:30" */
 export const formatDateTime = (instant, zone, now) =>
   `${formatDay(instant, zone, now)}, ${formatClock(instant, zone)}`;

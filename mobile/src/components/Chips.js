@@ -12,6 +12,7 @@ const Chips = ({ label, options, value, onChange, style }) => (
       <Touchable
         key={option.label}
         role="radio"
+        label={option.spoken}
         aria-checked={option.value === value}
         onPress={() => onChange(option.value)}
         style={styles.target}

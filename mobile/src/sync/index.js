@@ -6,6 +6,7 @@ export { liveQuery } from './liveQuery';
 export { useFollowed } from './useFollowed';
 export { usePaced } from './usePaced';
 export { useRefetchOnChange } from './useRefetchOnChange';
+export { useRefetchWhen } from './useRefetchWhen';
 export { useServerTime } from './useServerTime';
 export { watchConnection } from './watchConnection';
 export { withLiveDashboard } from './withLiveDashboard';

@@ -1,3 +1,4 @@
+import { withClockOffset } from '@event-sales/core/pace';
 import { useMemo } from 'react';
 
 import { addEndpoint, api } from '../api/api';
@@ -8,6 +9,8 @@ import { addSource, shapes } from './sources';
 import { useKeptLive } from './useKeptLive';
 import { useReadyDashboards } from './useReadyDashboards';
 
+const withClocks = (page) => ({ ...page, items: page.items.map((row) => withClockOffset(row)) });
+
 const orderOf = (page) => page && [page.next, ...page.items.map(({ id }) => id)].join();
 
 /** Reads one page again. False if that failed, or if its events are no longer the same. */
@@ -16,7 +19,10 @@ const refetchPage =
   async (dispatch, getState, { client }) => {
     const { name, select } = source.endpoint;
     const askedAt = Date.now();
-    const page = await client.request(request).catch(() => null);
+    const page = await client
+      .request(request)
+      .then(withClocks)
+      .catch(() => null);
     // A further page on its way would be stored with the old ones, undoing this.
     await dispatch(untilAnswered(name, arg));
     const cached = select(arg)(getState()).data;
@@ -31,11 +37,11 @@ const refetchPage =
     return true;
   };
 
-/** Declares a paged list of events, each row `{ id, seq, … }`, and gives its hook. */
+/** Declares a paged list of events, each row `{ id, seq, updatedAt, … }`, and gives its hook. */
 export const liveList = (name, { merge, query: request }) => {
   const paging = paged(request);
   const endpoint = addEndpoint(name, (build) =>
-    build.infiniteQuery({ ...paging, providesTags: ['Events'] }),
+    build.infiniteQuery({ ...paging, transformResponse: withClocks, providesTags: ['Events'] }),
   );
 
   // Reads only the pages that hold `eventIds`, and says whether that was enough. Each new page is

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { channelLooks, inline, size, space } from '../../theme';
 import { describe } from '../../utils/measures';
 import Icon from '../Icon';
+import LeadMark from '../LeadMark';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
@@ -13,13 +14,16 @@ const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {
   const tone = row.sold > 0 ? 'text' : 'muted';
   return (
     <Touchable
-      label={`${label}: ${describe(row, money)}, ${row.share}%`}
+      label={`${label}: ${describe(row, money)}, ${row.share}%${row.lead ? `, ${row.lead.words}` : ''}`}
       onPress={onPress}
       style={styles.row}
     >
       <Icon name={icon} size={20} tone={row.channel} />
       <View style={styles.figures}>
-        <Text variant="label">{label}</Text>
+        <View>
+          <Text variant="label">{label}</Text>
+          {row.lead && <LeadMark {...row.lead} />}
+        </View>
         <View style={stacked ? styles.stack : styles.pair}>
           <Text variant="label" tone={tone}>
             {formatCount(row.sold)}
@@ -38,7 +42,7 @@ const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { ...inline, gap: space.sm, minHeight: size.control, paddingVertical: space.xs },
+  row: { ...inline, gap: space.sm, minHeight: size.target, paddingVertical: space.xs },
   figures: {
     ...inline,
     flex: 1,

@@ -3,11 +3,12 @@ import Input from './Input';
 
 const MOST_CHARACTERS = 100;
 
-const SearchBox = ({ label, value, onChange }) => (
+const SearchBox = ({ label, value, onChange, autoFocus }) => (
   <Input
     icon="magnify"
     aria-label={label}
     placeholder={label}
+    autoFocus={autoFocus}
     autoCapitalize="none"
     autoCorrect={false}
     enterKeyHint="search"

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, tint } from '../../theme';
+import Icon from '../Icon';
+import Text from '../Text';
+
+export const PLOT_HEIGHT = 168;
+export const PLOT_INSET = { top: 36, bottom: 6, left: 6, right: 6 };
+const MARK_SIZE = 16;
+const STEPPING = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Round values (1, 2 or 5 and zeros apart) above `lowest`, two to four of them. */
+const levelsBetween = (lowest, highest) => {
+  const half = Math.max(1, (highest - lowest) / 2);
+  const power = 10 ** Math.floor(Math.log10(half));
+  const step = [5, 2, 1].map((lead) => lead * power).find((round) => round <= half);
+  const first = Math.floor(lowest / step) + 1;
+  const length = Math.floor(highest / step) - first + 1;
+  return Array.from({ length }, (_, place) => (first + place) * step);
+};
+
+const Caption = (props) => (
+  <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} {...props} />
+);
+
+/**
+ * The frame of a chart of `count` evenly spaced steps: its levels, `marks` (`{ place, icon }`), `goal`
+ * and cursor. It calls `onScrub` with the step under the finger, and with null when that lifts.
+ * `margin` is the room before the first step and after the last, in steps.
+ */
+const Plot = ({
+  count,
+  margin = 0,
+  lowest = 0,
+  highest,
+  marks = [],
+  goal,
+  children,
+  ...cursor
+}) => {
+  const { selected, onScrub, formatValue, label, reading } = cursor;
+  const [width, setWidth] = useState(0);
+  const span = count - 1 + 2 * margin;
+  const select = (index) => onScrub(Math.max(0, Math.min(count - 1, Math.round(index))));
+  const follow = ({ nativeEvent }) =>
+    select(
+      ((nativeEvent.locationX - PLOT_INSET.left) / (width - 2 * PLOT_INSET.left)) * span - margin,
+    );
+  const across = (place) => ({ left: `${((place + margin) / span) * 100}%` });
+  const up = (value) => ({ bottom: `${((value - lowest) / (highest - lowest)) * 100}%` });
+  const levels = levelsBetween(lowest, highest);
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={count - 1}
+      aria-valuenow={selected}
+      aria-valuetext={reading}
+      accessibilityActions={STEPPING}
+      onAccessibilityAction={({ nativeEvent }) =>
+        select(selected + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={follow}
+      onResponderMove={follow}
+      onResponderRelease={() => onScrub(null)}
+      onResponderTerminate={() => onScrub(null)}
+    >
+      <View style={styles.untouched}>
+        <View style={styles.field}>
+          {[lowest, ...levels].map((level) => (
+            <View key={level} style={[styles.level, styles.ruled, up(level)]} />
+          ))}
+          {marks.map(({ place, icon }, index) => (
+            <View key={index} style={[styles.upright, styles.mark, across(place)]}>
+              <View style={styles.markIcon}>
+                <Icon name={icon} size={MARK_SIZE} tone="muted" />
+              </View>
+            </View>
+          ))}
+          <View style={[styles.upright, styles.cursor, across(selected)]} />
+          {goal && <View style={[styles.level, styles.goal, up(goal.value)]} />}
+        </View>
+        {children}
+        <View style={styles.field}>
+          {levels.map((level) => (
+            <Caption key={level} style={[styles.level, up(level)]}>
+              {formatValue(level)}
+            </Caption>
+          ))}
+          {goal && (
+            <Caption tone="good" align="center" style={[styles.level, up(goal.value)]}>
+              {goal.label}
+            </Caption>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  untouched: { height: PLOT_HEIGHT, pointerEvents: 'none', userSelect: 'none' },
+  field: { position: 'absolute', ...PLOT_INSET },
+  level: { position: 'absolute', left: 0, right: 0 },
+  ruled: { height: 1, backgroundColor: tint('text', 0.08) },
+  goal: { height: 1, backgroundColor: tint('good', 0.7) },
+  upright: { position: 'absolute', top: -MARK_SIZE, bottom: 0, width: 1 },
+  mark: { backgroundColor: colors.border },
+  markIcon: { position: 'absolute', top: -MARK_SIZE, left: -MARK_SIZE / 2, width: MARK_SIZE },
+  cursor: { backgroundColor: tint('text', 0.4) },
+});
+
+export default Plot;
