@@ -18,11 +18,11 @@ async function sellerWithWidget() {
 
   await seller.ok.put('/profile', { followedEventId: event.id });
   const { token } = await seller.ok.post('/profile/widget-token');
-  const snapshot = { eventId: event.id, ...(await seller.ok.get(`/events/${event.id}/summary`)) };
+  const snapshot = await seller.ok.get(`/events/${event.id}/summary`);
   const widget = kotlinWidget();
   widget.grant(server.url, token);
   const shown = await widget.publish(snapshot);
-  return { organizer: organization.organizer, event, seller, snapshot, widget, shown };
+  return { ...organization, event, seller, snapshot, widget, shown };
 }
 
 test('the server’s summary has the samples’ fields', async () => {
@@ -37,6 +37,17 @@ test('the widget fetches a seller’s own sales by itself', async () => {
   await event.sell({ quantity: 3, sellerCode: seller.sellerCode });
   await event.sell({ quantity: 5 });
   assert.deepEqual((await widget.refresh()).slice(2, 4), ['€60.00', '4/100 sold']);
+});
+
+test('the widget hides amounts and moves to another event with the app closed', async () => {
+  const { organizer, createEvent, seller, widget } = await sellerWithWidget();
+  const next = await createEvent({ name: 'Next Friday' });
+  await organizer.ok.put(`/memberships/${seller.membershipId}/assignments/${next.id}`, {});
+  await seller.ok.put('/profile', { followedEventId: next.id, hideAmounts: true });
+  const lines = async () => (await widget.refresh()).slice(0, 4);
+  assert.deepEqual(await lines(), ['Next Friday', 'Your sales', '0', 'Capacity 100']);
+  await next.generate(seller);
+  assert.equal((await lines())[2], '1');
 });
 
 const endings = {

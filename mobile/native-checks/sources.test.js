@@ -35,7 +35,9 @@ for (const [language, files] of [
 }
 
 test('Swift decodes exactly the samples’ fields, each as its type', () => {
-  const declared = [...read('ios/SalesWidget/Summary.swift').matchAll(/^ {2}let (\w+): (\w+)$/gm)];
+  const declared = [
+    ...read('ios/SalesWidget/Summary.swift').matchAll(/^ {2}(?:let|var) (\w+): (\w+)\??$/gm),
+  ];
   const swiftType = (value) => {
     if (typeof value !== 'string') return Number.isInteger(value) ? 'Int' : 'Bool';
     return /^\d{4}-\d\d-\d\dT/.test(value) ? 'Date' : 'String';

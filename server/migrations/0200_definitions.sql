@@ -14,6 +14,7 @@ drop function private.sign_out;
 drop function private.store_sales;
 drop function private.use_ticket;
 drop policy member_select on app.memberships;
+drop trigger announce_access on app.profiles;
 drop view app.pending_invitations;
 drop function private.join_organization;
 drop function private.lock_invitation;
@@ -320,6 +321,27 @@ begin
   delete from private.invitations where organization_id = organization;
   perform private.depart(id)
   from app.memberships where organization_id = organization and left_at is null;
+end $$;
+
+create function private.event_after(person uuid, followed uuid) returns uuid
+language plpgsql stable as $$
+begin
+  if (select ends_at > now() and status <> 'cancelled' from app.events where id = followed) then
+    return null;
+  end if;
+  return (
+    select e.id from app.memberships m join app.events e using (organization_id)
+    where m.user_id = person and m.active and e.ends_at > now() and e.status in ('on_sale', 'closed')
+      and private.sees_event(person, e.id)
+    order by e.starts_at, e.id limit 1);
+end $$;
+
+create function private.start_following_next() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  new.followed_event_id :=
+    coalesce(private.event_after(new.user_id, new.followed_event_id), new.followed_event_id);
+  return new;
 end $$;
 
 create function private.keep_invitations_with_account() returns trigger
@@ -817,6 +839,15 @@ $$;
 create policy member_select on app.memberships for select to event_sales_member
   using (id = any(array(select app.own_membership_ids()))
     or organization_id = any(array(select app.organization_ids('organizer'))));
+
+create policy member_all on app.photos for all to event_sales_member
+  using (user_id = (select app.viewer_id()));
+
+create trigger announce_access after update on app.profiles
+  for each row
+  when (to_jsonb(old) - '{display_name, push_token, rights_version}'::text[]
+    <> to_jsonb(new) - '{display_name, push_token, rights_version}'::text[])
+  execute function private.announce_row_access();
 
 create function private.store_sales(sales app.sales[], holders private.holder[])
 returns void language plpgsql as $$
@@ -1710,6 +1741,17 @@ language sql stable security definer set search_path = '' as $$
   from app.organizations o
 $$;
 
+create trigger start_following_next before update of follow_next on app.profiles
+  for each row when (new.follow_next) execute function private.start_following_next();
+
+create function private.follow_next_events() returns void
+language sql security definer set search_path = '' as $$
+  update app.profiles set follow_next = true where user_id in (
+    select user_id from app.profiles
+    where follow_next and private.event_after(user_id, followed_event_id) is not null
+    for no key update skip locked)
+$$;
+
 create view private.valid_invitations as
 select i.*, sender.role as sender_role,
   coalesce((select email from private.accounts where id = i.user_id), i.email) as account_email
@@ -1960,7 +2002,8 @@ select m.id, m.user_id, m.organization_id, m.role, m.active,
   case when viewer.knows_them then m.generation_quota end as generation_quota,
   case when viewer.knows_them then m.seller_code end as seller_code,
   m.created_at, m.left_at, p.display_name,
-  case when viewer.knows_them then a.email end as email
+  case when viewer.knows_them then a.email end as email,
+  (select '/photos/' || id from app.photos where user_id = m.user_id) as photo_path
 from app.memberships m
 left join app.profiles p using (user_id)
 left join private.accounts a on a.id = m.user_id
@@ -1988,6 +2031,30 @@ select m.id, o.name as organization_name, o.currency, m.role, m.active, m.genera
     from app.event_assignments a join app.events e on e.id = a.event_id where a.membership_id = m.id
   ) as assignments
 from app.memberships m join app.organizations o on o.id = m.organization_id
+where m.user_id = (select app.viewer_id());
+
+create policy member_select on app.photos for select to event_sales_member
+  using ((select true from app.members m where m.user_id = photos.user_id limit 1));
+
+create view app.my_work with (security_barrier) as
+select m.id as membership_id, e.id as event_id, e.name, e.starts_at, e.timezone,
+  coalesce(b.commission_cents, 0) as commission_cents, coalesce(b.balance_cents, 0) as balance_cents,
+  coalesce(b.percent, 0) as percent, coalesce(b.per_ticket_cents, 0) as per_ticket_cents, (
+    select coalesce(json_agg(
+      json_build_object('channel', channel, 'sold', sold, 'revenueCents', revenue_cents)), '[]')
+    from app.sales_totals where event_id = e.id and audience = m.id
+  ) as sales, (
+    select coalesce(json_agg(json_build_object(
+      'amountCents', amount_cents, 'note', note, 'recordedAt', recorded_at) order by position), '[]')
+    from app.payments where event_id = e.id and membership_id = m.id
+  ) as payments
+from app.memberships m
+cross join lateral (
+  select event_id from app.tallies where audience = m.id
+  union select event_id from app.balances where membership_id = m.id and paid_cents <> 0
+) worked
+join app.events e on e.id = worked.event_id
+left join app.balances b on b.event_id = e.id and b.membership_id = m.id
 where m.user_id = (select app.viewer_id());
 
 create or replace function app.generate_tickets(event uuid, ticket_type uuid, invitation boolean, wanted int,
@@ -2306,6 +2373,7 @@ left join app.sale_reversals void on void.sale_id = s.id and t.code = any(void.c
 where array[s.seller_membership_id, void.voided_by_membership_id] && array(select id from mine);
 
 grant delete on app.event_targets to event_sales_member;
+grant delete on app.photos to event_sales_member;
 grant execute on function app.add_import_draft to event_sales_member;
 grant execute on function app.add_invitation_link to event_sales_member;
 grant execute on function app.begin_import to event_sales_member;
@@ -2336,6 +2404,7 @@ grant execute on function private.draft_part to event_sales_gateway;
 grant execute on function private.drop_abandoned_imports to event_sales_gateway;
 grant execute on function private.drop_import_draft to event_sales_gateway;
 grant execute on function private.fail_import to event_sales_gateway;
+grant execute on function private.follow_next_events to event_sales_gateway;
 grant execute on function private.import_context to event_sales_gateway;
 grant execute on function private.known_sales to event_sales_gateway;
 grant execute on function private.note_invitation_mailed to event_sales_gateway;
@@ -2350,6 +2419,8 @@ grant execute on function private.sign_out to event_sales_gateway;
 grant execute on function private.stage_import_steps to event_sales_gateway;
 grant execute on function private.stalled_imports to event_sales_gateway;
 grant execute on function private.use_ticket to event_sales_gateway;
+grant insert (jpeg) on app.photos to event_sales_member;
+grant insert (user_id) on app.photos to event_sales_member;
 grant insert on app.comparison_choices to event_sales_member;
 grant insert on app.event_targets to event_sales_member;
 grant select (created_at) on app.imports to event_sales_member;
@@ -2375,12 +2446,22 @@ grant select on app.event_targets to event_sales_member;
 grant select on app.milestones to event_sales_member;
 grant select on app.my_session to event_sales_member;
 grant select on app.my_ticket_history to event_sales_member;
+grant select on app.my_work to event_sales_member;
 grant select on app.payments to event_sales_member;
 grant select on app.pending_invitations to event_sales_member;
+grant select on app.photos to event_sales_member;
 grant select on app.price_edits to event_sales_member;
 grant select on app.sale_receipts to event_sales_member;
 grant select on app.shop_activity to event_sales_member;
+grant update (alert_style) on app.profiles to event_sales_member;
 grant update (amount) on app.event_targets to event_sales_member;
 grant update (compared_with) on app.comparison_choices to event_sales_member;
 grant update (effective_at) on app.scheduled_price_changes to event_sales_member;
+grant update (follow_next) on app.profiles to event_sales_member;
+grant update (hide_amounts) on app.profiles to event_sales_member;
+grant update (id) on app.photos to event_sales_member;
+grant update (jpeg) on app.photos to event_sales_member;
 grant update (measure) on app.event_targets to event_sales_member;
+grant update (quiet_from) on app.profiles to event_sales_member;
+grant update (quiet_until) on app.profiles to event_sales_member;
+grant update (summary_minutes) on app.profiles to event_sales_member;

@@ -28,7 +28,7 @@ fun main(args: Array<String>) {
   if (action == "publish") feed.publish() else feed.refresh()
 
   val summary = feed.current()?.summary ?: return
-  val lines = with(summary) { listOf(name, caption, revenue, sold, updated) }
+  val lines = with(summary) { listOf(name, caption, headline, detail, updated) }
   System.out.write(lines.joinToString("\n").toByteArray())
   System.out.flush()
 }

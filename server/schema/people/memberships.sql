@@ -30,7 +30,8 @@ select m.id, m.user_id, m.organization_id, m.role, m.active,
   case when viewer.knows_them then m.generation_quota end as generation_quota,
   case when viewer.knows_them then m.seller_code end as seller_code,
   m.created_at, m.left_at, p.display_name,
-  case when viewer.knows_them then a.email end as email
+  case when viewer.knows_them then a.email end as email,
+  (select '/photos/' || id from app.photos where user_id = m.user_id) as photo_path
 from app.memberships m
 left join app.profiles p using (user_id)
 left join private.accounts a on a.id = m.user_id

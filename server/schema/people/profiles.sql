@@ -1,3 +1,5 @@
+create type app.alert_style as enum ('each', 'summary', 'milestones');
+
 create table app.profiles (
   user_id uuid primary key references private.accounts on delete cascade,
   display_name text not null check (length(display_name) between 1 and 80),
@@ -6,7 +8,16 @@ create table app.profiles (
   push_token text,
   -- Rises whenever the person may have lost sight of something. A phone that was closed, offline or
   -- signed out at the time learns from it that its stored replies must be checked again.
-  rights_version int not null default 0
+  rights_version int not null default 0,
+  alert_style app.alert_style not null default 'each',
+  summary_minutes smallint not null default 15 check (summary_minutes > 0),
+  -- On the clock of whichever device would alert.
+  quiet_from time,
+  quiet_until time,
+  hide_amounts boolean not null default false,
+  follow_next boolean not null default false,
+  constraint quiet_hours check (
+    (quiet_from is null) = (quiet_until is null) and quiet_from <> quiet_until)
 );
 
 alter table app.profiles enable row level security;
@@ -15,17 +26,13 @@ create policy member_select on app.profiles for select to event_sales_member
 create policy member_update on app.profiles for update to event_sales_member
   using (user_id = (select app.viewer_id()));
 grant select on app.profiles to event_sales_member;
-grant update (display_name, followed_event_id, notify_sales, push_token) on app.profiles
-  to event_sales_member;
+grant update (display_name, followed_event_id, notify_sales, push_token, alert_style,
+  summary_minutes, quiet_from, quiet_until, hide_amounts, follow_next)
+  on app.profiles to event_sales_member;
 
-create function private.check_followed_event() returns trigger
-language plpgsql security definer set search_path = '' as $$
-begin
-  if not private.sees_event(new.user_id, new.followed_event_id) then
-    perform app.refuse(404, 'not_found', 'Event not found');
-  end if;
-  return new;
-end $$;
-create trigger check_followed_event before update of followed_event_id on app.profiles
-  for each row when (new.followed_event_id is not null)
-  execute function private.check_followed_event();
+-- A change of setting holds at once on the person's other devices.
+create trigger announce_access after update on app.profiles
+  for each row
+  when (to_jsonb(old) - '{display_name, push_token, rights_version}'::text[]
+    <> to_jsonb(new) - '{display_name, push_token, rights_version}'::text[])
+  execute function private.announce_row_access();

@@ -71,11 +71,6 @@ begin
 end $$;
 create trigger announce_access after delete on private.sessions
   for each row execute function private.announce_row_access();
-create trigger announce_access after update of followed_event_id, notify_sales on app.profiles
-  for each row
-  when ((old.followed_event_id, old.notify_sales)
-    is distinct from (new.followed_event_id, new.notify_sales))
-  execute function private.announce_row_access();
 
 create function private.rights_changed(person uuid) returns void language plpgsql as $$
 begin

@@ -38,12 +38,14 @@ function createGuards({ database, settings }) {
     },
   });
 
-  async function person(request, token, kinds) {
+  async function person(request, token, kinds, reply) {
     const session = await request.inTurn(() => findSession(database, token));
     if (!kinds.includes(session?.kind)) throw unauthorized();
     if (!session.hasAccess)
       throw session.kind === 'widget' ? unauthorized() : noProfessionalAccess();
     if (session.kind === 'widget' && request.params.id.toLowerCase() !== session.followedEventId) {
+      // This lets a widget move to the next event while the app is closed.
+      if (session.followedEventId) reply.header('followed-event', session.followedEventId);
       throw notFound('Event');
     }
     request.session = session;
@@ -85,6 +87,6 @@ export function guardRoutes(app) {
     if (request.is404 || kinds.includes('public')) return;
     const token = bearerToken(request);
     if (!token) throw unauthorized();
-    await guards[kinds[0]](request, token, kinds);
+    await guards[kinds[0]](request, token, kinds, reply);
   });
 }

@@ -30,6 +30,10 @@ export const formats = {
   email: { clean: lowerCaseMatching(EMAIL), expected: 'an email address' },
   uri: { clean: webAddress, expected: 'a web address, such as https://example.com/tickets' },
   'time-zone': { clean: canonicalZone, expected: 'a time zone, such as Europe/Madrid' },
+  clock: {
+    clean: (text) => /^([01]?\d|2[0-3]):[0-5]\d$/.exec(text)?.[0].padStart(5, '0'),
+    expected: 'a time of day, such as 23:30',
+  },
   date: {
     clean: (text) => instant(`${text}T00:00Z`) && text,
     expected: 'a date from the year 2000 on, such as 2027-01-16',

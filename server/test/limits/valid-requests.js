@@ -8,6 +8,8 @@ const credentials = ({ callers }) => ({ email: callers.seller.email, password })
 const refreshToken = ({ callers }) => ({ refreshToken: callers.seller.refreshToken });
 const invitationToken = async ({ callers, organizationId: id }) =>
   (await invite(callers.organizer, { id })).invitationToken;
+const resetToken = async ({ callers: { operator, seller } }) =>
+  (await operator.ok.post('/operator/reset-links', { email: seller.email })).token;
 const sale = ({ event }) => event.sale({ alreadyPaid: true });
 const organization = { timezone: 'UTC' };
 
@@ -31,10 +33,12 @@ const bodies = {
     password,
   }),
   'post /auth/forgot-password': () => ({ email: uniqueEmail() }),
-  'post /auth/reset-password': async ({ callers: { operator, seller } }) => ({
-    token: (await operator.ok.post('/operator/reset-links', { email: seller.email })).token,
-    password,
+  'post /auth/reset-password': async (fixture) => ({ token: await resetToken(fixture), password }),
+  'post /auth/link-preview': async (fixture) => ({
+    token: await resetToken(fixture),
+    kind: 'reset_password',
   }),
+  'post /auth/account-status': ({ callers }) => ({ id: callers.seller.userId }),
   'post /auth/confirm-email': () => ({ token: 'used' }),
   'post /operator/organizations': () => ({
     ...organization,

@@ -21,7 +21,12 @@ export default async function dashboardRoutes(app) {
       config: { access: ['member', 'widget'] },
       schema: { summary: 'The headline figures', params: idParams, response: { 200: summary } },
     },
-    (request) => request.asMember(({ query }) => findEvent(query, request.params.id)),
+    (request) =>
+      request.asMember(async ({ query }) => {
+        const event = await findEvent(query, request.params.id);
+        const { rows } = await query('select hide_amounts as "hideAmounts" from app.profiles');
+        return { ...event, eventId: event.id, ...rows[0] };
+      }),
   );
 
   app.get(

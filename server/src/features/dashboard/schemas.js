@@ -28,7 +28,13 @@ export const heading = {
   updatedAt: described(instant, "The server's time of reading"),
 };
 
-export const summary = object({ ...heading, ...figures, capacity: integer });
+export const summary = object({
+  eventId: uuid,
+  ...heading,
+  ...figures,
+  capacity: integer,
+  hideAmounts: described(boolean, 'The reader wants no money on their widget'),
+});
 
 const saleFields = {
   id: uuid,

@@ -10,12 +10,15 @@ sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 
+const MEGABYTES = limits.imageBytes / 1024 ** 2;
+// The largest avatar, 104 points, on a screen of three pixels a point.
+const PHOTO_EDGE = 320;
+
 /** Draws an upload anew as an upright JPEG, which leaves its metadata behind. */
-export async function cleanImage(base64, position) {
+async function redraw(base64, size, { field, tooLarge, unreadable }) {
   const bytes = Buffer.from(base64, 'base64');
   if (bytes.length > limits.imageBytes) {
-    const message = `Image ${position} is over ${limits.imageBytes / 1024 ** 2} MB`;
-    throw new ApiError(413, 'too_large', message, { images: message });
+    throw new ApiError(413, 'too_large', tooLarge, { [field]: tooLarge });
   }
   try {
     return await sharp(bytes, {
@@ -23,14 +26,33 @@ export async function cleanImage(base64, position) {
       failOn: 'none',
       limitInputPixels: MEGAPIXELS * 1e6,
     })
-      .resize(limits.imageEdge, limits.imageEdge, { fit: 'inside', withoutEnlargement: true })
+      .resize(size)
       .flatten({ background: 'white' })
       .jpeg()
       .toBuffer();
   } catch {
-    throw invalidField(
-      'images',
-      `Image ${position} must be a JPEG, PNG or WebP picture of at most ${MEGAPIXELS} megapixels`,
-    );
+    throw invalidField(field, unreadable);
   }
 }
+
+export const cleanImage = (base64, position) =>
+  redraw(
+    base64,
+    { width: limits.imageEdge, height: limits.imageEdge, fit: 'inside', withoutEnlargement: true },
+    {
+      field: 'images',
+      tooLarge: `Image ${position} is over ${MEGABYTES} MB`,
+      unreadable: `Image ${position} must be a JPEG, PNG or WebP picture of at most ${MEGAPIXELS} megapixels`,
+    },
+  );
+
+export const cleanPhoto = (base64) =>
+  redraw(
+    base64,
+    { width: PHOTO_EDGE, height: PHOTO_EDGE },
+    {
+      field: 'data',
+      tooLarge: `The photo is over ${MEGABYTES} MB`,
+      unreadable: `The photo must be a JPEG, PNG or WebP picture of at most ${MEGAPIXELS} megapixels`,
+    },
+  );

@@ -11,7 +11,8 @@ import {
 } from '../../http/schemas.js';
 import { role } from '../auth/schemas.js';
 import { listDevices, readAccount } from './queries.js';
-import { device } from './schemas.js';
+import { device, settings } from './schemas.js';
+import { totalOf, workFigures } from './work.js';
 
 const whileVisible = described(nullable(string), 'Null once you can no longer see the event');
 
@@ -27,6 +28,15 @@ const ticket = object({
   holderName: whileVisible,
 });
 
+const workedEvent = object({
+  eventName: string,
+  startsAt: instant,
+  ...workFigures,
+  percent: { type: 'number' },
+  perTicketCents: integer,
+  payments: listOf(object({ amountCents: integer, note: nullable(string), recordedAt: instant })),
+});
+
 const pastOrPresentMembership = object({
   organizationName: string,
   role,
@@ -40,6 +50,7 @@ const pastOrPresentMembership = object({
   sales: listOf(
     object({ eventName: string, sold: integer, revenueCents: integer, generated: integer }),
   ),
+  work: listOf(workedEvent),
   generatedTickets: listOf(ticket),
   voidedTickets: listOf(ticket),
 });
@@ -52,8 +63,8 @@ export const personalData = object({
     email: string,
     pendingEmail: nullable(string),
     createdAt: instant,
-    followedEventId: nullable(uuid),
-    notifySales: boolean,
+    photo: described(nullable(string), 'A JPEG in base64'),
+    ...settings,
     pushToken: nullable(string),
   }),
   memberships: listOf(pastOrPresentMembership),
@@ -74,6 +85,17 @@ async function readTickets({ query }, column, membershipId) {
   return rows;
 }
 
+async function readWorkedEvents({ query }, membershipId) {
+  const { rows } = await query(
+    `select name as "eventName", starts_at as "startsAt", sales, percent::float8,
+       per_ticket_cents as "perTicketCents", commission_cents as "commissionCents",
+       balance_cents as "balanceCents", payments
+     from app.my_work where membership_id = $1 order by starts_at`,
+    [membershipId],
+  );
+  return rows.map((event) => ({ ...event, ...totalOf([event]) }));
+}
+
 export async function readPersonalData(db) {
   const { rows: memberships } = await db.query(
     `select id, organization_name as "organizationName", role, active,
@@ -82,9 +104,12 @@ export async function readPersonalData(db) {
      from app.my_membership_history order by created_at`,
   );
   for (const membership of memberships) {
+    membership.work = await readWorkedEvents(db, membership.id);
     membership.generatedTickets = await readTickets(db, 'generated_by', membership.id);
     membership.voidedTickets = await readTickets(db, 'voided_by', membership.id);
   }
   const account = await readAccount(db);
+  const { rows } = await db.query('select jpeg from app.photos where user_id = $1', [account.id]);
+  account.photo = rows[0]?.jpeg.toString('base64') ?? null;
   return { exportedAt: new Date(), account, memberships, devices: await listDevices(db) };
 }

@@ -1,4 +1,4 @@
-import { unauthorized } from '../../http/errors.js';
+import { invalidField, unauthorized } from '../../http/errors.js';
 
 /** The signed-in person's account and settings. */
 export async function readAccount({ query }) {
@@ -7,6 +7,12 @@ export async function readAccount({ query }) {
        p.display_name as "displayName", p.followed_event_id as "followedEventId",
        p.notify_sales as "notifySales", p.push_token as "pushToken",
        p.rights_version as "rightsVersion",
+       p.alert_style as "alertStyle", p.summary_minutes as "summaryMinutes",
+       p.hide_amounts as "hideAmounts", p.follow_next as "followNext",
+       case when p.quiet_from is not null then json_build_object(
+         'from', left(p.quiet_from::text, 5), 'until', left(p.quiet_until::text, 5)
+       ) end as "quietHours",
+       (select '/photos/' || id from app.photos where user_id = a.id) as "photoPath",
        (select sign_out_key from app.my_session) as "signOutKey"
      from app.my_account a join app.profiles p on p.user_id = a.id`,
   );
@@ -38,9 +44,24 @@ const COLUMNS = {
   followedEventId: 'followed_event_id',
   notifySales: 'notify_sales',
   pushToken: 'push_token',
+  alertStyle: 'alert_style',
+  summaryMinutes: 'summary_minutes',
+  hideAmounts: 'hide_amounts',
+  followNext: 'follow_next',
+  from: 'quiet_from',
+  until: 'quiet_until',
 };
 
-export async function updateProfile({ query }, changes) {
+export async function updateProfile({ query }, { quietHours, ...fields }) {
+  if (quietHours && quietHours.from === quietHours.until) {
+    throw invalidField('quietHours', 'Quiet hours cannot start and end at the same time');
+  }
+  const changes = {
+    // Otherwise the next event would be followed a moment later.
+    ...(fields.followedEventId === null && { followNext: false }),
+    ...fields,
+    ...(quietHours === null ? { from: null, until: null } : quietHours),
+  };
   const settings = Object.keys(changes).map((field, index) => `${COLUMNS[field]} = $${index + 1}`);
   if (!settings.length) return;
   await query(

@@ -1,20 +1,16 @@
-import { boolean, name, nullable, object, string, text, uuid } from '../../http/schemas.js';
+import { name, nullable, object, string, text } from '../../http/schemas.js';
 import { newToken } from '../../http/tokens.js';
 import { personalData, readPersonalData } from './personal-data.js';
 import { readProfile, updateProfile } from './queries.js';
-import { profile } from './schemas.js';
+import { profile, settings } from './schemas.js';
 
-const changes = object(
-  {},
-  {
-    displayName: name,
-    followedEventId: nullable(uuid),
-    notifySales: boolean,
-    pushToken: nullable(text(4096)),
-  },
-);
+const FOLLOW_NEXT_EVERY_MS = 5000;
+
+const changes = object({}, { displayName: name, ...settings, pushToken: nullable(text(4096)) });
 
 export default async function profileRoutes(app) {
+  app.repeat(FOLLOW_NEXT_EVERY_MS, () => app.database.query('select private.follow_next_events()'));
+
   app.get(
     '/profile',
     {

@@ -1,4 +1,6 @@
+import { ALERT_STYLES } from '#core/alerts';
 import {
+  between,
   boolean,
   described,
   instant,
@@ -6,6 +8,7 @@ import {
   listOf,
   nullable,
   object,
+  oneOf,
   string,
   uuid,
 } from '../../http/schemas.js';
@@ -24,13 +27,28 @@ const membership = object({
   soleOrganizer: described(boolean, 'You cannot leave until someone else is an organizer'),
 });
 
+const clock = { type: 'string', format: 'clock' };
+
+export const settings = {
+  followedEventId: nullable(uuid),
+  followNext: described(boolean, 'Follow your next event once the followed one is over'),
+  notifySales: boolean,
+  alertStyle: oneOf(ALERT_STYLES),
+  summaryMinutes: described(between(1, 24 * 60), 'How often the `summary` style alerts'),
+  quietHours: described(
+    nullable(object({ from: clock, until: clock })),
+    "On each device's own clock",
+  ),
+  hideAmounts: described(boolean, 'Keeps money out of alerts and the widget'),
+};
+
 export const profile = object({
   id: uuid,
   displayName: string,
   email: string,
   pendingEmail: described(nullable(string), 'A new address that is not confirmed yet'),
-  followedEventId: nullable(uuid),
-  notifySales: boolean,
+  photoPath: nullable(string),
+  ...settings,
   rightsVersion: described(integer, 'Changes when you lose a role or an event'),
   signOutKey: described(uuid, 'Ends this session at `POST /auth/logout`, and opens nothing'),
   memberships: listOf(membership),
