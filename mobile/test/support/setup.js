@@ -10,6 +10,7 @@ import { PhoneWebSocket } from './mocks/webSocket';
 import { resetPhone } from './phone';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./mocks/fs'));
+jest.mock('@react-native-documents/picker', () => require('./mocks/documentPicker'));
 jest.mock('react-native-keychain', () => require('./mocks/keychain'));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
