@@ -120,3 +120,64 @@ test('someone who manages two organizations invites to each with their rights th
   await phone.sees('Invite to the team');
   assert.equal(await phone.role('button', 'Role: Seller').count(), 0);
 });
+
+test('25 sellers take one form, which says what happened to each even after a lost reply', async () => {
+  const { organization, organizer, a } = await twoEvents(server);
+  const member = await organization.invite('seller', { events: [a], quota: 3, displayName: 'Ana' });
+  const entries = Array.from({ length: 25 }, (_, n) =>
+    n % 2 ? `Seller ${n} <seller${n}@example.com>; ` : `SELLER${n}@example.com,\n`,
+  );
+  const phone = await openPhone(organizer, { path: `events/${a.id}/team` });
+  await phone.tap('Invite sellers');
+  await phone.fill({
+    Email: `${entries.join('')}${member.email} ben@example`,
+    'Quota for A': '20',
+  });
+  await phone.sees(/Is on A already, with a quota of 3\./);
+  await phone.screenshot('invite-list');
+
+  await phone.loseReply('**/invitations/batch');
+  await phone.tap('Invite 25 people');
+  await phone.role('alert').first().waitFor();
+  await phone.tap('Invite 25 people');
+  await phone.sees(/^25 of 27 invited/);
+  await phone.sees('This is not an email address.');
+  await phone.screenshot('invite-results');
+  const { items } = await organizer.ok.get(`/organizations/${organization.id}/invitations`);
+  assert.deepEqual(
+    items.map(({ assignments }) => assignments[0].quota),
+    Array(25).fill(20),
+  );
+
+  await phone.tap('Done');
+  await phone.tab('Team');
+  await phone.tap('Invited', 'radio');
+  await phone.tap(`Show the link for ${items[0].email}`);
+  const invitationToken = tokenIn(await phone.text(/#token=/).textContent());
+  assert.equal((await tryAccept(server, { invitationToken })).status, 200);
+});
+
+test('the form offers a member no role or quota that would not apply', async () => {
+  const { organization, organizer, a } = await twoEvents(server);
+  const ana = await organization.invite('seller', { events: [a], quota: 3, displayName: 'Ana' });
+  const gone = await organization.invite('seller');
+  await organizer.ok.patch(`/memberships/${gone.membershipId}`, { active: false });
+  const phone = await openPhone(organizer, { path: 'team' });
+  const refuses = async (reason) => {
+    await phone.sees(reason);
+    await phone.page.getByRole('button', { name: 'Create invitation', disabled: true }).waitFor();
+    assert.equal(await phone.field('Quota for A').count(), 0);
+  };
+
+  await startInvitation(phone, organizer.email, 'A');
+  await refuses(/This is your own address/);
+  await phone.fill({ Email: gone.email });
+  await refuses(/Is deactivated/);
+  await phone.fill({ Email: ana.email });
+  await refuses(/with a quota of 3/);
+  await phone.tap('Role: Seller');
+  await phone.page.getByRole('radio', { name: /^Organizer/ }).click();
+  await refuses(/Is a seller already/);
+  await phone.tapRow('Is a seller already');
+  await phone.sees('0 of 3');
+});

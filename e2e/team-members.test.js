@@ -127,3 +127,30 @@ test('a seller’s totals follow sales while they show, in Team and in their Pro
     await phone.lacks('€15.00');
   }
 });
+
+test('who sold most this month takes two taps, and Team narrows to an event or to dates', async () => {
+  const { organization, organizer, a, b, ana } = await teamWithAna();
+  const zoe = await organization.invite('seller', { events: [b], displayName: 'Zoe Marín' });
+  await a.sell({ quantity: 9, sellerCode: ana.sellerCode, createdAt: '2025-03-14T12:00Z' });
+  await b.sell({ quantity: 2, sellerCode: zoe.sellerCode });
+  const phone = await openPhone(organizer);
+  const topOf = async (name) => (await phone.text(name).boundingBox()).y;
+
+  await phone.tab('Team');
+  await phone.sees('€135.00');
+  await phone.tap('This month', 'radio');
+  await phone.sees('€0.00');
+  assert.ok((await topOf('Zoe Marín')) < (await topOf('Ana Soler')));
+  await phone.screenshot('team-month');
+
+  await phone.tap('Dates', 'radio');
+  await phone.fill({ 'First day': '2025-03-01', 'Last day': '2025-03-14' });
+  await phone.tap('Show');
+  await phone.sees('€135.00');
+  await phone.lacks('€30.00');
+
+  await phone.tap('Event', 'radio');
+  await phone.page.getByRole('radio', { name: /^B / }).click();
+  await phone.sees('€30.00');
+  await phone.lacks('Ana Soler');
+});

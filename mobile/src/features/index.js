@@ -8,6 +8,7 @@ import events from './events';
 import prices from './prices';
 import profile from './profile';
 import report from './report';
+import settlement from './settlement';
 import statistics from './statistics';
 import team from './team';
 import tickets from './tickets';
@@ -24,6 +25,7 @@ export const features = withSync([
   prices,
   tickets,
   team,
+  settlement,
   statistics,
   report,
   billing,

@@ -15,6 +15,11 @@ const newEvent = ({ organizationId }) => ({
   endsAt: fromNow(2 * DAY),
   capacity: 1,
 });
+const invitedList = ({ event }) => ({
+  people: [{ email: uniqueEmail() }, { email: uniqueEmail(), name: 'Ana Soler' }],
+  role: 'seller',
+  assignments: [{ eventId: event.id }],
+});
 
 export const publicRoutes = [
   'get /openapi.json',
@@ -86,6 +91,9 @@ export const rights = {
     MANAGERS,
     ({ event }) => ({ email: uniqueEmail(), role: 'seller', assignments: [{ eventId: event.id }] }),
   ],
+  'post /organizations/{id}/invitations/batch': [MANAGERS, invitedList],
+  'post /organizations/{id}/invitations/preview': [MANAGERS, invitedList],
+  'post /invitations/{id}/links': [['promoter']],
   'delete /invitations/{id}': [MANAGERS],
   'get /memberships/{id}': [TEAM],
   'get /memberships/{id}/events': [TEAM],
@@ -93,6 +101,21 @@ export const rights = {
   'patch /memberships/{id}': [ORGANIZER, () => ({ active: false })],
   'put /memberships/{id}/assignments/{eventId}': [MANAGERS, () => ({ quota: 9 })],
   'delete /memberships/{id}/assignments/{eventId}': [MANAGERS],
+  'get /events/{id}/team': [MANAGERS],
+  'patch /events/{id}/team': [
+    MANAGERS,
+    ({ ids }) => ({ changes: [{ membershipId: ids.memberships, quota: null }] }),
+  ],
+
+  'get /balances': [ANY_PERSON],
+  'get /events/{id}/settlement': [TEAM],
+  'get /events/{id}/settlement/{membershipId}': [TEAM],
+  'put /events/{id}/commission': [MANAGERS, () => ({ percent: 10, perTicketCents: 0 })],
+  'delete /events/{id}/commission/{membershipId}': [MANAGERS],
+  'post /events/{id}/payments': [
+    MANAGERS,
+    ({ ids }) => ({ membershipId: ids.memberships, amountCents: -100 }),
+  ],
 
   'get /events': [ANY_PERSON],
   'post /events': [MANAGERS, newEvent],

@@ -51,6 +51,7 @@ export const blankValues = ({ organizationId, timezone }) => ({
   capacity: '',
   shopUrl: '',
   images: [],
+  copyTeam: true,
 });
 
 export const savedValues = (event) => ({

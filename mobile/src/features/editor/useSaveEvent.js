@@ -9,6 +9,8 @@ import { useSaveImages } from './useSaveImages';
 
 const OTHER_ORGANIZATION =
   'This draft is already saved in the organization you first chose. Choose that one again.';
+const OTHER_TEAM =
+  'This draft is already saved with your first choice of team. Switch back, then change the team from its dashboard.';
 
 const describe = {
   startsAt: ({ startsAt, timezone }) => formatDateTime(startsAt, timezone),
@@ -36,14 +38,15 @@ export const useSaveEvent = ({ saved, original }) => {
 
   return async (form, values) => {
     const details = detailsOf(values, saved);
-    const { organizationId } = values;
+    const { organizationId, copyTeam } = values;
     stored.current ??= await createOnce({
       ...details,
       organizationId,
-      duplicatedFrom: original?.id,
+      ...(original && { duplicatedFrom: original.id, copyTeam }),
     });
     const before = stored.current;
     if (!saved && before.organizationId !== organizationId) throw new Error(OTHER_ORGANIZATION);
+    if (original && before.copyTeam !== copyTeam) throw new Error(OTHER_TEAM);
     await saveEdit(form, before, details);
     await saveImages(form, before.id);
     return before.id;

@@ -1,3 +1,4 @@
+import { formatCount } from '@event-sales/core/money';
 import { membershipsAs, useProfile } from '../../api/profileApi';
 import { roleNames } from '../../utils/roles';
 
@@ -21,7 +22,10 @@ export const ROLE_OPTIONS = [
 
 export const roleOf = ({ role }) => ROLE_OPTIONS.find(({ value }) => value === role);
 
-export const nameOf = (member) => member.displayName ?? 'Former member';
+export const quotaHint = ({ generationQuota }) =>
+  generationQuota === null
+    ? 'Tickets they may generate. Leave empty for no limit.'
+    : `Tickets they may generate. Leave empty for their default of ${formatCount(generationQuota)}.`;
 
 export const standingOf = ({ active, left }) => {
   if (active) return { label: 'Active', tone: 'good' };

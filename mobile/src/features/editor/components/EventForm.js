@@ -15,6 +15,7 @@ import {
   useLeaveGuard,
   useSubmitForm,
 } from '../../../components';
+import { CopiedTeam } from '../../team';
 import {
   blankValues,
   copiedValues,
@@ -126,6 +127,7 @@ const EventForm = (props) => {
         />
       )}
       {original && <CopiedTypes original={original} />}
+      {original && <CopiedTeam form={form} original={original} />}
       <SubmitButton form={form} label="Save" />
     </>
   );

@@ -1,22 +1,40 @@
 import { formatCount } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
-import { attempt, Button, confirm, EmptyState, PagedList, Row } from '../../../components';
+import {
+  attempt,
+  confirm,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Row,
+  Sheet,
+  useSheet,
+} from '../../../components';
 import { useOffline } from '../../../sync';
 import { roleOf } from '../members';
-import { useRevokeInvitationMutation, useTeamInvitationsInfiniteQuery } from '../teamApi';
+import {
+  useAddInvitationLinkMutation,
+  useRevokeInvitationMutation,
+  useTeamInvitationsInfiniteQuery,
+} from '../teamApi';
+import InvitationLink from './InvitationLink';
 
 const describe = (invitation, zone) => {
   const events = invitation.assignments.map(({ eventName, quota }) =>
     quota === null ? eventName : `${eventName} (quota ${formatCount(quota)})`,
   );
-  const offer = [roleOf(invitation).label, ...events].join(' · ');
+  const offer = [invitation.name, roleOf(invitation).label, ...events].filter(Boolean).join(' · ');
   return `${offer}\nExpires ${formatDateTime(invitation.expiresAt, zone)}`;
 };
 
 const InvitationList = ({ manager, header, invite }) => {
   const query = useTeamInvitationsInfiniteQuery(manager.organizationId);
   const [revokeInvitation] = useRevokeInvitationMutation();
+  const [addLink] = useAddInvitationLinkMutation();
+  const link = useSheet();
   const offline = useOffline();
+
+  const showLink = async ({ id, email }) => link.open({ email, ...(await addLink(id).unwrap()) });
 
   const revoke = async ({ id, email }) => {
     const confirmed = await confirm({
@@ -29,37 +47,51 @@ const InvitationList = ({ manager, header, invite }) => {
   };
 
   return (
-    <PagedList
-      ruled
-      query={query}
-      header={header}
-      skeleton={[64, 64, 64]}
-      renderItem={({ item }) => (
-        <Row
-          icon="email-outline"
-          title={item.email}
-          subtitle={describe(item, manager.timezone)}
-          right={
-            <Button
-              compact
-              kind="danger"
-              label="Revoke"
-              aria-label={`Revoke the invitation for ${item.email}`}
-              disabled={offline}
-              onPress={() => revoke(item)}
-            />
-          }
-        />
-      )}
-      empty={
-        <EmptyState
-          icon="email-outline"
-          title="No pending invitations"
-          message="An invitation waits here until it is accepted, for up to 7 days."
-          action={{ ...invite, label: 'Invite someone' }}
-        />
-      }
-    />
+    <>
+      <PagedList
+        ruled
+        query={query}
+        header={header}
+        skeleton={[64, 64, 64]}
+        renderItem={({ item }) => (
+          <Row
+            title={item.email}
+            subtitle={describe(item, manager.timezone)}
+            right={
+              <>
+                {item.isOwn && (
+                  <IconButton
+                    kind="raised"
+                    icon="qrcode"
+                    label={`Show the link for ${item.email}`}
+                    disabled={offline}
+                    onPress={() => attempt(showLink(item))}
+                  />
+                )}
+                <IconButton
+                  icon="close"
+                  tone="error"
+                  label={`Revoke the invitation for ${item.email}`}
+                  disabled={offline}
+                  onPress={() => revoke(item)}
+                />
+              </>
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="email-outline"
+            title="No pending invitations"
+            message="An invitation waits here until it is accepted, for up to 7 days."
+            action={{ ...invite, label: 'Invite someone' }}
+          />
+        }
+      />
+      <Sheet title="Invitation link" {...link.props}>
+        {link.subject && <InvitationLink invitation={link.subject} />}
+      </Sheet>
+    </>
   );
 };
 

@@ -1,62 +1,95 @@
-import { useState } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { limits } from '@event-sales/core/limits';
+import { formatCount } from '@event-sales/core/money';
+import { parsePeople } from '@event-sales/core/people';
+import { useWatch } from 'react-hook-form';
 import { array, object } from 'yup';
 import {
-  Button,
-  Card,
   ChoiceField,
-  IconButton,
-  Row,
-  SectionHead,
+  RowGroup,
   SubmitButton,
-  Text,
   TextField,
   useLeaveGuard,
   useSubmitForm,
 } from '../../../components';
-import { countRule, emailRule } from '../../../utils/rules';
+import { openInTab } from '../../../services/navigation';
+import { countRule, readableBy } from '../../../utils/rules';
+import { assignmentsFor, asUnread, describeOutcome, getsInvited } from '../invitations';
 import { ROLE_OPTIONS, roleOf, useManager } from '../members';
-import { useInviteMemberMutation } from '../teamApi';
-import EventPicker from './EventPicker';
+import { useInvitePeopleMutation } from '../teamApi';
+import { useInvitationPreview } from '../useInvitationPreview';
+import InvitedEvents from './InvitedEvents';
+import Invitee from './Invitee';
+
+const checkList = (text) => {
+  const { length } = parsePeople(text).people;
+  if (length === 0) return { error: 'Enter an email address like name@example.com' };
+  const [given, most] = [length, limits.invitedAtOnce].map(formatCount);
+  return length > limits.invitedAtOnce
+    ? { error: `This list has ${given} addresses. Invite at most ${most} at a time` }
+    : {};
+};
 
 const schema = object({
-  email: emailRule(),
+  email: readableBy(checkList),
   assignments: array().when('role', {
     is: 'seller',
     then: (events) => events.of(object({ quota: countRule() })),
   }),
 });
 
-// Organizers see every event, and quotas bind only sellers.
-const assignmentsFor = ({ role, assignments }) =>
-  role === 'organizer'
-    ? []
-    : assignments.map(({ eventId, quota }) => ({
-        eventId,
-        quota: role === 'seller' ? quota : null,
-      }));
+const isOn = (eventId, { keptQuotas = [] }) =>
+  keptQuotas.some((kept) => kept.eventId === eventId && kept.isOnEvent);
 
-const InviteForm = ({ organizationId, onInvited }) => {
-  const [inviteMember] = useInviteMemberMutation();
-  const [choosing, setChoosing] = useState(false);
+/** Invites one person or a pasted list, to `event` to begin with if there is one. */
+const InviteForm = ({ organizationId, event, onInvited }) => {
+  const [invitePeople] = useInvitePeopleMutation();
   const form = useSubmitForm({
     schema,
-    defaultValues: { email: '', role: 'seller', assignments: [] },
+    defaultValues: {
+      email: '',
+      role: 'seller',
+      assignments: event ? [{ eventId: event.id, name: event.name, quota: '' }] : [],
+    },
     onSubmit: async (values) => {
-      const { email, role } = values;
-      const invitation = { organizationId, email, role, assignments: assignmentsFor(values) };
-      onInvited({ email, ...(await inviteMember(invitation).unwrap()) });
+      const { people, unread } = parsePeople(values.email);
+      const offer = { people, role: values.role, assignments: assignmentsFor(values) };
+      const { items } = await invitePeople({ organizationId, ...offer }).unwrap();
+      const answered = items.map((outcome, place) => ({ ...people[place], ...outcome }));
+      onInvited([...answered, ...unread.map(asUnread)]);
     },
   });
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'assignments' });
-  const role = useWatch({ control: form.control, name: 'role' });
+  const values = useWatch({ control: form.control });
+  const { role } = values;
+  const { people, unread, isCurrent } = useInvitationPreview(organizationId, values);
+  const invited = people.filter(getsInvited);
+  const exceptions = [...people.filter(describeOutcome), ...unread];
   const choosesRole = useManager(organizationId)?.role === 'organizer';
   useLeaveGuard(form.dirty);
 
+  const takesQuota = (eventId) =>
+    role === 'seller' && (people.length === 0 || invited.some((person) => !isOn(eventId, person)));
+
   return (
     <>
-      <TextField form={form} name="email" label="Email" kind="email" />
+      <TextField
+        multiline
+        form={form}
+        name="email"
+        label="Email"
+        kind="email"
+        hint="One address, or paste a whole list from a mail, a chat or a spreadsheet."
+      />
+      {exceptions.length > 0 && (
+        <RowGroup>
+          {exceptions.slice(0, limits.invitedAtOnce).map(({ membershipId, ...person }) => (
+            <Invitee
+              key={person.email}
+              person={person}
+              onPress={membershipId && (() => openInTab('Team', 'Member', { membershipId }))}
+            />
+          ))}
+        </RowGroup>
+      )}
       {choosesRole && (
         <ChoiceField
           form={form}
@@ -67,58 +100,14 @@ const InviteForm = ({ organizationId, onInvited }) => {
         />
       )}
       {role !== 'organizer' && (
-        <>
-          <SectionHead title="Events" />
-          {fields.map(({ id, name }, index) => (
-            <Card key={id}>
-              <Row
-                title={name}
-                right={
-                  <IconButton
-                    icon="close"
-                    tone="muted"
-                    label={`Remove ${name}`}
-                    onPress={() => remove(index)}
-                  />
-                }
-              />
-              {role === 'seller' && (
-                <TextField
-                  form={form}
-                  name={`assignments.${index}.quota`}
-                  label="Quota"
-                  aria-label={`Quota for ${name}`}
-                  kind="count"
-                  hint="Tickets they may generate. Leave empty for no limit."
-                />
-              )}
-            </Card>
-          ))}
-          {fields.length === 0 && (
-            <Text variant="detail" tone="muted">
-              They see only the events that you add, now or later.
-            </Text>
-          )}
-          <Button
-            kind="secondary"
-            icon="plus"
-            label="Add an event"
-            onPress={() => {
-              Keyboard.dismiss();
-              setChoosing(true);
-            }}
-          />
-        </>
+        <InvitedEvents form={form} organizationId={organizationId} takesQuota={takesQuota} />
       )}
-      <SubmitButton form={form} label="Create invitation" />
-      <EventPicker
-        visible={choosing}
-        organizationId={organizationId}
-        taken={fields.map(({ eventId }) => eventId)}
-        onChoose={({ id, name }) =>
-          append({ eventId: id, name, quota: '' }, { shouldFocus: false })
+      <SubmitButton
+        form={form}
+        label={
+          invited.length > 1 ? `Invite ${formatCount(invited.length)} people` : 'Create invitation'
         }
-        onClose={() => setChoosing(false)}
+        disabled={isCurrent && invited.length === 0}
       />
     </>
   );

@@ -1,28 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Card, Pill, Row } from '../../../components';
-import { nameOf, roleOf, standingOf } from '../members';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Card, Icon, Pill, Row, Text } from '../../../components';
+import { inline, space } from '../../../theme';
+import { markOf, nameOf } from '../../../utils/people';
+import { describeBalance } from '../../settlement';
+import { roleOf, standingOf, useManager } from '../members';
 import Figures from './Figures';
 
-export const MemberIdentity = ({ member, subtitle }) => (
-  <Row
-    left={<Avatar name={nameOf(member)} />}
-    title={nameOf(member)}
-    subtitle={subtitle}
-    right={<Pill {...standingOf(member)} />}
-  />
+const CANCEL_OUT = { tone: 'muted', sentence: 'Their open balances cancel out' };
+
+export const BalanceLine = ({ tone, sentence }) => (
+  <View style={styles.balance}>
+    <Icon name="hand-coin" size={16} tone={tone} />
+    <Text variant="label" tone={tone} style={styles.words}>
+      {sentence}
+    </Text>
+  </View>
 );
+
+export const MemberSummary = ({ member, withRole }) => {
+  const zone = useManager(member.organizationId)?.timezone ?? 'UTC';
+  return (
+    <>
+      <Row
+        left={<Avatar name={nameOf(member)} photoPath={member.photoPath} />}
+        title={nameOf(member)}
+        subtitle={[withRole && roleOf(member).label, markOf(member, zone)]
+          .filter(Boolean)
+          .join(' · ')}
+        right={<Pill {...standingOf(member)} />}
+      />
+      <Figures of={member} currency={member} />
+      {member.openBalances > 0 && (
+        <BalanceLine {...(member.balanceCents ? describeBalance(member, member) : CANCEL_OUT)} />
+      )}
+    </>
+  );
+};
 
 const MemberCard = ({ member }) => {
   const navigation = useNavigation();
   return (
     <Card
       stripe={standingOf(member).tone}
+      style={styles.card}
       onPress={() => navigation.navigate('Member', { membershipId: member.id })}
     >
-      <MemberIdentity member={member} subtitle={roleOf(member).label} />
-      <Figures of={member} currency={member} />
+      <MemberSummary withRole member={member} />
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingTop: space.xs },
+  balance: { ...inline, flexShrink: 1, gap: space.sm },
+  words: { flexShrink: 1 },
+});
 
 export default MemberCard;

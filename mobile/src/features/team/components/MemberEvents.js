@@ -1,33 +1,27 @@
-import { formatCount } from '@event-sales/core/money';
-import { formatDateTime } from '@event-sales/core/time';
 import { useState } from 'react';
 import { itemsOf } from '../../../api/paging';
 import {
   attempt,
   Button,
-  Card,
-  confirm,
   EmptyState,
   IconButton,
   PagedList,
   Pill,
-  Row,
+  salesAreOver,
 } from '../../../components';
 import { useOffline, usePolling } from '../../../sync';
-import { nameOf } from '../members';
+import { quotaHint } from '../members';
 import {
   useAssignMemberMutation,
   useTeamMemberEventsInfiniteQuery,
   useUnassignMemberMutation,
 } from '../teamApi';
-import EventPicker from './EventPicker';
-import Figures from './Figures';
+import { askToRemove } from '../useEventTeamChanges';
+import AssignableEvents from './AssignableEvents';
+import MemberEventCard from './MemberEventCard';
 import QuotaSheet from './QuotaSheet';
 
 const eventIdOf = ({ eventId }) => eventId;
-
-const quotaHint = ({ generationQuota }) =>
-  `Tickets they may generate. Leave empty for ${generationQuota === null ? 'no limit' : `their default of ${formatCount(generationQuota)}`}.`;
 
 const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
   const query = useTeamMemberEventsInfiniteQuery(member.id, usePolling());
@@ -44,13 +38,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
     assignMember({ membershipId: member.id, eventId, quota }).unwrap();
 
   const remove = async ({ eventId, name }) => {
-    const confirmed = await confirm({
-      title: `Remove ${nameOf(member)} from ${name}?`,
-      message: 'They stop seeing the event at once. Their sales and tickets remain.',
-      action: 'Remove',
-      danger: true,
-    });
-    if (!confirmed) return;
+    if (!(await askToRemove(member, { name }))) return;
     await attempt(
       unassignMember({ membershipId: member.id, eventId }).unwrap(),
       `Removed from ${name}`,
@@ -62,7 +50,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
     return (
       mayAssign && (
         <>
-          {isSeller && (
+          {isSeller && !salesAreOver(event) && (
             <IconButton
               icon="pencil"
               label={`Edit the quota for ${event.name}`}
@@ -104,14 +92,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
           </>
         }
         renderItem={({ item }) => (
-          <Card role="group" aria-label={item.name}>
-            <Row
-              title={item.name}
-              subtitle={formatDateTime(item.startsAt, item.timezone)}
-              right={controlsFor(item)}
-            />
-            <Figures of={item} currency={member} quota={item.assigned ? item.quotaInForce : null} />
-          </Card>
+          <MemberEventCard member={member} event={item} controls={controlsFor(item)} />
         )}
         empty={
           <EmptyState
@@ -121,7 +102,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
           />
         }
       />
-      <EventPicker
+      <AssignableEvents
         visible={adding}
         organizationId={member.organizationId}
         taken={itemsOf(query.currentData)

@@ -1,47 +1,69 @@
-import { limits } from '@event-sales/core/limits';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { itemsOf } from '../../../api/paging';
-import { EmptyState, Input, PagedList, Text } from '../../../components';
+import { EmptyState, PagedList, Text } from '../../../components';
 import { usePolling } from '../../../sync';
+import { OpenBalancesCard } from '../../settlement';
 import { useTeamMembersInfiniteQuery } from '../teamApi';
+import { useAfterPause } from '../useAfterPause';
 import MemberCard from './MemberCard';
+import MemberFilters from './MemberFilters';
 
-const SEARCH_FROM = 9;
-const TYPING_PAUSE_MS = 250;
+// A refund between two pages can move someone from the first onto the second.
+const eachOnce = (data) => [...new Map(itemsOf(data).map((one) => [one.id, one])).values()];
+
+const Nobody = ({ search, scope, invite }) => {
+  if (search)
+    return <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />;
+  return scope.kind === 'event' ? (
+    <EmptyState
+      icon="account-group"
+      title="Nobody is on this event"
+      message="Choose its team from the event's dashboard."
+    />
+  ) : (
+    <EmptyState
+      icon="account-group"
+      title="Invite your first seller."
+      message="Sellers generate tickets within a quota and see only their own sales."
+      action={{ ...invite, label: 'Invite a seller' }}
+    />
+  );
+};
 
 const MemberList = ({ manager, header, invite }) => {
   const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
-  useEffect(() => {
-    const pause = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [typed]);
+  const search = useAfterPause(typed.trim());
+  const [scope, setScope] = useState({ kind: 'all' });
+  const [chosenSort, setSort] = useState();
+  // Whoever narrows the figures wants to know who sold most.
+  const sort = chosenSort ?? (scope.filter && 'sold');
 
   const query = useTeamMembersInfiniteQuery(
-    { organizationId: manager.organizationId, search },
+    { organizationId: manager.organizationId, search, sort, ...scope.filter },
     usePolling(),
   );
-  const [searchable, setSearchable] = useState(false);
-  if (!searchable && itemsOf(query.currentData).length >= SEARCH_FROM) setSearchable(true);
+  const [hasTeam, setHasTeam] = useState(false);
+  if (!hasTeam && itemsOf(query.currentData).length > 0) setHasTeam(true);
 
   return (
     <PagedList
       query={query}
+      itemsIn={eachOnce}
       renderItem={({ item }) => <MemberCard member={item} />}
       skeleton={[116, 116, 116]}
       header={
         <>
           {header}
-          {searchable && (
-            <Input
-              icon="magnify"
-              aria-label="Search by name or email"
-              placeholder="Search by name or email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              maxLength={limits.emailLength}
-              value={typed}
-              onChangeText={setTyped}
+          <OpenBalancesCard />
+          {hasTeam && (
+            <MemberFilters
+              manager={manager}
+              search={typed}
+              onSearch={setTyped}
+              scope={scope}
+              onScope={setScope}
+              sort={sort ?? 'name'}
+              onSort={setSort}
             />
           )}
           {manager.role === 'promoter' && (
@@ -51,18 +73,7 @@ const MemberList = ({ manager, header, invite }) => {
           )}
         </>
       }
-      empty={
-        search ? (
-          <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />
-        ) : (
-          <EmptyState
-            icon="account-group"
-            title="Invite your first seller."
-            message="Sellers generate tickets within a quota and see only their own sales."
-            action={{ ...invite, label: 'Invite a seller' }}
-          />
-        )
-      }
+      empty={<Nobody search={search} scope={scope} invite={invite} />}
     />
   );
 };

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { attempt, confirm, OFFLINE_REASON, OptionsMenu } from '../../../components';
 import { useOffline } from '../../../sync';
-import { nameOf, ROLE_OPTIONS } from '../members';
+import { nameOf } from '../../../utils/people';
+import { ROLE_OPTIONS } from '../members';
 import { useChangeMemberMutation } from '../teamApi';
 import QuotaSheet from './QuotaSheet';
 
@@ -43,7 +44,7 @@ const MemberOptions = ({ member }) => {
     onPress: askThenChange(
       {
         title: `Deactivate ${name}?`,
-        message: 'They lose access at once. Their sales and tickets remain.',
+        message: 'They lose access at once. Their sales, tickets and balances remain.',
         action: 'Deactivate',
         danger: true,
       },

@@ -17,7 +17,15 @@ const QuotaSheet = ({ quota, hint, onSave, ...sheet }) => {
   });
   return (
     <Sheet dirty={form.dirty} onClosed={() => form.reset()} {...sheet}>
-      <TextField last form={form} name="quota" label="Quota" kind="count" hint={hint} />
+      <TextField
+        last
+        selectTextOnFocus
+        form={form}
+        name="quota"
+        label="Quota"
+        kind="count"
+        hint={hint}
+      />
       <SubmitButton form={form} label="Save" />
     </Sheet>
   );

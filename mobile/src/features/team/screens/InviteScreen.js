@@ -1,22 +1,41 @@
 import { useState } from 'react';
-import { FormScreen } from '../../../components';
-import InvitationLink from '../components/InvitationLink';
+import { Button, FormScreen, QueryView } from '../../../components';
 import InviteForm from '../components/InviteForm';
+import InviteResults from '../components/InviteResults';
+import { getsInvited } from '../invitations';
 import { useManager } from '../members';
+import { useEventTeamQuery } from '../teamApi';
+
+const titleFor = (people) => {
+  if (!people) return 'Invite to the team';
+  return people.length === 1 && getsInvited(people[0]) ? 'Invitation ready' : 'Invitations';
+};
 
 const InviteScreen = ({ navigation, route }) => {
-  const { organizationId } = route.params;
-  const [invitation, setInvitation] = useState(null);
+  const { organizationId, eventId } = route.params;
+  const eventQuery = useEventTeamQuery(eventId, { skip: !eventId });
+  const [people, setPeople] = useState(null);
+  const formFor = (event) => (
+    <InviteForm organizationId={organizationId} event={event} onInvited={setPeople} />
+  );
+  const form = eventId ? (
+    <QueryView query={eventQuery} skeleton={[140, 76]}>
+      {formFor}
+    </QueryView>
+  ) : (
+    formFor()
+  );
   return (
     <FormScreen
-      title={invitation ? 'Invitation ready' : 'Invite to the team'}
+      // The results open at the top, wherever the form was scrolled to.
+      key={people ? 'results' : 'form'}
+      title={titleFor(people)}
       subtitle={useManager(organizationId)?.organizationName}
+      actions={
+        people && <Button compact kind="quiet" label="Done" onPress={() => navigation.goBack()} />
+      }
     >
-      {invitation ? (
-        <InvitationLink invitation={invitation} onDone={() => navigation.popTo('Team')} />
-      ) : (
-        <InviteForm organizationId={organizationId} onInvited={setInvitation} />
-      )}
+      {people ? <InviteResults people={people} /> : form}
     </FormScreen>
   );
 };

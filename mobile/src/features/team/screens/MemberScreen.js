@@ -2,12 +2,12 @@ import { formatCount } from '@event-sales/core/money';
 import { useState } from 'react';
 import { Card, QueryView, Screen, Segment, Text } from '../../../components';
 import { usePolling } from '../../../sync';
-import Figures from '../components/Figures';
-import { MemberIdentity } from '../components/MemberCard';
+import { nameOf } from '../../../utils/people';
+import { MemberSummary } from '../components/MemberCard';
 import MemberEvents from '../components/MemberEvents';
 import MemberOptions from '../components/MemberOptions';
 import MemberTickets from '../components/MemberTickets';
-import { nameOf, roleOf, useManager } from '../members';
+import { roleOf, useManager } from '../members';
 import { useTeamMemberQuery } from '../teamApi';
 
 const LISTS = [
@@ -15,8 +15,12 @@ const LISTS = [
   { value: 'tickets', label: 'Generated tickets' },
 ];
 
-const termsOf = ({ sellerCode, generationQuota }) =>
-  `Seller code ${sellerCode} · ${generationQuota === null ? 'No default quota' : `Default quota ${formatCount(generationQuota)}`}`;
+const describeSeller = ({ sellerCode, generationQuota }) => {
+  if (!sellerCode) return 'You see their email and code once they are on one of your events.';
+  return generationQuota === null
+    ? `Seller code ${sellerCode} · No default quota`
+    : `Seller code ${sellerCode} · Default quota ${formatCount(generationQuota)}`;
+};
 
 const MemberScreen = ({ route }) => {
   const query = useTeamMemberQuery(route.params.membershipId, usePolling());
@@ -38,14 +42,13 @@ const MemberScreen = ({ route }) => {
       <QueryView query={query}>
         {() => (
           <Card hero>
-            <MemberIdentity member={member} subtitle={member.email} />
-            <Figures of={member} currency={member} />
+            <MemberSummary member={member} />
           </Card>
         )}
       </QueryView>
       {member.role === 'seller' && !member.left && (
         <Text selectable variant="detail" tone="muted">
-          {termsOf(member)}
+          {describeSeller(member)}
         </Text>
       )}
       <Segment label="Show" options={LISTS} value={list} onChange={setList} />

@@ -44,14 +44,14 @@ const quantityHint = (event) => {
     .join(' · ');
 };
 
-const OrderForm = ({ event, types, onMade }) => {
+const OrderForm = ({ event, types, forGuest, onMade }) => {
   const generate = useGenerateTickets();
   const onOffer = types.filter(({ active }) => active);
   const typeOf = (id) => types.find((type) => type.id === id);
   const form = useSubmitForm({
     schema,
     defaultValues: {
-      kind: 'ticket',
+      kind: forGuest ? 'invitation' : 'ticket',
       ticketTypeId: onOffer.length === 1 ? onOffer[0].id : '',
       quantity: '1',
       holderName: '',

@@ -20,7 +20,12 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
       <QueryView query={types} skeleton={SKELETON}>
         {({ items }) =>
           items.some(({ active }) => active) ? (
-            <OrderForm event={event} types={items} onMade={setMade} />
+            <OrderForm
+              event={event}
+              types={items}
+              forGuest={route.params.kind === 'invitation'}
+              onMade={setMade}
+            />
           ) : (
             <Notice tone="warning">
               No ticket type is active. An organizer or promoter can add one in Prices.

@@ -1,9 +1,9 @@
 import { formatDateTime } from '@event-sales/core/time';
-import { PickerSheet, QueryView, Sheet } from '../../../components';
+import { eventState, PickerSheet, QueryView, Sheet } from '../../../components';
 import { useAssignableEventsQuery } from '../teamApi';
 
 /** Offers the organization's upcoming events, less those `taken`. `onChoose` gets the event. */
-const EventPicker = ({ organizationId, taken, onChoose, ...sheet }) => {
+const AssignableEvents = ({ organizationId, taken, onChoose, ...sheet }) => {
   const query = useAssignableEventsQuery(organizationId);
   const title = 'Choose an event';
   if (!query.currentData) {
@@ -17,10 +17,12 @@ const EventPicker = ({ organizationId, taken, onChoose, ...sheet }) => {
   return (
     <PickerSheet
       title={title}
-      options={events.map(({ id, name, startsAt, timezone }) => ({
-        value: id,
-        label: name,
-        detail: formatDateTime(startsAt, timezone),
+      options={events.map((event) => ({
+        value: event.id,
+        label: event.name,
+        detail: [formatDateTime(event.startsAt, event.timezone), eventState(event)?.label]
+          .filter(Boolean)
+          .join(' · '),
       }))}
       onChange={(chosen) => onChoose(events.find(({ id }) => id === chosen))}
       {...sheet}
@@ -28,4 +30,4 @@ const EventPicker = ({ organizationId, taken, onChoose, ...sheet }) => {
   );
 };
 
-export default EventPicker;
+export default AssignableEvents;

@@ -1,0 +1,89 @@
+import { quotaLeft } from '@event-sales/core/availability';
+import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
+import { isReopened } from '@event-sales/core/settlement';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Pill, ProgressBar, salesAreOver, Skeleton, Text } from '../../../components';
+import { useFreshness } from '../../../sync';
+import { inline, space } from '../../../theme';
+import { describeBalance, describeTerms, useSettlement } from '../../settlement';
+
+const Quota = ({ event }) => {
+  const left = quotaLeft(event);
+  const used = formatCount(event.quotaUsed);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.spread}>
+        <Text variant="strong">
+          {left === null ? 'No quota limit' : `${formatTickets(left)} left to generate`}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {left === null ? `${used} generated` : `${used} of ${formatCount(event.quota)} used`}
+        </Text>
+      </View>
+      {left !== null && <ProgressBar value={event.quotaUsed} max={event.quota} tone="generated" />}
+    </Card>
+  );
+};
+
+const Amount = ({ title, amount, tone = 'muted' }) => (
+  <View style={styles.amount}>
+    <Text variant="label" tone={tone}>
+      {title}
+    </Text>
+    <Text variant="title">{amount}</Text>
+  </View>
+);
+
+const Money = ({ eventId }) => {
+  const navigation = useNavigation();
+  const query = useSettlement(eventId);
+  useFreshness(query);
+  const event = query.currentData;
+  // Just after a change of role, the reply may still be a manager's list of everyone.
+  const balance = event?.ownSales && event.items[0];
+  if (!balance) return query.isError ? null : <Skeleton blocks={[108]} />;
+
+  const standing = describeBalance(balance, event, true);
+  const earned = formatMoney(balance.commissionCents, event);
+  return (
+    <Card
+      style={styles.card}
+      label={`You have earned ${earned}. ${standing.sentence}`}
+      onPress={() =>
+        navigation.navigate('Balance', { eventId, membershipId: balance.membershipId })
+      }
+    >
+      <View style={styles.spread}>
+        <Amount title="You have earned" amount={earned} />
+        <Amount {...standing} />
+      </View>
+      <View style={styles.foot}>
+        <Text variant="caption" tone="muted" style={styles.terms}>
+          {describeTerms(balance, event)}
+        </Text>
+        {isReopened(balance) && <Pill label="Reopened" tone="error" />}
+        <Icon name="chevron-right" size={20} tone="muted" />
+      </View>
+    </Card>
+  );
+};
+
+/** A seller's quota, what they have earned, and what they must hand in. */
+const SellerStanding = ({ event }) => (
+  <>
+    {!salesAreOver(event) && <Quota event={event} />}
+    <Money eventId={event.id} />
+  </>
+);
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  spread: { ...inline, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  amount: { flexGrow: 1, minWidth: '45%' },
+  foot: { ...inline, gap: space.sm },
+  terms: { flex: 1 },
+});
+
+export default SellerStanding;

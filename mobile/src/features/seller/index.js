@@ -1,0 +1,2 @@
+export { default as SellerActions } from './components/SellerActions';
+export { default as SellerStanding } from './components/SellerStanding';

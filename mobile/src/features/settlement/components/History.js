@@ -1,0 +1,92 @@
+import { formatMoney } from '@event-sales/core/money';
+
+import { OnlineButton, Pill, Row, RowGroup } from '../../../components';
+import { nameOf } from '../../../utils/people';
+import { useRecordPayment } from '../settlementApi';
+import { describePayment, describeRecord, describeTerms } from '../wording';
+
+const lookOf = (payment, money) => {
+  const { amountCents, correctsPaymentId } = payment;
+  if (correctsPaymentId) {
+    return { icon: 'undo', tone: 'muted', title: `Correction: ${formatMoney(amountCents, money)}` };
+  }
+  const title = describePayment(payment, money);
+  return amountCents > 0
+    ? { icon: 'arrow-bottom-left', tone: 'warning', title }
+    : { icon: 'arrow-top-right', tone: 'link', title };
+};
+
+const CorrectButton = ({ event, balance, payment }) => {
+  const recordPayment = useRecordPayment();
+  const amount = formatMoney(Math.abs(payment.amountCents), event);
+  const opposite = {
+    membershipId: balance.membershipId,
+    amountCents: -payment.amountCents,
+    correctsPaymentId: payment.id,
+  };
+  const description = `Correct the payment of ${amount} for ${nameOf(balance)}`;
+  return (
+    <OnlineButton
+      compact
+      kind="quiet"
+      label="Correct"
+      aria-label={`Correct the payment of ${amount}`}
+      question={{
+        title: `Correct the payment of ${amount}?`,
+        message: 'Its opposite is recorded, which cancels it out. Both stay in the list.',
+        action: 'Record the opposite',
+      }}
+      run={() => recordPayment({ eventId: event.id, payment: opposite, description })}
+      done="Payment corrected"
+    />
+  );
+};
+
+const describeChange = (change, money) => {
+  if (change.percent === null) return 'Personal terms removed';
+  const terms = describeTerms(change, money);
+  return change.own ? `Personal: ${terms}` : `Event: ${terms}`;
+};
+
+/** Each payment and each change of terms, with who recorded it. */
+const History = ({ event, balance, history: { payments, termChanges }, mayPay }) => {
+  const endOf = (payment) => {
+    if (payments.some(({ correctsPaymentId }) => correctsPaymentId === payment.id)) {
+      return <Pill label="Corrected" tone="muted" />;
+    }
+    return (
+      mayPay && !payment.correctsPaymentId && <CorrectButton {...{ event, balance, payment }} />
+    );
+  };
+  return (
+    <>
+      {payments.length > 0 && (
+        <RowGroup title="Payments">
+          {payments.map((payment) => (
+            <Row
+              key={payment.id}
+              {...lookOf(payment, event)}
+              subtitle={[payment.note, describeRecord(payment, event)].filter(Boolean).join('\n')}
+              right={endOf(payment)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {termChanges.length > 0 && (
+        <RowGroup title="Changes to the terms">
+          {termChanges.map((change, place) => (
+            <Row
+              key={termChanges.length - place}
+              icon="history"
+              tone="muted"
+              title={describeChange(change, event)}
+              subtitle={describeRecord(change, event)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+};
+
+export default History;

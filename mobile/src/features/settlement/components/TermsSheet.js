@@ -1,0 +1,99 @@
+import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
+import { commissionOf, parsePercent } from '@event-sales/core/settlement';
+import { useWatch } from 'react-hook-form';
+import { object } from 'yup';
+
+import {
+  Notice,
+  OnlineButton,
+  Sheet,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+  useSubmitForm,
+} from '../../../components';
+import { nameOf } from '../../../utils/people';
+import { readableBy } from '../../../utils/rules';
+import { useSetTermsMutation } from '../settlementApi';
+
+const FOR_EVENT =
+  'Sellers earn this on their Link and Generated sales, unless they have terms of their own. Guests earn nothing.';
+const FOR_PERSON =
+  "They earn this on their Link and Generated sales for this event, in place of the event's terms.";
+
+const Recalculation = ({ balances, terms, money }) => {
+  const total = (amountOf) => balances.reduce((sum, balance) => sum + amountOf(balance), 0);
+  const before = total(({ commissionCents }) => commissionCents);
+  const after = total((balance) => commissionOf({ ...balance, ...terms }));
+  if (Number.isNaN(after) || after === before) return null;
+  return (
+    <Notice icon="calculator">
+      {`Commission on the sales so far changes from ${formatMoney(before, money)} to ${formatMoney(after, money)}.`}
+    </Notice>
+  );
+};
+
+/** Edits the event's terms or, given a `balance`, that person's own. */
+const TermsSheet = ({ event, balance, ...sheet }) => {
+  const [setTerms] = useSetTermsMutation();
+  const { percent, perTicketCents } = balance ?? event.terms;
+  const readPerTicket = (text) => parsePrice(text.trim() || '0', event);
+  const termsIn = (values) => ({
+    percent: parsePercent(values.percent).percent,
+    perTicketCents: readPerTicket(values.perTicketCents).cents,
+  });
+  const save = async (terms) => {
+    await setTerms({ eventId: event.id, membershipId: balance?.membershipId, terms }).unwrap();
+    sheet.onClose();
+    toast('Terms saved');
+  };
+  const form = useSubmitForm({
+    schema: object({
+      percent: readableBy(parsePercent),
+      perTicketCents: readableBy(readPerTicket),
+    }),
+    defaultValues: {
+      percent: percent ? String(percent) : '',
+      perTicketCents: perTicketCents ? formatDecimal(perTicketCents, event) : '',
+    },
+    onSubmit: (values) => save(termsIn(values)),
+  });
+  const typed = termsIn(useWatch({ control: form.control }));
+  const affected = balance ? [balance] : event.items.filter(({ terms }) => terms === 'event');
+
+  return (
+    <Sheet
+      title={balance ? `Terms for ${nameOf(balance)}` : 'Commission'}
+      dirty={form.dirty}
+      {...sheet}
+    >
+      <Text variant="detail" tone="muted">
+        {balance ? FOR_PERSON : FOR_EVENT}
+      </Text>
+      <TextField
+        form={form}
+        name="percent"
+        label="Share of revenue (%)"
+        kind="price"
+        placeholder="0"
+        next="perTicketCents"
+      />
+      <TextField
+        last
+        form={form}
+        name="perTicketCents"
+        label={`Per ticket (${event.currency})`}
+        kind="price"
+        placeholder="0"
+      />
+      <Recalculation balances={affected} terms={typed} money={event} />
+      <SubmitButton form={form} label="Save" />
+      {balance?.terms === 'own' && (
+        <OnlineButton kind="quiet" label="Remove their own terms" run={() => save(null)} />
+      )}
+    </Sheet>
+  );
+};
+
+export default TermsSheet;

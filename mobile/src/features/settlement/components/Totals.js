@@ -1,0 +1,38 @@
+import { formatCount } from '@event-sales/core/money';
+import { standingOf, totalsOf } from '@event-sales/core/settlement';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, LiveMark, ProgressBar, Text } from '../../../components';
+import { inline, space } from '../../../theme';
+import BalanceFigures from './BalanceFigures';
+import StillOpen from './StillOpen';
+
+const progressOf = (settled, open) => {
+  if (open > 0) return `${formatCount(settled)} of ${formatCount(settled + open)} settled`;
+  return settled > 0 ? 'Everyone is settled' : 'Nothing to settle yet';
+};
+
+const Totals = ({ event, isLive }) => {
+  const totals = totalsOf(event.items);
+  const settled = event.items.filter((balance) => standingOf(balance) === 'settled').length;
+  return (
+    <Card hero role="group" aria-label="Totals">
+      <View style={styles.top}>
+        <Text variant="detail" tone="muted" style={styles.progress}>
+          {progressOf(settled, totals.open)}
+        </Text>
+        <LiveMark isLive={isLive} />
+      </View>
+      <StillOpen totals={totals} money={event} variant="title" />
+      <ProgressBar value={settled} max={settled + totals.open} tone="good" />
+      <BalanceFigures of={totals} money={event} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { ...inline, gap: space.sm },
+  progress: { flex: 1 },
+});
+
+export default Totals;

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components';
+import { colors, inline, space } from '../../../theme';
+import { workingOf } from '../wording';
+
+/** How a balance was reached. */
+const Working = ({ balance, money }) => (
+  <View style={styles.lines}>
+    {workingOf(balance, money).map(({ label, value, detail }) => (
+      <View
+        key={label}
+        accessible
+        role="group"
+        aria-label={`${label}: ${value}`}
+        accessibilityHint={detail}
+        style={styles.line}
+      >
+        <View style={styles.words}>
+          <Text variant="label">{label}</Text>
+          {!!detail && (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Text variant="strong" style={styles.value}>
+          {value}
+        </Text>
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  lines: { gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  line: { ...inline, gap: space.md },
+  words: { flex: 1 },
+  value: { fontVariant: ['tabular-nums'] },
+});
+
+export default Working;

@@ -1,0 +1,90 @@
+import { namesakesAmong } from '@event-sales/core/people';
+import { unsettledFirst } from '@event-sales/core/settlement';
+import { useCallback, useMemo, useState } from 'react';
+
+import {
+  EmptyState,
+  EventStateNote,
+  PagedList,
+  Screen,
+  SearchBox,
+  useSheet,
+} from '../../../components';
+import { peopleMatching, SEARCH_FROM } from '../../../utils/people';
+import BalanceCard from '../components/BalanceCard';
+import PaymentSheet from '../components/PaymentSheet';
+import TermsRow from '../components/TermsRow';
+import Totals from '../components/Totals';
+import { useRightsOver } from '../rights';
+import { useSettlement } from '../settlementApi';
+
+const keyOf = ({ membershipId }) => membershipId;
+
+const SettlementScreen = ({ navigation, route }) => {
+  const { eventId } = route.params;
+  const query = useSettlement(eventId);
+  const event = query.currentData;
+  const rightsOver = useRightsOver(event);
+  const payment = useSheet();
+  const [search, setSearch] = useState('');
+  const itemsIn = useCallback(
+    (data) => unsettledFirst(peopleMatching(data?.items ?? [], search)),
+    [search],
+  );
+  const isNamesake = useMemo(() => namesakesAmong(event?.items ?? []), [event?.items]);
+  const paying = event?.items.find((balance) => keyOf(balance) === payment.subject);
+
+  const renderBalance = ({ item }) => (
+    <BalanceCard
+      event={event}
+      balance={item}
+      isNamesake={isNamesake(item)}
+      onOpen={() => navigation.navigate('Balance', { eventId, membershipId: keyOf(item) })}
+      onSettle={rightsOver(item).mayPay && (() => payment.open(keyOf(item)))}
+    />
+  );
+
+  return (
+    <Screen title="Settle up" subtitle={event?.name} scroll={false}>
+      <PagedList
+        query={query}
+        itemsIn={itemsIn}
+        keyExtractor={keyOf}
+        renderItem={renderBalance}
+        skeleton={[190, 56, 116, 116]}
+        header={
+          event && (
+            <>
+              <EventStateNote event={event} />
+              <Totals event={event} isLive={query.isLive} />
+              <TermsRow event={event} readOnly={event.ownSales} />
+              {event.items.length >= SEARCH_FROM && (
+                <SearchBox label="Search by name or email" value={search} onChange={setSearch} />
+              )}
+            </>
+          )
+        }
+        empty={
+          search ? (
+            <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />
+          ) : (
+            <EmptyState
+              icon="hand-coin"
+              title="No sellers on this event"
+              message="Each seller's cash, commission and balance show here."
+              action={{
+                label: 'Choose the team',
+                onPress: () => navigation.navigate('EventTeam', { eventId }),
+              }}
+            />
+          )
+        }
+      />
+      {paying && (
+        <PaymentSheet key={payment.key} event={event} balance={paying} {...payment.props} />
+      )}
+    </Screen>
+  );
+};
+
+export default SettlementScreen;

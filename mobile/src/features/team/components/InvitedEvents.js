@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Button, Card, IconButton, Row, SectionHead, Text, TextField } from '../../../components';
+import AssignableEvents from './AssignableEvents';
+
+/** The events of an invitation. `takesQuota(eventId)` says whether a quota would apply to anyone. */
+const InvitedEvents = ({ form, organizationId, takesQuota }) => {
+  const [choosing, setChoosing] = useState(false);
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'assignments' });
+  return (
+    <>
+      <SectionHead title="Events" />
+      {fields.map(({ id, eventId, name }, index) => (
+        <Card key={id}>
+          <Row
+            title={name}
+            right={
+              <IconButton
+                icon="close"
+                tone="muted"
+                label={`Remove ${name}`}
+                onPress={() => remove(index)}
+              />
+            }
+          />
+          {takesQuota(eventId) && (
+            <TextField
+              form={form}
+              name={`assignments.${index}.quota`}
+              label="Quota"
+              aria-label={`Quota for ${name}`}
+              kind="count"
+              hint="Tickets they may generate. Leave empty for no limit."
+            />
+          )}
+        </Card>
+      ))}
+      {fields.length === 0 && (
+        <Text variant="detail" tone="muted">
+          They see only the events that you add, now or later.
+        </Text>
+      )}
+      <Button
+        kind="secondary"
+        icon="plus"
+        label="Add an event"
+        onPress={() => {
+          Keyboard.dismiss();
+          setChoosing(true);
+        }}
+      />
+      <AssignableEvents
+        visible={choosing}
+        organizationId={organizationId}
+        taken={fields.map(({ eventId }) => eventId)}
+        onChoose={({ id, name }) =>
+          append({ eventId: id, name, quota: '' }, { shouldFocus: false })
+        }
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+};
+
+export default InvitedEvents;

@@ -1,0 +1,25 @@
+import { Row } from '../../../components';
+import { describeOutcome, getsInvited } from '../invitations';
+
+const DELIVERIES = new Map([
+  [true, 'Invited by mail.'],
+  [null, 'Invited. The mail is still on its way.'],
+  [false, 'Invited. No mail was sent, so share their link.'],
+]);
+
+/** One entry of a pasted list, with what will happen or has happened to it. */
+const Invitee = ({ person, ...row }) => {
+  const name = person.displayName || person.name;
+  const words = [DELIVERIES.get(person.mailed), describeOutcome(person)].filter(Boolean).join(' ');
+  return (
+    <Row
+      icon={getsInvited(person) ? 'check' : 'minus'}
+      tone={getsInvited(person) ? 'good' : 'warning'}
+      title={name || person.email}
+      subtitle={name ? `${person.email}\n${words}` : words}
+      {...row}
+    />
+  );
+};
+
+export default Invitee;

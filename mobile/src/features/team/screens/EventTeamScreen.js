@@ -1,0 +1,118 @@
+import { namesakesAmong } from '@event-sales/core/people';
+import { useCallback, useMemo, useState } from 'react';
+import {
+  attempt,
+  EmptyState,
+  EventStateNote,
+  IconButton,
+  PagedList,
+  salesAreOver,
+  Screen,
+  SearchBox,
+  SectionHead,
+  useSheet,
+} from '../../../components';
+import { useOffline, usePolling } from '../../../sync';
+import { markOf, nameOf, peopleMatching, SEARCH_FROM } from '../../../utils/people';
+import EventTeamSummary from '../components/EventTeamSummary';
+import QuotaSheet from '../components/QuotaSheet';
+import Teammate from '../components/Teammate';
+import { quotaHint } from '../members';
+import { useEventTeamQuery } from '../teamApi';
+import { useEventTeamChanges } from '../useEventTeamChanges';
+
+const placeOf = ([first, ...others]) =>
+  others.length === 0
+    ? { title: nameOf(first), hint: quotaHint(first), quota: first.quota }
+    : {
+        title: 'Quota for all',
+        hint: "Replaces the quota of every seller on this event. Leave empty for each one's default, or no limit.",
+        quota: others.every(({ quota }) => quota === first.quota) ? first.quota : null,
+      };
+
+const EventTeamScreen = ({ navigation, route }) => {
+  const { eventId } = route.params;
+  const query = useEventTeamQuery(eventId, usePolling());
+  const event = query.currentData;
+  const offline = useOffline();
+  const { change, toggle } = useEventTeamChanges(event);
+  const place = useSheet();
+  const [search, setSearch] = useState('');
+  const itemsIn = useCallback((data) => peopleMatching(data?.items ?? [], search), [search]);
+  const isNamesake = useMemo(() => namesakesAmong(event?.items ?? []), [event?.items]);
+
+  const sells = !!event && !salesAreOver(event);
+  const invite = sells && {
+    label: 'Invite sellers',
+    disabled: offline,
+    onPress: () => navigation.navigate('Invite', { organizationId: event.organizationId, eventId }),
+  };
+
+  const renderPerson = ({ item: person }) => {
+    const isSeller = person.role === 'seller';
+    return (
+      <Teammate
+        person={person}
+        mark={isNamesake(person) && markOf(person, event.timezone)}
+        disabled={offline || !(isSeller || event.role === 'organizer')}
+        onToggle={() => toggle(person)}
+        onEditPlace={sells && isSeller && person.assigned && (() => place.open([person]))}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title="Event team"
+      subtitle={event?.name}
+      scroll={false}
+      actions={invite && <IconButton icon="plus" kind="accent" {...invite} />}
+    >
+      <PagedList
+        ruled
+        query={query}
+        itemsIn={itemsIn}
+        renderItem={renderPerson}
+        skeleton={[140, 112, 56, 56]}
+        header={
+          event && (
+            <>
+              <EventStateNote event={event} />
+              <EventTeamSummary
+                event={event}
+                onAdd={(people) => attempt(change(people, { assigned: true }))}
+                onEditPlaces={place.open}
+              />
+              {event.items.length > 0 && <SectionHead title="Who is on it" />}
+              {event.items.length >= SEARCH_FROM && (
+                <SearchBox label="Search by name or email" value={search} onChange={setSearch} />
+              )}
+            </>
+          )
+        }
+        empty={
+          search ? (
+            <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />
+          ) : (
+            <EmptyState
+              icon="account-group"
+              title="No sellers yet"
+              message="People show here once they have accepted their invitation."
+              action={invite}
+            />
+          )
+        }
+      />
+      {place.subject && (
+        <QuotaSheet
+          key={place.key}
+          {...placeOf(place.subject)}
+          onSave={(quota) => change(place.subject, { quota })}
+          {...place.props}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default EventTeamScreen;
