@@ -5,17 +5,21 @@ import path from 'node:path';
 import { createClient } from '../../../server/test/support/client';
 
 /**
- * The real server for one test file: `url`, `createOrganization(options)` and `call(…)`. It also
- * has the clients that server/test/support/world.js needs to make events and sales.
+ * The real server for one test file: `url`, `createOrganization(options)`, `sql(…)` and `call(…)`.
+ * It also has the clients that server/test/support/world.js needs to make events and sales.
  */
 export const withServer = () => {
   let child;
   const reply = async () => (await once(child, 'message'))[0];
-  const server = {
-    createOrganization: (options = {}) => {
-      child.send(options);
+  const order =
+    (name) =>
+    (...args) => {
+      child.send({ name, args });
       return reply();
-    },
+    };
+  const server = {
+    createOrganization: order('createOrganization'),
+    sql: order('sql'),
     call: (token, method, route, body = {}) =>
       fetch(server.url + route, {
         method,

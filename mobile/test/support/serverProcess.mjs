@@ -11,10 +11,15 @@ const plain = ({ email, token, membershipId }) => ({
   password: PASSWORD,
 });
 
-process.on('message', async (options) => {
-  const { id, organizer, shop, invite } = await createOrganization(server, options);
-  const seller = await invite('seller');
-  process.send({ id, shopKey: shop.token, organizer: plain(organizer), seller: plain(seller) });
-});
+const orders = {
+  sql: server.sql,
+  async createOrganization(options) {
+    const { id, organizer, shop, invite } = await createOrganization(server, options);
+    const seller = await invite('seller');
+    return { id, shopKey: shop.token, organizer: plain(organizer), seller: plain(seller) };
+  },
+};
+
+process.on('message', async ({ name, args }) => process.send(await orders[name](...args)));
 process.on('disconnect', () => server.close());
 process.send({ url: server.url, operatorToken: server.operator.token });
