@@ -82,9 +82,8 @@ test('one person organizes for one organization, joins another as a seller, and 
   await phone.sees('You have left Costa Club');
   await phone.lacks('Costa Club');
   await phone.tapRow('Norte Live');
-  await phone.tap('Leave this organization');
-  await phone.tap('Leave');
-  await phone.sees(/Norte Live needs an organizer/);
+  await phone.sees(/You are its only organizer/);
+  await phone.lacks('Leave this organization');
 });
 
 test('a role change and a deactivation show without signing in again', async () => {

@@ -59,10 +59,16 @@ test('an account with no active membership is told so, and can export and delete
 
   const download = phone.page.waitForEvent('download');
   await phone.tap('Export my data');
+  await phone.fill({ 'Your password': PASSWORD });
+  await phone.tap('Export');
   const { account } = await json(await (await download).createReadStream());
   assert.equal(account.email, seller.email);
 
+  await phone.lacks('Your password');
   await phone.tap('Delete my account');
+  assert.equal(await phone.field('Your password').inputValue(), '');
+  await phone.fill({ 'Your password': PASSWORD });
+  await phone.loseReply('**/auth/delete-account');
   await phone.screenshot('sign-in-delete');
   await phone.tap('Delete');
   await phone.sees('Your account has been deleted.');

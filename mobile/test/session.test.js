@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import { launch, signIn, storedText, tap, type } from './support/app';
@@ -54,7 +54,23 @@ test('an export opens the share sheet, and signing out leaves nothing on the pho
   await waitFor(() => expect([...entries.keys(), ...files.keys()]).toEqual([]));
 });
 
-test('a sign-out with no network ends the session once the network is back', async () => {
+test("signing out removes what the photo picker and cropper left, and no other library's files", async () => {
+  const leftBehind = Platform.select({
+    ios: ['/temporary/5F2C.jpg', '/temporary/react-native-image-crop-picker/9A1B.jpg'],
+    android: [
+      '/temporary/rn_image_picker_lib_temp_5f2c.webp',
+      '/temporary/react-native-image-crop-picker/9a1b.jpg',
+      '/external/Pictures/77e0.jpg',
+    ],
+  });
+  await openProfile();
+  [...leftBehind, '/temporary/http-cache/journal'].forEach((path) => files.set(path, 'bytes'));
+  await tap(/Sign out/);
+  await tap('Sign out');
+  await waitFor(() => expect([...files.keys()]).toEqual(['/temporary/http-cache/journal']));
+});
+
+test('a sign-out with no network ends the session once it is back, after a restart too', async () => {
   const organizer = await openProfile();
   const devices = async () =>
     (await server.client(organizer.token).ok.get('/profile/devices')).items;
@@ -67,6 +83,10 @@ test('a sign-out with no network ends the session once the network is back', asy
   await screen.findByLabelText('Password');
   await waitFor(() => expect([...entries.keys()]).toEqual([]));
 
+  await waitFor(async () => expect(await storedText()).not.toContain(organizer.email));
+
+  screen.unmount();
+  await launch();
   network.mockRestore();
   expect(await devices()).toHaveLength(2);
   await setConnected(true);

@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 
 import { linkConfig } from './linkConfig';
 
@@ -9,7 +9,10 @@ export const linking = {
   getStateFromPath: (path, config) => {
     const [page] = path.split('#');
     const { hash } = window.location;
-    return getStateFromPath(hash ? `${page.split('?')[0]}?${hash.slice(1)}` : page, config);
+    const state = getStateFromPath(hash ? `${page.split('?')[0]}?${hash.slice(1)}` : page, config);
+    // A route that remembers the path it was read from has that path written to the address bar.
+    if (state) delete findFocusedRoute(state).path;
+    return state;
   },
   getPathFromState: (state, config) => {
     const path = getPathFromState(state, config);

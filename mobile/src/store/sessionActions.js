@@ -2,12 +2,11 @@ import { api } from '../api/api';
 import { isFinal, NO_ACCESS } from '../api/errors';
 import { storeProfile } from '../api/profileApi';
 import { device } from '../services/device';
-import { sessionSecret } from '../services/sessionSecret';
+import { removePickedPhotos } from '../services/pickedPhotos';
 import { removeSharedFiles } from '../services/share';
 import { syncForgotten } from './connectionSlice';
 import {
   cacheWiped,
-  selectServerUrl,
   selectSignedIn,
   sessionEnded,
   sessionStarted,
@@ -23,7 +22,7 @@ const wipe = () => async (dispatch, _getState, extra) => {
   dispatch(cacheWiped());
   dispatch(syncForgotten());
   // One part that cannot be cleared must not leave the others behind.
-  const cleanUps = [removeSharedFiles, extra.flush, ...extra.cleanUps];
+  const cleanUps = [removeSharedFiles, removePickedPhotos, extra.flush, ...extra.cleanUps];
   await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
 };
 
@@ -31,54 +30,49 @@ const wipe = () => async (dispatch, _getState, extra) => {
 export const postAnonymously = (url, data, config) => (_dispatch, _getState, extra) =>
   extra.client.request({ method: 'POST', url, data, anonymous: true, ...config });
 
-/** Resolves to whether the server heard. A refusal means that the session was over already. */
-const revoke = (proof, config) => (dispatch) =>
-  dispatch(postAnonymously('/auth/logout', proof, config)).then(() => true, isFinal);
+/** Tells each server of its sign-outs. Only it can end a session, so this is retried. */
+export const reportSignOuts = () => (dispatch, getState) => {
+  const { signedIn, signOutsToReport } = getState().session;
+  // Once someone has signed in again, a browser's cookie is theirs and must not be sent along.
+  const headers = signedIn ? { 'X-Session-Cookie': false } : {};
+  const report = async ({ serverUrl: baseURL, signOutKey }) => {
+    const sending = dispatch(postAnonymously('/auth/logout', { signOutKey }, { baseURL, headers }));
+    // A refusal means that the session was over already.
+    if (await sending.then(() => true, isFinal)) dispatch(signOutReported(signOutKey));
+  };
+  return Promise.all(signOutsToReport.map(report));
+};
 
-const bearer = (accessToken) => ({ Authorization: `Bearer ${accessToken}` });
-
-/** Signs in through any route that gives tokens. Another person's data goes before anything shows. */
+/**
+ * Signs in through any route that gives tokens, and resolves to the profile. Another person's data
+ * goes before anything shows.
+ */
 export const startSession = (url, body, serverUrl) => async (dispatch, getState, extra) => {
-  const { owner, signedIn } = getState().session;
-  const oldAccessToken = signedIn && (await extra.client.tokens.current().catch(() => null));
   const at = { baseURL: serverUrl, anonymous: true };
   const tokens = await dispatch(postAnonymously(url, { ...body, deviceName: device.name }, at));
   const profile = await extra.client.request({
     ...at,
     url: '/profile',
-    headers: bearer(tokens.accessToken),
+    headers: { Authorization: `Bearer ${tokens.accessToken}` },
   });
-  if (owner?.userId !== profile.id || owner.serverUrl !== serverUrl) {
-    if (signedIn) dispatch(sessionEnded());
+  const { id: userId, email, signOutKey } = profile;
+  const { owner } = getState().session;
+  if (owner?.userId !== userId || owner.serverUrl !== serverUrl) {
+    if (selectSignedIn(getState())) dispatch(signedOut());
     await dispatch(wipe());
   }
   await extra.client.tokens.start(tokens);
   dispatch(storeProfile(profile));
-  dispatch(sessionStarted({ serverUrl, userId: profile.id, email: profile.email }));
-  if (oldAccessToken) {
-    // A browser's cookie already belongs to the new session, so it must not be sent along.
-    const headers = { ...bearer(oldAccessToken), 'X-Session-Cookie': false };
-    dispatch(revoke({}, { baseURL: owner.serverUrl, headers }));
-  }
+  dispatch(sessionStarted({ serverUrl, userId, email, signOutKey }));
+  dispatch(reportSignOuts());
   await extra.flush();
+  return profile;
 };
 
-/** Tells the server of a sign-out. Only it can end the session, so this is retried. */
-export const reportSignOut = () => async (dispatch, _getState, extra) => {
-  // After a restart only a browser has anything left to show: its cookie.
-  const { proof, baseURL } = extra.unreported ?? { proof: await sessionSecret.read() };
-  if (proof && !(await dispatch(revoke(proof, baseURL && { baseURL })))) return;
-  extra.unreported = null;
-  dispatch(signOutReported());
-};
-
-export const signOut = () => async (dispatch, getState, extra) => {
-  // The keychain is cleared at once, so the proof waits in memory, for its own server alone.
-  const proof = await sessionSecret.read().catch(() => null);
-  extra.unreported = { proof, baseURL: selectServerUrl(getState()) };
+export const signOut = () => async (dispatch, _getState, extra) => {
   dispatch(signedOut());
   // Not awaited: signing out works offline.
-  dispatch(reportSignOut());
+  dispatch(reportSignOuts());
   await Promise.all([extra.client.tokens.end(), dispatch(wipe())]);
 };
 

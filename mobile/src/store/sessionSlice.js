@@ -6,15 +6,19 @@ import { device } from '../services/device';
 /** Returns every feature's slice to its initial state. */
 export const cacheWiped = createAction('session/cacheWiped');
 
+const queueSignOut = ({ owner: { serverUrl, signOutKey }, signOutsToReport }) =>
+  signOutsToReport.push({ serverUrl, signOutKey });
+
 const sessionSlice = createSlice({
   name: 'session',
   initialState: {
     server: null,
     signedIn: false,
-    // Whose data the phone holds: { serverUrl, userId, email }. It outlives an expiry.
+    // Whose data the phone holds: { serverUrl, userId, email, signOutKey }. It outlives an expiry.
     owner: null,
-    signOutUnreported: false,
-    // What Sign in opens with: { message, tone?, email? }.
+    // Sessions that their server has yet to be told are over: { serverUrl, signOutKey }.
+    signOutsToReport: [],
+    // What Sign in opens with: { message?, tone?, email? }.
     notice: null,
   },
   reducers: {
@@ -22,17 +26,23 @@ const sessionSlice = createSlice({
       state.server = payload;
     },
     sessionStarted: (state, { payload: owner }) => {
-      Object.assign(state, { server: owner.serverUrl, signedIn: true, owner });
-      Object.assign(state, { notice: null, signOutUnreported: false });
+      if (state.signedIn) queueSignOut(state);
+      Object.assign(state, { server: owner.serverUrl, signedIn: true, owner, notice: null });
     },
     sessionEnded: (state, { payload: notice = null }) => {
       Object.assign(state, { signedIn: false, notice });
     },
     signedOut: (state) => {
-      Object.assign(state, { signedIn: false, signOutUnreported: true });
+      if (state.signedIn) queueSignOut(state);
+      Object.assign(state, { signedIn: false, notice: null });
     },
-    signOutReported: (state) => {
-      state.signOutUnreported = false;
+    signOutReported: (state, { payload: key }) => {
+      state.signOutsToReport = state.signOutsToReport.filter(
+        ({ signOutKey }) => signOutKey !== key,
+      );
+    },
+    noticeChanged: (state, { payload }) => {
+      state.notice = payload;
     },
   },
   extraReducers: (builder) =>
@@ -41,14 +51,23 @@ const sessionSlice = createSlice({
         state.owner = null;
       })
       .addMatcher(profileApi.endpoints.profile.matchFulfilled, (state, { payload }) => {
-        if (state.owner) state.owner.email = payload.email;
+        const { email, signOutKey } = payload;
+        if (state.owner) Object.assign(state.owner, { email, signOutKey });
       }),
 });
 
-export const { serverChosen, sessionEnded, sessionStarted, signedOut, signOutReported } =
-  sessionSlice.actions;
+export const {
+  noticeChanged,
+  serverChosen,
+  sessionEnded,
+  sessionStarted,
+  signedOut,
+  signOutReported,
+} = sessionSlice.actions;
 
 export const selectSignedIn = (state) => state.session.signedIn;
+
+export const selectKnownEmail = ({ session }) => session.notice?.email ?? session.owner?.email;
 
 export const selectServerUrl = (state) =>
   (device.choosesServer && state.session.server) || device.defaultServer;

@@ -4,7 +4,7 @@ import { isUnreachable } from '../api/errors';
 import { isForeground, watchForeground } from '../services/foreground';
 import { watchNetwork } from '../services/network';
 import { networkChanged, selectOffline, serverUnreachable } from '../store/connectionSlice';
-import { reportSignOut } from '../store/sessionActions';
+import { reportSignOuts } from '../store/sessionActions';
 
 const PROBE_EVERY_MS = 2000;
 // The device is usually right that it has no network, but it can miss the network's return.
@@ -38,9 +38,7 @@ export const watchConnection = ({ store, persistor }) =>
         probedAt = Date.now();
         await dispatch(probe());
       }
-      const { connection, session } = store.getState();
-      if (session.signOutUnreported && connection.networkLostAt === null)
-        await dispatch(reportSignOut());
+      if (store.getState().connection.networkLostAt === null) await dispatch(reportSignOuts());
       probing = false;
     };
     const timer = setInterval(retryServer, PROBE_EVERY_MS);

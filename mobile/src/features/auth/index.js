@@ -7,7 +7,8 @@ import ResetPasswordScreen from './screens/ResetPasswordScreen';
 import SignInScreen from './screens/SignInScreen';
 
 export { default as PasteLinkSheet } from './components/PasteLinkSheet';
-export { DELETED_NOTICE, sharePersonalData } from './personalData';
+export { deleteAccount } from './deletedAccount';
+export { sharePersonalData } from './personalData';
 export { hostOf } from './serverAddress';
 
 const openedByLink = (name, component) => ({

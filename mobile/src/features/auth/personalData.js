@@ -1,11 +1,5 @@
 import { shareFile } from '../../services/share';
 
-export const DELETED_NOTICE = {
-  tone: 'good',
-  email: '',
-  message: 'Your account has been deleted.',
-};
-
 export const sharePersonalData = (data) =>
   shareFile({
     name: 'my-event-sales-data.json',

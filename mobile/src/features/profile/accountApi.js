@@ -1,5 +1,6 @@
 import { paged } from '../../api/paging';
 import { profileApi, storeReplyAsProfile } from '../../api/profileApi';
+import { repeatable } from '../../sync';
 
 const call = (method, url) => (data) => ({ method, url, data });
 const onSuccess = (tag) => (_result, error) => (error ? [] : [tag]);
@@ -7,7 +8,6 @@ const onSuccess = (tag) => (_result, error) => (error ? [] : [tag]);
 export const {
   useChangeEmailMutation,
   useChangePasswordMutation,
-  useCreateShopKeyMutation,
   useDeleteAccountMutation,
   useDevicesQuery,
   useExportPersonalDataMutation,
@@ -62,10 +62,6 @@ export const {
       query: (id) => `/organizations/${id}/shop-keys`,
       providesTags: ['ShopKeys'],
     }),
-    createShopKey: build.mutation({
-      query: ({ id, ...data }) => ({ method: 'POST', url: `/organizations/${id}/shop-keys`, data }),
-      invalidatesTags: ['ShopKeys'],
-    }),
     revokeShopKey: build.mutation({
       query: (id) => ({ method: 'DELETE', url: `/shop-keys/${id}` }),
       invalidatesTags: ['ShopKeys', 'Profile'],
@@ -75,4 +71,10 @@ export const {
       invalidatesTags: ['ShopKeys', 'Profile'],
     }),
   }),
+});
+
+export const useCreateShopKey = repeatable('createShopKey', {
+  query: ({ id, ...data }) => ({ url: `/organizations/${id}/shop-keys`, data }),
+  invalidatesTags: ['ShopKeys'],
+  describe: ({ name }) => `Shop key ${name}`,
 });

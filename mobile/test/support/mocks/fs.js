@@ -5,6 +5,12 @@ const under = (path) => [...files.keys()].filter((file) => `${file}/`.startsWith
 
 export const CachesDirectoryPath = '/caches';
 export const DocumentDirectoryPath = '/documents';
+export const ExternalDirectoryPath = '/external';
+export const TemporaryDirectoryPath = '/temporary';
+export const readDir = jest.fn(async (folder) => {
+  const names = new Set(under(folder).map((file) => file.slice(folder.length).split('/')[1]));
+  return [...names].map((name) => ({ name, path: `${folder}/${name}` }));
+});
 export const pathForGroup = jest.fn(async (group) => `/groups/${group}`);
 export const mkdir = jest.fn(async () => {});
 export const exists = jest.fn(async (path) => under(path).length > 0);

@@ -1,46 +1,45 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useRef } from 'react';
+import { useDispatch } from 'react-redux';
 
-import { OnlineButton, Text } from '../../../components';
-import { postAnonymously, signOut } from '../../../store/sessionActions';
-import { sessionEnded } from '../../../store/sessionSlice';
-import { DELETED_NOTICE, sharePersonalData } from '../personalData';
+import { Notice, Text } from '../../../components';
+import { postAnonymously } from '../../../store/sessionActions';
+import { deleteAccount } from '../deletedAccount';
+import { sharePersonalData } from '../personalData';
+import PasswordAction from './PasswordAction';
 
 /** For someone whose password was right, but who has no organization to sign in to. */
-const DataWithoutAccess = ({ credentials, serverUrl, onDeleted }) => {
+const DataWithoutAccess = ({ email, serverUrl, message }) => {
   const dispatch = useDispatch();
-  const owner = useSelector(({ session }) => session.owner);
-  const post = (url) => dispatch(postAnonymously(url, credentials, { baseURL: serverUrl }));
+  const userId = useRef(null);
+  const post = (url, password) =>
+    dispatch(postAnonymously(url, { email, password }, { baseURL: serverUrl }));
 
-  const deleteAccount = async () => {
-    await post('/auth/delete-account');
-    // An expired session leaves its cache on the phone.
-    const ownsCache =
-      owner?.serverUrl === serverUrl && owner.email === credentials.email.toLowerCase();
-    if (ownsCache) await dispatch(signOut());
-    dispatch(sessionEnded(DELETED_NOTICE));
-    onDeleted();
+  const remove = async (password) => {
+    userId.current ??= (await post('/auth/export-data', password)).account.id;
+    const account = { serverUrl, userId: userId.current };
+    await dispatch(deleteAccount(account, () => post('/auth/delete-account', password)));
   };
 
   return (
     <>
+      <Notice tone="error">{message}</Notice>
       <Text tone="muted">
         Ask an organizer to invite or reactivate you. You can still export or delete your data.
       </Text>
-      <OnlineButton
-        kind="secondary"
+      <PasswordAction
         icon="export-variant"
         label="Export my data"
-        run={() => post('/auth/export-data').then(sharePersonalData)}
+        message={`You get a file with everything that is stored about ${email}.`}
+        action="Export"
+        run={(password) => post('/auth/export-data', password).then(sharePersonalData)}
       />
-      <OnlineButton
+      <PasswordAction
+        danger
         icon="delete-outline"
         label="Delete my account"
-        question={{
-          title: 'Delete your account?',
-          message: `This removes ${credentials.email} for good. Your sales stay in each organization's books, without your name.`,
-          action: 'Delete',
-        }}
-        run={deleteAccount}
+        message={`This removes ${email} for good. Your sales stay in each organization's books, without your name.`}
+        action="Delete"
+        run={remove}
       />
     </>
   );

@@ -1,25 +1,45 @@
 import { useRoute } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button, EmptyState, FormScreen } from '../../../components';
+import { Button, EmptyState, FormScreen, QueryView } from '../../../components';
 import { device } from '../../../services/device';
 import { selectServerUrl } from '../../../store/sessionSlice';
+import { useLinkPreviewQuery } from '../authApi';
 import { LINK_PATHS } from '../links';
 import { hostOf, parseServerAddress } from '../serverAddress';
 import { useGoHome } from '../useGoHome';
+import { isDeadLink, useSpendLink } from '../useSpendLink';
+import BrokenLink from './BrokenLink';
 
-export const BrokenLink = ({ message }) => (
-  <EmptyState
-    icon="link-variant-off"
-    tone="warning"
-    title="This link does not work"
-    message={message}
-  />
-);
+const CheckedLink = ({ kind, token, serverUrl, children }) => {
+  const { name } = useRoute();
+  const query = useLinkPreviewQuery({ kind, token, serverUrl });
+  const { spend, refusal } = useSpendLink();
+  // A form that is showing stays, since it may have used the link itself.
+  const dead = refusal ?? (!query.currentData && isDeadLink(query.error) && query.error);
+  if (dead) return <BrokenLink message={dead.message} />;
 
-const LinkContent = ({ children }) => {
-  const { name, params: { token, server } = {} } = useRoute();
+  const params = `token=${encodeURIComponent(token)}&server=${encodeURIComponent(serverUrl)}`;
+  return (
+    <>
+      <QueryView query={query} skeleton={[140, 76, 52]}>
+        {(preview) => children({ token, serverUrl, preview, spend })}
+      </QueryView>
+      {device.openPhoneApp && (
+        <Button
+          kind="quiet"
+          icon="cellphone"
+          label="Open in the phone app"
+          onPress={() => device.openPhoneApp(`${LINK_PATHS[name]}?${params}`)}
+        />
+      )}
+    </>
+  );
+};
+
+const LinkContent = (props) => {
+  const { token, server } = useRoute().params ?? {};
   const current = useSelector(selectServerUrl);
   const [trusted, setTrusted] = useState(current);
   const { url: serverUrl, error } = server ? parseServerAddress(server) : { url: current };
@@ -43,26 +63,16 @@ const LinkContent = ({ children }) => {
       />
     );
   }
-  const query = `token=${encodeURIComponent(token)}&server=${encodeURIComponent(serverUrl)}`;
-  return (
-    <Fragment key={token}>
-      {children({ token, serverUrl })}
-      {device.openPhoneApp && (
-        <Button
-          kind="quiet"
-          icon="cellphone"
-          label="Open in the phone app"
-          onPress={() => device.openPhoneApp(`${LINK_PATHS[name]}?${query}`)}
-        />
-      )}
-    </Fragment>
-  );
+  return <CheckedLink key={token} token={token} serverUrl={serverUrl} {...props} />;
 };
 
-/** A screen opened by a link. Its child is `({ token, serverUrl }) => …`. */
-const LinkScreen = ({ title, children }) => (
+/**
+ * A screen opened by a single-use link. Its child is `({ token, serverUrl, preview, spend }) => …`,
+ * and shows only if the link still works.
+ */
+const LinkScreen = ({ title, ...content }) => (
   <FormScreen title={title} onBack={useGoHome()}>
-    <LinkContent>{children}</LinkContent>
+    <LinkContent {...content} />
   </FormScreen>
 );
 

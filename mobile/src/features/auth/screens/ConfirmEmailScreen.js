@@ -11,16 +11,17 @@ import { useGoHome } from '../useGoHome';
 const schema = object();
 
 // It waits for a tap, because mail scanners open links and would use this one up.
-const Confirmation = ({ token, serverUrl }) => {
+const Confirmation = ({ token, serverUrl, preview: { email }, spend }) => {
   const dispatch = useDispatch();
   const goHome = useGoHome();
-  const [confirmed, setConfirmed] = useState(null);
+  const [confirmed, setConfirmed] = useState(false);
   const form = useSubmitForm({
     schema,
     onSubmit: async () => {
-      setConfirmed(
-        await dispatch(postAnonymously('/auth/confirm-email', { token }, { baseURL: serverUrl })),
+      await spend({}, () =>
+        dispatch(postAnonymously('/auth/confirm-email', { token }, { baseURL: serverUrl })),
       );
+      setConfirmed(true);
       dispatch(profileApi.util.invalidateTags(['Profile']));
     },
   });
@@ -29,7 +30,7 @@ const Confirmation = ({ token, serverUrl }) => {
       icon="email-check-outline"
       tone="good"
       title="Email confirmed"
-      message={`From now on, sign in with ${confirmed.email}.`}
+      message={`From now on, sign in with ${email}.`}
       action={{ label: 'Done', onPress: goHome }}
     />
   ) : (
@@ -37,7 +38,7 @@ const Confirmation = ({ token, serverUrl }) => {
       <EmptyState
         icon="email-outline"
         title="Switch to this address?"
-        message="Your account will use the address that this link was sent to."
+        message={`From then on, you sign in with ${email}.`}
       />
       <SubmitButton form={form} label="Confirm" />
     </>
@@ -45,7 +46,9 @@ const Confirmation = ({ token, serverUrl }) => {
 };
 
 const ConfirmEmailScreen = () => (
-  <LinkScreen title="Confirm your email">{(link) => <Confirmation {...link} />}</LinkScreen>
+  <LinkScreen kind="confirm_email" title="Confirm your email">
+    {(link) => <Confirmation {...link} />}
+  </LinkScreen>
 );
 
 export default ConfirmEmailScreen;

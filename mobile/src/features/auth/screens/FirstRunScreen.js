@@ -25,7 +25,7 @@ const schema = object({
   password: newPasswordRule(),
 });
 
-const FirstRunForm = ({ token, serverUrl }) => {
+const FirstRunForm = ({ token, serverUrl, spend }) => {
   const dispatch = useDispatch();
   const form = useSubmitForm({
     schema,
@@ -37,8 +37,14 @@ const FirstRunForm = ({ token, serverUrl }) => {
       email: '',
       password: '',
     },
-    onSubmit: (values) =>
-      dispatch(startSession('/auth/first-run', { ...values, token }, serverUrl)),
+    onSubmit: (values) => {
+      const credentials = { email: values.email, password: values.password };
+      return spend(
+        credentials,
+        () => dispatch(startSession('/auth/first-run', { ...values, token }, serverUrl)),
+        () => dispatch(startSession('/auth/login', credentials, serverUrl)),
+      );
+    },
   });
   return (
     <>
@@ -83,7 +89,9 @@ const FirstRunForm = ({ token, serverUrl }) => {
 };
 
 const FirstRunScreen = () => (
-  <LinkScreen title="Set up Event Sales">{(link) => <FirstRunForm {...link} />}</LinkScreen>
+  <LinkScreen kind="first_run" title="Set up Event Sales">
+    {(link) => <FirstRunForm {...link} />}
+  </LinkScreen>
 );
 
 export default FirstRunScreen;

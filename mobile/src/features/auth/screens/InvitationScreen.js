@@ -1,29 +1,28 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
+import { api } from '../../../api/api';
 import {
-  Card,
+  Button,
   Notice,
-  Pill,
-  QueryView,
-  Row,
+  Sheet,
   SubmitButton,
   Text,
   TextField,
   toast,
   useSubmitForm,
 } from '../../../components';
-import { api } from '../../../api/api';
 import { startSession } from '../../../store/sessionActions';
-import { roleNames, roleRights } from '../../../utils/roles';
 import {
   NEW_PASSWORD_HINT,
   newPasswordRule,
   passwordRule,
   requiredText,
 } from '../../../utils/rules';
-import { useInvitationPreviewQuery } from '../authApi';
-import LinkScreen, { BrokenLink } from '../components/LinkScreen';
+import InvitationCard from '../components/InvitationCard';
+import LinkScreen from '../components/LinkScreen';
+import ResetRequest from '../components/ResetRequest';
 import { useGoHome } from '../useGoHome';
 
 const EXISTING_ACCOUNT = {
@@ -35,8 +34,23 @@ const NEW_ACCOUNT = {
   defaultValues: { displayName: '', password: '' },
 };
 
-const JoinForm = ({ token, serverUrl, invitation }) => {
-  const { organizationName, role, email, hasAccount } = invitation;
+const ForgottenPassword = (account) => {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button compact kind="quiet" label="Forgot your password?" onPress={() => setAsking(true)} />
+      <Sheet visible={asking} title="Reset your password" onClose={() => setAsking(false)}>
+        <ResetRequest {...account} />
+        <Text variant="detail" tone="muted" align="center">
+          Once you have a new password, open this invitation again.
+        </Text>
+      </Sheet>
+    </>
+  );
+};
+
+const JoinForm = ({ token, serverUrl, preview: invitation, spend }) => {
+  const { organizationName, email, hasAccount } = invitation;
   const dispatch = useDispatch();
   const goHome = useGoHome();
   const current = useSelector(({ session }) => session.signedIn && session.owner);
@@ -44,8 +58,17 @@ const JoinForm = ({ token, serverUrl, invitation }) => {
   const form = useSubmitForm({
     ...(hasAccount ? EXISTING_ACCOUNT : NEW_ACCOUNT),
     onSubmit: async (values) => {
-      await dispatch(startSession('/auth/accept-invitation', { ...values, token }, serverUrl));
-      toast(`You have joined ${organizationName}`);
+      const credentials = { email, password: values.password };
+      const { memberships } = await spend(
+        credentials,
+        () => dispatch(startSession('/auth/accept-invitation', { ...values, token }, serverUrl)),
+        () => dispatch(startSession('/auth/login', credentials, serverUrl)),
+      );
+      if (memberships.some((membership) => membership.organizationName === organizationName)) {
+        toast(`You have joined ${organizationName}`);
+      } else {
+        toast('This invitation is no longer valid. Ask for a new one.', 'error');
+      }
       // For anyone else the new session has closed this screen already.
       if (!isMine) return;
       goHome();
@@ -55,17 +78,7 @@ const JoinForm = ({ token, serverUrl, invitation }) => {
   });
   return (
     <>
-      <Card hero>
-        <Row
-          icon="domain"
-          title={organizationName}
-          subtitle={`Invites ${email}`}
-          right={<Pill label={roleNames[role]} />}
-        />
-        <Text variant="detail" tone="muted">
-          {roleRights[role]}
-        </Text>
-      </Card>
+      <InvitationCard invitation={invitation} />
       {current && !isMine && (
         <Notice tone="warning">Joining signs {current.email} out here.</Notice>
       )}
@@ -88,22 +101,15 @@ const JoinForm = ({ token, serverUrl, invitation }) => {
         last
       />
       <SubmitButton form={form} label="Join" />
+      {hasAccount && <ForgottenPassword serverUrl={serverUrl} email={email} />}
     </>
   );
 };
 
-const Invitation = (link) => {
-  const preview = useInvitationPreviewQuery(link);
-  if (preview.error?.status === 401) return <BrokenLink message={preview.error.message} />;
-  return (
-    <QueryView query={preview} skeleton={[140, 76, 52]}>
-      {(invitation) => <JoinForm {...link} invitation={invitation} />}
-    </QueryView>
-  );
-};
-
 const InvitationScreen = () => (
-  <LinkScreen title="Invitation">{(link) => <Invitation {...link} />}</LinkScreen>
+  <LinkScreen kind="invitation" title="Invitation">
+    {(link) => <JoinForm {...link} />}
+  </LinkScreen>
 );
 
 export default InvitationScreen;

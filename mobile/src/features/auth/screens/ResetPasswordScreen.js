@@ -10,7 +10,7 @@ import { useGoHome } from '../useGoHome';
 
 const schema = object({ password: newPasswordRule() });
 
-const ResetForm = ({ token, serverUrl }) => {
+const ResetForm = ({ token, serverUrl, preview: { email }, spend }) => {
   const dispatch = useDispatch();
   const goHome = useGoHome();
   const { signedIn, owner } = useSelector((state) => state.session);
@@ -18,8 +18,9 @@ const ResetForm = ({ token, serverUrl }) => {
     schema,
     defaultValues: { password: '' },
     onSubmit: async ({ password }) => {
-      const { email } = await dispatch(
-        postAnonymously('/auth/reset-password', { token, password }, { baseURL: serverUrl }),
+      const at = { baseURL: serverUrl };
+      await spend({ password }, () =>
+        dispatch(postAnonymously('/auth/reset-password', { token, password }, at)),
       );
       goHome();
       if (signedIn && (owner.email !== email || owner.serverUrl !== serverUrl)) {
@@ -35,7 +36,7 @@ const ResetForm = ({ token, serverUrl }) => {
   });
   return (
     <>
-      <Text tone="muted">Saving a new password signs the account out on every device.</Text>
+      <Text tone="muted">{`Saving a new password signs ${email} out on every device.`}</Text>
       <TextField
         form={form}
         name="password"
@@ -50,7 +51,9 @@ const ResetForm = ({ token, serverUrl }) => {
 };
 
 const ResetPasswordScreen = () => (
-  <LinkScreen title="Choose a new password">{(link) => <ResetForm {...link} />}</LinkScreen>
+  <LinkScreen kind="reset_password" title="Choose a new password">
+    {(link) => <ResetForm {...link} />}
+  </LinkScreen>
 );
 
 export default ResetPasswordScreen;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { object, string } from 'yup';
@@ -14,12 +15,18 @@ import {
 } from '../../../components';
 import { device } from '../../../services/device';
 import { startSession } from '../../../store/sessionActions';
-import { selectServerUrl, serverChosen } from '../../../store/sessionSlice';
+import {
+  noticeChanged,
+  selectKnownEmail,
+  selectServerUrl,
+  serverChosen,
+} from '../../../store/sessionSlice';
 import { space } from '../../../theme';
 import { emailRule, passwordRule } from '../../../utils/rules';
 import DataWithoutAccess from '../components/DataWithoutAccess';
 import PasteLinkSheet from '../components/PasteLinkSheet';
 import Welcome from '../components/Welcome';
+import { useForgetDeletedOwner } from '../deletedAccount';
 import { hostOf, parsedBy, parseServerAddress } from '../serverAddress';
 
 const schema = object({
@@ -32,9 +39,10 @@ const SignInScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const knownServer = useSelector(selectServerUrl);
   const notice = useSelector(({ session }) => session.notice);
-  const knownEmail = useSelector(({ session }) => notice?.email ?? session.owner?.email);
+  const knownEmail = useSelector(selectKnownEmail);
   const [pasting, setPasting] = useState(false);
   const [withoutAccess, setWithoutAccess] = useState(null);
+  useForgetDeletedOwner();
 
   const urlOf = (typed) => (device.choosesServer ? parseServerAddress(typed).url : knownServer);
   const form = useSubmitForm({
@@ -42,37 +50,49 @@ const SignInScreen = ({ navigation }) => {
     defaultValues: { server: '', email: '', password: '' },
     onSubmit: async ({ server, ...credentials }) => {
       const serverUrl = urlOf(server);
-      setWithoutAccess(null);
+      clearMessages();
       await dispatch(startSession('/auth/login', credentials, serverUrl)).catch((error) => {
-        if (error.code === NO_ACCESS) setWithoutAccess({ credentials, serverUrl });
-        throw error;
+        if (error.code !== NO_ACCESS) throw error;
+        // The password is right, so it must not wait here for whoever holds the phone next.
+        form.resetField('password');
+        setWithoutAccess({ email: credentials.email, serverUrl, message: error.message });
       });
     },
   });
-  const { setValue } = form;
+  const { control, setValue } = form;
+  const typedEmail = useWatch({ control, name: 'email' });
   useEffect(() => {
     if (knownServer) setValue('server', hostOf(knownServer));
   }, [knownServer, setValue]);
   useEffect(() => {
-    if (knownEmail) setValue('email', knownEmail);
+    setValue('email', knownEmail ?? '');
   }, [knownEmail, setValue]);
+  useEffect(() => setWithoutAccess(null), [typedEmail]);
 
-  const forgetAccount = () => {
-    form.reset({ ...form.getValues(), email: '', password: '' });
+  // The email stays, for Forgot password: a screen's params would put it in the address bar.
+  const clearMessages = () => {
+    dispatch(noticeChanged({ email: form.getValues('email') }));
     form.clearMessage();
+    form.clearErrors();
     setWithoutAccess(null);
   };
 
   const forgotPassword = async () => {
     if (!(await form.trigger('server', { shouldFocus: true }))) return;
+    clearMessages();
     dispatch(serverChosen(urlOf(form.getValues('server'))));
     navigation.navigate('ForgotPassword');
+  };
+
+  const pasteLink = () => {
+    clearMessages();
+    setPasting(true);
   };
 
   return (
     <FormScreen>
       <Welcome />
-      {notice && <Notice tone={notice.tone ?? 'warning'}>{notice.message}</Notice>}
+      {notice?.message && <Notice tone={notice.tone ?? 'warning'}>{notice.message}</Notice>}
       {device.choosesServer && (
         <TextField
           form={form}
@@ -101,15 +121,10 @@ const SignInScreen = ({ navigation }) => {
         last
       />
       <SubmitButton form={form} label="Sign in" />
-      {withoutAccess && <DataWithoutAccess {...withoutAccess} onDeleted={forgetAccount} />}
+      {withoutAccess && <DataWithoutAccess {...withoutAccess} />}
       <View style={styles.others}>
         <Button compact kind="quiet" label="Forgot your password?" onPress={forgotPassword} />
-        <Button
-          kind="secondary"
-          icon="link-variant"
-          label="I have a link"
-          onPress={() => setPasting(true)}
-        />
+        <Button kind="secondary" icon="link-variant" label="I have a link" onPress={pasteLink} />
       </View>
       <PasteLinkSheet
         title="Use a link"

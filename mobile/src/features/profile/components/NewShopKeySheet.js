@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { object } from 'yup';
 
 import {
@@ -10,7 +11,7 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { requiredText } from '../../../utils/rules';
-import { useCreateShopKeyMutation } from '../accountApi';
+import { useCreateShopKey } from '../accountApi';
 
 const schema = object({ name: requiredText('Give the key a name') });
 
@@ -22,14 +23,15 @@ const SHOWN_ONCE = {
 };
 
 const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
-  const [create, { data: created, reset }] = useCreateShopKeyMutation();
+  const create = useCreateShopKey();
+  const [created, setCreated] = useState(null);
   const form = useSubmitForm({
     schema,
     defaultValues: { name: '' },
-    onSubmit: ({ name }) => create({ id: organizationId, name }).unwrap(),
+    onSubmit: ({ name }) => create({ id: organizationId, name }).then(setCreated),
   });
   const forget = () => {
-    reset();
+    setCreated(null);
     form.reset();
   };
   return (

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 
+import { useProfileQuery } from '../../../api/profileApi';
 import { FormScreen, Notice, SubmitButton, TextField } from '../../../components';
 import { NEW_PASSWORD_HINT, newPasswordRule, passwordRule } from '../../../utils/rules';
 import { useChangePasswordMutation } from '../accountApi';
@@ -10,13 +11,16 @@ const schema = object({ currentPassword: passwordRule(), newPassword: newPasswor
 
 const ChangePasswordScreen = () => {
   const [changePassword] = useChangePasswordMutation();
+  const pendingEmail = useProfileQuery().data?.pendingEmail;
   const form = useSettingForm({
     schema,
     defaultValues: { currentPassword: '', newPassword: '' },
-    save: (values) =>
-      changePassword(values)
-        .unwrap()
-        .then(() => 'Password changed'),
+    save: async (values) => {
+      await changePassword(values).unwrap();
+      return pendingEmail
+        ? 'Password changed. The change of email is cancelled.'
+        : 'Password changed';
+    },
   });
   return (
     <FormScreen title="Change password">
@@ -30,6 +34,9 @@ const ChangePasswordScreen = () => {
         last
       />
       <Notice>You stay signed in here. Your other devices are signed out.</Notice>
+      {!!pendingEmail && (
+        <Notice tone="warning">{`This also cancels the change of your email to ${pendingEmail}.`}</Notice>
+      )}
       <SubmitButton form={form} label="Change password" />
     </FormScreen>
   );

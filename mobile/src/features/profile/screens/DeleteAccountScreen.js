@@ -1,26 +1,28 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
+import { useProfileQuery } from '../../../api/profileApi';
 import {
   confirm,
   FormScreen,
+  QueryView,
   Row,
   RowGroup,
   SubmitButton,
   useSubmitForm,
 } from '../../../components';
-import { signOut } from '../../../store/sessionActions';
-import { sessionEnded } from '../../../store/sessionSlice';
 import { passwordRule } from '../../../utils/rules';
-import { DELETED_NOTICE } from '../../auth';
+import { deleteAccount } from '../../auth';
 import { useDeleteAccountMutation } from '../accountApi';
 import CurrentPasswordField from '../components/CurrentPasswordField';
+import SoleOrganizer from '../components/SoleOrganizer';
 
 const schema = object({ currentPassword: passwordRule() });
 
-const DeleteAccountScreen = () => {
+const DeletionForm = () => {
   const dispatch = useDispatch();
-  const [deleteAccount] = useDeleteAccountMutation();
+  const owner = useSelector(({ session }) => session.owner);
+  const [send] = useDeleteAccountMutation();
   const form = useSubmitForm({
     schema,
     defaultValues: { currentPassword: '' },
@@ -32,13 +34,11 @@ const DeleteAccountScreen = () => {
         danger: true,
       });
       if (!confirmed) return;
-      await deleteAccount(values).unwrap();
-      await dispatch(signOut());
-      dispatch(sessionEnded(DELETED_NOTICE));
+      await dispatch(deleteAccount(owner, () => send(values).unwrap()));
     },
   });
   return (
-    <FormScreen title="Delete account">
+    <>
       <RowGroup>
         <Row
           icon="account-remove"
@@ -53,8 +53,22 @@ const DeleteAccountScreen = () => {
       </RowGroup>
       <CurrentPasswordField form={form} last />
       <SubmitButton form={form} kind="danger" label="Delete my account" />
-    </FormScreen>
+    </>
   );
 };
+
+const DeleteAccountScreen = () => (
+  <FormScreen title="Delete account">
+    <QueryView query={useProfileQuery()} skeleton={[56, 56, 76]}>
+      {({ memberships }) => {
+        const held = memberships.filter(({ soleOrganizer }) => soleOrganizer);
+        if (held.length === 0) return <DeletionForm />;
+        return held.map(({ id, organizationName }) => (
+          <SoleOrganizer key={id} organizationName={organizationName} />
+        ));
+      }}
+    </QueryView>
+  </FormScreen>
+);
 
 export default DeleteAccountScreen;

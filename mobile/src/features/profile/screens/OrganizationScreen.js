@@ -66,21 +66,28 @@ const OrganizationScreen = ({ route, navigation }) => {
       {isOrganizer && <ShopKeys organizationId={organizationId} />}
       <View style={styles.foot}>
         <OfflineNote />
-        <OnlineButton
-          icon="exit-run"
-          label="Leave this organization"
-          question={{
-            title: `Leave ${organizationName}?`,
-            message: `${consequence} Your sales stay in its books.`,
-            action: 'Leave',
-          }}
-          run={() =>
-            leave(organizationId)
-              .unwrap()
-              .then(() => navigation.goBack())
-          }
-          done={`You have left ${organizationName}`}
-        />
+        {membership.soleOrganizer ? (
+          <Text variant="detail" tone="muted">
+            You are its only organizer. To leave, first make someone else an organizer in Team. To
+            close the organization, ask whoever runs this server.
+          </Text>
+        ) : (
+          <OnlineButton
+            icon="exit-run"
+            label="Leave this organization"
+            question={{
+              title: `Leave ${organizationName}?`,
+              message: `${consequence} Your sales stay in its books.`,
+              action: 'Leave',
+            }}
+            run={() =>
+              leave(organizationId)
+                .unwrap()
+                .then(() => navigation.goBack())
+            }
+            done={`You have left ${organizationName}`}
+          />
+        )}
       </View>
       {isOrganizer && (
         <OrganizationSheet

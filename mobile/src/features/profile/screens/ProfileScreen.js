@@ -3,11 +3,12 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { profileApi, useProfileQuery } from '../../../api/profileApi';
-import { Notice, QueryView, Screen } from '../../../components';
+import { QueryView, Screen } from '../../../components';
 import { FollowingSection } from '../../alerts';
 import AccountRows from '../components/AccountRows';
 import IdentityCard from '../components/IdentityCard';
 import OrganizationRows from '../components/OrganizationRows';
+import PendingEmail from '../components/PendingEmail';
 
 const ProfileScreen = ({ navigation }) => {
   const query = useProfileQuery();
@@ -23,11 +24,7 @@ const ProfileScreen = ({ navigation }) => {
         {(profile) => (
           <>
             <IdentityCard profile={profile} onEdit={() => navigation.navigate('EditProfile')} />
-            {!!profile.pendingEmail && (
-              <Notice icon="email-fast-outline">
-                To switch to {profile.pendingEmail}, open the link sent there.
-              </Notice>
-            )}
+            {!!profile.pendingEmail && <PendingEmail email={profile.pendingEmail} />}
             <OrganizationRows memberships={profile.memberships} />
             <FollowingSection />
           </>
