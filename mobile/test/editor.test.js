@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import ImageCropper from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
@@ -52,4 +52,17 @@ test('up to five cropped photos are added, and a cancelled crop adds none', asyn
   expect(screen.queryByLabelText('Add image')).toBeNull();
   await press('Remove image 2');
   expect(screen.getByLabelText('Add image')).toBeTruthy();
+});
+
+test("a PNG is put on white before Android's cropper, which would turn it black", async () => {
+  NativeModules.OpaquePhoto = { onWhite: async () => 'file:///cache/opaque.jpg' };
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///logo.png', type: 'image/png' }],
+  });
+  ImageCropper.openCropper.mockResolvedValue({ mime: 'image/jpeg', data: 'AAAA' });
+  await renderScreen(NewEvent);
+  await press('Add image');
+  expect(ImageCropper.openCropper.mock.lastCall[0].path).toBe(
+    Platform.select({ android: 'file:///cache/opaque.jpg', ios: 'file:///logo.png' }),
+  );
 });

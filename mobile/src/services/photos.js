@@ -1,6 +1,13 @@
 import { limits } from '@event-sales/core/limits';
+import { NativeModules, Platform } from 'react-native';
 import ImageCropper from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
+
+// Android's cropper turns what is transparent black. That of iOS turns it white.
+const opaque = ({ uri, type }) =>
+  Platform.OS === 'android' && ['image/png', 'image/webp', 'image/gif'].includes(type)
+    ? NativeModules.OpaquePhoto.onWhite(uri)
+    : uri;
 
 const crop = (path) =>
   ImageCropper.openCropper({
@@ -21,7 +28,7 @@ export const pickPhoto = async () => {
   const { didCancel, errorCode, assets } = await launchImageLibrary({ mediaType: 'photo' });
   if (didCancel) return null;
   if (errorCode) throw new Error(errorCode);
-  return crop(assets[0].uri).then(
+  return crop(await opaque(assets[0])).then(
     ({ mime, data }) => `data:${mime};base64,${data}`,
     (error) => {
       if (error.code === 'E_PICKER_CANCELLED') return null;

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { sharedValue } from '../../utils/sharedValue';
+import { useLatest } from '../../utils/useLatest';
 
 // iOS never reports the dismissal of a window that it did not present.
 const LONGEST_DISMISSAL_MS = 1000;
@@ -44,13 +45,12 @@ const Overlay = ({ visible, label, hosting, onRequestClose, onClosed, children }
   const ownsWindow = open.use(([oldest]) => oldest?.id === id);
   const presented = useRef(false);
 
-  const leave = () => {
+  const leave = useLatest(() => {
     if (visible || !isOpen(id)) return;
     presented.current = false;
     remove(id);
     onClosed?.();
-  };
-  const leaveUnasked = useEffectEvent(leave);
+  });
 
   useLayoutEffect(() => {
     if (!visible) return;
@@ -60,10 +60,10 @@ const Overlay = ({ visible, label, hosting, onRequestClose, onClosed, children }
   useEffect(() => {
     // A layer does not take the focus as a window does, so the keyboard would stay over it.
     if (visible) return void Keyboard.dismiss();
-    if (Platform.OS !== 'ios' || !presented.current) return void leaveUnasked();
-    const timer = setTimeout(() => leaveUnasked(), LONGEST_DISMISSAL_MS);
+    if (Platform.OS !== 'ios' || !presented.current) return void leave();
+    const timer = setTimeout(leave, LONGEST_DISMISSAL_MS);
     return () => clearTimeout(timer);
-  }, [visible]);
+  }, [visible, leave]);
   useEffect(() => () => remove(id), [id]);
 
   return (
