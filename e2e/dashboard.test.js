@@ -44,15 +44,16 @@ test('an organizer reads the ledger: totals, split, ticket types and sellers', a
 
   await phone.tapRow('Generated:');
   await hears(phone, 'Revenue: €65.00');
-  await hears(phone, '1. Ana: 3 tickets, holds €45.00');
-  await hears(phone, '2. Ben: 1 ticket, holds €20.00');
+  await hears(phone, '1. Ana: 3 tickets, €45.00');
+  await hears(phone, '2. Ben: 1 ticket, €20.00');
   await phone.assertAccessible();
 
   await phone.tap('See these sales');
-  await phone.sees('4 × General');
-  await phone.lacks('3 × General');
-  await phone.tap('Link', 'radio');
+  await phone.sees(/1 of 4 voided$/);
   await phone.sees('3 × General');
+  await phone.lacks('2 × VIP');
+  await phone.tap('Link', 'radio');
+  await phone.sees('2 × VIP');
   await event.sell({ quantity: 7, type: 'VIP' });
   await phone.tap('Online', 'radio');
   await phone.sees('7 × VIP');
@@ -69,7 +70,9 @@ test('a seller reads only their own part of the ledger, with their quota and lin
   await hears(phone, 'Your sales: €90.00');
   await hears(phone, '8 sold by you · capacity 100');
   await phone.sees('5 of 10 used');
+  await phone.tap('Show my link');
   await phone.sees(`https://shop.example/?e=1&sellerCode=${ana.sellerCode}`);
+  await phone.tap('Close');
   await seesChannels(phone, ['Online: 0 tickets, €0.00, 0%', 'Guests: 2 tickets, €0.00, 25%']);
   assert.doesNotMatch(await phone.page.locator('body').innerText(), /€320|\d+ left|Ben/);
 
@@ -113,7 +116,7 @@ test('the line reads out the point under a finger, and a slice opens its channel
   await event.sell({ quantity: 3, createdAt: '2026-04-02T12:00:00Z' });
   const phone = await openDashboard(norte.organizer, event);
 
-  await phone.role('slider', 'Sales so far').hover();
+  await phone.role('slider', 'Sales so far').hover({ position: { x: 24, y: 60 } });
   await phone.page.mouse.down();
   await phone.sees('2 tickets · €30.00');
   await phone.page.mouse.up();
@@ -121,7 +124,7 @@ test('the line reads out the point under a finger, and a slice opens its channel
 
   await phone
     .role('img', '5 tickets: Online 100%, Link 0%, Generated 0%, Guests 0%')
-    .click({ position: { x: 74, y: 8 } });
+    .click({ position: { x: 66, y: 8 } });
   await hears(phone, 'Online', 'heading');
 });
 

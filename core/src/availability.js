@@ -3,7 +3,9 @@ import { formatCount } from './money.js';
 const UNKNOWN = { state: 'unknown', left: null, label: null };
 const SOLD_OUT = { state: 'soldOut', left: 0, label: 'Sold out' };
 
-function ofSeats(left) {
+function ofSeats(left, { status }) {
+  if (left > 0 && ['closed', 'cancelled'].includes(status))
+    return { state: 'over', left, label: null };
   if (left > 0) return { state: 'available', left, label: `${formatCount(left)} left` };
   if (left === 0) return SOLD_OUT;
   return { state: 'oversold', left: 0, label: `Oversold by ${formatCount(-left)}` };
@@ -12,14 +14,14 @@ function ofSeats(left) {
 /** `{ state, left, label }`. A seller learns only whether the event is sold out. */
 export function availability(event) {
   if (event.ownSales) return event.soldOut ? SOLD_OUT : UNKNOWN;
-  return ofSeats(event.capacity - event.sold);
+  return ofSeats(event.capacity - event.sold, event);
 }
 
 /** The same for a ticket type, which never has more left than its event. */
 export function typeAvailability(ticketType, event) {
   if (event.ownSales) return availability(event);
   const ownLeft = (ticketType.capacity ?? Infinity) - ticketType.sold;
-  return ofSeats(Math.min(ownLeft, availability(event).left));
+  return ofSeats(Math.min(ownLeft, availability(event).left), event);
 }
 
 /** How many more tickets the reader may generate; null if there is no limit. */

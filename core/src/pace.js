@@ -1,5 +1,6 @@
 import { byChannel, sum } from './figures.js';
 import { HOUR, MINUTE, localDate } from './time.js';
+import { bucketsIn } from './timeline.js';
 
 /** Notes, as a reply arrives, how far this phone's clock is from the server's. */
 export const withClockOffset = (reply, phoneNow = Date.now()) => ({
@@ -28,10 +29,9 @@ export const pace = (dashboard, now) => ({
   today: sum(today(dashboard, now)),
 });
 
-/** The four channels over `range`: 'all', 'today' or 'lastHour'. */
+/** The four channels over one of `RANGES`; null if that needs a `timeline` which is not there. */
 export function channelsIn(dashboard, range, now) {
   if (range === 'all') return dashboard.channels;
-  return byChannel(
-    range === 'today' ? today(dashboard, now) : minutesAfter(dashboard.minutes, now - HOUR),
-  );
+  const rows = range === 'today' ? today(dashboard, now) : bucketsIn(dashboard, range, now);
+  return rows && byChannel(rows);
 }

@@ -1,7 +1,6 @@
 // An event's sales by channel over a range of time, from its dashboard and its timeline.
-import { byChannel } from './figures.js';
 import { addToRows, bucketKey, byMinute } from './rows.js';
-import { DAY, HOUR, MINUTE, localDate } from './time.js';
+import { DAY, HOUR, MINUTE } from './time.js';
 import { stepStart } from './trend.js';
 
 export const RANGES = ['lastHour', 'today', 'last24Hours', 'last7Days', 'all'];
@@ -57,15 +56,4 @@ export function bucketsIn({ minutes, timeline, timezone }, range, now) {
   const { dayAgo } = timeline;
   if (since < dayAgo.from || until > dayAgo.until) return null;
   return [...dayAgo.minutes.filter((row) => inRange(row) && row.at < until), ...wholeHours];
-}
-
-/** The four channels over one of `RANGES`; null if they are not known. */
-export function channelsIn(event, range, now) {
-  if (range === 'all') return event.channels;
-  const date = localDate(now, event.timezone);
-  const rows =
-    range === 'today'
-      ? event.days.filter((row) => row.date === date)
-      : bucketsIn(event, range, now);
-  return rows && byChannel(rows);
 }

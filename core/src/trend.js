@@ -77,24 +77,6 @@ export function addToTrend({ cumulative, cumulativeStep, timezone }, entries) {
   };
 }
 
-/**
- * The line to draw: evenly spaced `{ at (ms), sold, revenueCents }`, from zero one step before the
- * first sale to the headline, quiet steps included. Empty before any sale.
- */
-export function linePoints({ cumulative, cumulativeStep: step, timezone }) {
-  if (cumulative.length === 0) return [];
-  const after = (at) => stepAfter(at, step, timezone);
-  const points = [{ at: stepStart(Date.parse(cumulative[0].at) - 1, step, timezone), ...NOTHING }];
-  for (const point of cumulative) {
-    const at = Date.parse(point.at);
-    for (let quiet = after(points.at(-1).at); quiet < at; quiet = after(quiet)) {
-      points.push({ ...points.at(-1), at: quiet });
-    }
-    points.push({ ...point, at });
-  }
-  return points;
-}
-
 /** Names the point being scrubbed: "Tue 5 Jan, 21:05", "Tue 5 Jan" or "Week of 4 Jan". */
 export function pointLabel(at, { cumulativeStep: step, timezone }, now) {
   if (STEPS[step] < DAY) return formatDateTime(at, timezone, now);

@@ -1,13 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { lineOf } from '../src/chart.js';
 import { DAY, HOUR, MINUTE } from '../src/time.js';
-import { TREND_POINTS, addToTrend, axisLabel, linePoints, pointLabel } from '../src/trend.js';
+import { TREND_POINTS, addToTrend, axisLabel, pointLabel } from '../src/trend.js';
 import { NOW, emptyDashboard } from './samples.js';
 
 const ticketAt = (time) => [time, { sold: 1, revenueCents: 100 }];
 const extended = (trend, times) => ({ ...trend, ...addToTrend(trend, times.map(ticketAt)) });
 const trendOf = (times, fields) => extended(emptyDashboard(fields), times);
+
+const LONG_OVER = { startsAt: '2000-01-01T00:00Z', endsAt: '2000-01-02T00:00Z' };
+const linePoints = (trend) =>
+  lineOf({ ...trend, ...LONG_OVER }, { range: 'all', now: NOW })?.points.map(({ at, total }) => ({
+    at,
+    ...total,
+  })) ?? [];
 
 test('the step suits the range, and so do its labels', () => {
   const described = [HOUR, 8 * HOUR, 3 * DAY, 183 * DAY, 400 * DAY, 2000 * DAY].map((range) => {

@@ -6,8 +6,8 @@ import { formatMeasure } from '../../utils/measures';
 import FittedText from '../FittedText';
 import Text from '../Text';
 
-const DIAMETER = 148;
-const RING = 18;
+const DIAMETER = 132;
+const RING = 16;
 const HOLE = DIAMETER - 2 * RING;
 const EMPTY_RING = [{ key: 'none', value: 1, svg: { fill: colors.track } }];
 

@@ -7,6 +7,8 @@ import Text from '../Text';
 
 export const PLOT_HEIGHT = 168;
 export const PLOT_INSET = { top: 36, bottom: 6, left: 6, right: 6 };
+// How much of the height a level's label takes.
+const LABEL_SHARE = 0.14;
 const MARK_SIZE = 16;
 const STEPPING = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -50,6 +52,8 @@ const Plot = ({
   const across = (place) => ({ left: `${((place + margin) / span) * 100}%` });
   const up = (value) => ({ bottom: `${((value - lowest) / (highest - lowest)) * 100}%` });
   const levels = levelsBetween(lowest, highest);
+  const isClearOfGoal = (level) =>
+    !goal || level >= goal.value || (goal.value - level) / (highest - lowest) > LABEL_SHARE;
 
   return (
     <View
@@ -88,7 +92,7 @@ const Plot = ({
         </View>
         {children}
         <View style={styles.field}>
-          {levels.map((level) => (
+          {levels.filter(isClearOfGoal).map((level) => (
             <Caption key={level} style={[styles.level, up(level)]}>
               {formatValue(level)}
             </Caption>

@@ -1,17 +1,33 @@
 import ChannelScreen from './screens/ChannelScreen';
 import DashboardScreen from './screens/DashboardScreen';
+import RankingScreen from './screens/RankingScreen';
+import SaleScreen from './screens/SaleScreen';
 import SalesScreen from './screens/SalesScreen';
+import TaggedLinkScreen from './screens/TaggedLinkScreen';
+
+const ofEvent = (name, path, component) => ({
+  name,
+  tab: 'Events',
+  path: `events/:eventId${path}`,
+  component,
+});
 
 export default {
   screens: [
-    { name: 'Dashboard', tab: 'Events', path: 'events/:eventId', component: DashboardScreen },
-    {
-      name: 'Channel',
-      tab: 'Events',
-      path: 'events/:eventId/channels/:channel',
-      component: ChannelScreen,
-    },
-    { name: 'Sales', tab: 'Events', path: 'events/:eventId/sales', component: SalesScreen },
+    ofEvent('Dashboard', '', DashboardScreen),
+    ofEvent('Channel', '/channels/:channel', ChannelScreen),
+    ofEvent('Ranking', '/ranking', RankingScreen),
+    ofEvent('TaggedLink', '/tagged-link', TaggedLinkScreen),
+    ofEvent('Sales', '/sales', SalesScreen),
+    ofEvent('Sale', '/sales/:saleId', SaleScreen),
   ],
-  keptEndpoints: ['eventSales'],
+  keptEndpoints: [
+    'comparison',
+    'eventSales',
+    'liveChannel',
+    'liveRanking',
+    'liveTimeline',
+    'sale',
+    'sources',
+  ],
 };

@@ -1,6 +1,8 @@
 import EventsScreen from './screens/EventsScreen';
 
+export { default as EventCover } from './components/EventCover';
+
 export default {
   screens: [{ name: 'Events', tab: 'Events', path: 'events', component: EventsScreen }],
-  keptEndpoints: ['eventList'],
+  keptEndpoints: ['eventList', 'totals'],
 };

@@ -1,27 +1,48 @@
-import { channelsIn } from '@event-sales/core/pace';
 import { split } from '@event-sales/core/split';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ChannelRows, Chips, Donut, SectionHead, Segment, Text } from '../../../components';
-import { inline, space } from '../../../theme';
+import {
+  Card,
+  ChannelRows,
+  Chips,
+  Donut,
+  SectionHead,
+  Segment,
+  Text,
+  salesAreOver,
+} from '../../../components';
+import { centered, inline, space } from '../../../theme';
+import { leadBetween } from '../../../utils/leads';
 import { MEASURES } from '../../../utils/measures';
+import { RANGES, knownChannels, noSalesIn, whyUnknown } from '../ranges';
 
-const RANGES = [
-  { value: 'all', label: 'All time' },
-  { value: 'today', label: 'Today' },
-  { value: 'lastHour', label: 'Last hour' },
-];
-const NO_SALES = {
-  all: 'No sales yet. Each one shows here as it happens.',
-  today: 'No sales today.',
-  lastHour: 'No sales in the last hour.',
+const whyEmpty = (total, range, event) => {
+  if (total.sold > 0) return 'All of these tickets were free.';
+  if (range !== 'all') return noSalesIn(range);
+  if (event.latestSales.length > 0) return 'Every ticket sold has been refunded or voided.';
+  return salesAreOver(event) ? 'Nothing was sold.' : noSalesIn(range);
 };
 
-const ChannelSplit = ({ event, now, onOpen }) => {
+const ChannelSplit = ({ view }) => {
+  const { event, previous, isFinal } = view;
+  const navigation = useNavigation();
   const [measure, setMeasure] = useState('sold');
-  const [range, setRange] = useState('all');
-  const { total, rows } = split(channelsIn(event, range, now), measure);
+  const [chosenRange, setRange] = useState('all');
+  const range = isFinal ? 'all' : chosenRange;
+  const channels = knownChannels(view, range);
+  const { total, rows } = channels ? split(channels, measure) : {};
+  const withLead = (row) =>
+    previous && range === 'all' && row[measure] + previous[row.channel][measure] > 0
+      ? { ...row, lead: leadBetween(row, previous[row.channel], measure, event) }
+      : row;
+  const open = (channel) =>
+    navigation.navigate('Channel', {
+      eventId: event.id,
+      channel,
+      ...(range !== 'all' && { range }),
+    });
 
   return (
     <>
@@ -30,23 +51,49 @@ const ChannelSplit = ({ event, now, onOpen }) => {
       </SectionHead>
       <Card style={styles.card}>
         <View style={styles.top}>
-          <Donut rows={rows} total={total} measure={measure} money={event} onOpen={onOpen} />
-          <Chips label="Period" options={RANGES} value={range} onChange={setRange} />
+          {channels ? (
+            <Donut rows={rows} total={total} measure={measure} money={event} onOpen={open} />
+          ) : (
+            <View style={styles.unknown}>
+              <Text variant="detail" tone="muted" align="center">
+                {whyUnknown(view)}
+              </Text>
+            </View>
+          )}
+          {!isFinal && (
+            <Chips
+              label="Period"
+              options={RANGES}
+              value={range}
+              onChange={setRange}
+              style={styles.ranges}
+            />
+          )}
         </View>
-        {total[measure] === 0 && (
+        {total?.[measure] === 0 && (
           <Text variant="detail" tone="muted" align="center">
-            {total.sold > 0 ? 'All of these tickets were free.' : NO_SALES[range]}
+            {whyEmpty(total, range, event)}
           </Text>
         )}
-        <ChannelRows rows={rows} total={total} money={event} onOpen={onOpen} />
+        {channels && (
+          <ChannelRows rows={rows.map(withLead)} total={total} money={event} onOpen={open} />
+        )}
       </Card>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingBottom: space.xs },
-  top: { ...inline, flexWrap: 'wrap', justifyContent: 'space-around' },
+  card: { gap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
+  top: { ...inline, flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
+  unknown: { ...centered, width: 132, minHeight: 132 },
+  ranges: {
+    ...inline,
+    flexGrow: 1,
+    flexBasis: 96,
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+  },
 });
 
 export default ChannelSplit;

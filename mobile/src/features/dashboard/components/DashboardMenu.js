@@ -5,7 +5,7 @@ import { OptionsMenu } from '../../../components';
 import { useOffline } from '../../../sync';
 import { useEventStatus } from '../useEventStatus';
 
-const DashboardMenu = (event) => {
+const DashboardMenu = ({ onSheet, ...event }) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const statusOptions = useEventStatus(event);
@@ -25,9 +25,17 @@ const DashboardMenu = (event) => {
         manages &&
           online(opens('Duplicate', 'content-copy', 'EventEditor', { duplicateOf: event.id })),
         manages && opens('Prices', 'tag', 'Prices'),
+        manages && opens('Settle up', 'hand-coin', 'Settlement'),
         event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
         online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
         opens('Statistics', 'chart-bar', 'Statistics'),
+        online({
+          title: 'Compare with…',
+          icon: 'compare-horizontal',
+          onPress: () => onSheet('comparison'),
+        }),
+        manages &&
+          online({ title: 'Target', icon: 'bullseye-arrow', onPress: () => onSheet('target') }),
         ...statusOptions.map(online),
       ]}
     />

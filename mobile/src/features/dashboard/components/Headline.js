@@ -1,24 +1,63 @@
 import { availability } from '@event-sales/core/availability';
 import { CHANNELS } from '@event-sales/core/channels';
-import { formatCount } from '@event-sales/core/money';
+import { formatCount, formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
 import { Pill, ProgressBar, Text } from '../../../components';
 import { channelLooks, inline, space } from '../../../theme';
+import { EventCover } from '../../events';
 import Pulse from './Pulse';
 import RevenueCard from './RevenueCard';
+import TargetBar from './TargetBar';
 
 const ALERT_TONES = { soldOut: 'accent', oversold: 'error' };
+const POSTER_SIZE = 64;
 
-const Headline = ({ event, isLive }) => {
+const Seats = ({ event: { channels, sold, capacity, target } }) => {
+  // Offline, the totals may be all that is known of an event.
+  const parts = channels && CHANNELS.map((tone) => ({ tone, value: channels[tone].sold }));
+  if (parts?.reduce((total, { value }) => total + value, 0) !== sold) {
+    return <ProgressBar height={10} max={capacity} value={sold} />;
+  }
+  const byChannel = parts.map(({ tone, value }) => `${channelLooks[tone].label} ${value}`);
+  return (
+    <TargetBar
+      height={10}
+      max={Math.max(capacity, sold)}
+      target={target?.measure === 'sold' ? target.amount : undefined}
+      parts={parts}
+      label={`Seats by channel: ${byChannel.join(', ')}`}
+    />
+  );
+};
+
+const Headline = ({ view: { event, isLive, isFinal }, children }) => {
   const { state, label } = availability(event);
   const [sold, capacity] = [event.sold, event.capacity].map(formatCount);
   const rest = event.ownSales ? `sold by you · capacity ${capacity}` : `/ ${capacity} sold`;
-  const parts = CHANNELS.map((tone) => ({ tone, value: event.channels[tone].sold }));
-  const byChannel = parts.map(({ tone, value }) => `${channelLooks[tone].label} ${value}`);
+  const { id, status, imagePaths, target, revenueCents } = event;
 
   return (
-    <RevenueCard figures={event} isLive={isLive}>
+    <RevenueCard
+      figures={event}
+      isLive={isLive}
+      isFinal={isFinal}
+      picture={
+        imagePaths?.length > 0 && (
+          <EventCover id={id} status={status} path={imagePaths[0]} size={POSTER_SIZE} />
+        )
+      }
+    >
+      {target?.measure === 'revenueCents' && (
+        <TargetBar
+          height={4}
+          tone="good"
+          value={revenueCents}
+          max={revenueCents}
+          target={target.amount}
+          label={`${formatMoney(revenueCents, event)} of a target of ${formatMoney(target.amount, event)}`}
+        />
+      )}
       <View style={styles.line}>
         <View
           accessible
@@ -33,19 +72,15 @@ const Headline = ({ event, isLive }) => {
             {rest}
           </Text>
         </View>
-        {state === 'available' && (
+        {state === 'available' && !isFinal && (
           <Text variant="detail" tone="muted">
             {label}
           </Text>
         )}
         {state in ALERT_TONES && <Pill solid label={label} tone={ALERT_TONES[state]} />}
       </View>
-      <ProgressBar
-        height={10}
-        max={event.capacity}
-        parts={parts}
-        label={`Seats by channel: ${byChannel.join(', ')}`}
-      />
+      <Seats event={event} />
+      {children}
     </RevenueCard>
   );
 };

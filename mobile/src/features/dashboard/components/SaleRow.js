@@ -2,29 +2,38 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatAgo } from '@event-sales/core/time';
 
 import { Row, Text } from '../../../components';
+import { openInTab } from '../../../services/navigation';
 import { channelLooks } from '../../../theme';
 
-const REVERSED = { online: 'refunded', link: 'refunded', generated: 'voided', guest: 'voided' };
+const reversalNote = ({ channel, quantity, reversedQuantity }) => {
+  const [reversed, sold] = [reversedQuantity, quantity + reversedQuantity].map(formatCount);
+  return channel === 'online' || channel === 'link'
+    ? `${reversed} of ${sold} refunded`
+    : `${reversed} of ${sold} voided`;
+};
 
+/** Shows what remains of a sale, so that the rows add up to the headline. */
 const SaleRow = ({ sale, event, now }) => {
-  const { channel, quantity, reversedQuantity } = sale;
+  const { channel, quantity, amountCents } = sale;
   const details = [
     channelLooks[channel].label,
     !event.ownSales && sale.sellerName,
     formatAgo(sale.createdAt, event.timezone, now),
-    reversedQuantity > 0 && `${formatCount(reversedQuantity)} ${REVERSED[channel]}`,
+    sale.reversedQuantity > 0 && reversalNote(sale),
   ];
   return (
     <Row
       icon={channelLooks[channel].icon}
       tone={channel}
-      title={`${formatCount(quantity + reversedQuantity)} × ${sale.ticketTypeName}`}
+      title={`${formatCount(quantity)} × ${sale.ticketTypeName}`}
       subtitle={details.filter(Boolean).join(' · ')}
       right={
-        <Text variant="label" tone={quantity > 0 ? 'text' : 'muted'}>
-          {formatMoney(sale.amountCents, event)}
+        <Text variant="label" tone={quantity > 0 || amountCents > 0 ? 'text' : 'muted'}>
+          {formatMoney(amountCents, event)}
         </Text>
       }
+      chevron={false}
+      onPress={() => openInTab('Events', 'Sale', { eventId: event.id, saleId: sale.id })}
     />
   );
 };

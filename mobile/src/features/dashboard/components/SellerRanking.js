@@ -1,55 +1,53 @@
-import { formatMoney, formatTickets } from '@event-sales/core/money';
+import { TEAM_CHANNELS } from '@event-sales/core/ranking';
 import { rankSellers } from '@event-sales/core/split';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { BarRow, Button, Card, SectionHead, Segment, Text } from '../../../components';
-import { describe, MEASURES } from '../../../utils/measures';
+import { Button, Card, SectionHead, Segment, Text } from '../../../components';
+import { channelLooks } from '../../../theme';
+import { MEASURES } from '../../../utils/measures';
+import ChartKey from './ChartKey';
+import RankedSeller from './RankedSeller';
 
 const SHOWN_AT_ONCE = 25;
+const KEY = TEAM_CHANNELS.map((tone) => {
+  const { icon, label } = channelLooks[tone];
+  return { icon, tone, words: label };
+});
 
-const SellerRanking = ({ figures }) => {
-  const { channel, sellers } = figures;
+/** The whole team's ranking, or one `channel`'s. With `top` it stops there, and `children` follow. */
+const SellerRanking = ({ title, sellers, view, channel, top, children }) => {
   const [measure, setMeasure] = useState('sold');
-  const [shown, setShown] = useState(SHOWN_AT_ONCE);
-  const ranked = rankSellers(sellers, measure);
-  const holds = channel === 'generated' ? 'Holds ' : '';
-  const paid = channel !== 'guest';
+  const [shown, setShown] = useState(top ?? SHOWN_AT_ONCE);
+  const ranked = useMemo(() => rankSellers(sellers, measure), [sellers, measure]);
 
   return (
     <>
-      <SectionHead title="Sellers" icon="account-group">
-        {paid && sellers.length > 1 && (
+      <SectionHead title={title} icon="podium">
+        {channel !== 'guest' && sellers.length > 1 && (
           <Segment label="Rank by" options={MEASURES} value={measure} onChange={setMeasure} />
         )}
       </SectionHead>
       <Card>
-        {ranked.slice(0, shown).map((seller, place) => {
-          const name = seller.rank ? `${seller.rank}. ${seller.name}` : seller.name;
-          return (
-            <BarRow
-              key={place}
-              name={name}
-              note={paid && formatTickets(seller.sold)}
-              figure={
-                paid
-                  ? holds + formatMoney(seller.revenueCents, figures)
-                  : formatTickets(seller.sold)
-              }
-              label={`${name}: ${describe(seller, figures, `, ${holds.toLowerCase()}`)}`}
-              value={seller[measure]}
-              max={ranked[0][measure]}
-              tone={channel}
-            />
-          );
-        })}
-        {ranked.length > shown && (
-          <Button kind="quiet" label="Show more" onPress={() => setShown(shown + SHOWN_AT_ONCE)} />
-        )}
+        {ranked.slice(0, shown).map((seller, place) => (
+          <RankedSeller
+            key={place}
+            seller={seller}
+            view={view}
+            channel={channel}
+            measure={measure}
+            best={ranked[0][measure]}
+          />
+        ))}
         {ranked.length === 0 && (
           <Text variant="detail" tone="muted">
             This event has no sellers yet. Invite them from the Team tab.
           </Text>
         )}
+        {!channel && ranked.length > 0 && <ChartKey entries={KEY} />}
+        {!top && ranked.length > shown && (
+          <Button kind="quiet" label="Show more" onPress={() => setShown(shown + SHOWN_AT_ONCE)} />
+        )}
+        {children}
       </Card>
     </>
   );

@@ -1,25 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Card, Notice, Text } from '../../../components';
+import { Button, Card, EventStateNote, Notice, Text } from '../../../components';
 import { useEventStatus } from '../useEventStatus';
 
-const NOTES = {
-  draft: { tone: 'warning', icon: 'pencil', words: 'This event is not on sale yet.' },
-  closed: { tone: 'muted', icon: 'lock', words: 'Sales are closed.' },
-  cancelled: { tone: 'error', icon: 'cancel', words: 'This event is cancelled.' },
-};
+const NOTHING_ACTIVE = 'No ticket type is active, so nothing can be sold.';
 
-const DraftSteps = ({ event }) => {
+const NextStep = ({ event, ready }) => {
   const navigation = useNavigation();
   const [putOnSale] = useEventStatus(event);
-  const ready = event.ticketTypes.some((type) => type.active);
+  const draftWords = ready
+    ? 'This event is a draft. Put it on sale to start selling.'
+    : 'This event is a draft. It needs a ticket type before it can go on sale.';
   return (
     <Card stripe="warning">
-      <Text variant="detail">
-        {ready
-          ? 'This event is a draft. Put it on sale to start selling.'
-          : 'This event is a draft. It needs a ticket type before it can go on sale.'}
-      </Text>
+      <Text variant="detail">{event.status === 'draft' ? draftWords : NOTHING_ACTIVE}</Text>
       {ready ? (
         <Button label={putOnSale.title} disabled={putOnSale.disabled} onPress={putOnSale.onPress} />
       ) : (
@@ -32,12 +26,20 @@ const DraftSteps = ({ event }) => {
   );
 };
 
-/** Says why nothing is selling, and offers a draft's next step to whoever can take it. */
-const StatusNote = ({ event }) => {
-  if (event.status === 'on_sale') return null;
-  if (event.status === 'draft' && event.role !== 'seller') return <DraftSteps event={event} />;
-  const { words, ...look } = NOTES[event.status];
-  return <Notice {...look}>{words}</Notice>;
+/** Says why nothing is selling, and offers the next step to whoever can take it. */
+const StatusNote = ({ event, isFinal }) => {
+  // "Final" says all there is to say of an event that ran its course.
+  if (isFinal && event.status !== 'cancelled') return null;
+  const ready = event.ticketTypes.some((type) => type.active);
+  const isStalled = event.status === 'on_sale' && !ready;
+  if ((isStalled || event.status === 'draft') && event.role !== 'seller') {
+    return <NextStep event={event} ready={ready} />;
+  }
+  return isStalled ? (
+    <Notice tone="warning">{NOTHING_ACTIVE}</Notice>
+  ) : (
+    <EventStateNote event={event} />
+  );
 };
 
 export default StatusNote;

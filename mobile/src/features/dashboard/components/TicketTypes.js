@@ -13,7 +13,9 @@ const seatsView = (type, event) => {
     note,
     figure: `${counts.map(formatCount).join('/')} sold`,
     max: type.capacity ?? type.sold + left,
-    label: `${type.name}: ${counts.map(formatCount).join(' of ')} sold, ${note}`,
+    label: [`${type.name}: ${counts.map(formatCount).join(' of ')} sold`, note]
+      .filter(Boolean)
+      .join(', '),
   };
 };
 
@@ -26,12 +28,15 @@ const partView = (type, figures) => ({
   label: `${type.name}: ${describe(type, figures)}`,
 });
 
-const TicketTypes = ({ figures }) => {
+/** `children` go beside the heading. */
+const TicketTypes = ({ figures, children }) => {
   if (figures.ticketTypes.length === 0) return null;
   const view = figures.channel || figures.ownSales ? partView : seatsView;
   return (
     <>
-      <SectionHead title="Ticket types" icon="ticket" />
+      <SectionHead title="Ticket types" icon="ticket">
+        {children}
+      </SectionHead>
       <Card>
         {figures.ticketTypes.map((type) => (
           <BarRow key={type.id} name={type.name} value={type.sold} {...view(type, figures)} />

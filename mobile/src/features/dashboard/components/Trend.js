@@ -1,72 +1,80 @@
-import { axisLabel, linePoints, pointLabel } from '@event-sales/core/trend';
-import { useMemo, useState } from 'react';
+import { barsOf, lineOf } from '@event-sales/core/chart';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, SectionHead, Segment, Text, TrendLine } from '../../../components';
+import { Card, Chips, IconButton, SectionHead, Segment, Text } from '../../../components';
 import { inline, space } from '../../../theme';
-import { describe, formatMeasure, MEASURES } from '../../../utils/measures';
+import { MEASURES } from '../../../utils/measures';
+import SalesChart from './SalesChart';
 
-// With fewer steps, the nearest point may lie visibly off the middle.
-const FEWEST_FOR_MIDDLE_TICK = 12;
+const RANGES = [
+  { value: 'lastHour', label: '1 h', spoken: 'Chart the last hour' },
+  { value: 'last24Hours', label: '24 h', spoken: 'Chart the last 24 hours' },
+  { value: 'last7Days', label: '7 d', spoken: 'Chart the last 7 days' },
+  { value: 'all', label: 'All', spoken: 'Chart all time' },
+];
 
-const Chart = ({ figures, points, measure }) => {
-  const [scrubbed, setScrubbed] = useState(null);
-  const last = points.length - 1;
-  const selected = Math.min(scrubbed ?? last, last);
-  const when = pointLabel(points[selected].at, figures);
-  const ticks = last >= FEWEST_FOR_MIDDLE_TICK ? [0, Math.round(last / 2), last] : [0, last];
-
+const Drawn = memo(({ figures, comparison, now, range, asBars, measure }) => {
+  const chart = (asBars ? barsOf : lineOf)(figures, { range, now, comparison });
+  if (!chart) {
+    const isKnown = range === 'all' && (!asBars || figures.timeline);
+    return (
+      <Text variant="detail" tone="muted">
+        {isKnown ? 'The chart starts with the first sale.' : 'This chart has not loaded yet.'}
+      </Text>
+    );
+  }
   return (
-    <>
-      <View>
-        <Text variant="caption" tone="muted">
-          {when}
-        </Text>
-        <Text variant="strong">{describe(points[selected], figures, ' · ')}</Text>
-      </View>
-      <TrendLine
-        values={points.map((point) => point[measure])}
-        selected={selected}
-        onScrub={setScrubbed}
-        tone={figures.channel ?? 'accent'}
-        formatValue={(value) => formatMeasure(value, measure, figures)}
-        label="Sales so far"
-        reading={`${when}: ${describe(points[selected], figures)}`}
-      />
-      <View style={styles.axis}>
-        {ticks.map((index) => (
-          <Text key={index} variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-            {axisLabel(points[index].at, figures)}
-          </Text>
-        ))}
-      </View>
-    </>
+    <SalesChart
+      chart={chart}
+      figures={figures}
+      earlier={comparison?.earlier}
+      measure={measure}
+      zoomed={range !== 'all'}
+    />
   );
-};
+});
 
-/** The cumulative line of an event or of one of its channels. */
-const Trend = ({ figures }) => {
+/** Sales over time, of an event or one channel. Without a `range` it offers a choice of them. */
+const Trend = ({ range: givenRange, ...view }) => {
   const [measure, setMeasure] = useState('sold');
-  const { cumulative, cumulativeStep, timezone } = figures;
-  const points = useMemo(
-    () => linePoints({ cumulative, cumulativeStep, timezone }),
-    [cumulative, cumulativeStep, timezone],
-  );
+  const [chosenRange, setRange] = useState('all');
+  const [wantsBars, setAsBars] = useState();
+  // Under the figure of one period, a running total of all time would seem to contradict it.
+  const asBars = wantsBars ?? (givenRange ?? 'all') !== 'all';
+  const hasSales = view.figures.cumulative.length > 0 || !!view.comparison;
   return (
     <>
-      <SectionHead title="Sales so far" icon="chart-line">
-        {points.length > 0 && (
-          <Segment label="Line shows" options={MEASURES} value={measure} onChange={setMeasure} />
+      <SectionHead title="Sales over time" icon="chart-line">
+        {hasSales && (
+          <Segment label="Chart shows" options={MEASURES} value={measure} onChange={setMeasure} />
         )}
       </SectionHead>
-      <Card style={styles.card}>
-        {points.length > 0 ? (
-          <Chart figures={figures} points={points} measure={measure} />
-        ) : (
-          <Text variant="detail" tone="muted">
-            The line starts with the first sale.
-          </Text>
+      <Card style={[styles.card, hasSales && styles.underControls]}>
+        {hasSales && (
+          <View style={styles.controls}>
+            {givenRange ? (
+              <Text variant="label" tone="muted" style={styles.fill}>
+                {asBars ? 'Sold in each period' : 'Running total'}
+              </Text>
+            ) : (
+              <Chips
+                label="Chart range"
+                options={RANGES}
+                value={chosenRange}
+                onChange={setRange}
+                style={styles.ranges}
+              />
+            )}
+            <IconButton
+              kind="raised"
+              icon={asBars ? 'chart-line' : 'chart-bar-stacked'}
+              label={asBars ? 'Show the running total' : 'Show bars by channel'}
+              onPress={() => setAsBars(!asBars)}
+            />
+          </View>
         )}
+        <Drawn {...view} range={givenRange ?? chosenRange} asBars={asBars} measure={measure} />
       </Card>
     </>
   );
@@ -74,7 +82,10 @@ const Trend = ({ figures }) => {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  axis: { ...inline, justifyContent: 'space-between' },
+  underControls: { paddingTop: space.md },
+  controls: { ...inline },
+  fill: { flex: 1 },
+  ranges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });
 
 export default Trend;

@@ -1,57 +1,126 @@
 import { formatTickets } from '@event-sales/core/money';
-import { memo } from 'react';
+import { useMemo } from 'react';
 
-import { Button, QueryView, Row, Screen } from '../../../components';
-import { usePaced } from '../../../sync';
+import { Button, EventStateNote, Notice, Pill, QueryView, Row, Screen } from '../../../components';
+import { usePaced, withLiveDashboard } from '../../../sync';
 import { channelLooks } from '../../../theme';
+import EventView from '../components/EventView';
+import RangeChips from '../components/RangeChips';
 import RevenueCard from '../components/RevenueCard';
 import SellerRanking from '../components/SellerRanking';
+import Sources from '../components/Sources';
 import TicketTypes from '../components/TicketTypes';
 import Trend from '../components/Trend';
 import { useLiveChannel } from '../dashboardApi';
+import { knownChannels, labelOf, rangeOf, whyUnknown } from '../ranges';
+import { useFigures, useRanking } from '../useFigures';
 
 const MEANINGS = {
   online: 'Bought in the web shop, with no seller’s link',
   link: 'Bought in the web shop through a seller’s link',
-  generated: 'Made in the app. Whoever made them holds the money',
+  generated: 'Made in the app. Whoever made them took the money',
   guest: 'Free invitations made in the app',
 };
 
-const Channel = memo(({ navigation, eventId, channel, query }) => (
-  <Screen
-    title={channelLooks[channel]?.label ?? 'Channel'}
-    subtitle={query.currentData?.name}
-    onRefresh={query.refetch}
-  >
-    <QueryView query={query} skeleton={[164, 44, 240, 120]}>
-      {(figures) => (
-        <>
-          <RevenueCard figures={figures} isLive={query.isLive}>
-            <Row
-              icon={channelLooks[channel].icon}
-              tone={channel}
-              title={formatTickets(figures.sold)}
-              subtitle={MEANINGS[channel]}
-            />
-          </RevenueCard>
-          {channel !== 'online' && !figures.ownSales && <SellerRanking figures={figures} />}
-          <Trend figures={figures} />
-          <TicketTypes figures={figures} />
-          <Button
-            kind="secondary"
-            label="See these sales"
-            onPress={() => navigation.navigate('Sales', { eventId, channel })}
-          />
-        </>
-      )}
-    </QueryView>
-  </Screen>
-));
+const RecentSellers = ({ view, channel, range }) => (
+  <QueryView query={useRanking(view, range).query} skeleton={[44, 120]}>
+    {({ sellers }) => (
+      <SellerRanking
+        title="Sellers"
+        sellers={sellers.map((seller) => ({ ...seller, ...seller.channels[channel] }))}
+        view={view}
+        channel={channel}
+      />
+    )}
+  </QueryView>
+);
 
-const ChannelScreen = ({ navigation, route }) => {
-  const { eventId, channel } = route.params;
-  const query = usePaced(useLiveChannel({ eventId, channel }));
-  return <Channel navigation={navigation} eventId={eventId} channel={channel} query={query} />;
+const Breakdown = ({ view, detail, range }) => {
+  const { event } = view;
+  const { channel } = detail;
+  const figures = useMemo(() => ({ ...event, ...detail, target: null }), [event, detail]);
+  const allTime = range !== 'all' && <Pill label={labelOf('all')} tone="muted" />;
+  const people =
+    range === 'all' ? (
+      <SellerRanking title="Sellers" sellers={detail.sellers} view={view} channel={channel} />
+    ) : (
+      view.isCurrent && <RecentSellers view={view} channel={channel} range={range} />
+    );
+  return (
+    <>
+      {!event.ownSales &&
+        (channel === 'online' ? <Sources event={event}>{allTime}</Sources> : people)}
+      <Trend figures={figures} now={view.minute} range={range} />
+      <TicketTypes figures={detail}>{allTime}</TicketTypes>
+    </>
+  );
 };
 
-export default ChannelScreen;
+/** The headline is the dashboard's own figure for the channel, so that the two never differ. */
+const Channel = ({ navigation, eventQuery, channel, range }) => {
+  const view = useFigures(eventQuery);
+  const { event } = view;
+  const detailQuery = usePaced(useLiveChannel({ eventId: event.id, channel }));
+  const figures = knownChannels(view, range)?.[channel];
+  const lags =
+    !detailQuery.isLive && !detailQuery.isFetching && detailQuery.currentData?.seq < event.seq;
+  return (
+    <>
+      {(!view.isFinal || event.status === 'cancelled') && <EventStateNote event={event} />}
+      {(!view.isFinal || range !== 'all') && <RangeChips range={range} />}
+      {figures ? (
+        <RevenueCard
+          figures={{ ...event, ...figures, channel }}
+          isLive={view.isLive}
+          isFinal={view.isFinal}
+        >
+          <Row
+            icon={channelLooks[channel].icon}
+            tone={channel}
+            title={formatTickets(figures.sold)}
+            subtitle={MEANINGS[channel]}
+          />
+        </RevenueCard>
+      ) : (
+        <Notice tone="muted">{whyUnknown(view)}</Notice>
+      )}
+      {lags && (
+        <Notice tone="muted" icon="history">
+          The details below are older than these totals.
+        </Notice>
+      )}
+      <QueryView query={detailQuery} skeleton={[44, 240, 120]}>
+        {(detail) => <Breakdown view={view} detail={detail} range={range} />}
+      </QueryView>
+      <Button
+        kind="secondary"
+        label={range === 'all' ? 'See these sales' : 'See all of this channel’s sales'}
+        onPress={() => navigation.navigate('Sales', { eventId: event.id, channel })}
+      />
+    </>
+  );
+};
+
+const ChannelScreen = ({ navigation, route, eventQuery }) => {
+  const { channel } = route.params;
+  return (
+    <Screen
+      title={channelLooks[channel]?.label ?? 'Channel'}
+      subtitle={eventQuery.currentData?.name}
+      onRefresh={eventQuery.refetch}
+    >
+      <EventView query={eventQuery} skeleton={[44, 164, 44, 240]}>
+        {() => (
+          <Channel
+            navigation={navigation}
+            eventQuery={eventQuery}
+            channel={channel}
+            range={rangeOf(route)}
+          />
+        )}
+      </EventView>
+    </Screen>
+  );
+};
+
+export default withLiveDashboard(ChannelScreen);

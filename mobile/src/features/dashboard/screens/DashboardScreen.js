@@ -1,26 +1,24 @@
 import { formatDateTime } from '@event-sales/core/time';
 
-import { QueryView, Screen } from '../../../components';
+import { EventStateNote, Screen, useSheet } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import { FollowButton } from '../../alerts';
-import ChannelSplit from '../components/ChannelSplit';
+import DashboardCards from '../components/DashboardCards';
 import DashboardMenu from '../components/DashboardMenu';
+import EventView from '../components/EventView';
 import Headline from '../components/Headline';
-import LatestSales from '../components/LatestSales';
-import PaceTiles from '../components/PaceTiles';
-import SellerTools from '../components/SellerTools';
-import StatusNote from '../components/StatusNote';
-import TicketTypes from '../components/TicketTypes';
-import Trend from '../components/Trend';
-import { useServerNow } from '../useServerNow';
+
+const DETAILS_SKELETON = [52, 44, 340];
 
 const whenAndWhere = ({ startsAt, timezone, venue }) =>
   [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
 
-const DashboardScreen = ({ navigation, route, eventQuery }) => {
+const DashboardScreen = ({ route, eventQuery }) => {
   const { eventId } = route.params;
-  const event = eventQuery.currentData;
-  const now = useServerNow(event);
+  // Until the dashboard comes, the event's row in the list gives its name and totals.
+  const { totals } = eventQuery;
+  const event = eventQuery.currentData ?? totals;
+  const sheet = useSheet();
 
   return (
     <Screen
@@ -36,34 +34,24 @@ const DashboardScreen = ({ navigation, route, eventQuery }) => {
               role={event.role}
               status={event.status}
               endsAt={event.endsAt}
+              onSheet={sheet.open}
             />
           </>
         )
       }
     >
-      <QueryView query={eventQuery} skeleton={[164, [72, 72, 72], 44, 380]}>
-        {() => (
-          <>
-            <StatusNote event={event} />
-            <Headline event={event} isLive={eventQuery.isLive} />
-            <PaceTiles event={event} now={now} />
-            {event.ownSales && <SellerTools event={event} />}
-            <ChannelSplit
-              event={event}
-              now={now}
-              onOpen={(channel) => navigation.navigate('Channel', { eventId, channel })}
-            />
-            <Trend figures={event} />
-            <TicketTypes figures={event} />
-            <LatestSales
-              key={eventId}
-              event={event}
-              now={now}
-              onSeeAll={() => navigation.navigate('Sales', { eventId })}
-            />
-          </>
-        )}
-      </QueryView>
+      {totals && (
+        <>
+          <EventStateNote event={totals} />
+          <Headline view={{ event: totals }} />
+        </>
+      )}
+      <EventView
+        query={eventQuery}
+        skeleton={totals ? DETAILS_SKELETON : [150, ...DETAILS_SKELETON]}
+      >
+        {() => <DashboardCards key={eventId} eventQuery={eventQuery} sheet={sheet} />}
+      </EventView>
     </Screen>
   );
 };

@@ -1,51 +1,43 @@
 import { CHANNELS } from '@event-sales/core/channels';
-import { memo, useCallback, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { formatCount } from '@event-sales/core/money';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Chips, EmptyState, PagedList, QueryView, Screen } from '../../../components';
-import { usePaced, withLiveDashboard } from '../../../sync';
-import { channelLooks } from '../../../theme';
+import { Button, Chips, EmptyState, PagedList, Screen } from '../../../components';
+import { usePaced, useServerTime, withLiveDashboard } from '../../../sync';
+import { channelLooks, radius, space } from '../../../theme';
+import EventView from '../components/EventView';
 import SaleRow from '../components/SaleRow';
-import { useEventSalesInfiniteQuery } from '../dashboardApi';
-import { useServerNow } from '../useServerNow';
+import { useSalesList } from '../useSalesList';
 
 const FILTERS = [
   { value: undefined, label: 'All' },
   ...CHANNELS.map((value) => ({ value, label: channelLooks[value].label })),
 ];
 const SKELETON = [56, 56, 56, 56, 56];
-const RELOAD_AFTER_MS = 1000;
+const NEAR_TOP = 8;
 
 // A reload in a rush replaces every sale, and rows that keep their place are far cheaper to redraw.
 const placeOf = (_sale, index) => String(index);
 
-/** Reloads the list once the event has moved on, at most once a second in a rush. */
-const useReloadOnChange = ({ refetch, isFetching }, seq) => {
-  const [listedSeq, setListedSeq] = useState(seq);
-  const [resting, setResting] = useState(false);
-  useEffect(() => {
-    if (seq === listedSeq || isFetching || resting) return;
-    refetch().then(() => setTimeout(() => setResting(false), RELOAD_AFTER_MS));
-    setListedSeq(seq);
-    setResting(true);
-  }, [seq, listedSeq, isFetching, resting, refetch]);
-};
-
-const SalesList = memo(({ navigation, query, channel, now, ...event }) => {
-  const { currency, currencyDigits, timezone, ownSales } = event;
+const SalesList = memo(({ navigation, channel, now, list, query, itemsIn, onTop, ...event }) => {
+  const { id, currency, currencyDigits, timezone, ownSales } = event;
   const renderSale = useCallback(
     ({ item }) => (
-      <SaleRow sale={item} event={{ currency, currencyDigits, timezone, ownSales }} now={now} />
+      <SaleRow sale={item} event={{ id, currency, currencyDigits, timezone, ownSales }} now={now} />
     ),
-    [currency, currencyDigits, timezone, ownSales, now],
+    [id, currency, currencyDigits, timezone, ownSales, now],
   );
   return (
     <PagedList
       ruled
+      ref={list}
       query={query}
+      itemsIn={itemsIn}
       skeleton={SKELETON}
       keyExtractor={placeOf}
       renderItem={renderSale}
+      onScroll={({ nativeEvent }) => onTop(nativeEvent.contentOffset.y < NEAR_TOP)}
       header={
         <Chips
           label="Channel"
@@ -67,36 +59,60 @@ const SalesList = memo(({ navigation, query, channel, now, ...event }) => {
 });
 
 /** Hands the list only what does not change with each sale. */
-const Sales = ({ navigation, event, channel }) => {
-  const query = useEventSalesInfiniteQuery({ eventId: event.id, channel });
-  useReloadOnChange(query, event.seq);
+const Sales = ({ navigation, eventQuery, channel }) => {
+  const event = eventQuery.currentData;
+  const list = useRef(null);
+  const [atTop, setAtTop] = useState(true);
+  const { query, itemsIn, newSales } = useSalesList({ eventId: event.id, channel, atTop });
+  // As a live query, it is not read anew on the way back from a sale.
+  const liveQuery = useMemo(() => ({ ...query, isLive: true }), [query]);
   return (
-    <SalesList
-      navigation={navigation}
-      query={usePaced(query)}
-      channel={channel}
-      now={useServerNow(event)}
-      currency={event.currency}
-      currencyDigits={event.currencyDigits}
-      timezone={event.timezone}
-      ownSales={event.ownSales}
-    />
+    <View style={styles.fill}>
+      <SalesList
+        navigation={navigation}
+        list={list}
+        query={usePaced(liveQuery)}
+        itemsIn={itemsIn}
+        onTop={setAtTop}
+        channel={channel}
+        now={useServerTime(eventQuery).now}
+        id={event.id}
+        currency={event.currency}
+        currencyDigits={event.currencyDigits}
+        timezone={event.timezone}
+        ownSales={event.ownSales}
+      />
+      {newSales > 0 && (
+        <Button
+          compact
+          icon="arrow-up"
+          label={newSales === 1 ? '1 new sale' : `${formatCount(newSales)} new sales`}
+          onPress={() => list.current.scrollToOffset({ offset: 0, animated: false })}
+          style={styles.news}
+        />
+      )}
+    </View>
   );
 };
 
 const SalesScreen = ({ navigation, route, eventQuery }) => {
   const event = eventQuery.currentData;
+  const { channel } = route.params;
   return (
     <Screen title={event?.ownSales ? 'Your sales' : 'Sales'} subtitle={event?.name} scroll={!event}>
-      <QueryView query={eventQuery} skeleton={SKELETON}>
-        {() => <Sales navigation={navigation} event={event} channel={route.params.channel} />}
-      </QueryView>
+      <EventView query={eventQuery} skeleton={SKELETON}>
+        {() => (
+          <Sales key={channel} navigation={navigation} eventQuery={eventQuery} channel={channel} />
+        )}
+      </EventView>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   filters: { flexDirection: 'row', flexWrap: 'wrap' },
+  news: { position: 'absolute', top: space.sm, alignSelf: 'center', borderRadius: radius.round },
 });
 
 export default withLiveDashboard(SalesScreen);

@@ -1,31 +1,43 @@
 import { availability } from '@event-sales/core/availability';
+import { earlierChannels } from '@event-sales/core/comparison';
+import { sum } from '@event-sales/core/figures';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
-import { formatDateTime } from '@event-sales/core/time';
+import { formatDateTime, formatDay } from '@event-sales/core/time';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Icon, Pill, ProgressBar, Text } from '../../../components';
+import { Card, Icon, LeadMark, Pill, ProgressBar, Text, eventState } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { inline, space } from '../../../theme';
+import { bySign } from '../../../utils/leads';
 import EventCover from './EventCover';
 
 const NARROW_WIDTH = 360;
 
-const STATUSES = {
-  draft: { label: 'Draft', tone: 'muted' },
-  on_sale: { label: 'On sale', tone: 'good' },
-  closed: { label: 'Closed', tone: 'muted' },
-  cancelled: { label: 'Cancelled', tone: 'error' },
-};
+const ON_SALE = { label: 'On sale', tone: 'good' };
 const FULL_TONES = { soldOut: 'accent', oversold: 'warning' };
 
 const badgeOf = (event) => {
   const { state, label } = availability(event);
   const tone = event.status === 'on_sale' && FULL_TONES[state];
-  return tone ? { label, tone } : STATUSES[event.status];
+  return tone ? { label, tone } : (eventState(event) ?? ON_SALE);
 };
 
-const EventRow = ({ event, followed, showOrganization }) => {
+const leadOf = ({ earlier, ...event }, now) => {
+  const channels = earlier && earlierChannels(earlier, event, now);
+  if (!channels || ['draft', 'cancelled'].includes(event.status)) return null;
+  const difference = event.sold - sum(Object.values(channels)).sold;
+  const count = formatCount(Math.abs(difference));
+  const day = formatDay(earlier.startsAt, earlier.timezone, now);
+  const sentences = [`${count} behind ${day}`, `Level with ${day}`, `${count} ahead of ${day}`];
+  return { difference, words: bySign(difference, sentences) };
+};
+
+const priceNews = ({ nextPriceChange: change, ...event }, now) =>
+  change &&
+  `${change.ticketTypeName} ${formatMoney(change.priceCents, event)} from ${formatDateTime(change.at, event.timezone, now)}`;
+
+const EventRow = ({ event, now, followed, showOrganization }) => {
   const { width, fontScale } = useWindowDimensions();
   const badge = badgeOf(event);
   const place = showOrganization ? event.organizationName : event.venue;
@@ -34,11 +46,12 @@ const EventRow = ({ event, followed, showOrganization }) => {
   const sold = event.ownSales
     ? `Your sales: ${formatTickets(event.sold)}`
     : `${formatCount(event.sold)} of ${formatCount(event.capacity)} sold`;
+  const [lead, nextPrice] = [leadOf(event, now), priceNews(event, now)];
   const spoken = [event.name, followed && 'followed', badge.label, when, sold, revenue];
   return (
     <Card
       stripe={badge.tone}
-      label={spoken.filter(Boolean).join(', ')}
+      label={[...spoken, lead?.words, nextPrice].filter(Boolean).join(', ')}
       onPress={() => openInTab('Events', 'Dashboard', { eventId: event.id })}
       style={styles.card}
     >
@@ -56,7 +69,7 @@ const EventRow = ({ event, followed, showOrganization }) => {
             </Text>
             {followed && <Icon name="bell-ring" size={16} tone="accent" />}
           </View>
-          <Pill {...badge} />
+          <Pill label={badge.label} tone={badge.tone} />
         </View>
         <Text variant="caption" tone="muted" numberOfLines={2}>
           {when}
@@ -73,6 +86,15 @@ const EventRow = ({ event, followed, showOrganization }) => {
           <Text variant="label">{revenue}</Text>
         </View>
         {!event.ownSales && <ProgressBar value={event.sold} max={event.capacity} />}
+        {lead && <LeadMark {...lead} />}
+        {!!nextPrice && (
+          <View style={styles.note}>
+            <Icon name="tag" size={14} tone="muted" />
+            <Text variant="caption" tone="muted" style={styles.shrink}>
+              {nextPrice}
+            </Text>
+          </View>
+        )}
       </View>
     </Card>
   );
@@ -83,6 +105,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 3 },
   line: { ...inline, justifyContent: 'space-between', columnGap: space.sm },
   name: { ...inline, flex: 1, gap: space.xs },
+  note: { ...inline, gap: 3 },
   shrink: { flexShrink: 1 },
   figures: { flexWrap: 'wrap' },
 });

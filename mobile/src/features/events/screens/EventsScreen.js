@@ -1,78 +1,70 @@
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { membershipsAs, useProfile } from '../../../api/profileApi';
-import { EmptyState, IconButton, PagedList, Screen, Segment } from '../../../components';
-import { useOffline, usePaced } from '../../../sync';
-import EventRow from '../components/EventRow';
-import PausedKeys from '../components/PausedKeys';
-import { useHasPastEvents, useLiveEvents } from '../eventsApi';
+import { IconButton, Screen, SearchBox, Segment } from '../../../components';
+import { useOffline } from '../../../sync';
+import { space } from '../../../theme';
+import { useThrottled } from '../../../utils/useThrottled';
+import AllEvents from '../components/AllEvents';
+import FoundEvents from '../components/FoundEvents';
 
 const PERIODS = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'past', label: 'Past' },
 ];
-const SKELETON = [98, 98, 98, 98];
+const BETWEEN_SEARCHES_MS = 300;
 
-const NO_PAST_EVENTS = (
-  <EmptyState icon="history" title="No past events" message="Events move here once they end." />
-);
-
-const NoUpcomingEvents = ({ create }) => {
-  const hasPast = useHasPastEvents();
-  const advice = `Create your ${hasPast ? 'next' : 'first'} event.`;
-  return (
-    <EmptyState
-      icon="calendar-star"
-      title={hasPast ? 'No upcoming events' : 'No events yet'}
-      message={create ? advice : 'Ask your organizer to assign you to one.'}
-      action={create && { ...create, label: 'Create event' }}
-    />
-  );
-};
-
-const Events = memo(({ navigation, query, when, onWhen }) => {
+const EventsScreen = ({ navigation, route }) => {
   const profile = useProfile();
   const offline = useOffline();
+  const createdId = route.params?.created;
+  const [chosenWhen, setWhen] = useState('upcoming');
+  // Null while the search is closed.
+  const [chosenSearch, setSearch] = useState(null);
+  const [when, typed] = createdId ? ['upcoming', null] : [chosenWhen, chosenSearch];
+  const search = useThrottled(typed?.trim() ?? '', BETWEEN_SEARCHES_MS);
+
+  const show = (nextWhen, nextSearch = typed) => {
+    setWhen(nextWhen);
+    setSearch(nextSearch);
+    if (createdId) navigation.setParams({ created: undefined });
+  };
   const create =
     membershipsAs(profile, 'organizer', 'promoter').length > 0
       ? { icon: 'plus', disabled: offline, onPress: () => navigation.navigate('EventEditor') }
       : undefined;
-  const renderRow = useCallback(
-    ({ item }) => (
-      <EventRow
-        event={item}
-        followed={item.id === profile?.followedEventId}
-        showOrganization={profile?.memberships.length > 1}
-      />
-    ),
-    [profile],
-  );
+  const periods = <Segment label="Events to show" options={PERIODS} value={when} onChange={show} />;
+
   return (
     <Screen
       title="Events"
       scroll={false}
-      actions={create && <IconButton {...create} kind="accent" label="New event" />}
+      actions={
+        <>
+          {typed === null ? (
+            <IconButton icon="magnify" label="Search" onPress={() => show(when, '')} />
+          ) : (
+            <IconButton icon="close" label="Close the search" onPress={() => show(when, null)} />
+          )}
+          {create && <IconButton {...create} kind="accent" label="New event" />}
+        </>
+      }
     >
-      <PagedList
-        query={query}
-        skeleton={SKELETON}
-        header={
-          <>
-            <PausedKeys />
-            <Segment label="Events to show" options={PERIODS} value={when} onChange={onWhen} />
-          </>
-        }
-        empty={when === 'past' ? NO_PAST_EVENTS : <NoUpcomingEvents create={create} />}
-        renderItem={renderRow}
-      />
+      {typed !== null && (
+        <View style={styles.search}>
+          <SearchBox autoFocus label="Search events" value={typed} onChange={setSearch} />
+        </View>
+      )}
+      {search ? (
+        <FoundEvents when={when} search={search} header={periods} onWhen={show} />
+      ) : (
+        <AllEvents when={when} header={periods} create={create} createdId={createdId} />
+      )}
     </Screen>
   );
-});
-
-const EventsScreen = ({ navigation }) => {
-  const [when, setWhen] = useState('upcoming');
-  const query = usePaced(useLiveEvents(when));
-  return <Events navigation={navigation} query={query} when={when} onWhen={setWhen} />;
 };
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingTop: space.lg } });
 
 export default EventsScreen;

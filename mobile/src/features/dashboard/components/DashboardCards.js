@@ -1,0 +1,73 @@
+import { formatRecent } from '@event-sales/core/time';
+
+import { Notice } from '../../../components';
+import { SellerActions, SellerStanding } from '../../seller';
+import { useComparison, useFigures, useRanking } from '../useFigures';
+import ChannelSplit from './ChannelSplit';
+import ComparisonPicker from './ComparisonPicker';
+import Headline from './Headline';
+import LatestSales from './LatestSales';
+import Lead from './Lead';
+import PaceTiles from './PaceTiles';
+import QuickActions from './QuickActions';
+import Result from './Result';
+import StatusNote from './StatusNote';
+import Target from './Target';
+import TargetSheet from './TargetSheet';
+import TicketTypes from './TicketTypes';
+import TopSellers from './TopSellers';
+import Trend from './Trend';
+
+/** Each card takes what it needs from the one `view`, and draws nothing if it has nothing to say. */
+const DashboardCards = ({ eventQuery, sheet }) => {
+  const figures = useFigures(eventQuery);
+  const compared = useComparison(figures);
+  const { ranking } = useRanking(figures, 'all');
+  const hasOlderDetails = !!eventQuery.totalsReadAt;
+  const view = { ...figures, ...(!hasOlderDetails && compared), ranking };
+  const { event, isFinal } = view;
+
+  return (
+    <>
+      <StatusNote event={event} isFinal={isFinal} />
+      {event.ownSales && <SellerActions event={event} />}
+      <Headline view={view}>
+        <Lead view={view} onPress={() => sheet.open('comparison')} />
+      </Headline>
+      {hasOlderDetails && !eventQuery.isFetching && (
+        <Notice tone="muted" icon="history">
+          {`The details below are older than these totals: they reach until ${formatRecent(view.knownUntil, event.timezone)}.`}
+        </Notice>
+      )}
+      {isFinal && <Result view={view} />}
+      {event.ownSales ? (
+        <SellerStanding event={event} />
+      ) : (
+        <QuickActions eventId={event.id} status={event.status} soldOut={event.soldOut} />
+      )}
+      <ChannelSplit view={view} />
+      {event.status === 'on_sale' && !isFinal && <PaceTiles view={view} />}
+      <Target view={view} onEdit={() => sheet.open('target')} />
+      <Trend
+        figures={event}
+        comparison={view.comparison}
+        now={view.minute}
+        range={isFinal ? 'all' : undefined}
+      />
+      <TopSellers view={view} />
+      <TicketTypes figures={event} />
+      <LatestSales view={view} />
+
+      {sheet.subject === 'comparison' && (
+        <ComparisonPicker
+          eventId={event.id}
+          comparedId={compared.comparison?.eventId}
+          {...sheet.props}
+        />
+      )}
+      {sheet.subject === 'target' && <TargetSheet key={sheet.key} event={event} {...sheet.props} />}
+    </>
+  );
+};
+
+export default DashboardCards;

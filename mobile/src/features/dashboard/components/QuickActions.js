@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../../components';
+import { useOffline } from '../../../sync';
+import { centered, colors, outline, radius, size, space } from '../../../theme';
+
+const NARROWEST = 64;
+
+/** What a manager does every day. Each opens a screen that takes the `eventId`. */
+const ACTIONS = [
+  { label: 'Generate', icon: 'ticket-confirmation', screen: 'GenerateTicket', sells: true },
+  { label: 'Tickets', icon: 'format-list-bulleted', screen: 'GeneratedTickets' },
+  { label: 'Team', icon: 'account-group', screen: 'EventTeam' },
+];
+
+const QuickActions = ({ eventId, status, soldOut }) => {
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.actions}>
+      {ACTIONS.filter(({ sells }) => !sells || status === 'on_sale').map((action) => (
+        <Touchable
+          key={action.screen}
+          label={action.label}
+          disabled={!!action.sells && (offline || soldOut)}
+          onPress={() => navigation.navigate(action.screen, { eventId })}
+          style={[styles.action, { minWidth: NARROWEST * fontScale }]}
+        >
+          <Icon name={action.icon} size={20} tone="accent" />
+          <Text variant="badge">{action.label}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: {
+    ...centered,
+    ...outline,
+    flex: 1,
+    minHeight: size.target,
+    padding: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.raised,
+  },
+});
+
+export default memo(QuickActions);

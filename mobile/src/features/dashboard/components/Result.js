@@ -1,0 +1,42 @@
+import { rankSellers, split } from '@event-sales/core/split';
+import { StyleSheet } from 'react-native';
+
+import { Card, Row, RowGroup } from '../../../components';
+import { channelLooks, space } from '../../../theme';
+import { describe } from '../../../utils/measures';
+
+/** What did best at an event that is over. */
+const Result = ({ view: { event, ranking } }) => {
+  if (event.sold === 0) return null;
+  const { rows } = split(event.channels, 'sold');
+  const most = Math.max(...rows.map(({ sold }) => sold));
+  const [bestSeller] = rankSellers(ranking?.sellers ?? [], 'sold');
+  return (
+    <Card style={styles.card}>
+      <RowGroup>
+        {rows
+          .filter(({ sold }) => sold === most)
+          .map((row) => (
+            <Row
+              key={row.channel}
+              icon={channelLooks[row.channel].icon}
+              tone={row.channel}
+              title={`Best channel: ${channelLooks[row.channel].label}`}
+              subtitle={describe(row, event, ' · ')}
+            />
+          ))}
+        {bestSeller?.sold > 0 && (
+          <Row
+            icon="trophy"
+            title={`Best seller: ${bestSeller.name}`}
+            subtitle={describe(bestSeller, event, ' · ')}
+          />
+        )}
+      </RowGroup>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xs } });
+
+export default Result;

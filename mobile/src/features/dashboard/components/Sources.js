@@ -1,0 +1,73 @@
+import { sum } from '@event-sales/core/figures';
+import { formatMoney, formatTickets } from '@event-sales/core/money';
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  BarRow,
+  Button,
+  Card,
+  QueryView,
+  SectionHead,
+  Text,
+  salesAreOver,
+} from '../../../components';
+import { useRefetchOnChange } from '../../../sync';
+import { describe } from '../../../utils/measures';
+import { useSourcesQuery } from '../dashboardApi';
+
+const SourceRows = ({ sources, event }) => {
+  if (!sources.some(({ name }) => name)) {
+    return (
+      <Text variant="detail" tone="muted">
+        No sale has a source. Give each newsletter, post or poster its own tagged link to see what
+        it sells.
+      </Text>
+    );
+  }
+  const { sold } = sum(sources);
+  return sources.map((source) => {
+    const name = source.name ?? 'Other or untagged';
+    return (
+      <BarRow
+        key={source.name}
+        name={name}
+        note={formatMoney(source.revenueCents, event)}
+        figure={formatTickets(source.sold)}
+        label={`${name}: ${describe(source, event)}`}
+        value={source.sold}
+        max={sold}
+        tone={source.name ? 'online' : 'faint'}
+      />
+    );
+  });
+};
+
+/** Where the Online sales came from. `children` go beside the heading. */
+const Sources = ({ event, children }) => {
+  const navigation = useNavigation();
+  const query = useRefetchOnChange(useSourcesQuery(event.id), event.id, { everyMs: 1000 });
+  return (
+    <>
+      <SectionHead title="Sources" icon="bullhorn">
+        {children}
+      </SectionHead>
+      <QueryView query={query} skeleton={[120]}>
+        {({ items }) => (
+          <Card>
+            <SourceRows sources={items} event={event} />
+            {!salesAreOver(event) && (
+              <Button
+                kind="secondary"
+                icon="qrcode"
+                label="Make a tagged link"
+                onPress={() => navigation.navigate('TaggedLink', { eventId: event.id })}
+              />
+            )}
+          </Card>
+        )}
+      </QueryView>
+    </>
+  );
+};
+
+export default Sources;

@@ -1,0 +1,35 @@
+import { formatMoney, formatTickets } from '@event-sales/core/money';
+import { targetProgress } from '@event-sales/core/target';
+import { StyleSheet } from 'react-native';
+
+import { Card, Row, salesAreOver } from '../../../components';
+import { space } from '../../../theme';
+
+const progressWords = (event, now, format) => {
+  const { missing, perDay } = targetProgress(event, now);
+  if (missing === 0) return 'Reached';
+  if (salesAreOver(event)) return `Missed by ${format(missing)}`;
+  if (perDay === null) return `${format(missing)} to go`;
+  return `${format(missing)} to go: ${format(perDay)} a day would reach it by the start`;
+};
+
+const Target = ({ view: { event, now }, onEdit }) => {
+  if (!event.target) return null;
+  const { measure, amount } = event.target;
+  const format = measure === 'sold' ? formatTickets : (cents) => formatMoney(cents, event);
+  return (
+    <Card style={styles.card}>
+      <Row
+        icon={event[measure] >= amount ? 'check-circle' : 'bullseye-arrow'}
+        tone="good"
+        title={`Target: ${format(amount)}`}
+        subtitle={progressWords(event, now, format)}
+        onPress={onEdit}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xs } });
+
+export default Target;

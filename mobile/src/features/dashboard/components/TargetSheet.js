@@ -1,0 +1,64 @@
+import { formatDecimal, parseAmount } from '@event-sales/core/money';
+import { useState } from 'react';
+import { object } from 'yup';
+
+import {
+  OnlineButton,
+  Segment,
+  Sheet,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+  useSubmitForm,
+} from '../../../components';
+import { MEASURES } from '../../../utils/measures';
+import { countRule, readableBy } from '../../../utils/rules';
+import { useSetTargetMutation } from '../dashboardApi';
+
+const rulesOf = (event) => ({
+  sold: countRule({ min: 1, max: event.capacity }).required('Enter a number of tickets'),
+  revenueCents: readableBy((text) => parseAmount(text, event)),
+});
+
+const fieldsOf = ({ target, ...event }) => ({
+  sold: target?.measure === 'sold' ? String(target.amount) : '',
+  revenueCents: target?.measure === 'revenueCents' ? formatDecimal(target.amount, event) : '',
+});
+
+const TargetSheet = ({ event, ...sheet }) => {
+  const [setTarget] = useSetTargetMutation();
+  const [measure, setMeasure] = useState(event.target?.measure ?? 'sold');
+  const save = async (target) => {
+    await setTarget({ eventId: event.id, target }).unwrap();
+    sheet.onClose();
+    toast(target ? 'Target saved' : 'Target removed');
+  };
+  const form = useSubmitForm({
+    schema: object({ [measure]: rulesOf(event)[measure] }),
+    defaultValues: fieldsOf(event),
+    onSubmit: ({ sold, revenueCents }) =>
+      save({ measure, amount: measure === 'sold' ? sold : parseAmount(revenueCents, event).cents }),
+  });
+
+  return (
+    <Sheet title="Target" dirty={form.dirty} {...sheet}>
+      <Text variant="detail" tone="muted">
+        A goal for this event, such as breaking even. Sellers do not see it.
+      </Text>
+      <Segment label="Target in" options={MEASURES} value={measure} onChange={setMeasure} />
+      <TextField
+        last
+        key={measure}
+        form={form}
+        name={measure}
+        label={measure === 'sold' ? 'Tickets to sell' : `Revenue to reach (${event.currency})`}
+        kind={measure === 'sold' ? 'count' : 'price'}
+      />
+      <SubmitButton form={form} label="Save" />
+      {!!event.target && <OnlineButton kind="quiet" label="Remove target" run={() => save(null)} />}
+    </Sheet>
+  );
+};
+
+export default TargetSheet;

@@ -1,0 +1,97 @@
+import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
+import { formatDateTime } from '@event-sales/core/time';
+
+import {
+  AmountLine,
+  Card,
+  Pill,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../../components';
+import { useRefetchOnChange } from '../../../sync';
+import { channelLooks } from '../../../theme';
+import { useSaleQuery } from '../dashboardApi';
+
+const STATES = {
+  valid: { label: 'Valid', tone: 'good' },
+  used: { label: 'Used', tone: 'muted' },
+  void: { label: 'Void', tone: 'error' },
+};
+
+const reversalTitle = ({ kind, quantity }) => {
+  if (quantity === 0) return 'Money refunded';
+  return kind === 'refund'
+    ? `${formatTickets(quantity)} refunded`
+    : `${formatTickets(quantity)} voided`;
+};
+
+const Summary = ({ sale }) => {
+  const { label, icon } = channelLooks[sale.channel];
+  const sold = sale.quantity + sale.reversedQuantity;
+  return (
+    <Card hero>
+      <Row
+        icon={icon}
+        tone={sale.channel}
+        title={`${formatCount(sold)} × ${sale.ticketTypeName}`}
+        right={<Text variant="figure">{formatMoney(sale.originalAmountCents, sale)}</Text>}
+      />
+      <AmountLine label="Time" value={formatDateTime(sale.createdAt, sale.timezone)} />
+      <AmountLine label="Channel" value={label} />
+      {!!sale.sellerName && <AmountLine label="Seller" value={sale.sellerName} />}
+      {!!sale.reference && <AmountLine label="Reference" value={sale.reference} />}
+      {sale.reversals.length > 0 && (
+        <AmountLine
+          total
+          label="Remains"
+          value={`${formatTickets(sale.quantity)} · ${formatMoney(sale.amountCents, sale)}`}
+        />
+      )}
+    </Card>
+  );
+};
+
+const SaleScreen = ({ route }) => {
+  const { eventId, saleId } = route.params;
+  const query = useRefetchOnChange(useSaleQuery({ eventId, saleId }), eventId);
+  return (
+    <Screen title="Sale" subtitle={query.currentData?.name} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={[220, 56, 56]}>
+        {(sale) => (
+          <>
+            <Summary sale={sale} />
+            {sale.reversals.length > 0 && (
+              <RowGroup title={sale.reversals[0].kind === 'refund' ? 'Refunds' : 'Voids'}>
+                {sale.reversals.map((reversal, place) => (
+                  <Row
+                    key={place}
+                    title={reversalTitle(reversal)}
+                    subtitle={[formatDateTime(reversal.at, sale.timezone), reversal.byName]
+                      .filter(Boolean)
+                      .join(' · ')}
+                    right={<Text variant="label">{formatMoney(-reversal.amountCents, sale)}</Text>}
+                  />
+                ))}
+              </RowGroup>
+            )}
+            <RowGroup title="Tickets">
+              {sale.tickets.map(({ code, holderName, status }, place) => (
+                <Row
+                  key={place}
+                  title={code ?? `Ticket ${formatCount(place + 1)}`}
+                  subtitle={holderName}
+                  right={<Pill {...STATES[status]} />}
+                />
+              ))}
+            </RowGroup>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default SaleScreen;

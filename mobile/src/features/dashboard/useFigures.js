@@ -1,0 +1,54 @@
+import { earlierChannels } from '@event-sales/core/comparison';
+import { MINUTE } from '@event-sales/core/time';
+import { useMemo } from 'react';
+
+import { usePaced, useRefetchOnChange, useRefetchWhen, useServerTime } from '../../sync';
+import { thisMinute } from '../../utils/leads';
+import { useComparisonQuery, useLiveRanking, useLiveTimeline } from './dashboardApi';
+
+const TIMELINE_LASTS_MS = 30 * MINUTE;
+
+/** A cached reply that lacks sales of the headline would contradict it. */
+const ifCaughtUp = ({ currentData, isLive }, event) =>
+  isLive || currentData?.seq >= event.seq ? currentData : undefined;
+
+/**
+ * From a loaded dashboard query: the `event` with its timeline, the server's clock as `useServerTime`
+ * gives it, the `minute` that the figures reach, and whether the event is over.
+ */
+export const useFigures = (eventQuery) => {
+  const dashboard = eventQuery.currentData;
+  const clock = useServerTime(eventQuery);
+  const timelineQuery = usePaced(useLiveTimeline(dashboard.id));
+  const timeline = ifCaughtUp(timelineQuery, dashboard);
+  const age = clock.now - Date.parse(timeline?.updatedAt);
+  useRefetchWhen(timelineQuery, age > TIMELINE_LASTS_MS, clock.now);
+  return {
+    ...clock,
+    event: useMemo(() => ({ ...dashboard, timeline }), [dashboard, timeline]),
+    minute: thisMinute(clock.knownUntil),
+    isLive: eventQuery.isLive,
+    isFinal: dashboard.status !== 'draft' && clock.knownUntil >= Date.parse(dashboard.endsAt),
+  };
+};
+
+/** The team's figures over a range, for those who may see them. */
+export const useRanking = ({ event, now }, range) => {
+  const query = usePaced(useLiveRanking(event.ownSales ? undefined : { eventId: event.id, range }));
+  const { since, updatedAt } = query.currentData ?? {};
+  useRefetchWhen(query, !!since && thisMinute(now) > thisMinute(Date.parse(updatedAt)), now);
+  return { query, ranking: ifCaughtUp(query, event) };
+};
+
+/** The `comparison`, if there is an event to compare with, and its channels at this point. */
+export const useComparison = ({ event, minute, now }) => {
+  // The start is in the argument because a new one makes it another comparison.
+  const { id: eventId, startsAt, timezone } = event;
+  const query = useComparisonQuery({ eventId, startsAt, timezone });
+  const { earlier } = query.currentData ?? {};
+  useRefetchOnChange(query, earlier?.id);
+  useRefetchWhen(query, !!earlier && !earlierChannels(earlier, event, now + MINUTE), now);
+  return earlier
+    ? { comparison: query.currentData, previous: earlierChannels(earlier, event, minute) }
+    : {};
+};

@@ -1,0 +1,52 @@
+import { useCallback, useMemo } from 'react';
+
+import { itemsOf } from '../../../api/paging';
+import { EmptyState } from '../../../components';
+import { useLiveDashboard } from '../../../sync';
+import { useHasPastEvents, useLiveEvents } from '../eventsApi';
+import EventList from './EventList';
+import Totals from './Totals';
+
+const NO_PAST_EVENTS = (
+  <EmptyState icon="history" title="No past events" message="Events move here once they end." />
+);
+
+const NoUpcomingEvents = ({ create }) => {
+  const hasPast = useHasPastEvents();
+  const advice = hasPast ? 'Create your next event.' : 'Create your first event.';
+  return (
+    <EmptyState
+      icon="calendar-star"
+      title={hasPast ? 'No upcoming events' : 'No events yet'}
+      message={create ? advice : 'Ask your organizer to assign you to one.'}
+      action={create && { ...create, label: 'Create event' }}
+    />
+  );
+};
+
+/** The event with `createdId` comes first, wherever its date would put it. */
+const AllEvents = ({ when, header, create, createdId }) => {
+  const query = useLiveEvents(when);
+  const created = useLiveDashboard(createdId).currentData;
+  const itemsIn = useCallback(
+    (data) =>
+      created ? [created, ...itemsOf(data).filter(({ id }) => id !== created.id)] : itemsOf(data),
+    [created],
+  );
+  const hasRows = query.currentData?.pages[0].items.length > 0 || when === 'past';
+  const parts = useMemo(
+    () => ({
+      header: (
+        <>
+          {hasRows && <Totals />}
+          {header}
+        </>
+      ),
+      empty: when === 'past' ? NO_PAST_EVENTS : <NoUpcomingEvents create={create} />,
+    }),
+    [hasRows, header, when, create],
+  );
+  return <EventList query={query} when={when} itemsIn={itemsIn} {...parts} />;
+};
+
+export default AllEvents;
