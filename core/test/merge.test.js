@@ -99,6 +99,8 @@ test('a channel counts only its own sales, and credits whoever made them', () =>
   const backlog = [sale(1), sale(2, NOW, { channel: 'link', sellerId: 'a', sellerName: 'Ana' })];
   const { figures } = catchUp(detail, backlog, mergeChannel);
   assert.deepEqual([figures.seq, figures.sold], [2, 2]);
-  assert.deepEqual(figures.sellers, [{ id: 'a', name: 'Ana', sold: 2, revenueCents: 3000 }]);
+  assert.deepEqual(figures.sellers, [
+    { id: 'a', name: 'Ana', active: true, sold: 2, revenueCents: 3000 },
+  ]);
   assert.deepEqual(mergeChannel({ ...detail, ownSales: true }, backlog).sellers, []);
 });
