@@ -5,6 +5,7 @@ export const importLimits = {
   workbookRows: 60_000,
   unpackedBytes: 200 * 1024 * 1024,
   columns: 500,
+  cells: 25_000_000,
   rowTickets: 1000,
   tickets: 1_000_000,
   ticketTypes: 200,

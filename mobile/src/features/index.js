@@ -5,6 +5,7 @@ import billing from './billing';
 import dashboard from './dashboard';
 import editor from './editor';
 import events from './events';
+import imports from './imports';
 import prices from './prices';
 import profile from './profile';
 import report from './report';
@@ -23,6 +24,7 @@ export const features = withSync([
   widget,
   editor,
   prices,
+  imports,
   tickets,
   team,
   settlement,

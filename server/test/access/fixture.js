@@ -17,6 +17,7 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
   const pixel = sharp({ create: { width: 1, height: 1, channels: 3, background: 'red' } });
   const images = [{ data: (await pixel.png().toBuffer()).toString('base64') }];
   const { imagePaths } = await organizer.ok.put(`/events/${event.id}/images`, { images });
+  const salesFile = Buffer.from('Date,Ticket,Total\n2026-03-13 21:05,General,15');
   const firstOf = async (person, path) => (await person.ok.get(path)).items[0].id;
   const { operator, anonymous: nobody } = server;
   return {
@@ -24,6 +25,7 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
     event,
     sale,
     images,
+    salesFile,
     callers: { nobody, widget, shop, operator, seller, promoter, organizer },
     ids: {
       organizations: id,
@@ -43,6 +45,7 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
       code: sale.tickets[0].code,
       statements: await firstOf(organizer, `/organizations/${id}/statements`),
       invitations: await firstOf(organizer, `/organizations/${id}/invitations`),
+      imports: (await organizer.ok.post(`/events/${event.id}/imports`, salesFile)).id,
       devices: await firstOf(seller, '/profile/devices'),
     },
   };

@@ -142,6 +142,14 @@ export const rights = {
   'get /events/{id}/report': [ORGANIZER],
   'get /events/{id}/report.csv': [ORGANIZER],
 
+  'get /events/{id}/imports': [ORGANIZER],
+  'post /events/{id}/imports': [ORGANIZER, ({ salesFile }) => salesFile],
+  'get /imports/{id}': [ORGANIZER],
+  'patch /imports/{id}': [ORGANIZER, () => ({ mapping: {}, answers: { timezone: 'UTC' } })],
+  'delete /imports/{id}': [ORGANIZER],
+  'post /imports/{id}/confirm': [ORGANIZER],
+  'post /imports/{id}/undo': [ORGANIZER],
+
   'get /events/{id}/ticket-types': [TEAM],
   'post /events/{id}/ticket-types': [MANAGERS, () => ({ name: randomUUID(), priceCents: 1 })],
   'patch /ticket-types/{id}': [MANAGERS, () => ({ priceCents: 1500 })],

@@ -1,4 +1,6 @@
 import { until } from '../support/until.js';
+import { createOrganization } from '../support/world.js';
+import { GENERAL, VIP } from './files.js';
 
 export const upload = (person, event, file) =>
   person.post(`/events/${event.id}/imports?name=orders.csv`, Buffer.from(file));
@@ -32,3 +34,24 @@ export async function headlineOf(person, event) {
   const { sold, revenueCents } = await person.ok.get(`/events/${event.id}/summary`);
   return [sold, revenueCents];
 }
+
+/** An event with General and VIP, and short ways to import into it and read its figures. */
+export async function openEvent(server, details) {
+  const organization = await createOrganization(server);
+  const { organizer } = organization;
+  const event = await organization.createEvent({ ticketTypes: [GENERAL, VIP], ...details });
+  async function books() {
+    const { total } = await organizer.ok.get(`/events/${event.id}/report`);
+    return [total.grossCents, total.refundCents, total.feeCents];
+  }
+  return {
+    ...organization,
+    event,
+    books,
+    preview: (...file) => draftOf(organizer, event, ...file),
+    bring: (...file) => importFile(organizer, event, ...file),
+    headline: () => headlineOf(organizer, event),
+  };
+}
+
+export const change = ({ preview }) => [preview.sold, preview.revenueCents, preview.skippedRows];

@@ -244,6 +244,19 @@ test('identical rows with no ids all count, and a repeated ticket id counts once
   assert.deepEqual((await review(pasted)).figures, [1, 1500, 2]);
 });
 
+test('tickets refunded, money alone and rows made in the app are told apart', async () => {
+  const { figures } = await review(
+    lines(
+      'Line id,Date,Ticket type,Status,Quantity,Amount,Refunded tickets,Refunded amount',
+      `1,${WHEN},General,Partially refunded,3,45.00,1,10.00`,
+      `2,${WHEN},General,Partially refunded,1,15.00,0,15.00`,
+      `3,${WHEN},General,Refunded,2,30.00,2,30.00`,
+      `4,${WHEN},General,Generated,4,60.00,0,0.00`,
+    ),
+  );
+  assert.deepEqual(figures, [3, 3500, 1]);
+});
+
 test('what is no sales file is refused with its cause', async () => {
   const book = await workbook({
     Sales: [

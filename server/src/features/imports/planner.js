@@ -2,6 +2,7 @@ import { ApiError } from '../../http/errors.js';
 
 const HEAP_MB = 1536;
 const IDLE_MS = 30_000;
+const PATIENCE_MS = 80_000;
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 async function startThreads() {
@@ -36,14 +37,16 @@ export function createPlanner(database) {
   }
 
   async function run(task) {
-    const { refusal, ...result } = await (
-      await (threads ??= startThreads())
-    )
-      .run(task)
-      .catch((error) => {
-        if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-        throw new ApiError(413, 'too_large', 'This file has too many cells. Export it in parts');
-      });
+    const pool = await (threads ??= startThreads());
+    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const { refusal, ...result } = await pool.run(task, { signal }).catch((error) => {
+      if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+      throw new ApiError(
+        413,
+        'too_large',
+        'This file is too much to read at once. Export it in parts',
+      );
+    });
     if (refusal) throw new ApiError(...refusal);
     return result;
   }

@@ -12,3 +12,4 @@ export const unreadable = (message) => new FileRefusal(400, 'unreadable_file', m
 export const tooLarge = (message) => new FileRefusal(413, 'too_large', message);
 export const tooManyRows = (most) =>
   tooLarge(`This file has over ${formatCount(most)} rows. Export it in parts, and import each`);
+export const tooManyCells = () => tooLarge('This file has too many cells. Export it in parts');

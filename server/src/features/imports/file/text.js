@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { importLimits } from '#core/imports';
 import { formatCount } from '#core/money';
-import { tooManyRows, unreadable } from '../refusal.js';
+import { tooManyCells, tooManyRows, unreadable } from '../refusal.js';
 import { findHeader, ROWS_ABOVE_HEADER } from './table.js';
 
 const SAMPLE = 64 * 1024;
@@ -25,14 +25,21 @@ function separatorOf(text) {
   return tries.sort((a, b) => b.known - a.known || b.width - a.width)[0].delimiter;
 }
 
+function isTooWide(text, separator) {
+  let cells = 0;
+  for (let at = 0; at < text.length; at++) if (text[at] === separator) cells++;
+  return cells > importLimits.cells;
+}
+
 /** The rows of a CSV or tab-separated file. */
 export function readText(bytes) {
-  const text = decode(bytes).replace(/\r+\n?/g, '\n');
+  const text = decode(bytes).replace(/\r\r\n|\r\n?/g, '\n');
   if (text.includes('\0')) {
     throw unreadable('This is not a CSV or XLSX file. Export the orders from your shop as one');
   }
   const most = importLimits.textRows + ROWS_ABOVE_HEADER;
   const options = { delimiter: separatorOf(text), newline: '\n', fastMode: false };
+  if (isTooWide(text, options.delimiter)) throw tooManyCells();
   const { data, errors } = Papa.parse(text, { ...options, preview: most + 1 });
   if (data.length > most) throw tooManyRows(importLimits.textRows);
 

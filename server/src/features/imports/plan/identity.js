@@ -88,6 +88,10 @@ export function recognize(rows, known, layout) {
     else [row.sale, holder.row] = [holder, row];
   }
 
+  // A ticket type that the shop has renamed since.
+  const inOrder = (one) => one.key.startsWith('order ') && `${one.order} ${size(one)}`;
+  pair(unmatched, imported, inOrder);
+
   // Where one side has no id of any kind, time and size are all there is to go by.
   const hasNoId = ({ key }) => key?.startsWith('time ');
   const moment = (one) => `${one.at} ${size(one)}`;

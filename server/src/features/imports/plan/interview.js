@@ -12,15 +12,16 @@ export function createInterview(answers) {
   const choices = [];
   const lessons = {};
 
-  /** The answer to `{id, label, message, options}`, if there is one. */
-  function ask({ assumed, remember = true, ...question }) {
+  /**
+   * The answer to `{id, label, message, options}`, if there is one. `remember` says what of it the
+   * next file recalls: its value, its label, or nothing.
+   */
+  function ask({ assumed, remember = 'value', ...question }) {
     const { id, options } = question;
     const among = (key, wanted) => options.find((option) => option[key] === wanted);
-    const before = remember ? remembered[id] : undefined;
-    // Next week's event has ticket types of the same names, under other ids.
     const given =
-      among('value', answers[id]) ?? among('value', before?.value) ?? among('label', before?.label);
-    if (given && remember) lessons[id] = given;
+      among('value', answers[id]) ?? (remember ? among(remember, remembered[id]) : undefined);
+    if (given && remember) lessons[id] = given[remember];
 
     const answer = given?.value ?? assumed;
     if (answer === undefined) questions.push(question);
@@ -34,6 +35,6 @@ export function createInterview(answers) {
     choices,
     lessons,
     recall: (earlier) => (remembered = earlier),
-    answerTo: (id) => answers[id] ?? remembered[id]?.value,
+    answerTo: (id) => answers[id] ?? remembered[id],
   };
 }

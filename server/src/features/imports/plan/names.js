@@ -27,6 +27,8 @@ function chooseType(name, key, types, interview) {
       message: `This event has no ticket type “${name}”. Which is it?`,
       options: [{ value: 'new', label: 'A new type' }, ...options],
       assumed: 'new',
+      // Next week's event has ticket types of the same names, under other ids.
+      remember: 'label',
     });
   }
   if (types.length === 1) return types[0].id;
