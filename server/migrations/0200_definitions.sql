@@ -716,7 +716,9 @@ begin
   perform app.require_role((select organization_id from app.events where id = event), 'organizer');
   after_at := coalesce(after_at, '-infinity');
   return query
-  select s.id, created_at::timestamptz, reference collate "default", ticket_type_id,
+  select s.id, created_at::timestamptz,
+    coalesce(reference collate "default", (select order_name from private.imported_rows where sale_id = s.id)),
+    ticket_type_id,
     (select name from app.ticket_types where id = ticket_type_id), s.channel, quantity, amount_cents,
     original_quantity, original_amount_cents, fee_cents, booked_month, carried_from,
     withdrawn_at is not null, seller.display_name, seller.seller_code, source, buyer_province, device,

@@ -10,6 +10,7 @@ import prices from './prices';
 import profile from './profile';
 import report from './report';
 import settlement from './settlement';
+import shop from './shop';
 import statistics from './statistics';
 import team from './team';
 import tickets from './tickets';
@@ -30,6 +31,7 @@ export const features = withSync([
   settlement,
   statistics,
   report,
+  shop,
   billing,
   profile,
 ]);

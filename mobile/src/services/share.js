@@ -1,4 +1,5 @@
 import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { fromByteArray } from 'base64-js';
 import Share from 'react-native-share';
 
 const FOLDER = `${CachesDirectoryPath}/shared`;
@@ -9,10 +10,12 @@ export const shareText = async (message) => {
   return 'shared';
 };
 
-export const shareFile = async ({ name, type, text }) => {
+/** The file's content is `text` or `bytes`. */
+export const shareFile = async ({ name, type, text, bytes }) => {
   const safeName = name.replace(/[/\\:*?"<>|#%]/g, '-');
   await mkdir(FOLDER);
-  await writeFile(`${FOLDER}/${safeName}`, text, 'utf8');
+  const [content, encoding] = bytes ? [fromByteArray(bytes), 'base64'] : [text, 'utf8'];
+  await writeFile(`${FOLDER}/${safeName}`, content, encoding);
   await Share.open({ url: encodeURI(`file://${FOLDER}/${safeName}`), type, failOnCancel: false });
 };
 

@@ -11,8 +11,8 @@ export const shareText = async (text) => {
   return 'shared';
 };
 
-export const shareFile = async ({ name, type, text }) => {
-  const href = URL.createObjectURL(new Blob([text], { type }));
+export const shareFile = async ({ name, type, text, bytes }) => {
+  const href = URL.createObjectURL(new Blob([bytes ?? text], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 };

@@ -83,6 +83,8 @@ export const rights = {
   'delete /shop-keys/{id}': [ORGANIZER],
   'get /organizations/{id}/statements': [ORGANIZER],
   'get /statements/{id}': [ORGANIZER],
+  'get /statements/{id}/lines.csv': [ORGANIZER],
+  'get /statements/{id}/lines.xlsx': [ORGANIZER],
 
   'get /organizations/{id}/members': [MANAGERS],
   'get /organizations/{id}/assignable-events': [MANAGERS],
@@ -141,6 +143,10 @@ export const rights = {
   'get /events/{id}/sources': [TEAM],
   'get /events/{id}/report': [ORGANIZER],
   'get /events/{id}/report.csv': [ORGANIZER],
+  'get /events/{id}/report.xlsx': [ORGANIZER],
+  'get /events/{id}/sales.csv': [ORGANIZER],
+  'get /events/{id}/sales.xlsx': [ORGANIZER],
+  'get /events/{id}/shop-connection': [ORGANIZER],
 
   'get /events/{id}/imports': [ORGANIZER],
   'post /events/{id}/imports': [ORGANIZER, ({ salesFile }) => salesFile],
