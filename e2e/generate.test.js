@@ -84,10 +84,20 @@ test('with 9 of 10 sold, 2 tickets are refused and none is made', async () => {
 test('a seller who has used their quota is told so', async () => {
   const { phone, event, person, codes } = await openOrder({ quota: 3 });
   await event.generate(person, { quantity: 3 });
-  await phone.fill({ Quantity: '1' });
-  await phone.tap('Generate');
   await phone.sees('Quota reached (3 of 3)');
+  assert.ok(await phone.role('button', 'Generate').isDisabled());
   assert.equal((await codes()).length, 3);
+});
+
+test('Generate is disabled with no seat left, and once sales are closed', async () => {
+  const { phone, event, person } = await openOrder({ capacity: 1 });
+  await event.sell();
+  await phone.sees('Not enough capacity');
+  assert.ok(await phone.role('button', 'Generate').isDisabled());
+  await person.ok.patch(`/events/${event.id}`, { capacity: 5, status: 'closed' });
+  await phone.sees('Sales are closed.');
+  assert.ok(await phone.role('button', 'Generate').isDisabled());
+  await phone.lacks(/4 left/);
 });
 
 test('a price that moves during the tap is refused, and the new total shows', async () => {

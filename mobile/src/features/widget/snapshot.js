@@ -8,6 +8,8 @@ const SUMMARY_FIELDS = [
   'timezone',
   'updatedAt',
   'ownSales',
+  'hideAmounts',
+  'status',
 ];
 
 /** The little that leaves the app for the widget, in the format of samples.json. */

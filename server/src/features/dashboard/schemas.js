@@ -30,6 +30,7 @@ export const heading = {
 
 export const summary = object({
   eventId: uuid,
+  status: string,
   ...heading,
   ...figures,
   capacity: integer,

@@ -1,7 +1,7 @@
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatClock, formatDate } from '@event-sales/core/time';
 
-import { Card, Text } from '../../../components';
+import { Card, eventState, Text } from '../../../components';
 
 /** The lines of the home-screen widget. */
 const WidgetPreview = ({ event }) => {
@@ -19,7 +19,9 @@ const WidgetPreview = ({ event }) => {
         {event.name}
       </Text>
       <Text variant="caption" tone="muted">
-        {event.ownSales ? 'Your sales' : 'Revenue'}
+        {[event.ownSales ? 'Your sales' : 'Revenue', eventState(event)?.label]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
       <Text variant="title" tone="accent">
         {formatMoney(event.revenueCents, event)}

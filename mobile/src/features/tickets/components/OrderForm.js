@@ -5,7 +5,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { object, string } from 'yup';
 import {
   ChoiceField,
+  Notice,
   Row,
+  salesAreOver,
   Segment,
   SubmitButton,
   Text,
@@ -44,6 +46,16 @@ const quantityHint = (event) => {
     .join(' · ');
 };
 
+/** Why not even one ticket can be made, in the order that the server checks. */
+const obstacleOf = (event) => {
+  if (event.status !== 'on_sale')
+    return 'Tickets can be generated only while the event is on sale.';
+  if (quotaLeft(event) === 0) {
+    return `Quota reached (${formatCount(event.quotaUsed)} of ${formatCount(event.quota)})`;
+  }
+  return availability(event).left === 0 ? 'Not enough capacity' : null;
+};
+
 const OrderForm = ({ event, types, forGuest, onMade }) => {
   const generate = useGenerateTickets();
   const onOffer = types.filter(({ active }) => active);
@@ -80,6 +92,8 @@ const OrderForm = ({ event, types, forGuest, onMade }) => {
   const { field: kind } = useController({ control, name: 'kind' });
   const [typeId, typedQuantity] = useWatch({ control, name: ['ticketTypeId', 'quantity'] });
   const priceOf = (type) => (kind.value === 'invitation' ? 0 : type.priceCents);
+  // A try whose reply was lost may itself have taken the last seats, and can still be repeated.
+  const obstacle = form.message ? null : obstacleOf(event);
   const chosen = typeOf(typeId);
   const quantity = quantityRule.isValidSync(typedQuantity) && quantityRule.cast(typedQuantity);
 
@@ -102,7 +116,7 @@ const OrderForm = ({ event, types, forGuest, onMade }) => {
         label="Quantity"
         kind="count"
         next="holderName"
-        hint={quantityHint(event)}
+        hint={salesAreOver(event) ? undefined : quantityHint(event)}
       />
       <TextField form={form} name="holderName" label="Holder name" kind="name" next="holderEmail" />
       <TextField form={form} name="holderEmail" label="Holder email" kind="email" />
@@ -117,7 +131,8 @@ const OrderForm = ({ event, types, forGuest, onMade }) => {
           }
         />
       )}
-      <SubmitButton form={form} label="Generate" />
+      {obstacle && <Notice tone="warning">{obstacle}</Notice>}
+      <SubmitButton form={form} label="Generate" disabled={!!obstacle} />
     </>
   );
 };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FormScreen, IconButton, Notice, QueryView } from '../../../components';
+import { EventStateNote, FormScreen, IconButton, Notice, QueryView } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import { useTicketTypes } from '../../prices';
 import NewTickets from '../components/NewTickets';
@@ -14,9 +14,7 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
 
   const order = (event) => (
     <>
-      {event.status !== 'on_sale' && (
-        <Notice tone="warning">Tickets can be generated only while the event is on sale.</Notice>
-      )}
+      <EventStateNote event={event} />
       <QueryView query={types} skeleton={SKELETON}>
         {({ items }) =>
           items.some(({ active }) => active) ? (
