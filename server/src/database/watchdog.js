@@ -7,8 +7,9 @@ const ANSWER_MS = 3000;
 // A process id alone could be another session's after a restart or a failover.
 const SESSION = `pid || ' ' || extract(epoch FROM backend_start)`;
 const OWN_SESSION = `SELECT ${SESSION} AS id FROM pg_stat_get_activity(pg_backend_pid())`;
-const SESSIONS_AT_WORK = `
-  SELECT ${SESSION} AS id FROM pg_stat_activity WHERE wait_event_type IS DISTINCT FROM 'Client'`;
+const STATES = `
+  SELECT ${SESSION}, CASE WHEN wait_event_type = 'Client' THEN state ELSE 'at work' END
+  FROM pg_stat_activity`;
 const END_SESSIONS = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE ${SESSION} = ANY($1)`;
 
 const socketOf = (client) => client.connection.stream;
@@ -25,7 +26,7 @@ export function createWatchdog(config) {
   const stopping = new AbortController();
   let outage;
 
-  async function sessionsAtWork() {
+  async function readStates() {
     const limits = { connectionTimeoutMillis: ANSWER_MS, query_timeout: ANSWER_MS };
     const client = new pg.Client({ ...config, ...limits }).on('error', () => {});
     try {
@@ -33,7 +34,7 @@ export function createWatchdog(config) {
       // A session that never heard that it was given up would keep its locks for hours.
       if (abandoned.size > 0) await client.query(END_SESSIONS, [[...abandoned]]);
       abandoned.clear();
-      return new Set((await client.query(SESSIONS_AT_WORK)).rows.map(({ id }) => id));
+      return new Map((await client.query({ text: STATES, rowMode: 'array' })).rows);
     } finally {
       client.end();
     }
@@ -52,11 +53,14 @@ export function createWatchdog(config) {
   }
 
   // An idle session may have answered this instant, or still be receiving a large statement.
-  function judge(wait, atWork) {
-    wait.idleRounds = atWork.has(sessions.get(wait.client)) ? 0 : wait.idleRounds + 1;
+  function judge(wait, stateOf) {
+    wait.idleRounds = stateOf(wait.client) === 'at work' ? 0 : wait.idleRounds + 1;
     const patience = socketOf(wait.client).writableLength > 0 ? 60 : 2;
-    if (waits.has(wait) && wait.idleRounds > patience) {
-      giveUp(wait.client, new Error('a connection to it went silent'));
+    if (!waits.has(wait) || wait.idleRounds <= patience) return;
+    // Whatever cut this one has probably cut the unused ones, and each would fail a request.
+    const unused = [...sessions.keys()].filter((client) => (stateOf(client) ?? 'idle') === 'idle');
+    for (const client of [wait.client, ...unused]) {
+      giveUp(client, new Error('a connection to it went silent'));
     }
   }
 
@@ -64,9 +68,9 @@ export function createWatchdog(config) {
     const quiet = [...waits].filter(isQuiet);
     if (quiet.length === 0 && abandoned.size === 0 && !outage) return;
     try {
-      const atWork = await sessionsAtWork();
+      const states = await readStates();
       outage = undefined;
-      for (const wait of quiet) judge(wait, atWork);
+      for (const wait of quiet) judge(wait, (client) => states.get(sessions.get(client)));
     } catch (error) {
       // A refusal, such as "too many connections", is a sign of life.
       const isAlive = error instanceof pg.DatabaseError;

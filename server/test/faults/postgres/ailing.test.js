@@ -62,11 +62,12 @@ describe('a PostgreSQL that ails', { concurrency: true, timeout: 90_000 }, () =>
     assert.equal(await sold(), 2);
   });
 
-  test('one silent connection is given up, with its locks, and a slow one is not', async (t) => {
+  test('silent connections are given up together, with their locks, and a slow one is not', async (t) => {
     const relay = await relayTo(t, (await newDeployment(t)).url);
     const database = await openDatabase({ databaseUrl: relay.url });
     const lock = ({ query }) => query('LOCK TABLE app.events');
     try {
+      await Promise.all([1, 2, 3].map(() => database.query('SELECT')));
       const cutOff = database.asOwner(async (connection) => {
         await lock(connection);
         relay.goSilent();
