@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -26,6 +34,31 @@ function gitUrl(scratch) {
   git(copy, 'add', '--all');
   git(copy, ...author, 'commit', '--quiet', '--no-verify', '--no-gpg-sign', '-m', 'Test');
   return `git+${pathToFileURL(copy)}`;
+}
+
+function versionsIn(lockFile) {
+  return Object.entries(JSON.parse(readFileSync(lockFile)).packages).map(
+    ([place, { name = place.split('node_modules/').pop(), version }]) => `${name}@${version}`,
+  );
+}
+
+function assertLockedVersions(folder) {
+  npm([
+    'ci',
+    '--omit=dev',
+    '--ignore-scripts',
+    '--prefix',
+    folder,
+    '--prefer-offline',
+    '--no-audit',
+  ]);
+  const locked = versionsIn(path.join(root, 'package-lock.json'));
+  const installed = versionsIn(path.join(folder, 'node_modules/.package-lock.json'));
+  assert.ok(installed.some((each) => each.startsWith('@electric-sql/pglite@')));
+  assert.deepEqual(
+    installed.filter((each) => !locked.includes(each)),
+    [],
+  );
 }
 
 async function assertServes(url) {
@@ -54,6 +87,7 @@ for (const [name, source] of [
     const HOME = path.join(scratch, 'home');
     mkdirSync(HOME);
     npm(['install', '--prefix', HOME, '--no-audit', '--no-fund', '--prefer-offline', spec]);
+    if (source === tarball) assertLockedVersions(path.join(HOME, 'node_modules/event-sales'));
     const bin = path.join(HOME, 'node_modules/.bin/event-sales');
 
     for (const command of ['serve', 'demo']) {
