@@ -38,7 +38,11 @@ const sizeOf = (bytes) => (bytes < 1024 ** 2 ? `${bytes / 1024} KB` : `${bytes /
 
 function refusalFor(error, request) {
   if (error instanceof ApiError) return error;
-  if (isUnavailable(error)) return new ApiError(503, 'unavailable', OUTAGES[error.fault]);
+  if (isUnavailable(error)) {
+    // The details name folders and hosts, which only the operator should learn.
+    const toOperator = request.routeOptions.config.access === 'operator';
+    return new ApiError(503, 'unavailable', toOperator ? error.message : OUTAGES[error.fault]);
+  }
   if (/^ES\d{3}$/.test(error.code)) {
     const fields = error.column ? { [error.column]: error.message } : undefined;
     return new ApiError(Number(error.code.slice(2)), error.hint, error.message, fields);

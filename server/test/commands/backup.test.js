@@ -30,6 +30,10 @@ test('a backup restores every row exactly, and is private and never overwritten'
   await server.stop();
   const original = await source.inspect(contents);
   assert.equal(original['app.sales'].length, 4);
+  const sequences = await source.inspect(({ query }) =>
+    query(`SELECT sequencename FROM pg_sequences WHERE schemaname <> 'migrations'`),
+  );
+  assert.deepEqual(sequences.rows, [], 'a backup would lose the place of a sequence');
   assert.deepEqual(await (await restored(t, file)).inspect(contents), original);
 
   const { code, stderr } = await server.command('backup', `${file}2`);

@@ -18,7 +18,7 @@ const options = { skip: noSmallDisks, timeout: 180_000 };
 
 async function onSmallDisk(t) {
   const deployment = await scratchDeployment(t, { serverUrl: null, migrated: true });
-  const disk = await smallDisk(160);
+  const disk = await smallDisk(320);
   t.after(disk.remove);
   cpSync(deployment.env.DATA_DIR, disk.folder, { recursive: true });
   return { deployment, disk, env: { DATA_DIR: disk.folder } };
@@ -40,7 +40,7 @@ test(
     assertUnavailable(reply, /disk is full/);
     await server.printed(/disk is full/);
     const backup = await server.command('backup', path.join(deployment.env.DATA_DIR, 'a.backup'));
-    assert.match(backup.stderr, /disk is full/);
+    assert.match(backup.stderr, /disk is full.+needs \d+ MB free/);
 
     disk.free();
     await untilHealthy(server);
