@@ -93,9 +93,9 @@ test('two taps settle a balance, a refund reopens it, and a mistake is corrected
   await phone.tapRow('Ben Owes');
   await phone.sees('Was paid €4.50');
   await phone.screenshot('settle-person');
-  await phone.tap('Correct the payment of €4.50');
+  await phone.tap('Undo the payment of €4.50');
   await phone.tap('Record the opposite');
-  await phone.sees('Corrected');
+  await phone.sees('Undone');
   assert.deepEqual(await figuresOf(ben, event, ben), [2000, 550, 0, 1450]);
 
   await phone.role('group', 'Owes €14.50').waitFor();

@@ -181,3 +181,27 @@ test('the form offers a member no role or quota that would not apply', async () 
   await phone.tapRow('Is a seller already');
   await phone.sees('0 of 3');
 });
+
+test('an invitation to a former email reaches the account, sent before the change or after', async () => {
+  const { organizer: person } = await createOrganization(server);
+  async function inviteFrom(name) {
+    const organization = await createOrganization(server, { name });
+    return (await invite(organization.organizer, organization, { email: person.email }))
+      .invitationLink;
+  }
+  const [before, email] = [await inviteFrom('Costa Club'), uniqueEmail()];
+  await person.ok.put('/profile/email', { email, currentPassword: PASSWORD });
+
+  const phone = await openPhone(null, { path: before });
+  await phone.fill({ "Your account's email": email, 'Your password': PASSWORD });
+  await phone.tap('Join');
+  await phone.sees('You have joined Costa Club');
+
+  await phone.open(await inviteFrom('Sala Sur'));
+  await phone.tap('I have an account with another email');
+  await phone.fill({ 'Your password': PASSWORD });
+  await phone.screenshot('invitation-other-email');
+  await phone.tap('Join');
+  await phone.sees('You have joined Sala Sur');
+  assert.equal((await person.ok.get('/profile')).memberships.length, 3);
+});

@@ -23,7 +23,7 @@ function readLine(line) {
   for (const piece of [...(line.match(PIECE) ?? []), ',']) {
     const isAddress = !piece.startsWith('"') && MEANT_AS_ADDRESS.test(piece);
     if (!isAddress && !SEPARATOR.test(piece)) {
-      if (/\p{L}/u.test(piece)) words.push(piece);
+      if (words.length > 0 || /\p{L}/u.test(piece)) words.push(piece);
       continue;
     }
     const named = piece.startsWith('<');

@@ -30,11 +30,12 @@ end $$;
 
 -- account_email is for testing the password. Whoever holds the link is not told it.
 create function private.preview_invitation(hash bytea)
-returns table (organization_name text, role app.role, email text, name text, account_id uuid,
-  account_email text, is_member boolean)
+returns table (organization_name text, role app.role, email text, name text, account_email text,
+  is_member boolean)
 language plpgsql security definer set search_path = '' as $$
 declare
   invitation constant private.valid_invitations := private.lock_invitation(hash);
+  account_id uuid;
   member app.memberships;
 begin
   select a.id, a.email into account_id, account_email
@@ -44,7 +45,7 @@ begin
   perform private.require_invitable(member, invitation);
   return query
   select o.name, coalesce(member.role, invitation.role), invitation.email, invitation.name,
-    account_id, account_email, member.id is not null
+    account_email, member.id is not null
   from app.organizations o where o.id = invitation.organization_id;
 end $$;
 grant execute on function private.preview_invitation to event_sales_gateway;

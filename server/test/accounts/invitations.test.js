@@ -46,7 +46,7 @@ test('an invitation can be previewed, and works once even when opened twice at o
       email,
       name: null,
       hasAccount: false,
-      accountId: null,
+      emailChanged: false,
       isMember: false,
     },
   );

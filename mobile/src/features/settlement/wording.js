@@ -68,7 +68,11 @@ export const workingOf = (balance, money) =>
     ['Cash', balance.cashCents, 'From generated tickets'],
     ['Commission', -balance.commissionCents, commissionWorking(balance, money)],
     ['Payments', -balance.paidCents, paymentsWorking(balance)],
-  ].map(([label, cents, detail]) => ({ label, value: formatMoney(cents, money), detail }));
+  ].map(([label, cents, detail], place) => ({
+    label,
+    value: `${place > 0 && cents > 0 ? '+' : ''}${formatMoney(cents, money)}`,
+    detail,
+  }));
 
 /** A person's page as a message. */
 export const balanceAsText = (event, balance, payments) =>

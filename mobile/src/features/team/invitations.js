@@ -9,7 +9,7 @@ const OTHER_ROLE = {
 };
 const OUTCOMES = {
   adds_events: 'Is on the team already, so the invitation only adds events.',
-  already_member: 'Is on the team already, and this would add no event.',
+  already_member: 'Is on the team, and needs no invitation.',
   deactivated: 'Is deactivated. An organizer can reactivate them on their page.',
   yourself: 'This is your own address.',
   unread: 'This is not an email address.',

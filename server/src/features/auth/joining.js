@@ -9,7 +9,6 @@ import {
   object,
   string,
   timezone,
-  uuid,
 } from '../../http/schemas.js';
 import { hashToken } from '../../http/tokens.js';
 import { currency, organizationDetails } from '../organizations/details.js';
@@ -23,7 +22,7 @@ const offer = object({
   email,
   name: nullable(string),
   hasAccount: boolean,
-  accountId: nullable(uuid),
+  emailChanged: described(boolean, 'That account has had another email since it was invited'),
   isMember: described(boolean, 'They are on the team already, so this only adds events'),
 });
 const accountEmail = described(
@@ -39,7 +38,7 @@ function wrongPassword() {
 async function previewInvitation(database, tokenHash) {
   const { rows } = await database.query(
     `select organization_name as "organizationName", role, email, name, is_member as "isMember",
-       account_id as "accountId", account_id is not null as "hasAccount",
+       account_email is not null as "hasAccount", account_email <> email is true as "emailChanged",
        account_email as "accountEmail"
      from private.preview_invitation($1)`,
     [tokenHash],

@@ -8,9 +8,8 @@ const EVENT_TERMS = `select percent, per_ticket_cents as "perTicketCents" from a
 
 // A seller who has sold nothing has no balance yet, and is listed with the terms that await them.
 const BALANCES = `
-  with b as materialized (select * from app.balances where event_id = $1),
-    a as materialized (select membership_id from app.event_assignments where event_id = $1)
   select m.id as "membershipId", m.display_name as "displayName", m.email,
+    m.photo_path as "photoPath",
     m.created_at as "joinedAt", m.role, m.active,
     case when has_own_terms then 'own' when not sold_as_seller then 'none' else 'event' end as terms,
     coalesce(percent, $2) as percent, coalesce(per_ticket_cents, $3) as "perTicketCents",
@@ -18,9 +17,14 @@ const BALANCES = `
     coalesce(cash_cents, 0) as "cashCents", coalesce(commission_cents, 0) as "commissionCents",
     coalesce(paid_cents, 0) as "paidCents", coalesce(balance_cents, 0) as "balanceCents",
     was_settled is true as "wasSettled"
-  from b full join a using (membership_id)
-  cross join lateral (select * from app.members where id = membership_id offset 0) m
-  where b.event_id is not null or m.active and m.role = 'seller'
+  from app.members m
+  left join lateral (
+    select * from app.balances where event_id = $1 and membership_id = m.id offset 0
+  ) b on true
+  where m.id = any(array(
+      select membership_id from app.balances where event_id = $1
+      union select membership_id from app.event_assignments where event_id = $1))
+    and (b.event_id is not null or m.active and m.role = 'seller')
   order by app.plain_name(m.display_name), m.id`;
 
 export async function readSettlement(query, event) {

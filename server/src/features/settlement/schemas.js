@@ -39,6 +39,7 @@ const balance = object({
   membershipId: uuid,
   displayName: described(nullable(string), 'Null once the account is deleted'),
   email: nullable(string),
+  photoPath: nullable(string),
   joinedAt: instant,
   role: string,
   active: boolean,

@@ -24,7 +24,8 @@ const change = is.object(
 async function readTeam(query, eventId) {
   const event = await findManagedEvent(query, eventId);
   const { rows } = await query(
-    `select m.id, m.display_name as "displayName", m.email, m.created_at as "joinedAt", m.role,
+    `select m.id, m.display_name as "displayName", m.email, m.photo_path as "photoPath",
+       m.created_at as "joinedAt", m.role,
        a.event_id is not null as assigned, a.quota, m.generation_quota as "generationQuota",
        coalesce((select generated from app.tallies where event_id = $1 and audience = m.id), 0)
          as generated

@@ -48,6 +48,7 @@ const membersQuery = ({ chosen, figures = OF_ALL_EVENTS, rank = '0', paging = ''
   with types as (select $1::uuid, $2::uuid, $3::jsonb), chosen as materialized (${chosen}),
     ranked as materialized (select *, ${rank} as rank from (${summed(figures)}) sums)
   select m.id, m.organization_id as "organizationId", m.display_name as "displayName", m.email,
+    m.photo_path as "photoPath",
     m.role, m.active, m.left_at is not null as "left", m.generation_quota as "generationQuota",
     m.seller_code as "sellerCode", m.created_at as "joinedAt", o.currency,
     o.currency_digits as "currencyDigits", sold, revenue_cents as "revenueCents", generated,

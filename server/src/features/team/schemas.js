@@ -30,6 +30,7 @@ export const person = {
   id: uuid,
   displayName: described(nullable(string), 'Null once the account is deleted'),
   email: described(nullable(string), HIDDEN),
+  photoPath: nullable(string),
   joinedAt: instant,
 };
 

@@ -1,7 +1,10 @@
 import { Card, Pill, Row, Text } from '../../../components';
 import { roleNames, roleRights } from '../../../utils/roles';
 
-const InvitationCard = ({ invitation: { organizationName, role, email } }) => (
+const ALREADY_A_MEMBER =
+  'You are on this team already. This invitation can add events, and changes no role or quota that you have.';
+
+const InvitationCard = ({ invitation: { organizationName, role, email, isMember } }) => (
   <Card hero>
     <Row
       icon="domain"
@@ -10,7 +13,7 @@ const InvitationCard = ({ invitation: { organizationName, role, email } }) => (
       right={<Pill label={roleNames[role]} />}
     />
     <Text variant="detail" tone="muted">
-      {roleRights[role]}
+      {isMember ? ALREADY_A_MEMBER : roleRights[role]}
     </Text>
   </Card>
 );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
@@ -15,6 +16,7 @@ import {
 } from '../../../components';
 import { startSession } from '../../../store/sessionActions';
 import {
+  emailRule,
   NEW_PASSWORD_HINT,
   newPasswordRule,
   passwordRule,
@@ -25,14 +27,12 @@ import LinkScreen from '../components/LinkScreen';
 import ResetRequest from '../components/ResetRequest';
 import { useGoHome } from '../useGoHome';
 
-const EXISTING_ACCOUNT = {
-  schema: object({ password: passwordRule() }),
-  defaultValues: { password: '' },
+const SCHEMAS = {
+  new: object({ displayName: requiredText('Enter your name'), password: newPasswordRule() }),
+  invited: object({ password: passwordRule() }),
+  other: object({ accountEmail: emailRule(), password: passwordRule() }),
 };
-const NEW_ACCOUNT = {
-  schema: object({ displayName: requiredText('Enter your name'), password: newPasswordRule() }),
-  defaultValues: { displayName: '', password: '' },
-};
+const PASSWORD_HINTS = { new: NEW_PASSWORD_HINT, invited: 'This email has an account already' };
 
 const ForgottenPassword = (account) => {
   const [asking, setAsking] = useState(false);
@@ -49,14 +49,20 @@ const ForgottenPassword = (account) => {
   );
 };
 
-const JoinForm = ({ token, serverUrl, preview: invitation, spend }) => {
-  const { organizationName, email, hasAccount } = invitation;
+/** `account` is a key of SCHEMAS. */
+const JoinForm = ({ token, serverUrl, preview: invitation, spend, account }) => {
+  const { organizationName } = invitation;
+  const hasAccount = account !== 'new';
   const dispatch = useDispatch();
   const goHome = useGoHome();
   const current = useSelector(({ session }) => session.signedIn && session.owner);
-  const isMine = current?.email === email && current.serverUrl === serverUrl;
   const form = useSubmitForm({
-    ...(hasAccount ? EXISTING_ACCOUNT : NEW_ACCOUNT),
+    schema: SCHEMAS[account],
+    defaultValues: {
+      password: '',
+      ...(account === 'new' && { displayName: invitation.name ?? '' }),
+      ...(account === 'other' && { accountEmail: current?.email ?? '' }),
+    },
     onSubmit: async (values) => {
       const credentials = { email, password: values.password };
       const { memberships } = await spend(
@@ -64,8 +70,14 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend }) => {
         () => dispatch(startSession('/auth/accept-invitation', { ...values, token }, serverUrl)),
         () => dispatch(startSession('/auth/login', credentials, serverUrl)),
       );
-      if (memberships.some((membership) => membership.organizationName === organizationName)) {
-        toast(`You have joined ${organizationName}`);
+      const joined = memberships.find((one) => one.organizationName === organizationName);
+      if (joined) {
+        const keptRole = invitation.isMember || joined.role !== invitation.role;
+        toast(
+          keptRole
+            ? 'Invitation accepted. Your role stays the same'
+            : `You have joined ${organizationName}`,
+        );
       } else {
         toast('This invitation is no longer valid. Ask for a new one.', 'error');
       }
@@ -76,11 +88,23 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend }) => {
       dispatch(api.internalActions.onFocus());
     },
   });
+  const typedEmail = useWatch({ control: form.control }).accountEmail;
+  const email = typedEmail?.trim().toLowerCase() ?? invitation.email;
+  const isMine = current?.email === email && current.serverUrl === serverUrl;
   return (
     <>
       <InvitationCard invitation={invitation} />
       {current && !isMine && (
         <Notice tone="warning">Joining signs {current.email} out here.</Notice>
+      )}
+      {account === 'other' && (
+        <TextField
+          form={form}
+          name="accountEmail"
+          label="Your account's email"
+          kind="username"
+          next="password"
+        />
       )}
       {!hasAccount && (
         <TextField
@@ -97,7 +121,7 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend }) => {
         name="password"
         label={hasAccount ? 'Your password' : 'Choose a password'}
         kind={hasAccount ? 'password' : 'newPassword'}
-        hint={hasAccount ? 'This email has an account already' : NEW_PASSWORD_HINT}
+        hint={PASSWORD_HINTS[account]}
         last
       />
       <SubmitButton form={form} label="Join" />
@@ -106,9 +130,31 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend }) => {
   );
 };
 
+const Join = (link) => {
+  const { hasAccount, emailChanged } = link.preview;
+  const [usesOther, setUsesOther] = useState(emailChanged);
+  const invited = hasAccount ? 'invited' : 'new';
+  const account = usesOther ? 'other' : invited;
+  return (
+    <>
+      <JoinForm key={account} account={account} {...link} />
+      {!hasAccount && (
+        <Button
+          compact
+          kind="quiet"
+          label={
+            usesOther ? 'Create a new account instead' : 'I have an account with another email'
+          }
+          onPress={() => setUsesOther(!usesOther)}
+        />
+      )}
+    </>
+  );
+};
+
 const InvitationScreen = () => (
   <LinkScreen kind="invitation" title="Invitation">
-    {(link) => <JoinForm {...link} />}
+    {(link) => <Join {...link} />}
   </LinkScreen>
 );
 

@@ -16,7 +16,7 @@ const lookOf = (payment, money) => {
     : { icon: 'arrow-top-right', tone: 'link', title };
 };
 
-const CorrectButton = ({ event, balance, payment }) => {
+const UndoButton = ({ event, balance, payment }) => {
   const recordPayment = useRecordPayment();
   const amount = formatMoney(Math.abs(payment.amountCents), event);
   const opposite = {
@@ -24,39 +24,40 @@ const CorrectButton = ({ event, balance, payment }) => {
     amountCents: -payment.amountCents,
     correctsPaymentId: payment.id,
   };
-  const description = `Correct the payment of ${amount} for ${nameOf(balance)}`;
+  const description = `Undo the payment of ${amount} for ${nameOf(balance)}`;
   return (
     <OnlineButton
       compact
       kind="quiet"
-      label="Correct"
-      aria-label={`Correct the payment of ${amount}`}
+      label="Undo"
+      aria-label={`Undo the payment of ${amount}`}
       question={{
-        title: `Correct the payment of ${amount}?`,
+        title: `Undo the payment of ${amount}?`,
         message: 'Its opposite is recorded, which cancels it out. Both stay in the list.',
         action: 'Record the opposite',
       }}
       run={() => recordPayment({ eventId: event.id, payment: opposite, description })}
-      done="Payment corrected"
+      done="Payment undone"
     />
   );
 };
 
-const describeChange = (change, money) => {
-  if (change.percent === null) return 'Personal terms removed';
-  const terms = describeTerms(change, money);
-  return change.own ? `Personal: ${terms}` : `Event: ${terms}`;
+const describeChange = (change, event) => {
+  const record = describeRecord(change, event);
+  if (change.percent === null) return { title: 'Personal terms removed', subtitle: record };
+  return {
+    title: change.own ? 'Personal terms set' : "The event's terms set",
+    subtitle: `${describeTerms(change, event)}\n${record}`,
+  };
 };
 
 /** Each payment and each change of terms, with who recorded it. */
 const History = ({ event, balance, history: { payments, termChanges }, mayPay }) => {
   const endOf = (payment) => {
     if (payments.some(({ correctsPaymentId }) => correctsPaymentId === payment.id)) {
-      return <Pill label="Corrected" tone="muted" />;
+      return <Pill label="Undone" tone="muted" />;
     }
-    return (
-      mayPay && !payment.correctsPaymentId && <CorrectButton {...{ event, balance, payment }} />
-    );
+    return mayPay && !payment.correctsPaymentId && <UndoButton {...{ event, balance, payment }} />;
   };
   return (
     <>
@@ -79,8 +80,7 @@ const History = ({ event, balance, history: { payments, termChanges }, mayPay })
               key={termChanges.length - place}
               icon="history"
               tone="muted"
-              title={describeChange(change, event)}
-              subtitle={describeRecord(change, event)}
+              {...describeChange(change, event)}
             />
           ))}
         </RowGroup>

@@ -18,14 +18,14 @@ export const BalanceLine = ({ tone, sentence }) => (
   </View>
 );
 
-export const MemberSummary = ({ member, withRole }) => {
+export const MemberSummary = ({ member, withRole, withMark = true }) => {
   const zone = useManager(member.organizationId)?.timezone ?? 'UTC';
   return (
     <>
       <Row
         left={<Avatar name={nameOf(member)} photoPath={member.photoPath} />}
         title={nameOf(member)}
-        subtitle={[withRole && roleOf(member).label, markOf(member, zone)]
+        subtitle={[withRole && roleOf(member).label, withMark && markOf(member, zone)]
           .filter(Boolean)
           .join(' · ')}
         right={<Pill {...standingOf(member)} />}
@@ -38,7 +38,7 @@ export const MemberSummary = ({ member, withRole }) => {
   );
 };
 
-const MemberCard = ({ member }) => {
+const MemberCard = ({ member, isNamesake }) => {
   const navigation = useNavigation();
   return (
     <Card
@@ -46,7 +46,7 @@ const MemberCard = ({ member }) => {
       style={styles.card}
       onPress={() => navigation.navigate('Member', { membershipId: member.id })}
     >
-      <MemberSummary withRole member={member} />
+      <MemberSummary withRole withMark={isNamesake} member={member} />
     </Card>
   );
 };

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { namesakesAmong } from '@event-sales/core/people';
+import { useMemo, useState } from 'react';
 import { itemsOf } from '../../../api/paging';
 import { EmptyState, PagedList, Text } from '../../../components';
 import { usePolling } from '../../../sync';
@@ -42,6 +43,10 @@ const MemberList = ({ manager, header, invite }) => {
     { organizationId: manager.organizationId, search, sort, ...scope.filter },
     usePolling(),
   );
+  const isNamesake = useMemo(
+    () => namesakesAmong(eachOnce(query.currentData)),
+    [query.currentData],
+  );
   const [hasTeam, setHasTeam] = useState(false);
   if (!hasTeam && itemsOf(query.currentData).length > 0) setHasTeam(true);
 
@@ -49,7 +54,7 @@ const MemberList = ({ manager, header, invite }) => {
     <PagedList
       query={query}
       itemsIn={eachOnce}
-      renderItem={({ item }) => <MemberCard member={item} />}
+      renderItem={({ item }) => <MemberCard member={item} isNamesake={isNamesake(item)} />}
       skeleton={[116, 116, 116]}
       header={
         <>
