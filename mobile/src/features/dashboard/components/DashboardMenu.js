@@ -26,6 +26,7 @@ const DashboardMenu = ({ onSheet, ...event }) => {
           online(opens('Duplicate', 'content-copy', 'EventEditor', { duplicateOf: event.id })),
         manages && opens('Prices', 'tag', 'Prices'),
         manages && opens('Settle up', 'hand-coin', 'Settlement'),
+        event.role === 'organizer' && opens('Import sales', 'file-import', 'Imports'),
         event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
         online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
         opens('Statistics', 'chart-bar', 'Statistics'),
