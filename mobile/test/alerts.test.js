@@ -21,11 +21,11 @@ const tray = () => [...new Map(displayed().map(({ id, body }) => [id, body])).va
 const expectTray = (bodies) => waitFor(() => expect(tray()).toEqual(bodies));
 const alertsSwitch = (state) => screen.findByRole('switch', { name: 'Sale alerts', ...state });
 
-const openFollowing = async ({ notifySales = true } = {}) => {
+const openFollowing = async (settings) => {
   const organization = await createOrganization(server);
   const { organizer } = organization;
   const event = await organization.createEvent();
-  await organizer.ok.put('/profile', { followedEventId: event.id, notifySales });
+  await organizer.ok.put('/profile', { followedEventId: event.id, notifySales: true, ...settings });
   await launch();
   await signIn(server.url, { email: organizer.email, password: PASSWORD });
   await tap('Profile', 'tab');
@@ -87,6 +87,7 @@ test('a refused permission points to Settings, and is read again on return', asy
   permit(AUTHORIZED);
   await setAppState('active');
   await alertsSwitch({ checked: true });
+  await tap(/Alert settings/);
   await tap('Send a test alert');
   await expectTray(['Test alert: sales will show here.']);
 });
@@ -113,4 +114,18 @@ test('what was sold meanwhile leaves out refunds, history and declined payments'
   await shop.post('/shop/withdrawals', { saleReference: (await event.sell()).reference });
   await setAppState('active');
   await expectTray(['New sale: 2 × General — €80.00', 'While you were away: 3 tickets, €45.00']);
+});
+
+test('a milestone alerts once, and on return only the highest share that was reached', async () => {
+  const { event, refund } = await openFollowing({ alertStyle: 'milestones' });
+  await event.sell({ quantity: 40 });
+  const crossing = await event.sell({ quantity: 10 });
+  await expectTray(['50% sold']);
+  await refund(crossing);
+  await event.sell({ quantity: 11 });
+  await screen.findByText('51/100 · €765.00');
+  await setAppState('background');
+  await event.sell({ quantity: 40 });
+  await setAppState('active');
+  await expectTray(['50% sold', '90% sold']);
 });

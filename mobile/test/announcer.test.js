@@ -9,7 +9,10 @@ let announcer;
 beforeEach(() => {
   jest.useFakeTimers();
   shown = [];
-  announcer = createAnnouncer((alert) => shown.push(alert));
+  announcer = createAnnouncer(
+    (alert) => shown.push(alert),
+    () => ({ alertStyle: 'each' }),
+  );
 });
 afterEach(() => jest.useRealTimers());
 

@@ -139,3 +139,10 @@ test.each([
   await reopen();
   await expectEmpty();
 });
+
+test('hiding amounts on another device reaches the widget', async () => {
+  const { organizer } = await following('organizer');
+  await expectShown({ sold: 3, hideAmounts: false });
+  await organizer.ok.put('/profile', { hideAmounts: true });
+  await expectShown({ sold: 3, hideAmounts: true });
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { centered, colors, fonts, radius, tint } from '../theme';
+import StoredImage from './StoredImage';
 import Text from './Text';
 
 const initialsOf = (name) => {
@@ -11,7 +12,8 @@ const initialsOf = (name) => {
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 };
 
-const Avatar = ({ name, size = 40 }) => (
+/** A person's photo, over the initials that stand in while it loads or if there is none. */
+const Avatar = ({ name, photoPath, size = 40 }) => (
   <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
     <Text
       tone="accent"
@@ -20,12 +22,16 @@ const Avatar = ({ name, size = 40 }) => (
     >
       {initialsOf(name)}
     </Text>
+    {!!photoPath && (
+      <StoredImage key={photoPath} path={photoPath} style={StyleSheet.absoluteFill} />
+    )}
   </View>
 );
 
 const styles = StyleSheet.create({
   disc: {
     ...centered,
+    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.accent,
     borderRadius: radius.round,

@@ -7,7 +7,7 @@ export { default as CopyableCode } from './CopyableCode';
 export { default as DateTimeField } from './DateTimeField';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';
-export { default as EventImage } from './EventImage';
+export { default as StoredImage } from './StoredImage';
 export { default as EventPicker } from './EventPicker';
 export { default as FigureLine } from './FigureLine';
 export { default as FittedText } from './FittedText';

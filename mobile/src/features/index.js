@@ -15,6 +15,7 @@ import statistics from './statistics';
 import team from './team';
 import tickets from './tickets';
 import widget from './widget';
+import work from './work';
 
 /** What each feature adds to the app. docs/app.md describes the shape. */
 export const features = withSync([
@@ -34,6 +35,7 @@ export const features = withSync([
   shop,
   billing,
   profile,
+  work,
 ]);
 
 export const screens = features.flatMap((feature) => feature.screens ?? []);

@@ -30,6 +30,9 @@ export const notifications = {
 
   requestPermission: async () => permissionFrom(await notifee.requestPermission(), 'denied'),
 
+  // A phone suspends the app in the background, where a browser keeps its tab running.
+  showsInBackground: () => false,
+
   openSettings: () => (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
 
   /** Showing an `id` again replaces that notification; with `quiet`, without a sound or banner. */

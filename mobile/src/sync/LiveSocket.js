@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { api } from '../api/api';
+import { selectProfile } from '../api/profileApi';
 import { useForeground } from '../services/foreground';
+import { notifications } from '../services/notifications';
 import {
   eventOutdated,
   selectOffline,
@@ -54,12 +56,18 @@ const connect = (serverUrl) => (dispatch, getState) => {
   };
 };
 
-/** Holds the socket open while the app is in the foreground and has a network. */
+const selectAwaitsAlerts = (state) => {
+  const { notifySales, followedEventId } = selectProfile(state) ?? {};
+  return !!notifySales && !!followedEventId;
+};
+
+/** Holds the socket open while the app has a network and is in view, or can alert while hidden. */
 const LiveSocket = () => {
   const dispatch = useDispatch();
   const serverUrl = useSelector(selectServerUrl);
   const hasNetwork = useSelector((state) => state.connection.networkLostAt === null);
-  const wanted = useForeground() && hasNetwork;
+  const alertsWhileHidden = useSelector(selectAwaitsAlerts) && notifications.showsInBackground();
+  const wanted = (useForeground() || alertsWhileHidden) && hasNetwork;
   useEffect(
     () => (wanted ? dispatch(connect(serverUrl)) : undefined),
     [dispatch, serverUrl, wanted],

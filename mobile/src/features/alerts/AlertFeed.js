@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
-import { useProfile, useUpdateProfileMutation } from '../../api/profileApi';
+import { selectProfile, useProfile, useUpdateProfileMutation } from '../../api/profileApi';
 import { useForeground } from '../../services/foreground';
 import { openInTab } from '../../services/navigation';
 import { notifications } from '../../services/notifications';
@@ -10,7 +10,9 @@ import { changesHeard, permissionRead, unfollowed } from './alertsSlice';
 import { createAnnouncer } from './announcer';
 import { createLocalPushGateway } from './pushGateway';
 import { useAlertsOn } from './useAlertSetting';
+import { useMilestones } from './useMilestones';
 import { useMissedSales } from './useMissedSales';
+import { settingsOf } from './useSettings';
 
 const show = (alert) =>
   notifications.show(alert).catch((error) => console.warn(`Alert: ${error.message}`));
@@ -33,13 +35,15 @@ const usePushGateway = (on) => {
 };
 
 const EventAlerts = ({ eventId, gateway, on }) => {
-  const dispatch = useDispatch();
-  const [announcer] = useState(() => createAnnouncer(show));
+  const { dispatch, getState } = useStore();
+  const [announcer] = useState(() =>
+    createAnnouncer(show, () => settingsOf(selectProfile(getState()))),
+  );
   const query = useLiveDashboard(eventId);
   const event = query.currentData;
 
   useEffect(() => gateway.onMessage(announcer.sale), [announcer, gateway]);
-  useEffect(() => announcer.stop, [announcer]);
+  useEffect(() => announcer.stop, [announcer, on]);
 
   // A sale can arrive before the dashboard, which gives the event's name and currency.
   const waiting = useRef([]);
@@ -63,13 +67,19 @@ const EventAlerts = ({ eventId, gateway, on }) => {
     [announcer, on],
   );
   useMissedSales(query, onMissed);
+
+  const onReached = useCallback(
+    (...reached) => on && announcer.milestone(...reached),
+    [announcer, on],
+  );
+  useMilestones(event, onReached);
   return null;
 };
 
 /** Draws nothing: it alerts of the followed event's sales, whichever screen is open. */
 const AlertFeed = () => {
   const dispatch = useDispatch();
-  const eventId = useProfile()?.followedEventId;
+  const { followedEventId: eventId, hideAmounts } = useProfile() ?? {};
   const foreground = useForeground();
   const on = useAlertsOn();
   const gateway = usePushGateway(on);
@@ -81,6 +91,13 @@ const AlertFeed = () => {
   useEffect(() => {
     if (eventId === null) dispatch(unfollowed());
   }, [dispatch, eventId]);
+
+  // Alerts that are already on the lock screen name their amounts.
+  const wereHidden = useRef(hideAmounts);
+  useEffect(() => {
+    if (hideAmounts && !wereHidden.current) notifications.clear();
+    wereHidden.current = hideAmounts;
+  }, [hideAmounts]);
 
   return eventId ? <EventAlerts key={eventId} eventId={eventId} gateway={gateway} on={on} /> : null;
 };

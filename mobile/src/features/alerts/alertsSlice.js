@@ -4,7 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /** `heard` is the followed event's `news`, as far as this phone has been told of it. */
 const slice = createSlice({
   name: 'alerts',
-  initialState: { permission: 'unasked', heard: null },
+  initialState: { permission: 'unasked', heard: null, seenMilestones: null },
   reducers: {
     permissionRead: (state, { payload }) => {
       // Android reports a refusal as it does a question never asked.
@@ -21,16 +21,21 @@ const slice = createSlice({
     caughtUp: (state, { payload: { id, ownSales, seq, news } }) => {
       state.heard = { id, ownSales, seq, news };
     },
+    milestonesSeen: (state, { payload }) => {
+      state.seenMilestones = payload;
+    },
     unfollowed: (state) => {
+      state.seenMilestones = null;
       state.heard = null;
     },
   },
   selectors: {
     selectPermission: (state) => state.permission,
+    selectSeenMilestones: (state) => state.seenMilestones,
     selectHeard: (state) => state.heard,
   },
 });
 
-export const { permissionRead, changesHeard, caughtUp, unfollowed } = slice.actions;
-export const { selectPermission, selectHeard } = slice.selectors;
+export const { permissionRead, changesHeard, caughtUp, milestonesSeen, unfollowed } = slice.actions;
+export const { selectPermission, selectHeard, selectSeenMilestones } = slice.selectors;
 export default slice.reducer;

@@ -1,6 +1,7 @@
 import { notifications } from '../../services/notifications';
 import AlertFeed from './AlertFeed';
 import alerts from './alertsSlice';
+import AlertsScreen from './screens/AlertsScreen';
 import FollowingScreen from './screens/FollowingScreen';
 
 export { default as FollowButton } from './components/FollowButton';
@@ -9,6 +10,7 @@ export { default as FollowingSection } from './components/FollowingSection';
 export default {
   screens: [
     { name: 'Following', tab: 'Profile', path: 'profile/following', component: FollowingScreen },
+    { name: 'Alerts', tab: 'Profile', path: 'profile/alerts', component: AlertsScreen },
   ],
   reducers: { alerts },
   keptSlices: ['alerts'],

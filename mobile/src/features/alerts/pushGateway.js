@@ -2,7 +2,7 @@ import { serverNow } from '@event-sales/core/pace';
 import { MINUTE } from '@event-sales/core/time';
 import { nanoid } from '@reduxjs/toolkit';
 
-const HISTORY_AFTER_MS = 15 * MINUTE;
+export const HISTORY_AFTER_MS = 15 * MINUTE;
 
 /**
  * @typedef {object} PushGateway

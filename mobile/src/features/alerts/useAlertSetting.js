@@ -20,6 +20,8 @@ export const useAlertSetting = () => {
 
   const turnOn = async () => {
     if (permission === 'unasked') dispatch(permissionRead(await notifications.requestPermission()));
+    // Not awaited: a browser's question can stay open, and the page can alert meanwhile.
+    notifications.outsidePage?.request();
     // Saved after a refusal too, so that allowing them in Settings is all that is left to do.
     await save({ notifySales: true }).unwrap();
     if (permission === 'denied') await notifications.openSettings();

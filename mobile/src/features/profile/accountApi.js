@@ -13,7 +13,6 @@ export const {
   useExportPersonalDataMutation,
   useLeaveOrganizationMutation,
   useMyEventsInfiniteQuery,
-  useMyTotalsQuery,
   useResumeShopKeyMutation,
   useRevokeShopKeyMutation,
   useShopKeysQuery,
@@ -44,7 +43,6 @@ export const {
     }),
 
     // A change of access also changes a seller's events, hence the tag.
-    myTotals: build.query({ query: (id) => `/memberships/${id}`, providesTags: ['Profile'] }),
     myEvents: build.infiniteQuery({
       ...paged((id) => ({ url: `/memberships/${id}/events` })),
       providesTags: ['Profile'],

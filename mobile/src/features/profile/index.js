@@ -20,5 +20,5 @@ export default {
     screen('YourData', 'profile/data', YourDataScreen),
     screen('DeleteAccount', 'profile/delete', DeleteAccountScreen),
   ],
-  keptEndpoints: ['devices', 'myEvents', 'myTotals', 'shopKeys'],
+  keptEndpoints: ['devices', 'myEvents', 'shopKeys'],
 };

@@ -7,7 +7,7 @@ export { default as TermsRow } from './components/TermsRow';
 export { useSettlement } from './settlementApi';
 export { describeBalance, describeTerms } from './wording';
 
-// Both tabs lead here, and Back returns to the one that the person came from.
+// Several tabs lead here, and Back returns to the one that the person came from.
 const inTab = (tab, root) => [
   { name: 'Settlement', tab, path: `${root}/:eventId/settlement`, component: SettlementScreen },
   {
@@ -22,6 +22,7 @@ export default {
   screens: [
     ...inTab('Events', 'events'),
     ...inTab('Team', 'team/events'),
+    ...inTab('Profile', 'profile/work'),
     { name: 'OpenBalances', tab: 'Team', path: 'team/balances', component: OpenBalancesScreen },
   ],
   keptEndpoints: ['settlement', 'balanceHistory', 'openBalances'],

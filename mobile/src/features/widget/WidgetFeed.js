@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { isRefusal } from '../../api/errors';
 import { useProfile } from '../../api/profileApi';
 import { useLiveDashboard } from '../../sync';
@@ -5,9 +7,13 @@ import { useWidget } from './useWidget';
 
 /** Draws nothing: it hands the followed event's figures to the home-screen widget. */
 const WidgetFeed = () => {
-  const eventId = useProfile()?.followedEventId;
+  const { followedEventId: eventId, hideAmounts = false } = useProfile() ?? {};
   const { currentData, error } = useLiveDashboard(eventId);
-  useWidget(isRefusal(error) ? null : eventId, currentData);
+  const figures = useMemo(
+    () => currentData && { ...currentData, hideAmounts },
+    [currentData, hideAmounts],
+  );
+  useWidget(isRefusal(error) ? null : eventId, figures);
   return null;
 };
 

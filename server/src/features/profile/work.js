@@ -1,5 +1,6 @@
 import { CHANNELS } from '#core/channels';
 import { byChannel, sum } from '#core/figures';
+import { totalsOf } from '#core/settlement';
 import { localDate } from '#core/time';
 import { oneRow } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
@@ -14,21 +15,22 @@ export const workFigures = {
   ...sales,
   channels: object(Object.fromEntries(CHANNELS.map((channel) => [channel, object(sales)]))),
   commissionCents: integer,
-  balanceCents: described(
-    integer,
-    'Positive when you have money to hand in, negative when you are owed',
-  ),
+  toHandInCents: integer,
+  owedCents: integer,
+  balanceCents: described(integer, 'What you must hand in, less what you are owed'),
 };
 
 /** The figures of some rows of `app.my_work`, added up. */
 export function totalOf(events) {
   const rows = events.flatMap((event) => event.sales);
-  const total = (field) => events.reduce((cents, event) => cents + event[field], 0);
+  const { commissionCents, balanceCents, toCollectCents, toPayCents } = totalsOf(events);
   return {
     ...sum(rows),
     channels: byChannel(rows),
-    commissionCents: total('commissionCents'),
-    balanceCents: total('balanceCents'),
+    commissionCents,
+    toHandInCents: toCollectCents,
+    owedCents: toPayCents,
+    balanceCents,
   };
 }
 

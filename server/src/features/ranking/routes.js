@@ -11,7 +11,7 @@ import { findManagedEvent } from '../events/event.js';
 
 /** Everyone in organization $4 who has sold for the event, and its active sellers. */
 const teamWith = (rollup) => `
-  select m.id, ${MEMBER_NAME} as name, m.active,
+  select m.id, ${MEMBER_NAME} as name, m.photo_path as "photoPath", m.active,
     (select json_agg(total) from (
       select channel, ${SUMS} from (${rollup}) figures group by channel) total) as totals,
     (select ${isoText('starts_at')} from app.sales_buckets
@@ -46,6 +46,7 @@ async function readRanking(query, id, range = 'all') {
 const seller = is.object({
   id: is.uuid,
   name: is.string,
+  photoPath: is.nullable(is.string),
   active: is.boolean,
   lastSoldAt: is.described(
     is.nullable(is.instant),

@@ -2,12 +2,10 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
 import { useProfile } from '../../../api/profileApi';
-import { attempt, EventStatePill, Row, RowGroup, Toggle } from '../../../components';
-import { notifications } from '../../../services/notifications';
+import { EventStatePill, Row, RowGroup } from '../../../components';
 import { useLiveDashboard } from '../../../sync';
-import { useAlertSetting } from '../useAlertSetting';
-
-const TEST_ALERT = { id: 'test', title: 'Event Sales', body: 'Test alert: sales will show here.' };
+import { settingsOf } from '../useSettings';
+import SaleAlertsRow from './SaleAlertsRow';
 
 const describe = (eventId, event) => {
   if (!eventId) return { title: 'Follow an event', subtitle: 'For your widget and sale alerts' };
@@ -17,12 +15,26 @@ const describe = (eventId, event) => {
   return { title: event.name, subtitle: event.ownSales ? `Your sales: ${figures}` : figures };
 };
 
+const describeSettings = ({ alertStyle, summaryMinutes, quietHours, hideAmounts }) => {
+  const styles = {
+    each: 'Each sale',
+    summary: `Every ${formatCount(summaryMinutes)} min`,
+    milestones: 'Milestones only',
+  };
+  return [
+    styles[alertStyle],
+    quietHours && `Quiet ${quietHours.from}–${quietHours.until}`,
+    hideAmounts && 'No amounts',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
+
 const FollowingSection = () => {
   const navigation = useNavigation();
-  const eventId = useProfile()?.followedEventId;
+  const settings = settingsOf(useProfile());
+  const eventId = settings.followedEventId;
   const event = useLiveDashboard(eventId).currentData;
-  const { on, denied, disabled, change } = useAlertSetting();
-  const when = on && !eventId ? 'Follow an event to get them' : 'While the app is open';
   return (
     <RowGroup title="Following">
       <Row
@@ -31,21 +43,13 @@ const FollowingSection = () => {
         right={<EventStatePill event={event} />}
         onPress={() => navigation.navigate('Following')}
       />
+      <SaleAlertsRow />
       <Row
-        icon="message-badge"
-        tone={denied ? 'warning' : 'accent'}
-        title="Sale alerts"
-        subtitle={denied ? 'Enable in Settings' : when}
-        right={<Toggle label="Sale alerts" value={on} disabled={disabled} onChange={change} />}
+        icon="tune-variant"
+        title="Alert settings"
+        subtitle={describeSettings(settings)}
+        onPress={() => navigation.navigate('Alerts')}
       />
-      {on && (
-        <Row
-          icon="send"
-          title="Send a test alert"
-          chevron={false}
-          onPress={() => attempt(notifications.show(TEST_ALERT))}
-        />
-      )}
     </RowGroup>
   );
 };

@@ -14,11 +14,14 @@ import {
 import { openInTab } from '../../../services/navigation';
 import { widget } from '../../../services/widget';
 import { useLiveDashboard } from '../../../sync';
+import SettingRow from '../components/SettingRow';
 import WidgetPreview from '../components/WidgetPreview';
 import { useFollowing } from '../useFollowing';
+import { useSettings } from '../useSettings';
 
 const FollowingScreen = () => {
   const { followedId, disabled, follow } = useFollowing();
+  const { settings, change } = useSettings();
   const query = useLiveDashboard(followedId);
   const [choosing, setChoosing] = useState(false);
   const options = useEventOptions(choosing);
@@ -27,7 +30,7 @@ const FollowingScreen = () => {
       <SectionHead title="Your widget" icon="widgets" />
       {followedId ? (
         <QueryView query={query} skeleton={[160]}>
-          {(event) => <WidgetPreview event={event} />}
+          {(event) => <WidgetPreview event={event} hideAmounts={settings.hideAmounts} />}
         </QueryView>
       ) : (
         <WidgetPreview />
@@ -44,6 +47,14 @@ const FollowingScreen = () => {
           subtitle="The widget and alerts follow one event at a time"
           disabled={disabled}
           onPress={() => setChoosing(true)}
+        />
+        <SettingRow
+          icon="skip-next"
+          title="Follow my next event"
+          subtitle="Moves on by itself when the followed one ends"
+          value={settings.followNext}
+          disabled={disabled}
+          onChange={(followNext) => change({ followNext })}
         />
         {!!followedId && (
           <Row

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { EventImage, IconButton } from '../../../components';
+import { StoredImage, IconButton } from '../../../components';
 import { colors, inline, outline, radius } from '../../../theme';
 
 export const TILE_WIDTH = 108;
@@ -11,7 +11,7 @@ const ImageTile = ({ image: { path, uri }, place, count, onMove, onRemove }) => 
   <View style={styles.tile}>
     <View style={styles.picture}>
       {path ? (
-        <EventImage
+        <StoredImage
           path={path}
           thumbnail
           label={`Image ${place}`}

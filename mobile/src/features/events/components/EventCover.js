@@ -2,7 +2,7 @@ import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { EventImage } from '../../../components';
+import { StoredImage } from '../../../components';
 import { coverGradients, radius } from '../../../theme';
 
 const gradientOf = (id, status) =>
@@ -25,7 +25,7 @@ const EventCover = ({ id, status, path, size }) => {
         </Defs>
         <Rect width={size} height={size} fill={`url(#${gradientId})`} />
       </Svg>
-      {path && <EventImage key={path} path={path} thumbnail style={StyleSheet.absoluteFill} />}
+      {path && <StoredImage key={path} path={path} thumbnail style={StyleSheet.absoluteFill} />}
     </View>
   );
 };

@@ -5,7 +5,7 @@ import { colors, inline } from '../../../theme';
 
 const IdentityCard = ({ profile, onEdit }) => (
   <Card style={styles.card}>
-    <Avatar name={profile.displayName} size={64} />
+    <Avatar name={profile.displayName} photoPath={profile.photoPath} size={64} />
     <View style={styles.words}>
       <Text variant="heading" numberOfLines={2}>
         {profile.displayName}

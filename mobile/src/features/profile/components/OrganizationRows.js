@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Row, RowGroup } from '../../../components';
-import { usePolling } from '../../../sync';
 import { PasteLinkSheet } from '../../auth';
-import { useMyTotalsQuery } from '../accountApi';
+import { useWork } from '../../work';
 import RolePill from './RolePill';
 
 export const settingsOf = ({ currency, timezone }) =>
@@ -14,17 +13,14 @@ export const settingsOf = ({ currency, timezone }) =>
 const MembershipRow = ({ membership }) => {
   const navigation = useNavigation();
   const { id, role, organizationName } = membership;
-  const { currentData: totals } = useMyTotalsQuery(id, {
-    ...usePolling(),
-    skip: role !== 'seller',
-  });
+  const { totals } = useWork(role === 'seller' ? id : null);
   return (
     <Row
       icon="domain"
       title={organizationName}
       subtitle={
         totals
-          ? `You sold ${formatCount(totals.sold)} · ${formatMoney(totals.revenueCents, totals)}`
+          ? `You sold ${formatCount(totals.sold)} · ${formatMoney(totals.revenueCents, membership)}`
           : settingsOf(membership)
       }
       right={<RolePill role={role} />}

@@ -14,12 +14,12 @@ import {
   salesAreOver,
   SectionHead,
   Text,
-  Tile,
 } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { usePolling } from '../../../sync';
 import { inline, space } from '../../../theme';
-import { useMyEventsInfiniteQuery, useMyTotalsQuery } from '../accountApi';
+import { WorkRow } from '../../work';
+import { useMyEventsInfiniteQuery } from '../accountApi';
 
 const quotaWords = (event) => {
   const { generated, quotaInForce } = event;
@@ -63,27 +63,10 @@ const EventCard = ({ event, money }) => {
 };
 
 const SellerFigures = ({ membership }) => {
-  const polling = usePolling();
-  const totals = useMyTotalsQuery(membership.id, polling);
-  const events = useMyEventsInfiniteQuery(membership.id, polling);
+  const events = useMyEventsInfiniteQuery(membership.id, usePolling());
   return (
     <>
-      <SectionHead icon="chart-line" title="Your sales" />
-      <QueryView query={totals} skeleton={[[70, 70]]}>
-        {({ sold, revenueCents }) => (
-          <View style={styles.tiles}>
-            <Tile value={formatCount(sold)} caption="Tickets" style={styles.tile} />
-            <Tile
-              value={formatMoney(revenueCents, membership)}
-              caption="Revenue"
-              style={styles.tile}
-            />
-          </View>
-        )}
-      </QueryView>
-      <Text variant="caption" tone="muted">
-        These cover the events you are on now. Your organizer also sees earlier ones.
-      </Text>
+      <WorkRow membership={membership} />
       <SectionHead icon="link-variant" title="Your seller code" />
       <CopyableCode name="seller code" code={membership.sellerCode} />
       <Text variant="caption" tone="muted">
@@ -116,8 +99,6 @@ const SellerFigures = ({ membership }) => {
 };
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexBasis: 'auto' },
   name: { flex: 1 },
   event: { gap: space.sm },
 });

@@ -1,21 +1,21 @@
-import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useProfile, useUpdateProfileMutation } from '../../../api/profileApi';
-import { Avatar, FormScreen, Row, RowGroup, SubmitButton, TextField } from '../../../components';
-import { space } from '../../../theme';
+import { FormScreen, Row, RowGroup, SubmitButton, TextField } from '../../../components';
 import { requiredText } from '../../../utils/rules';
+import PhotoEditor from '../components/PhotoEditor';
 import { useSettingForm } from '../useSettingForm';
 
 const schema = object({ displayName: requiredText('Enter your name') });
 
 const EditProfileScreen = ({ navigation }) => {
-  const { displayName = '', email } = useProfile() ?? {};
+  const { displayName = '', email, photoPath } = useProfile() ?? {};
   const [update] = useUpdateProfileMutation();
   const form = useSettingForm({
     schema,
     values: { displayName },
+    resetOptions: { keepDirtyValues: true },
     save: (changes) =>
       update(changes)
         .unwrap()
@@ -23,9 +23,10 @@ const EditProfileScreen = ({ navigation }) => {
   });
   return (
     <FormScreen title="Edit profile">
-      <View style={styles.avatar}>
-        <Avatar name={useWatch({ control: form.control, name: 'displayName' })} size={88} />
-      </View>
+      <PhotoEditor
+        name={useWatch({ control: form.control, name: 'displayName' })}
+        photoPath={photoPath}
+      />
       <TextField
         form={form}
         name="displayName"
@@ -47,9 +48,5 @@ const EditProfileScreen = ({ navigation }) => {
     </FormScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', paddingTop: space.sm },
-});
 
 export default EditProfileScreen;

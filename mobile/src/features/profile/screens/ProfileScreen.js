@@ -2,13 +2,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { profileApi, useProfileQuery } from '../../../api/profileApi';
+import { membershipsAs, profileApi, useProfileQuery } from '../../../api/profileApi';
 import { QueryView, Screen } from '../../../components';
 import { FollowingSection } from '../../alerts';
+import { WorkRow } from '../../work';
 import AccountRows from '../components/AccountRows';
 import IdentityCard from '../components/IdentityCard';
 import OrganizationRows from '../components/OrganizationRows';
 import PendingEmail from '../components/PendingEmail';
+
+const onlyOne = (items) => (items.length === 1 ? items[0] : undefined);
 
 const ProfileScreen = ({ navigation }) => {
   const query = useProfileQuery();
@@ -25,6 +28,7 @@ const ProfileScreen = ({ navigation }) => {
           <>
             <IdentityCard profile={profile} onEdit={() => navigation.navigate('EditProfile')} />
             {!!profile.pendingEmail && <PendingEmail email={profile.pendingEmail} />}
+            <WorkRow membership={onlyOne(membershipsAs(profile, 'seller'))} />
             <OrganizationRows memberships={profile.memberships} />
             <FollowingSection />
           </>

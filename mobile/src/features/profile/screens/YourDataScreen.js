@@ -18,13 +18,13 @@ const ON_THE_SERVER = [
     icon: 'account',
     title: 'Your account',
     subtitle:
-      'Name, email, the event you follow and your alert setting. Your password is kept only as a hash.',
+      'Name, email, photo, the event you follow and your alert settings. Your password is kept only as a hash.',
   },
   {
     icon: 'ticket-confirmation',
     title: 'Your work',
     subtitle:
-      'Your roles and quotas, the sales credited to you, and the tickets you generate or void.',
+      'Your roles and quotas, the sales credited to you, the tickets you generate or void, and your commission and payments.',
   },
   {
     icon: 'devices',

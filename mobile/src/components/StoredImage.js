@@ -7,7 +7,7 @@ import { selectServerUrl } from '../store/sessionSlice';
 import { useOffline } from '../sync';
 
 /** A stored image. Its path never shows another picture, so a phone keeps it for offline use. */
-const EventImage = ({ path, thumbnail, label = '', style }) => {
+const StoredImage = ({ path, thumbnail, label = '', style }) => {
   const dispatch = useDispatch();
   const uri = useSelector(selectServerUrl) + path + (thumbnail ? '?size=thumbnail' : '');
   const offline = useOffline();
@@ -27,4 +27,4 @@ const EventImage = ({ path, thumbnail, label = '', style }) => {
   return token !== null && <Image source={source} accessibilityLabel={label} style={style} />;
 };
 
-export default EventImage;
+export default StoredImage;
