@@ -73,3 +73,16 @@ test("saving the organization's name keeps a colleague's time zone", async () =>
   const [{ organizationName, timezone }] = (await organizer.ok.get('/profile')).memberships;
   assert.deepEqual([organizationName, timezone], ['Sur Live', 'Europe/Lisbon']);
 });
+
+test("saving one half of the commission keeps a colleague's other half, and shows a clash", async () => {
+  const { organizer, event, phone } = await open(({ id }) => `events/${id}/settlement`);
+  await phone.tapRow('Commission');
+  await phone.fill({ 'Share of revenue (%)': '10' });
+  await organizer.ok.put(`/events/${event.id}/commission`, { percent: 12.5, perTicketCents: 150 });
+  await phone.tap('Save');
+  await phone.sees('Someone else has changed this to “12.5”');
+  await phone.tap('Save');
+  await phone.sees('Terms saved');
+  const { terms } = await organizer.ok.get(`/events/${event.id}/settlement`);
+  assert.deepEqual(terms, { percent: 10, perTicketCents: 150 });
+});

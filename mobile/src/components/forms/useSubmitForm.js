@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
@@ -20,7 +20,7 @@ export const useSubmitForm = ({ schema, onSubmit, ...options }) => {
   const whileSaving = useWhileSaving();
   const sending = useRef(false);
   const edited = useRef(new Set());
-  const { watch, getFieldState, trigger } = form;
+  const { watch, getFieldState, trigger, reset: resetFields } = form;
   const { isDirty, isSubmitting } = form.formState;
 
   useEffect(() => {
@@ -37,6 +37,15 @@ export const useSubmitForm = ({ schema, onSubmit, ...options }) => {
     });
     return unsubscribe;
   }, [watch, getFieldState, trigger]);
+
+  const reset = useCallback(
+    (...how) => {
+      edited.current.clear();
+      setRefusal(null);
+      resetFields(...how);
+    },
+    [resetFields],
+  );
 
   const showRefusal = (error) => {
     const refused = Object.entries(error.fields ?? {});
@@ -68,6 +77,7 @@ export const useSubmitForm = ({ schema, onSubmit, ...options }) => {
 
   return {
     ...form,
+    reset,
     submit,
     message: refusal?.message ?? null,
     clearMessage,

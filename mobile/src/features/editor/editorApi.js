@@ -1,9 +1,10 @@
 import { api } from '../../api/api';
+import { repeatable } from '../../sync';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 const invalidatesTags = (_result, error, { id }) =>
-  error ? [] : ['Events', ...(id ? [{ type: 'Event', id }] : [])];
+  error ? [] : ['Events', { type: 'Event', id }];
 
 const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).injectEndpoints({
   endpoints: (build) => {
@@ -11,12 +12,6 @@ const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).inj
     return {
       // Dropped with the editor, so that a form never starts from an old copy.
       eventToEdit: build.query({ query: (id) => `/events/${id}`, keepUnusedDataFor: 0 }),
-      createEvent: change(({ key, ...data }) => ({
-        method: 'POST',
-        url: '/events',
-        headers: { 'Idempotency-Key': key },
-        data,
-      })),
       editEvent: change(({ id, ...data }) => ({ method: 'PATCH', url: `/events/${id}`, data })),
       deleteDraft: build.mutation({
         query: (id) => ({ method: 'DELETE', url: `/events/${id}` }),
@@ -33,10 +28,17 @@ const editorApi = api.enhanceEndpoints({ addTagTypes: ['Events', 'Event'] }).inj
 });
 
 export const {
-  useCreateEventMutation,
   useDeleteDraftMutation,
   useEditEventMutation,
   useEventToEditQuery,
   useLazyEventToEditQuery,
   useSetEventImagesMutation,
 } = editorApi;
+
+export const useCreateEvent = repeatable('createEvent', {
+  query: (data) => ({ url: '/events', data }),
+  amendable: true,
+  identify: ({ organizationId, name, startsAt }) => [organizationId, name, startsAt],
+  describe: ({ name }) => `Create the draft ${name}`,
+  invalidatesTags: ['Events'],
+});

@@ -1,9 +1,8 @@
 import { formatDateTime } from '@event-sales/core/time';
 import { useRef } from 'react';
 
-import { useCreateOnce } from '../../api/useCreateOnce';
 import { useEditSaver } from '../../components';
-import { useCreateEventMutation, useEditEventMutation, useLazyEventToEditQuery } from './editorApi';
+import { useCreateEvent, useEditEventMutation, useLazyEventToEditQuery } from './editorApi';
 import { detailsOf, savedValues } from './eventForm';
 import { useSaveImages } from './useSaveImages';
 
@@ -22,8 +21,7 @@ const describe = {
  * event's id. A retry after a lost reply or a failed upload edits the draft that the first try made.
  */
 export const useSaveEvent = ({ saved, original }) => {
-  const [create] = useCreateEventMutation();
-  const createOnce = useCreateOnce(create);
+  const createOnce = useCreateEvent();
   const [edit] = useEditEventMutation();
   const [reread] = useLazyEventToEditQuery();
   const stored = useRef(saved);

@@ -1,15 +1,27 @@
 import { createOnce, repeatHeaders } from '../../http/create-once.js';
+import { changesTo, expectedValues } from '../../http/edits.js';
 import * as is from '../../http/schemas.js';
 import { withScope } from '../dashboard/parts.js';
+import { lockManagedEvent } from '../events/event.js';
 import { listOpenBalances, readHistory, readSettlement } from './queries.js';
 import { history, newPayment, openBalances, settlement, terms } from './schemas.js';
 
 const memberParams = is.object({ id: is.uuid, membershipId: is.uuid });
 
+async function lockTerms(query, eventId, membershipId) {
+  const held = await readSettlement(query, await lockManagedEvent(query, eventId));
+  return held.items.find((balance) => balance.membershipId === membershipId) ?? held.terms;
+}
+
 async function setCommission(request, reply) {
   const { membershipId, percent, perTicketCents } = request.body;
   const values = [request.params.id, membershipId, percent, perTicketCents];
-  await request.sql('select app.set_commission($1, $2, $3, $4)', values);
+  await request.asMember(async ({ query }) => {
+    if (request.body.expected) {
+      changesTo(await lockTerms(query, request.params.id, membershipId), request.body);
+    }
+    await query('select app.set_commission($1, $2, $3, $4)', values);
+  });
   return reply.code(204).send();
 }
 
@@ -44,7 +56,7 @@ export default async function settlementRoutes(app) {
       summary:
         "Set the terms of an event's sellers, or one person's own. Balances are recalculated",
       params: is.idParams,
-      body: is.object(terms, { membershipId: is.uuid }),
+      body: is.object(terms, { membershipId: is.uuid, expected: expectedValues(terms) }),
       response: { 204: is.noContent },
     },
     handler: setCommission,

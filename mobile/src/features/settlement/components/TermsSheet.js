@@ -1,5 +1,6 @@
 import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
 import { commissionOf, parsePercent } from '@event-sales/core/settlement';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -11,11 +12,12 @@ import {
   Text,
   TextField,
   toast,
+  useEditSaver,
   useSubmitForm,
 } from '../../../components';
 import { nameOf } from '../../../utils/people';
 import { readableBy } from '../../../utils/rules';
-import { useSetTermsMutation } from '../settlementApi';
+import { useReadTermsMutation, useSetTermsMutation } from '../settlementApi';
 
 const FOR_EVENT =
   'Sellers earn this on their Link and Generated sales, unless they have terms of their own. Guests earn nothing.';
@@ -37,14 +39,28 @@ const Recalculation = ({ balances, terms, money }) => {
 /** Edits the event's terms or, given a `balance`, that person's own. */
 const TermsSheet = ({ event, balance, ...sheet }) => {
   const [setTerms] = useSetTermsMutation();
-  const { percent, perTicketCents } = balance ?? event.terms;
+  const [readTerms] = useReadTermsMutation();
+  const [opened] = useState(balance ?? event.terms);
+  const whose = { eventId: event.id, membershipId: balance?.membershipId };
+  const toFields = ({ percent, perTicketCents }) => ({
+    percent: percent ? String(percent) : '',
+    perTicketCents: perTicketCents ? formatDecimal(perTicketCents, event) : '',
+  });
   const readPerTicket = (text) => parsePrice(text.trim() || '0', event);
   const termsIn = (values) => ({
     percent: parsePercent(values.percent).percent,
     perTicketCents: readPerTicket(values.perTicketCents).cents,
   });
-  const save = async (terms) => {
-    await setTerms({ eventId: event.id, membershipId: balance?.membershipId, terms }).unwrap();
+  const store = (terms) => setTerms({ ...whose, terms }).unwrap();
+  const reread = () => readTerms(whose).unwrap();
+  // Terms are stored as a pair, so the half that was left alone is sent as it is now.
+  const send = async ({ expected, ...changes }) => {
+    const held = await reread();
+    await store({ ...held, ...changes, expected: { ...held, ...expected } });
+  };
+  const saveEdit = useEditSaver({ send, reread, toFields });
+  const closeAfter = async (saving) => {
+    await saving;
     sheet.onClose();
     toast('Terms saved');
   };
@@ -53,11 +69,12 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
       percent: readableBy(parsePercent),
       perTicketCents: readableBy(readPerTicket),
     }),
-    defaultValues: {
-      percent: percent ? String(percent) : '',
-      perTicketCents: perTicketCents ? formatDecimal(perTicketCents, event) : '',
+    defaultValues: toFields(opened),
+    onSubmit: (values) => {
+      const terms = termsIn(values);
+      const areTheirFirst = balance && balance.terms !== 'own';
+      return closeAfter(areTheirFirst ? store(terms) : saveEdit(form, opened, terms));
     },
-    onSubmit: (values) => save(termsIn(values)),
   });
   const typed = termsIn(useWatch({ control: form.control }));
   const affected = balance ? [balance] : event.items.filter(({ terms }) => terms === 'event');
@@ -90,7 +107,11 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
       <Recalculation balances={affected} terms={typed} money={event} />
       <SubmitButton form={form} label="Save" />
       {balance?.terms === 'own' && (
-        <OnlineButton kind="quiet" label="Remove their own terms" run={() => save(null)} />
+        <OnlineButton
+          kind="quiet"
+          label="Remove their own terms"
+          run={() => closeAfter(store(null))}
+        />
       )}
     </Sheet>
   );

@@ -10,7 +10,8 @@ const QuotaSheet = ({ quota, hint, onSave, ...sheet }) => {
     schema,
     values: { quota: String(quota ?? '') },
     onSubmit: async (values) => {
-      await onSave(values.quota);
+      // An untouched quota is not sent, since a colleague may have changed it meanwhile.
+      if (form.wasEdited('quota')) await onSave(values.quota);
       sheet.onClose();
       toast('Quota saved');
     },
