@@ -56,6 +56,7 @@ test('retyping a price that has changed elsewhere shows the clash, then stores i
   await phone.tap('Save');
   await phone.sees('Someone else has changed this to “€20.00”');
   await phone.screenshot('price-clash');
+  await phone.assertAccessible();
   await phone.tap('Save');
   await phone.sees('Ticket type saved');
   const { items } = await organizer.ok.get(`/events/${event.id}/ticket-types`);

@@ -63,7 +63,7 @@ const Sheet = ({
             onPress={tapOutside}
             style={[styles.outside, { minHeight: insets.top + space.xxl }]}
           />
-          <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <View style={styles.head}>
               <Text
                 role="heading"
