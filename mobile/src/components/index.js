@@ -51,6 +51,7 @@ export { default as SubmitButton, OFFLINE_REASON, OfflineNote } from './forms/Su
 export { FormScreen, Screen } from './Screen';
 export { useEventOptions } from './useEventOptions';
 export { eventState, EventStateNote, EventStatePill, salesAreOver } from './EventState';
+export { ExportButton, ExportRow } from './Export';
 export { SharedLink, shareOrCopy } from './SharedLink';
 export { useSheet } from './overlays/useSheet';
 export { attempt } from './attempt';

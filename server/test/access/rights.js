@@ -111,6 +111,8 @@ export const rights = {
 
   'get /balances': [ANY_PERSON],
   'get /events/{id}/settlement': [TEAM],
+  'get /events/{id}/settlement.csv': [MANAGERS],
+  'get /events/{id}/settlement.xlsx': [MANAGERS],
   'get /events/{id}/settlement/{membershipId}': [TEAM],
   'put /events/{id}/commission': [MANAGERS, () => ({ percent: 10, perTicketCents: 0 })],
   'delete /events/{id}/commission/{membershipId}': [MANAGERS],

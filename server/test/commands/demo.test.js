@@ -42,6 +42,9 @@ test('the demo serves a selling organizer, apart from real data, and leaves noth
   assert.ok(first.cumulative.length > 28, 'weeks of history');
   const own = await seller.get(address);
   assert.ok(own.sold > 0 && own.sold < first.sold);
+  const { items: balances } = await organizer.get(`/events/${past[0].id}/settlement`);
+  assert.ok(balances.some(({ terms, commissionCents }) => terms === 'own' && commissionCents > 0));
+  assert.ok(balances.some(({ wasSettled }) => wasSettled));
   await until(async () => (await organizer.get(address)).seq > first.seq);
 
   assert.equal((await demo.stop()).code, 0, demo.output());

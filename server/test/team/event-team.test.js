@@ -68,7 +68,10 @@ test('a duplicate carries the active team with its quotas and terms, and no mone
     });
     const { terms, items } = await settlementOf(organizer, copy);
     const balances = items.map((one) => `${one.displayName} ${one.percent} ${one.balanceCents}`);
-    return [await quotasOn(organizer, copy), terms.percent, balances];
+    const quotas = await quotasOn(organizer, copy);
+    // What it carries does not keep the draft from being deleted.
+    await manager.ok.delete(`/events/${copy.id}`);
+    return [quotas, terms.percent, balances];
   }
 
   const team = { Ana: 3, Ben: null, Diego: null };

@@ -66,3 +66,17 @@ test('a ranking is paged with nobody missed or repeated', async () => {
     sales.map(({ quantity }) => quantity).sort((a, b) => b - a),
   );
 });
+
+test('a ranking tells two people of one name apart', async () => {
+  const { organizer, invite, createEvent } = await createOrganization(server);
+  const events = [await createEvent()];
+  const names = ['Ána Soler', 'ana soler', 'Ben'];
+  const [first, second] = await Promise.all(
+    names.map((displayName) => invite('seller', { displayName, events })),
+  );
+  for (const list of ['ranking', 'channels/link']) {
+    const { sellers } = await organizer.ok.get(`/events/${events[0].id}/${list}`);
+    const emails = names.map((wanted) => sellers.find(({ name }) => name === wanted).email);
+    assert.deepEqual(emails, [first.email, second.email, null]);
+  }
+});

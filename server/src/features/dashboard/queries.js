@@ -4,6 +4,11 @@ import { isoText } from './parts.js';
 export const SUMS = `coalesce(sum(sold), 0) as sold, coalesce(sum(revenue_cents), 0) as "revenueCents"`;
 export const MEMBER_NAME = `coalesce(display_name, 'Former member')`;
 
+/** A member `m` in a ranking. Their email is given only if another in it has the same name. */
+export const RANKED_MEMBER = `m.id, ${MEMBER_NAME} as name, m.photo_path as "photoPath", m.active,
+  case when count(*) over (partition by app.plain_name(display_name) collate "C") > 1
+    then m.email end as email`;
+
 // As text, the channels filter rows. Otherwise an index might be searched once for each.
 const IN_CHANNELS = 'channel::text = any($3::text[])';
 
@@ -62,7 +67,7 @@ export const newestSales = (limit, [createdAt, id] = ['null', 'null']) => `
 
 /** Everyone in organization $4 who sold in the channels, and the event's active sellers. */
 export const SELLERS = `
-  select m.id, ${MEMBER_NAME} as name, m.active, sums.sold, sums."revenueCents"
+  select ${RANKED_MEMBER}, sums.sold, sums."revenueCents"
   from app.members m, lateral (
     select ${SUMS}, count(*) > 0 as has_sold from app.sales_totals
     where event_id = $1 and audience = m.id and ${IN_CHANNELS}

@@ -107,6 +107,17 @@ const milestone = object({
   reachedAt: instant,
 });
 
+export const rankedMember = {
+  id: uuid,
+  name: string,
+  email: described(
+    nullable(string),
+    'Only for those who share their name with another in the list',
+  ),
+  photoPath: nullable(string),
+  active: boolean,
+};
+
 const breakdown = {
   ticketTypes: listOf(
     object({ id: uuid, name: string, capacity: nullable(integer), active: boolean, ...figures }),
@@ -137,5 +148,5 @@ export const channelDetail = object({
   ...heading,
   ...figures,
   ...breakdown,
-  sellers: listOf(object({ id: uuid, name: string, active: boolean, ...figures })),
+  sellers: listOf(object({ ...rankedMember, ...figures })),
 });

@@ -4,14 +4,14 @@ import { rankSellers } from '#core/split';
 import { RANGES } from '#core/timeline';
 import * as is from '../../http/schemas.js';
 import { isoText, readerOf } from '../dashboard/parts.js';
-import { MEMBER_NAME, SUMS } from '../dashboard/queries.js';
+import { RANKED_MEMBER, SUMS } from '../dashboard/queries.js';
 import { bucketsOfRange, rangeEdges } from '../dashboard/ranges.js';
-import { figures } from '../dashboard/schemas.js';
+import { figures, rankedMember } from '../dashboard/schemas.js';
 import { findManagedEvent } from '../events/event.js';
 
 /** Everyone in organization $4 who has sold for the event, and its active sellers. */
 const teamWith = (rollup) => `
-  select m.id, ${MEMBER_NAME} as name, m.photo_path as "photoPath", m.active,
+  select ${RANKED_MEMBER},
     (select json_agg(total) from (
       select channel, ${SUMS} from (${rollup}) figures group by channel) total) as totals,
     (select ${isoText('starts_at')} from app.sales_buckets
@@ -44,10 +44,7 @@ async function readRanking(query, id, range = 'all') {
 }
 
 const seller = is.object({
-  id: is.uuid,
-  name: is.string,
-  photoPath: is.nullable(is.string),
-  active: is.boolean,
+  ...rankedMember,
   lastSoldAt: is.described(
     is.nullable(is.instant),
     'The minute of their latest sale, in any range',

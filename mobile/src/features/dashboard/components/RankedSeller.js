@@ -14,6 +14,7 @@ const lastSale = ({ lastSoldAt }, { event, now }) =>
 const RankedSeller = ({ seller, view, channel, measure, best }) => {
   const name = seller.rank ? `${seller.rank}. ${seller.name}` : seller.name;
   const notes = [
+    seller.email,
     seller.active === false && 'Deactivated',
     !channel && lastSale(seller, view),
   ].filter(Boolean);

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { peopleMatching, SEARCH_FROM } from '../../../utils/people';
 import BalanceCard from '../components/BalanceCard';
+import ExportSheet from '../components/ExportSheet';
 import PaymentSheet from '../components/PaymentSheet';
 import TermsRow from '../components/TermsRow';
 import Totals from '../components/Totals';
@@ -45,7 +46,12 @@ const SettlementScreen = ({ navigation, route }) => {
   );
 
   return (
-    <Screen title="Settle up" subtitle={event?.name} scroll={false}>
+    <Screen
+      title="Settle up"
+      subtitle={event?.name}
+      scroll={false}
+      actions={event && !event.ownSales && <ExportSheet eventId={eventId} />}
+    >
       <PagedList
         query={query}
         itemsIn={itemsIn}

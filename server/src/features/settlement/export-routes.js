@@ -1,0 +1,58 @@
+import { addExport, column, eventInFileName } from '../../spreadsheets/index.js';
+import { findManagedEvent } from '../events/event.js';
+import { readSettlement } from './queries.js';
+
+const PAYMENTS = `
+  select membership_id as "membershipId", amount_cents as "amountCents", note,
+    recorded_at as "recordedAt", app.recorder_name(recorded_by_membership_id) as "recordedBy"
+  from app.payments where event_id = $1 order by recorded_at, position`;
+
+const nameOr = (name) => name ?? 'Former member';
+
+async function readBook(query, eventId) {
+  const event = await findManagedEvent(query, eventId);
+  const { items } = await readSettlement(query, event);
+  const balances = items.map((balance) => ({ ...balance, name: nameOr(balance.displayName) }));
+  const people = new Map(balances.map((balance) => [balance.membershipId, balance]));
+  const payments = (await query(PAYMENTS, [event.id])).rows.map((payment) => ({
+    ...people.get(payment.membershipId),
+    ...payment,
+    recordedBy: nameOr(payment.recordedBy),
+  }));
+
+  const money = (key, title) => column.money(key, `${title} (${event.currency})`);
+  const who = [column.text('name', 'Name'), column.text('email', 'Email')];
+  const balanceColumns = [
+    ...who,
+    column.count('sold', 'Link and Generated tickets'),
+    money('revenueCents', 'Revenue'),
+    money('cashCents', 'Cash'),
+    money('commissionCents', 'Commission'),
+    money('paidCents', 'Payments'),
+    money('balanceCents', 'Balance'),
+  ];
+  const paymentColumns = [
+    column.time('recordedAt', `Time (${event.timezone})`),
+    ...who,
+    money('amountCents', 'Amount'),
+    column.text('recordedBy', 'Recorded by'),
+    column.text('note', 'Note'),
+  ];
+  return {
+    ...event,
+    fileName: `${eventInFileName(event)} settlement`,
+    sheets: [
+      { name: 'Settlement', columns: balanceColumns, rows: balances },
+      { name: 'Payments', columns: paymentColumns, rows: payments },
+    ],
+  };
+}
+
+export default async function settlementExportRoutes(app) {
+  addExport(app, {
+    url: '/events/:id/settlement',
+    summary: "Each person's balance as a spreadsheet. A workbook also lists the payments",
+    read: (request) =>
+      request.asMember(({ query }) => readBook(query, request.params.id), { snapshot: true }),
+  });
+}
