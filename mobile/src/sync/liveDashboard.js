@@ -35,7 +35,5 @@ export const useLiveDashboard = liveQuery(DASHBOARD, {
     ...mergeDashboard(dashboard, changes),
     updatedAt: new Date(serverNow(dashboard)).toISOString(),
   }),
-  borrows: {
-    eventList: (row) => Object.fromEntries(SHARED_WITH_ROW.map((field) => [field, row[field]])),
-  },
+  sharedWithRow: SHARED_WITH_ROW,
 });

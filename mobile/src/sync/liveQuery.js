@@ -10,12 +10,12 @@ const providesTags = (_reply, _error, arg) => [{ type: 'Event', id: eventIdOf(ar
  * Declares an endpoint whose reply is one event's `{ id, seq, … }`, and gives its hook. The hook
  * takes the event's id, or an object with an `eventId`, and is skipped without one.
  *
- * `merge(reply, changes)` adds sales to it. `borrows` may map another live endpoint's name to
- * `(itsFigures, arg) => fields`: the totals that both show. The rest is the toolkit's definition.
+ * `merge(reply, changes)` adds sales to it. `sharedWithRow` may list the fields that a row of the
+ * Events list has too. The rest is the toolkit's definition.
  */
-export const liveQuery = (name, { merge, borrows, ...definition }) => {
+export const liveQuery = (name, { merge, sharedWithRow, ...definition }) => {
   const endpoint = addEndpoint(name, (build) => build.query({ providesTags, ...definition }));
-  const source = addSource({ endpoint, shape: shapes.whole, merge, borrows });
+  const source = addSource({ endpoint, shape: shapes.whole, merge, sharedWithRow });
   return function useLiveQuery(arg) {
     const eventId = eventIdOf(arg);
     return useKeptLive(source, arg, [eventId], endpoint.useQuery(arg, { skip: !eventId }));

@@ -1,3 +1,5 @@
+import { setupListeners } from '@reduxjs/toolkit/query/react';
+
 import { api } from '../api/api';
 import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
 
@@ -13,6 +15,10 @@ export const askAgain =
     const options = { subscribe: false, forceRefetch: true };
     return dispatch(api.endpoints[endpointName].initiate(arg, options));
   };
+
+/** Has every open screen fetch again, as a return to the foreground does. */
+export const refetchOpenScreens = () => (dispatch) =>
+  setupListeners(dispatch, (_dispatch, { onFocus }) => dispatch(onFocus()));
 
 /**
  * Gathers the events that `want(eventIds)` names, and calls `refetch(eventIds, isStillWanted)` for

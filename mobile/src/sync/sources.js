@@ -18,7 +18,7 @@ export const shapes = {
   rows: (reply, update) => mapAt(reply, 'pages', (page) => mapAt(page, 'items', update)),
 };
 
-/** A source is `{ endpoint, shape, merge, borrows?, refetchPart? }`. */
+/** A source is `{ endpoint, shape, merge, sharedWithRow?, refetchPart? }`. */
 export const addSource = (source) => {
   sources.set(source.endpoint.name, source);
   return source;

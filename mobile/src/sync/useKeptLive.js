@@ -44,6 +44,6 @@ export const useKeptLive = (source, givenArg, eventIds, query) => {
   useEffect(() => checkReply(), [checkReply, query.fulfilledTimeStamp]);
 
   const isLive = useIsLive(source, arg, eventIds, query);
-  const borrowed = useBorrowed(source, arg, eventIds[0], query, isLive);
+  const borrowed = useBorrowed(source, eventIds[0], query, isLive);
   return useMemo(() => ({ ...query, ...borrowed, isLive }), [query, borrowed, isLive]);
 };

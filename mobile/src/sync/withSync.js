@@ -7,7 +7,7 @@ import { createWritesReducer } from './writes/writesSlice';
 
 /** Puts what keeps the features' replies current in front of them, in the shape of a feature. */
 export const withSync = (features) => {
-  const keptEndpoints = ['profile', 'liveDashboard', 'liveChannel'].concat(
+  const keptEndpoints = ['profile', 'liveDashboard'].concat(
     features.flatMap((feature) => feature.keptEndpoints ?? []),
   );
   const sync = {

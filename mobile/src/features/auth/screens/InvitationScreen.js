@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
-import { api } from '../../../api/api';
 import {
   Button,
   Notice,
@@ -15,6 +14,7 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { startSession } from '../../../store/sessionActions';
+import { refetchOpenScreens } from '../../../sync';
 import {
   emailRule,
   NEW_PASSWORD_HINT,
@@ -85,7 +85,7 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend, account }) => 
       if (!isMine) return;
       goHome();
       // Every open screen now has another organization to show, so all fetch again.
-      dispatch(api.internalActions.onFocus());
+      dispatch(refetchOpenScreens());
     },
   });
   const typedEmail = useWatch({ control: form.control }).accountEmail;
