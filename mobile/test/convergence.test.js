@@ -1,13 +1,18 @@
+import { barsOf } from '@event-sales/core/chart';
+import { earlierChannels, leadOver } from '@event-sales/core/comparison';
 import { sum } from '@event-sales/core/figures';
 import { mergeChannel, mergeEvent } from '@event-sales/core/merge';
 import { channelsIn, pace } from '@event-sales/core/pace';
+import { mergeRanking } from '@event-sales/core/ranking';
 import { rankSellers } from '@event-sales/core/split';
+import { DAY } from '@event-sales/core/time';
+import { mergeTimeline } from '@event-sales/core/timeline';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { Provider } from 'react-redux';
 
 import { createStage, happenings, sumOfSales } from '../../server/test/support/history';
-import { PASSWORD } from '../../server/test/support/world';
+import { fromNow, PASSWORD } from '../../server/test/support/world';
 import { api } from '../src/api/api';
 import { itemsOf } from '../src/api/paging';
 import { createAppStore } from '../src/store';
@@ -23,17 +28,31 @@ const PATHS = {
   rows: () => '/events',
   liveDashboard: (id) => `/events/${id}/dashboard`,
   link: (id) => `/events/${id}/channels/link`,
+  timeline: (id) => `/events/${id}/timeline`,
+};
+const MANAGER_PATHS = {
+  ranking: (id) => `/events/${id}/ranking`,
+  recentRanking: (id) => `/events/${id}/ranking?range=last24Hours`,
 };
 const useRows = liveList('rows', { query: () => ({ url: PATHS.rows() }), merge: mergeEvent });
 const useLink = liveQuery('link', { query: PATHS.link, merge: mergeChannel });
+const useTimeline = liveQuery('timeline', { query: PATHS.timeline, merge: mergeTimeline });
+const [useRanking, useRecentRanking] = Object.entries(MANAGER_PATHS).map(([name, query]) =>
+  liveQuery(name, { query, merge: mergeRanking }),
+);
 
 // Rows that come in no order, or age out, are compared through what the screen makes of them.
 const onScreen = (reply, now) => {
-  const { minutes, days, sellers, updatedAt: _read, clockOffsetMs: _offset, ...figures } = reply;
-  const recent = { minutes, days, timezone: figures.timezone };
+  const { updatedAt: _read, clockOffsetMs: _offset, since: _since, dayAgo, ...timeless } = reply;
+  const { minutes, hours, days, sellers, milestones, ...figures } = timeless;
+  const recent = { minutes, days, timezone: figures.timezone, timeline: { hours, days, dayAgo } };
   return {
     ...figures,
     sellers: sellers && rankSellers(sellers, 'sold'),
+    milestones: new Set(milestones),
+    bars:
+      hours &&
+      ['today', 'last24Hours', 'last7Days', 'all'].map((range) => barsOf(recent, { range, now })),
     recent: minutes && [
       pace(recent, now),
       channelsIn(recent, 'today', now),
@@ -43,7 +62,7 @@ const onScreen = (reply, now) => {
 };
 
 /** The app's store and sync code, showing the list with one event's screens open over it. */
-const openPhone = async (person, { id }) => {
+const openPhone = async (person, { id }, manages) => {
   const { store, persistor } = createAppStore(withSync([]));
   persistor.pause();
   await store.dispatch(
@@ -51,7 +70,14 @@ const openPhone = async (person, { id }) => {
   );
   const network = takeOverNetwork();
   const screens = renderHook(
-    ({ openId }) => [useRows(id), useLiveDashboard(openId), useLink(openId)],
+    ({ openId }) => [
+      useRows(id),
+      useLiveDashboard(openId),
+      useLink(openId),
+      useTimeline(openId),
+      useRanking(manages ? openId : undefined),
+      useRecentRanking(manages ? openId : undefined),
+    ],
     {
       initialProps: { openId: id },
       wrapper: ({ children }) => (
@@ -83,7 +109,7 @@ const openPhone = async (person, { id }) => {
 
   /** Repeats those mishaps until each cached reply equals a fresh one. */
   const convergesBy = async (...mishaps) => {
-    for (const [name, pathOf] of Object.entries(PATHS)) {
+    for (const [name, pathOf] of Object.entries({ ...PATHS, ...(manages && MANAGER_PATHS) })) {
       const fresh = figuresOf(await person.ok.get(pathOf(id)));
       const now = Date.now();
       await waitFor(() => {
@@ -111,14 +137,24 @@ test.each(['organizer', 'seller'])(
   'whatever the network does, the figures on the %s’s phone end equal to the database',
   async (role) => {
     const stage = await createStage(server);
+    const earlier = await stage.createEvent({ startsAt: fromNow(9 * DAY) });
+    for (const happening of fc.sample(happenings, { seed: 1, numRuns: 20 })) {
+      await earlier.perform(happening);
+    }
     const property = fc.asyncProperty(
       scripts,
       endings,
       fc.boolean(),
       async (script, ending, leaves) => {
-        const event = await stage.createEvent();
+        const event = await stage.createEvent({ capacity: 220 });
+        const comparisonPath = `/events/${event.id}/comparison`;
+        await stage.organizer.ok.put(comparisonPath, { with: earlier.id });
         const [ana] = event.sellers;
-        const phone = await openPhone(role === 'seller' ? ana : stage.organizer, event);
+        const phone = await openPhone(
+          role === 'seller' ? ana : stage.organizer,
+          event,
+          role !== 'seller',
+        );
         const rename = (index) =>
           stage.organizer.ok.patch(`/events/${event.id}`, { name: `Night ${index}` });
         const steps = { ...phone.steps, rename };
@@ -128,8 +164,11 @@ test.each(['organizer', 'seller'])(
             await (step.act ? event.perform(step) : steps[step](index));
           }
 
-          // A later message is what reveals a lost one.
+          // A later message is what reveals a lost one. The ending will reach the target.
           steps.open();
+          const { sold } = await sumOfSales(server, event);
+          const target = { measure: 'sold', amount: sold + 3 };
+          await stage.organizer.ok.put(`/events/${event.id}/target`, target);
           await event.generate(ana);
           await phone.convergesBy('hear', 'answer');
 
@@ -140,6 +179,18 @@ test.each(['organizer', 'seller'])(
           const own = role === 'seller' ? ana.membershipId : undefined;
           expect(sum([phone.cached('liveDashboard')])).toEqual(
             await sumOfSales(server, event, own),
+          );
+          if (role === 'seller') return;
+
+          const row = phone.cached('rows');
+          const previous = sum(Object.values(earlierChannels(row.earlier, row, Date.now())));
+          const { sold: compared } = await stage.organizer.ok.get(comparisonPath);
+          expect(leadOver(row.sold, previous.sold)).toEqual({
+            difference: compared.current - compared.previous,
+            changePercent: compared.changePercent,
+          });
+          expect(phone.cached('liveDashboard').milestones).toContainEqual(
+            expect.objectContaining({ kind: 'ticket_target', value: target.amount }),
           );
         } finally {
           phone.close();

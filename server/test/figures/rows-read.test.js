@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '#core/time';
+import { readComparison } from '../../src/features/comparison/replies.js';
 import { listSales, readChannel, readDashboard } from '../../src/features/dashboard/replies.js';
+import { readTimeline } from '../../src/features/dashboard/timeline.js';
 import { findEvent } from '../../src/features/events/event.js';
+import { readTotals } from '../../src/features/overview/totals.js';
 import { listEventTickets, listMemberTickets } from '../../src/features/tickets/queries.js';
 import { findSession } from '../../src/http/access.js';
 import { countRowsRead } from '../support/rows-read.js';
@@ -11,13 +14,14 @@ import { createOrganization, fromNow } from '../support/world.js';
 
 const MADE_IN_APP = 300;
 
-let event, people;
+let event, duplicate, people;
 const server = useTestServer({
   async setUp() {
     const { organizer, shop, createEvent, invite } = await createOrganization(server);
     event = await createEvent({ capacity: 10_000 });
-    const promoter = await invite('promoter', { events: [event] });
-    const seller = await invite('seller', { events: [event] });
+    duplicate = await createEvent({ duplicatedFrom: event.id, ticketTypes: [] });
+    const promoter = await invite('promoter', { events: [event, duplicate] });
+    const seller = await invite('seller', { events: [event, duplicate] });
     people = { organizer, promoter, seller };
     for (let batch = 0; batch < 6; batch += 1) {
       const sales = Array.from({ length: 1000 }, (_, index) =>
@@ -52,6 +56,17 @@ test('a dashboard reads a small part of the rows that its sales made', () =>
     await readDashboard(query, scope);
     await readChannel(query, scope, 'guest');
   }));
+
+test('so do a comparison, a timeline and the totals of all events', async () => {
+  const rollups = `${SALES}|^sales_buckets`;
+  await assertReadsUnder(700, rollups, async (query) =>
+    assert.equal((await readComparison(query, duplicate.id, {})).eventId, event.id),
+  );
+  await assertReadsUnder(600, rollups, async (query) =>
+    readTimeline(query, await findEvent(query, event.id)),
+  );
+  await assertReadsUnder(150, rollups, readTotals);
+});
 
 test('a page of sales reads no more than a page from each channel', () =>
   assertReadsUnder(250, SALES, async (query) =>
