@@ -10,13 +10,23 @@ export const shareText = async (message) => {
   return 'shared';
 };
 
-/** The file's content is `text` or `bytes`. */
-export const shareFile = async ({ name, type, text, bytes }) => {
-  const safeName = name.replace(/[/\\:*?"<>|#%]/g, '-');
-  await mkdir(FOLDER);
+const writeShared = async ({ name, text, bytes }) => {
+  const path = `${FOLDER}/${name.replace(/[/\\:*?"<>|#%]/g, '-')}`;
   const [content, encoding] = bytes ? [fromByteArray(bytes), 'base64'] : [text, 'utf8'];
-  await writeFile(`${FOLDER}/${safeName}`, content, encoding);
-  await Share.open({ url: encodeURI(`file://${FOLDER}/${safeName}`), type, failOnCancel: false });
+  await mkdir(FOLDER);
+  await writeFile(path, content, encoding);
+  return encodeURI(`file://${path}`);
+};
+
+/** Takes `{ name, type }` and the content as `text` or `bytes`. */
+export const shareFile = async (file) => {
+  await Share.open({ url: await writeShared(file), type: file.type, failOnCancel: false });
+};
+
+/** Several of one type, in one go. */
+export const shareFiles = async (files) => {
+  const urls = await Promise.all(files.map(writeShared));
+  await Share.open({ urls, type: files[0].type, failOnCancel: false });
 };
 
 // The receiving app may read a file long after the share sheet closes, so files stay until now.

@@ -44,6 +44,12 @@ jest.mock('react-native-share', () => ({
     return { success: true };
   }),
 }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(
+    async () =>
+      'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  ),
+}));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
   openCropper: jest.fn(),
