@@ -28,7 +28,7 @@ test("the shop guide's curl examples do what it says", async () => {
     assert.deepEqual(channels.online, { sold, revenueCents });
   }
 
-  const [catalogue, sale, use, refund, batch, ...untried] = examples;
+  const [catalogue, sale, use, refund, batch, withdrawal, ...untried] = examples;
   assert.deepEqual(untried, []);
 
   const [listed] = (await run(catalogue, 200)).items;
@@ -49,4 +49,8 @@ test("the shop guide's curl examples do what it says", async () => {
   await run(batch, 201);
   await run(batch, 200);
   await assertOnline(5, 6300);
+
+  await run(withdrawal, 201);
+  await run(withdrawal, 200);
+  await assertOnline(2, 2700);
 });
