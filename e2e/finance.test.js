@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { openBooks } from '../server/test/support/books.js';
 import { sellLedger } from '../server/test/support/ledger.js';
 import { createOrganization } from '../server/test/support/world.js';
 import { useApp } from './support/app.js';
@@ -26,7 +27,7 @@ test('the report shows its total, and exports one row per ticket type', async ()
   await phone.screenshot('report');
 
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Export')]);
-  assert.match(download.suggestedFilename(), /\.csv$/);
+  assert.match(download.suggestedFilename(), /^Noche Eléctrica \d{4}-\d\d-\d\d report\.csv$/);
   const [header, ...rows] = (await readFile(await download.path(), 'utf8')).split('\r\n');
   assert.match(header, /^\ufeff"Ticket type",/);
   assert.deepEqual(rows, [
@@ -78,4 +79,47 @@ test('a seller has only their events, no Billing tab and no report', async () =>
 
   await phone.open(`events/${event.id}/report`);
   await phone.sees('Only an organizer can do this');
+});
+
+test('a statement says what was carried into it, and exports its lines in the reader’s locale', async () => {
+  const { event, organizer, statements } = await openBooks(server);
+  await event.sell({ createdAt: '2026-01-10T12:00Z' });
+  const [january] = await statements();
+  await server.operator.ok.patch(`/operator/statements/${january.id}`, { status: 'invoiced' });
+  await event.sell({ createdAt: '2026-01-11T12:00Z', quantity: 2, feeCents: 150 });
+
+  const path = `billing/${(await statements())[0].id}`;
+  const phone = await openPhone(organizer, { path, locale: 'en-DE' });
+  await phone.sees(
+    'This payout includes €28.50 carried from January 2026, which was already invoiced.',
+  );
+  await phone.assertAccessible();
+  await phone.screenshot('statement-carried');
+  const [file] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap('Every line: CSV'),
+  ]);
+  assert.equal(file.suggestedFilename(), 'Norte Live 2026-02 statement.csv');
+  assert.match(
+    await readFile(await file.path(), 'utf8'),
+    /;2;30,00;1,50;0,00;28,50;0,00;"2026-01"/,
+  );
+});
+
+test('the report names commission beside the net, and a refused export says why', async () => {
+  const { event, organizer, invite } = await openBooks(server);
+  await event.generate(await invite('seller', { events: [event] }), { quantity: 2 });
+  await organizer.ok.put(`/events/${event.id}/commission`, { percent: 10, perTicketCents: 0 });
+  await organizer.ok.patch(`/events/${event.id}`, { status: 'cancelled' });
+  const phone = await openPhone(organizer, { path: `events/${event.id}/report` });
+  await showsIn(phone, 'Total', 'Team commission: €3.00');
+  await showsIn(phone, 'Total', 'Net: €30.00');
+  await phone.sees('This event is cancelled.');
+  await phone.screenshot('report-commission');
+
+  await phone.page.route(/sales\.xlsx/, (route) =>
+    route.continue({ url: `${route.request().url()}!` }),
+  );
+  await phone.tap('Every sale: Excel');
+  await phone.sees('locale must be a language tag, such as es-ES');
 });

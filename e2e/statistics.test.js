@@ -70,8 +70,57 @@ test('a seller sees their own sales, which stay readable offline', async () => {
   await phone.role('button', /^Link: 3 tickets/).waitFor();
 });
 
-test('an event with no sales says so', async () => {
+test('an event with no sales says so, and one with all refunded says that', async () => {
   const norte = await createOrganization(server);
-  const phone = await openStatistics(norte.organizer, await norte.createEvent());
+  const event = await norte.createEvent();
+  const phone = await openStatistics(norte.organizer, event);
   await phone.sees('No sales yet');
+
+  await norte.refund(await event.sell());
+  await norte.organizer.ok.patch(`/events/${event.id}`, { status: 'cancelled' });
+  await phone.tap('Week', 'radio');
+  await phone.sees('Nothing remains sold');
+  await phone.sees('This event is cancelled.');
+});
+
+test('days open on the latest sales, page to earlier ones, and keep the chosen day', async () => {
+  const norte = await createOrganization(server);
+  const event = await norte.createEvent();
+  const sell = (day, quantity) => event.sell({ createdAt: `2026-${day}T12:00Z`, quantity });
+  await sell('06-09', 2);
+  await sell('06-10', 3);
+  const phone = await openStatistics(norte.organizer, event);
+  await phone.sees('3 tickets · €45.00');
+  await phone.sees('Days and hours are in Europe/Madrid time.');
+  await phone.role('heading', 'All time').waitFor();
+
+  await phone.tap('Previous day');
+  await sell('01-05', 7);
+  await phone.role('button', 'Earlier').and(phone.page.locator(':enabled')).waitFor();
+  await phone.sees('2 tickets · €30.00');
+  await phone.screenshot('statistics-days');
+  await phone.tap('Earlier');
+  await phone.sees('7 tickets · €105.00');
+  await phone.tap('Later');
+  await phone.role('img', /Wed 10 Jun 2026: 3 tickets/).waitFor();
+});
+
+test('the event picker starts with what is next, and marks what has ended', async () => {
+  const norte = await createOrganization(server);
+  const dates = { startsAt: '2025-01-01T20:00Z', endsAt: '2025-01-02T02:00Z' };
+  await norte.createEvent({ name: 'Oldest', status: 'draft', ...dates });
+  await finishedEvent(norte, 'Last', []);
+  const phone = await openStatistics(norte.organizer, await norte.createEvent({ name: 'Next' }));
+  await phone.tap('Event: Next');
+  await phone.sees('Oldest');
+  const rows = await phone.role('radio', /Norte Live/).allInnerTexts();
+  assert.deepEqual(
+    rows.map((row) => [row.split('\n')[0], row.includes('Ended')]),
+    [
+      ['Next', false],
+      ['Last', true],
+      ['Oldest', true],
+    ],
+  );
+  await phone.screenshot('event-picker');
 });

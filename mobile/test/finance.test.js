@@ -3,7 +3,7 @@ import Share from 'react-native-share';
 
 import { openInTab } from '../src/services/navigation';
 import { launch, signIn, tap } from './support/app';
-import { files } from './support/mocks/fs';
+import { writeFile } from './support/mocks/fs';
 import { withServer } from './support/server';
 
 const server = withServer();
@@ -29,16 +29,34 @@ const openOnEvent = async (screenName) => {
   await act(async () => openInTab('Events', screenName, { eventId }));
 };
 
+const writtenTo = (path) => {
+  const [, content, encoding] = writeFile.mock.calls.findLast(([written]) => written === path);
+  return Buffer.from(content, encoding);
+};
+
 test('Export writes the CSV, with its byte-order mark, and opens the share sheet on it', async () => {
   await openOnEvent('FinancialReport');
   await tap('Export');
   await waitFor(() => expect(Share.open).toHaveBeenCalled());
 
   const [{ url, type }] = Share.open.mock.calls[0];
-  expect([url, type]).toEqual(['file:///caches/shared/Report%20Rock-Pop.csv', 'text/csv']);
-  expect(files.get('/caches/shared/Report Rock-Pop.csv')).toMatch(
+  const path = '/caches/shared/Rock-Pop 2999-01-01 report.csv';
+  expect([url, type]).toEqual([encodeURI(`file://${path}`), 'text/csv']);
+  expect(writtenTo(path).toString()).toMatch(
     /^\ufeff"Ticket type",.*\r\n"Señoras",2,30.00,0.00,0.00,0,30.00\r\n$/,
   );
+});
+
+test('a workbook reaches the share sheet as bytes', async () => {
+  await openOnEvent('FinancialReport');
+  await tap('Every sale: Excel');
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
+
+  expect(Share.open.mock.lastCall[0].type).toMatch(/spreadsheetml\.sheet$/);
+  const zip = writtenTo('/caches/shared/Rock-Pop 2999-01-01 sales.xlsx');
+  // A ZIP's last record points at its directory, which any changed byte count would move.
+  const directory = zip.readUInt32LE(zip.length - 6);
+  expect(zip.toString('latin1', directory, directory + 4)).toBe('PK\x01\x02');
 });
 
 test('the charts are read out with their unit', async () => {

@@ -4,13 +4,23 @@ import { useEffect, useMemo } from 'react';
 
 import { useEventChoicesInfiniteQuery } from '../api/eventChoices';
 import { itemsOf } from '../api/paging';
+import { eventState } from './EventState';
+
+const markOf = (event, hasEnded) =>
+  hasEnded && event.status !== 'cancelled' ? 'Ended' : eventState(event)?.label;
 
 // Each further page would otherwise format every earlier event again.
-const optionOf = weakMapMemoize((event) => ({
+const optionOf = weakMapMemoize((event, hasEnded) => ({
   value: event.id,
   organizationId: event.organizationId,
   label: event.name,
-  detail: `${formatDateTime(event.startsAt, event.timezone)} · ${event.organizationName}`,
+  detail: [
+    markOf(event, hasEnded),
+    formatDateTime(event.startsAt, event.timezone),
+    event.organizationName,
+  ]
+    .filter(Boolean)
+    .join(' · '),
 }));
 
 /** The person's events as the options of a `PickerSheet`. */
@@ -22,5 +32,8 @@ export const useEventOptions = (open) => {
     if (open && hasNextPage && !isFetching && !isError) fetchNextPage();
   }, [open, hasNextPage, isFetching, isError, fetchNextPage]);
 
-  return useMemo(() => itemsOf(data).map((event) => optionOf(event)), [data]);
+  return useMemo(
+    () => itemsOf(data).map((event) => optionOf(event, Date.parse(event.endsAt) <= Date.now())),
+    [data],
+  );
 };

@@ -5,26 +5,19 @@ import { colors, inline, space, tint } from '../../theme';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
-const MOST_SHOWN = 31;
 const FEWEST_SLOTS = 7;
 
 const valueOf = ({ item }) => item.value;
 
-/**
- * `bars` are `{ value, name, tick, reading }`. One is selected and read out above the chart, and
- * a long run shows the stretch that holds it.
- */
+/** `bars` are `{ value, name, tick, reading }`. One is selected and read out above the chart. */
 const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
-  const end = bars.length - Math.floor((bars.length - 1 - selected) / MOST_SHOWN) * MOST_SHOWN;
-  const start = Math.max(0, end - MOST_SHOWN);
-  const shown = bars.slice(start, end);
-  const highest = Math.max(...shown.map(({ value }) => value));
-  const data = shown.map(({ value }, index) => ({
+  const highest = Math.max(...bars.map(({ value }) => value));
+  const data = bars.map(({ value }, index) => ({
     value,
-    svg: { fill: start + index === selected ? colors.accent : tint('accent', 0.55) },
+    svg: { fill: index === selected ? colors.accent : tint('accent', 0.55) },
   }));
-  const ticks = new Set([shown[0], shown.at(-1)]);
-  const spoken = shown.map(({ name, value }) => `${name}: ${formatValue(value)}`).join('; ');
+  const ticks = new Set([bars[0], bars.at(-1)]);
+  const spoken = bars.map(({ name, value }) => `${name}: ${formatValue(value)}`).join('; ');
 
   return (
     <>
@@ -56,7 +49,7 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
         </Text>
         <View style={styles.frame}>
           <View
-            style={[styles.plot, { width: `${Math.min(1, shown.length / FEWEST_SLOTS) * 100}%` }]}
+            style={[styles.plot, { width: `${Math.min(1, bars.length / FEWEST_SLOTS) * 100}%` }]}
           >
             <SvgBars
               style={styles.fill}
@@ -68,21 +61,21 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
               spacingOuter={0.125}
             />
             <View aria-hidden style={[StyleSheet.absoluteFill, styles.columns]}>
-              {shown.map((_bar, index) => (
+              {bars.map((_bar, index) => (
                 <Pressable
                   key={index}
                   tabIndex={-1}
-                  style={[styles.fill, start + index === selected && styles.selected]}
-                  onPress={() => onSelect(start + index)}
+                  style={[styles.fill, index === selected && styles.selected]}
+                  onPress={() => onSelect(index)}
                 />
               ))}
             </View>
           </View>
         </View>
-        <View style={[styles.ticks, shown.length < FEWEST_SLOTS && styles.fewTicks]}>
+        <View style={[styles.ticks, bars.length < FEWEST_SLOTS && styles.fewTicks]}>
           {[...ticks].map(({ name, tick }, index) => (
             <Text key={name} variant="caption" tone="muted">
-              {index > 0 && shown.length < FEWEST_SLOTS ? ` – ${tick}` : tick}
+              {index > 0 && bars.length < FEWEST_SLOTS ? ` – ${tick}` : tick}
             </Text>
           ))}
         </View>

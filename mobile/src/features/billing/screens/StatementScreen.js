@@ -1,9 +1,12 @@
 import { formatMoney } from '@event-sales/core/money';
+import { formatMonth } from '@event-sales/core/time';
 
 import {
   AmountLine,
   Amounts,
   Card,
+  ExportRow,
+  Notice,
   PagedList,
   Screen,
   SectionHead,
@@ -17,6 +20,14 @@ const TeamMemo = ({ amounts, money }) => (
   <AmountLine label="Collected by your team" value={formatMoney(amounts.teamCents, money)} />
 );
 
+const carriedText = (part, money) => {
+  const month = formatMonth(part.month);
+  const { grossCents, feeCents, refundCents, netCents, teamCents } = part;
+  return grossCents || feeCents || refundCents
+    ? `This payout includes ${formatMoney(netCents, money)} carried from ${month}, which was already invoiced.`
+    : `What your team collected includes ${formatMoney(teamCents, money)} carried from ${month}, which was already invoiced.`;
+};
+
 const eventsOf = (statement) => statement?.events ?? [];
 
 const Summary = ({ statement }) => (
@@ -28,6 +39,10 @@ const Summary = ({ statement }) => (
         tickets, so it is not part of it.
       </Text>
     </StatementCard>
+    {statement.carried?.map((part) => (
+      <Notice key={part.month}>{carriedText(part, statement)}</Notice>
+    ))}
+    <ExportRow title="Every line" path={`/statements/${statement.id}/lines`} />
     <SectionHead icon="calendar-star" title="By event" />
   </>
 );

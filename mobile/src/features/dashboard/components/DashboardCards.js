@@ -2,6 +2,7 @@ import { formatRecent } from '@event-sales/core/time';
 
 import { Notice } from '../../../components';
 import { SellerActions, SellerStanding } from '../../seller';
+import { WaysIn } from '../../shop';
 import { useComparison, useFigures, useRanking } from '../useFigures';
 import ChannelSplit from './ChannelSplit';
 import ComparisonPicker from './ComparisonPicker';
@@ -45,6 +46,7 @@ const DashboardCards = ({ eventQuery, sheet }) => {
       ) : (
         <QuickActions eventId={event.id} status={event.status} soldOut={event.soldOut} />
       )}
+      <WaysIn event={event} />
       <ChannelSplit view={view} />
       {event.status === 'on_sale' && !isFinal && <PaceTiles view={view} />}
       <Target view={view} onEdit={() => sheet.open('target')} />

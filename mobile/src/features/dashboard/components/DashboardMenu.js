@@ -27,6 +27,7 @@ const DashboardMenu = ({ onSheet, ...event }) => {
         manages && opens('Prices', 'tag', 'Prices'),
         manages && opens('Settle up', 'hand-coin', 'Settlement'),
         event.role === 'organizer' && opens('Import sales', 'file-import', 'Imports'),
+        event.role === 'organizer' && opens('Connect your shop', 'connection', 'ConnectShop'),
         event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
         online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
         opens('Statistics', 'chart-bar', 'Statistics'),

@@ -1,53 +1,51 @@
-import { formatCount } from '@event-sales/core/money';
+import { formatCount, formatMoney } from '@event-sales/core/money';
 
 import {
   AmountLine,
   Amounts,
-  attempt,
-  Button,
   Card,
   EmptyState,
+  EventStateNote,
+  ExportButton,
+  ExportRow,
   QueryView,
   Screen,
   SectionHead,
   Text,
 } from '../../../components';
-import { shareFile } from '../../../services/share';
 import { useOffline, usePolling } from '../../../sync';
-import { useReportCsvMutation, useReportQuery } from '../reportApi';
+import { useReportQuery } from '../reportApi';
 
-// File systems allow 255 bytes, and a character can take four.
-const NAME_IN_FILE = 50;
-
-const Figures = ({ title, figures, report, hero }) => (
+const Figures = ({ title, figures, report, hero, children }) => (
   <Card hero={hero} role="group" aria-label={title}>
     <Text variant="strong">{title}</Text>
     <Amounts amounts={figures} money={report}>
       <AmountLine label="Sold" value={formatCount(figures.sold)} />
       <AmountLine label="Invitations" value={formatCount(figures.invitations)} />
     </Amounts>
+    {children}
   </Card>
 );
 
-const Export = ({ eventId, eventName }) => {
-  const offline = useOffline();
-  const [fetchCsv, { isLoading }] = useReportCsvMutation();
-  const share = async () =>
-    shareFile({
-      name: `Report ${[...eventName].slice(0, NAME_IN_FILE).join('')}.csv`,
-      type: 'text/csv',
-      text: await fetchCsv(eventId).unwrap(),
-    });
-  return (
-    <Button
+const CommissionMemo = ({ report }) => (
+  <>
+    <AmountLine label="Team commission" value={formatMoney(report.commissionCents, report)} />
+    <Text variant="caption" tone="muted">
+      You settle commission with your team, so it is not taken off the net.
+    </Text>
+  </>
+);
+
+const Exports = ({ eventId }) => (
+  <>
+    <ExportButton
       icon="export-variant"
-      label={offline ? 'Export needs a connection' : 'Export'}
-      busy={isLoading}
-      disabled={offline}
-      onPress={() => attempt(share())}
+      label={useOffline() ? 'Export needs a connection' : 'Export'}
+      url={`/events/${eventId}/report.csv`}
     />
-  );
-};
+    <ExportRow title="Every sale" path={`/events/${eventId}/sales`} />
+  </>
+);
 
 const Report = ({ eventId, report }) =>
   report.rows.length === 0 ? (
@@ -58,8 +56,10 @@ const Report = ({ eventId, report }) =>
     />
   ) : (
     <>
-      <Figures hero title="Total" figures={report.total} report={report} />
-      <Export eventId={eventId} eventName={report.name} />
+      <Figures hero title="Total" figures={report.total} report={report}>
+        {report.commissionCents > 0 && <CommissionMemo report={report} />}
+      </Figures>
+      <Exports eventId={eventId} />
       <SectionHead icon="ticket" title="By ticket type" />
       {report.rows.map((row) => (
         <Figures key={row.ticketTypeId} title={row.ticketTypeName} figures={row} report={report} />
@@ -72,6 +72,7 @@ const FinancialReportScreen = ({ route }) => {
   const query = useReportQuery(eventId, usePolling());
   return (
     <Screen title="Financial report" subtitle={query.currentData?.name} onRefresh={query.refetch}>
+      <EventStateNote event={query.currentData} />
       <QueryView query={query} skeleton={[250, 52, 240]}>
         {(report) => <Report eventId={eventId} report={report} />}
       </QueryView>

@@ -15,7 +15,7 @@ const WaysIn = ({ event: { id: eventId, role, status, channels } }) => {
       <Card style={styles.card}>
         <RowGroup>
           <Row
-            icon="file-upload"
+            icon="file-import"
             title="Import a file"
             subtitle="The orders that any ticket shop exports, as CSV or Excel"
             onPress={() => navigation.navigate('Imports', { eventId })}

@@ -1,9 +1,15 @@
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { formatChange } from '@event-sales/core/shares';
-import { formatDateTime, formatDay } from '@event-sales/core/time';
+import { formatClock, formatDateTime, formatDay } from '@event-sales/core/time';
 import { View } from 'react-native';
 
 import { Card, Row, RowGroup, SectionHead, Text } from '../../../components';
+
+const TITLES = {
+  day: 'Against the previous day',
+  week: 'Against the previous week',
+  month: 'Against the previous month',
+};
 
 const toneOf = (percent) => ['error', 'muted', 'good'][Math.sign(percent) + 1];
 
@@ -30,11 +36,11 @@ const Comparison = ({ statistics }) => {
   const { comparison, period, timezone } = statistics;
   const describe = ({ from, to }) =>
     period === 'day'
-      ? formatDateTime(to, timezone).replace(', ', ' until ')
+      ? `${formatDay(to, timezone)} until ${formatClock(to, timezone)}`
       : `${formatDay(from, timezone)} to ${formatDateTime(to, timezone)}`;
   return (
     <>
-      <SectionHead icon="compare-horizontal" title={`Against the previous ${period}`} />
+      <SectionHead icon="compare-horizontal" title={TITLES[period]} />
       <Card>
         <RowGroup>
           <Change title="Tickets" figures={comparison.sold} format={formatTickets} />

@@ -1,38 +1,64 @@
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { periodLabel } from '@event-sales/core/periods';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { BarChart, Card, SectionHead } from '../../../components';
+import { BarChart, Button, Card, SectionHead } from '../../../components';
+import { useOffline } from '../../../sync';
+import { inline, space } from '../../../theme';
+import { BARS_SHOWN } from '../statisticsApi';
 
-const SalesBars = ({ statistics }) => {
-  const { period } = statistics;
-  const [chosen, setChosen] = useState();
-  const bars = useMemo(
-    () =>
-      statistics.bars.map(({ start, sold, revenueCents }) => ({
-        value: sold,
-        name: periodLabel(start, period, 'long'),
-        tick: periodLabel(start, period, 'short'),
-        reading: `${formatTickets(sold)} · ${formatMoney(revenueCents, statistics)}`,
-      })),
-    [statistics, period],
-  );
-  const title = `Tickets by ${period}`;
+const TITLES = { day: 'Tickets by day', week: 'Tickets by week', month: 'Tickets by month' };
+
+const PageButton = ({ label, until, onPage }) => (
+  <Button
+    compact
+    kind="secondary"
+    label={label}
+    style={styles.page}
+    disabled={useOffline() || !until}
+    onPress={() => onPage(until)}
+  />
+);
+
+const SalesBars = ({ statistics, onPage }) => {
+  const { period, earlier, later } = statistics;
+  // By its date, since a sale dated earlier can add bars before it.
+  const [chosenStart, setChosenStart] = useState();
+  const bars = statistics.bars.slice(-BARS_SHOWN).map(({ start, sold, revenueCents }) => ({
+    start,
+    value: sold,
+    name: periodLabel(start, period, 'long'),
+    tick: periodLabel(start, period, 'short'),
+    reading: `${formatTickets(sold)} · ${formatMoney(revenueCents, statistics)}`,
+  }));
+  const chosen = bars.findIndex(({ start }) => start === chosenStart);
   return (
     <>
-      <SectionHead icon="chart-bar" title={title} />
+      <SectionHead icon="chart-bar" title={TITLES[period]} />
       <Card>
         <BarChart
-          title={title}
+          title={TITLES[period]}
           step={period}
           bars={bars}
-          selected={Math.min(chosen ?? Infinity, bars.length - 1)}
-          onSelect={setChosen}
+          selected={chosen < 0 ? bars.length - 1 : chosen}
+          onSelect={(index) => setChosenStart(bars[index].start)}
           formatValue={formatTickets}
         />
+        {!!(earlier || later) && (
+          <View style={styles.pages}>
+            <PageButton label="Earlier" until={earlier} onPage={onPage} />
+            <PageButton label="Later" until={later} onPage={onPage} />
+          </View>
+        )}
       </Card>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  pages: { ...inline, gap: space.md },
+  page: { flex: 1 },
+});
 
 export default SalesBars;

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 
-import { EmptyState, EventPicker, QueryView, Screen, Segment } from '../../../components';
+import { EventPicker, EventStateNote, QueryView, Screen, Segment } from '../../../components';
 import { usePolling } from '../../../sync';
-import Buyers from '../components/Buyers';
-import Comparison from '../components/Comparison';
-import PeakHours from '../components/PeakHours';
-import SalesBars from '../components/SalesBars';
+import Charts from '../components/Charts';
 import { useStatisticsQuery } from '../statisticsApi';
 
 const PERIODS = [
@@ -14,27 +11,16 @@ const PERIODS = [
   { value: 'month', label: 'Month' },
 ];
 
-const Charts = ({ statistics, onOpenChannel }) =>
-  statistics.sold === 0 ? (
-    <EmptyState
-      icon="chart-bar"
-      title="No sales yet"
-      message="Charts appear here with the first sale. Meanwhile you can choose another event."
-    />
-  ) : (
-    <>
-      <SalesBars statistics={statistics} />
-      <Comparison statistics={statistics} />
-      <PeakHours statistics={statistics} />
-      <Buyers statistics={statistics} onOpenChannel={onOpenChannel} />
-    </>
-  );
-
 const StatisticsScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
   const [period, setPeriod] = useState('day');
-  const query = useStatisticsQuery({ eventId, period }, usePolling());
-  const statistics = query.currentData;
+  const chart = eventId + period;
+  const [page, setPage] = useState({ chart });
+  if (page.chart !== chart) setPage({ chart });
+
+  const query = useStatisticsQuery({ eventId, period, until: page.until }, usePolling());
+  // The charts stay while other bars of the same run are on their way.
+  const statistics = page.until && !query.isError ? query.data : query.currentData;
   return (
     <Screen
       title="Statistics"
@@ -46,12 +32,14 @@ const StatisticsScreen = ({ navigation, route }) => {
         name={statistics?.name}
         onChange={(chosen) => navigation.setParams({ eventId: chosen })}
       />
+      <EventStateNote event={statistics} />
       <Segment label="Period" options={PERIODS} value={period} onChange={setPeriod} />
-      <QueryView query={query} skeleton={[280, 180, 280]}>
-        {(data) => (
+      <QueryView query={{ ...query, currentData: statistics }} skeleton={[280, 180, 280]}>
+        {() => (
           <Charts
-            key={eventId + period}
-            statistics={data}
+            key={chart}
+            statistics={statistics}
+            onPage={(until) => setPage({ chart, until })}
             onOpenChannel={(channel) => navigation.navigate('Channel', { eventId, channel })}
           />
         )}

@@ -1,0 +1,44 @@
+import { EmptyState, SectionHead, Text, salesAreOver } from '../../../components';
+import Buyers from './Buyers';
+import Comparison from './Comparison';
+import PeakHours from './PeakHours';
+import SalesBars from './SalesBars';
+
+const NOTHING_LEFT = {
+  title: 'Nothing remains sold',
+  message: 'Every ticket was refunded, voided or withdrawn, so there is nothing to chart.',
+};
+const NEVER_SOLD = {
+  title: 'No sales',
+  message: 'Sales are over, with nothing to chart. You can choose another event.',
+};
+const NOT_YET = {
+  title: 'No sales yet',
+  message: 'Charts appear here with the first sale. Meanwhile you can choose another event.',
+};
+
+const whyEmpty = (statistics) => {
+  if (statistics.hasSold) return NOTHING_LEFT;
+  return salesAreOver(statistics) ? NEVER_SOLD : NOT_YET;
+};
+
+const Charts = ({ statistics, onPage, onOpenChannel }) =>
+  statistics.bars.length === 0 ? (
+    <EmptyState icon="chart-bar" {...whyEmpty(statistics)} />
+  ) : (
+    <>
+      <Text variant="caption" tone="muted" align="center">
+        {`Days and hours are in ${statistics.timezone.replaceAll('_', ' ')} time.`}
+      </Text>
+      <SalesBars statistics={statistics} onPage={onPage} />
+      <Comparison statistics={statistics} />
+      <SectionHead title="All time" />
+      <Text variant="caption" tone="muted">
+        The figures below count every sale, whichever period is chosen.
+      </Text>
+      {statistics.peakHour !== null && <PeakHours statistics={statistics} />}
+      <Buyers statistics={statistics} onOpenChannel={onOpenChannel} />
+    </>
+  );
+
+export default Charts;
