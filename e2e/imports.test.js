@@ -91,6 +91,9 @@ test('an unclear file is asked about, corrected and, once left, not kept', async
   await phone.sees('In a date such as “03/04/2026”, does the day or the month come first?');
   await phone.screenshot('import-question');
   await phone.tapRow('Day first');
+  await phone.lacks('Month first');
+  await phone.tap('Choose');
+  await phone.tap('None: each row is one ticket', 'radio');
   await phone.sees('Row 3: “ayer” under “Fecha” cannot be read');
   assert.ok(await phone.role('button', 'Import').isDisabled());
   await phone.screenshot('import-problems');

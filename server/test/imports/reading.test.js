@@ -237,6 +237,17 @@ test('a file with no header, or with unknown ones, asks for its columns', async 
   assert.deepEqual(named.figures, [2, 3000, 0]);
 });
 
+test('a status or a count under an unknown header is not passed over', async () => {
+  const file = lines(
+    'Date;Ticket;Total;Pax;Cobro',
+    `${WHEN};VIP;80;2;Pagado`,
+    `${WHEN};VIP;40;1;Pendiente`,
+  );
+  assert.deepEqual((await review(file)).asked, ['column.quantity']);
+  assert.deepEqual((await review(file, { mapping: { quantity: 'Pax' } })).figures, [2, 8000, 1]);
+  assert.deepEqual((await review(file, { mapping: { quantity: null } })).figures, [1, 8000, 1]);
+});
+
 test('identical rows with no ids all count, and a repeated ticket id counts once', async () => {
   const twins = lines('Date;Ticket;Price', ...Array(3).fill(`${WHEN};General;15`));
   assert.deepEqual((await review(twins)).figures, [3, 4500, 0]);
@@ -271,6 +282,7 @@ test('what is no sales file is refused with its cause', async () => {
     [book.subarray(0, -40), /damaged/],
     [Buffer.from(renamed, 'latin1'), /ZIP archive/],
     [Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), /not a CSV or XLSX/],
+    [await workbook({ Wide: [Array(800).fill(1)] }), /too many cells/],
     ['', /no rows/],
     [HEADER, /no rows/],
     [FIRST_FILE.replace(';VIP', ';"VIP'), /quotation mark in row 3/],

@@ -39,7 +39,9 @@ export function createPlanner(database) {
   async function run(task) {
     const pool = await (threads ??= startThreads());
     const signal = AbortSignal.timeout(PATIENCE_MS);
-    const { refusal, ...result } = await pool.run(task, { signal }).catch((error) => {
+    // A large file has memory of its own, which is handed over instead of copied.
+    const transferList = task.file?.length > Buffer.poolSize ? [task.file.buffer] : [];
+    const { refusal, ...result } = await pool.run(task, { signal, transferList }).catch((error) => {
       if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
       throw new ApiError(
         413,

@@ -41,7 +41,7 @@ const Outcome = ({ record, event }) => {
         {record.importedAt && (
           <Row
             icon="file-import"
-            title="Imported"
+            title="Confirmed"
             subtitle={whoAndWhen(record.importedBy, record.importedAt, event)}
           />
         )}

@@ -1,8 +1,15 @@
 import { companionOf, importFields } from '@event-sales/core/imports';
 import { formatCount } from '@event-sales/core/money';
+import { zoneNames } from '@event-sales/core/time';
 import { useState } from 'react';
 
 import { Icon, Row, RowGroup } from '../../../components';
+
+const withEveryZone = (likely) =>
+  [...new Set([...likely.map(({ value }) => value), ...zoneNames()])].map((value) => ({
+    value,
+    label: value,
+  }));
 
 /** How the file was read: each choice and each column, to be changed with a tap. */
 const Reading = ({ record: { choices, columns, mapping, samples }, disabled, ...controls }) => {
@@ -37,7 +44,7 @@ const Reading = ({ record: { choices, columns, mapping, samples }, disabled, ...
         .map(({ id, label, options, answer: value }) =>
           row(id, options.find((option) => option.value === value).label, {
             title: label,
-            options,
+            options: id === 'timezone' ? withEveryZone(options) : options,
             value,
             onChange: (chosen) => answer(id, chosen),
           }),

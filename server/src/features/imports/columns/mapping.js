@@ -39,6 +39,11 @@ function isStatus(column) {
   return !mayBeOther || values.some((value) => stateOf(value, header));
 }
 
+function namesStates({ values }) {
+  const states = values.map((value) => stateOf(value, ''));
+  return states.includes('paid') && most(states, Boolean);
+}
+
 // One header can mean several things: "Estado" is a status or a province, "Name" an order or a
 // person, "Paid" an amount or a yes. The values decide.
 const fits = {
@@ -66,6 +71,8 @@ function guess(columns) {
     mapping[field] = best?.header;
     free.delete(best);
   }
+  // Missing a status would count refunds as sales, so it is also known by its values alone.
+  mapping.status ??= [...free].find(namesStates)?.header;
   return mapping;
 }
 

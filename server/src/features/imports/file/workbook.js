@@ -2,15 +2,19 @@ import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { importLimits } from '#core/imports';
 import { formatCount } from '#core/money';
-import { FileRefusal, tooLarge, unreadable } from '../refusal.js';
+import { FileRefusal, tooLarge, tooManyCells, unreadable } from '../refusal.js';
 import { ROWS_ABOVE_HEADER } from './table.js';
 
 const ROW_WITH_VALUES = /<\/(?:\w+:)?c>(?:<[^<>]*\/>)*<\/(?:\w+:)?row>/g;
+// The reader fills in every empty cell up to the farthest value.
+const FAR_VALUE = /<(?:\w+:)?c r="(?:[A-Z]{3}\d+|[A-Z]+\d{6,})"[^<>]*(?<!\/)>/;
 
 async function checkRows(sheet) {
   let rows = 0;
   for await (const chunk of sheet) {
-    rows += chunk.toString('latin1').match(ROW_WITH_VALUES)?.length ?? 0;
+    const xml = chunk.toString('latin1');
+    if (FAR_VALUE.test(xml)) throw tooManyCells();
+    rows += xml.match(ROW_WITH_VALUES)?.length ?? 0;
     if (rows > importLimits.workbookRows + ROWS_ABOVE_HEADER) {
       throw tooLarge(
         `This workbook has over ${formatCount(importLimits.workbookRows)} rows. Save it as CSV, which can have ${formatCount(importLimits.textRows)}`,

@@ -12,7 +12,14 @@ import { emptyReview, previewOf } from './preview.js';
 import { missingSales, refundsOfKnown, wholeRefund } from './refunds.js';
 import { readRows } from './rows.js';
 import { chooseTable, columnQuestion, mapTable } from './sheet.js';
-import { countTickets, itemized, settleRefund, withoutAddOns, withoutRepeats } from './tickets.js';
+import {
+  askForQuantity,
+  countTickets,
+  itemized,
+  settleRefund,
+  withoutAddOns,
+  withoutRepeats,
+} from './tickets.js';
 
 const PROBLEMS_NAMED = 100;
 const SAMPLES = 3;
@@ -51,6 +58,7 @@ function readSales(reading) {
   const listed = new Map(event.ticketTypes.map((type) => [nameKey(type.name), type.priceCents]));
   if (event.ticketTypes.length === 1) listed.set('', event.ticketTypes[0].priceCents);
   const priced = { ...reading, pricesOf: knownPrices(rows, (key) => listed.get(key)) };
+  askForQuantity(rows, priced);
   settleAmounts(rows, priced);
 
   const paid = rows.filter((row) => !isUnpaid(row));

@@ -62,6 +62,7 @@ export function readRows(sheet, { lines, allLines }, event, interview) {
     const orderName = readId(sheet, line, 'order');
     const row = {
       number: line.number,
+      cells: line.cells,
       state: state(line),
       at: soldAt(line),
       orderName,

@@ -7,6 +7,7 @@ import { groupBy, sumOf } from './groups.js';
 import { optionsOf } from './interview.js';
 import { spread, weightsOf } from './money.js';
 import { fault } from './readers.js';
+import { columnQuestion } from './sheet.js';
 
 // The steps that turn rows, whatever they stood for, into sales of one ticket type each.
 
@@ -131,6 +132,25 @@ export function itemized(rows, { sheet, pricesOf }) {
       isShare: true,
     }));
   });
+}
+
+/** With no quantity a row is one ticket, unless an unknown column times the price is its amount. */
+export function askForQuantity(rows, { sheet, pricesOf, interview, corrections }) {
+  if (sheet.mapping.quantity || 'quantity' in corrections) return;
+  const mapped = Object.values(sheet.mapping);
+  const counts = sheet.columns.filter(
+    ({ header, values }) => !mapped.includes(header) && values.every((one) => /^\d\d?$/.test(one)),
+  );
+  const column = counts.find(({ index }) => {
+    const several = rows.filter(({ cells, amount }) => cells[index] > 1 && amount > 0);
+    const explained = several.filter(({ cells, amount, typeKey }) =>
+      pricesOf(typeKey).includes(amount / cells[index]),
+    );
+    return explained.length * 2 > several.length;
+  });
+  if (!column) return;
+  const message = `“${column.header}” looks like a number of tickets. Which column counts them?`;
+  interview.ask(columnQuestion(sheet, 'quantity', message, 'None: each row is one ticket'));
 }
 
 /** A list of payments says neither what was bought nor how many. */
