@@ -63,9 +63,13 @@ test('a browser that allows notifications alerts from a hidden tab, and a tap op
   await organizer.ok.patch(`/events/${event.id}`, { name: 'Noche Solar' });
   await phone.sees('Noche Solar');
 
-  const started = phone.page.context().waitForEvent('serviceworker');
   await event.sell({ quantity: 2 });
-  const worker = await started;
+  const worker = await until(() =>
+    phone.page
+      .context()
+      .serviceWorkers()
+      .find((one) => one.url().endsWith('/alerts-worker.js')),
+  );
   const tray = () =>
     worker.evaluate(async () =>
       (await self.registration.getNotifications()).map(({ title, body }) => [title, body]),

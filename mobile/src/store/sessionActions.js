@@ -1,3 +1,5 @@
+import { HOUR } from '@event-sales/core/time';
+
 import { api } from '../api/api';
 import { isFinal, NO_ACCESS } from '../api/errors';
 import { storeProfile } from '../api/profileApi';
@@ -7,6 +9,7 @@ import { removeSharedFiles } from '../services/share';
 import { syncForgotten } from './connectionSlice';
 import {
   cacheWiped,
+  selectServerUrl,
   selectSignedIn,
   sessionEnded,
   sessionStarted,
@@ -30,6 +33,8 @@ const wipe = () => async (dispatch, _getState, extra) => {
 export const postAnonymously = (url, data, config) => (_dispatch, _getState, extra) =>
   extra.client.request({ method: 'POST', url, data, anonymous: true, ...config });
 
+const triedAt = new WeakMap();
+
 /** Tells each server of its sign-outs. Only it can end a session, so this is retried. */
 export const reportSignOuts = () => (dispatch, getState) => {
   const { signedIn, signOutsToReport } = getState().session;
@@ -40,7 +45,13 @@ export const reportSignOuts = () => (dispatch, getState) => {
     // A refusal means that the session was over already.
     if (await sending.then(() => true, isFinal)) dispatch(signOutReported(signOutKey));
   };
-  return Promise.all(signOutsToReport.map(report));
+  // A server that the phone no longer uses may be gone for good.
+  const due = signOutsToReport.filter(
+    (one) =>
+      one.serverUrl === selectServerUrl(getState()) || Date.now() - (triedAt.get(one) ?? 0) > HOUR,
+  );
+  due.forEach((one) => triedAt.set(one, Date.now()));
+  return Promise.all(due.map(report));
 };
 
 /**
