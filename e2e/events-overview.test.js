@@ -36,10 +36,12 @@ test('the totals and a coming price are live, and the search works offline too',
   assert.equal(await phone.text('Noche Eléctrica').count(), 0);
 });
 
-test('an event that was closed early leaves Upcoming at its end', async () => {
+test('an event that was closed early leaves Upcoming at its end, whatever the phone’s clock says', async () => {
   const { organizer, createEvent } = await createOrganization(server);
   const { id } = await createEvent({ startsAt: fromNow(-HOUR) });
-  const phone = await openPhone(organizer);
+  const phone = await openPhone(null);
+  await phone.page.clock.install({ time: fromNow(60 * DAY) });
+  await phone.signIn(organizer);
   await phone.sees('On sale');
   await organizer.ok.patch(`/events/${id}`, { status: 'closed', endsAt: fromNow(4000) });
   await phone.sees('No upcoming events');

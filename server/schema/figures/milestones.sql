@@ -68,6 +68,31 @@ begin
     ) minutes where since > surplus limit 1), null);
 end $$;
 
+-- Each milestone that an event can reach, and how far past it the event is. Read it for one event.
+create view private.marks as
+select e.organization_id, e.id as event_id, mark.*,
+  case mark.kind
+    when 'type_sold_out' then private.last_sale_at(e.id, 'infinity', mark.ticket_type_id)
+    else private.passed_at(e.id, mark.kind = 'revenue_target', mark.surplus) end as reached_at
+from app.events e
+join app.tallies t on t.event_id = e.id and t.audience = app.whole_event()
+cross join lateral (
+  select 'share'::app.milestone_kind, percent::bigint, null::uuid,
+    t.sold - ceil(e.capacity * (percent / 100.0))
+  from (values (50), (75), (90)) shares (percent)
+  union all
+  select 'sold_out', null, null, t.sold - e.capacity
+  union all
+  select case measure when 'sold' then 'ticket_target' else 'revenue_target' end::app.milestone_kind,
+    amount, null, case measure when 'sold' then t.sold else t.revenue_cents end - amount
+  from app.event_targets where event_id = e.id
+  union all
+  select 'type_sold_out', null, y.id, (
+    select sum(sold) from app.sales_totals
+    where event_id = e.id and audience = t.audience and ticket_type_id = y.id) - y.capacity
+  from app.ticket_types y where y.event_id = e.id and y.capacity > 0
+) mark (kind, value, ticket_type_id, surplus);
+
 -- Records the milestones that an event has reached for the first time, and gives them for the
 -- message of the sale that did it. The caller holds the event's lock.
 create function private.reach_milestones(event uuid) returns json
@@ -79,31 +104,12 @@ declare
 begin
   with added as (
     insert into app.milestones (organization_id, event_id, kind, value, ticket_type_id, reached_at)
-    select e.organization_id, e.id, mark.kind, mark.value, mark.ticket_type_id,
-      case mark.kind
-        when 'type_sold_out' then private.last_sale_at(e.id, 'infinity', mark.ticket_type_id)
-        else private.passed_at(e.id, mark.kind = 'revenue_target', mark.surplus) end
-    from app.events e
-    join app.tallies t on t.event_id = e.id and t.audience = app.whole_event()
-    cross join lateral (
-      select 'share'::app.milestone_kind, percent::bigint, null::uuid,
-        t.sold - ceil(e.capacity * (percent / 100.0))
-      from (values (50), (75), (90)) shares (percent)
-      union all
-      select 'sold_out', null, null, t.sold - e.capacity
-      union all
-      select case measure when 'sold' then 'ticket_target' else 'revenue_target' end::app.milestone_kind,
-        amount, null, case measure when 'sold' then t.sold else t.revenue_cents end - amount
-      from app.event_targets where event_id = e.id
-      union all
-      select 'type_sold_out', null, y.id, (
-        select sum(sold) from app.sales_totals
-        where event_id = e.id and audience = t.audience and ticket_type_id = y.id) - y.capacity
-      from app.ticket_types y where y.event_id = e.id and y.capacity between 1 and t.sold
-    ) mark (kind, value, ticket_type_id, surplus)
-    where e.id = event and mark.surplus >= 0 and not exists (
+    select mark.organization_id, event, mark.kind, mark.value, mark.ticket_type_id,
+      mark.reached_at
+    from private.marks mark
+    where mark.event_id = event and mark.surplus >= 0 and not exists (
       select from app.milestones m
-      where m.event_id = e.id and m.kind = mark.kind
+      where m.event_id = event and m.kind = mark.kind
         and (m.value, m.ticket_type_id) is not distinct from (mark.value, mark.ticket_type_id))
     returning *
   )
@@ -118,6 +124,18 @@ begin
     return null;
   end if;
   return reached;
+end $$;
+
+-- An import rewrites the past, and with it when each milestone came. One that is undone never
+-- happened, so what only its sales had reached can be reached anew.
+create function private.revise_milestones(event uuid, undone boolean) returns void
+language plpgsql as $$
+begin
+  merge into app.milestones m using (select * from private.marks where event_id = event) mark
+  on m.event_id = event and m.kind = mark.kind
+    and (m.value, m.ticket_type_id) is not distinct from (mark.value, mark.ticket_type_id)
+  when matched and mark.surplus >= 0 then update set reached_at = mark.reached_at
+  when matched and undone then delete;
 end $$;
 
 -- A lower capacity or a new target can be reached with no sale. The argument names the event's column.

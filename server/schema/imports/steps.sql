@@ -116,6 +116,7 @@ begin
       where event_id = import.event_id and channel in ('online', 'link') and reference is not null
         and created_at > import.created_at - interval '5 minutes' and withdrawn_at is null
         and import.goal = 'done'));
+    perform private.revise_milestones(import.event_id, import.goal <> 'done');
     perform set_config('app.quiet', '', true);
     perform private.announce_resync(import.event_id);
   end if;

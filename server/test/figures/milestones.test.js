@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeMilestone } from '#core/milestones';
 import { DAY } from '#core/time';
+import { importFile, undo } from '../imports/importing.js';
 import { useTestServer } from '../support/server.js';
 import { openSocket } from '../support/socket.js';
 import { until } from '../support/until.js';
@@ -79,6 +80,18 @@ test('sales of long ago date a milestone to the one that reached it', async () =
       [75, times[299]],
     ],
   );
+});
+
+test('an import dates milestones anew, and its undoing takes back those that it reached', async () => {
+  const event = await norte.createEvent({ capacity: 10 });
+  await event.sell({ quantity: 5 });
+  const before = (await dashboardOf(event)).milestones;
+  const file = 'Order,Date,Ticket,Qty,Total\nA1,2026-03-13T20:00:00Z,General,5,75.00\n';
+  const record = await importFile(norte.organizer, event, file);
+  const { milestones } = await dashboardOf(event);
+  assert.deepEqual([milestones.length, milestones[0].reachedAt], [4, '2026-03-13T20:00:00.000Z']);
+  await undo(norte.organizer, record);
+  assert.deepEqual((await dashboardOf(event)).milestones, before);
 });
 
 test('a batch that sells out many types at once is recorded whole', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { isRefusal } from '../../api/errors';
@@ -45,7 +46,7 @@ export const useSalesList = ({ eventId, channel, atTop }) => {
     const { error } = await query.refetch();
     if (!error) setCorrected({});
   });
-  const isDue = atTop && news.isBehind && !query.isFetching && !offline;
+  const isDue = useIsFocused() && atTop && news.isBehind && !query.isFetching && !offline;
   useEffect(() => {
     if (!isDue) return undefined;
     const timer = setTimeout(

@@ -9,7 +9,7 @@ import { leadWords } from '../leadWords';
 /** Ahead of or behind the earlier event. With nothing to compare, it takes no room. */
 const Lead = ({ view, onPress }) => {
   const { event, comparison, previous } = view;
-  if (!previous) return null;
+  if (!previous || event.status === 'cancelled') return null;
   const words = leadWords(event, sum(Object.values(previous)), comparison, view);
   return (
     <Touchable

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   row: { ...inline, gap: space.md },
   body: { flex: 1, gap: space.xs },
   line: { ...inline, flexWrap: 'wrap', columnGap: space.sm },
-  wide: { flexGrow: 1, flexShrink: 1 },
+  wide: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });
 
 export default RankedSeller;

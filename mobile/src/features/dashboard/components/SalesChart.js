@@ -33,6 +33,7 @@ const nearest = (marks, place) => {
 /** Draws core's line or bars, and reads out the latest step or the one under the finger. */
 const SalesChart = ({ chart, figures, earlier, measure, zoomed }) => {
   const [scrubbed, setScrubbed] = useState(null);
+  const [readingHeight, setReadingHeight] = useState(0);
   const { points, step } = chart;
   const last = points.length - 1;
   const reached = points.filter(({ total }) => total);
@@ -79,9 +80,15 @@ const SalesChart = ({ chart, figures, earlier, measure, zoomed }) => {
 
   return (
     <>
-      {readings(' · ').map((reading, place) => (
-        <ChartReading key={place} {...reading} />
-      ))}
+      {/* It does not shrink in a drag, or a reading that wraps would shake the chart under the finger. */}
+      <View
+        style={{ minHeight: scrubbed === null ? 0 : readingHeight }}
+        onLayout={({ nativeEvent }) => setReadingHeight(nativeEvent.layout.height)}
+      >
+        {readings(' · ').map((reading, place) => (
+          <ChartReading key={place} {...reading} />
+        ))}
+      </View>
       {channels ? (
         <StackedBars
           {...plot}

@@ -45,7 +45,7 @@ const Trend = ({ range: givenRange, ...view }) => {
   const hasSales = view.figures.cumulative.length > 0 || !!view.comparison;
   return (
     <>
-      <SectionHead title="Sales over time" icon="chart-line">
+      <SectionHead title="Over time" icon="chart-line">
         {hasSales && (
           <Segment label="Chart shows" options={MEASURES} value={measure} onChange={setMeasure} />
         )}

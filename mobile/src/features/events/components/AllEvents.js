@@ -24,13 +24,17 @@ const NoUpcomingEvents = ({ create }) => {
   );
 };
 
-/** The event with `createdId` comes first, wherever its date would put it. */
+/** The draft with `createdId` comes first, wherever its date would put it. */
 const AllEvents = ({ when, header, create, createdId }) => {
   const query = useLiveEvents(when);
   const created = useLiveDashboard(createdId).currentData;
   const itemsIn = useCallback(
-    (data) =>
-      created ? [created, ...itemsOf(data).filter(({ id }) => id !== created.id)] : itemsOf(data),
+    (data) => {
+      const rows = itemsOf(data);
+      if (created?.status !== 'draft') return rows;
+      const isCreated = ({ id }) => id === created.id;
+      return [rows.find(isCreated) ?? created, ...rows.filter((row) => !isCreated(row))];
+    },
     [created],
   );
   const hasRows = query.currentData?.pages[0].items.length > 0 || when === 'past';

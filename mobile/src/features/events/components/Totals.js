@@ -17,6 +17,12 @@ const RANGES = Object.entries({
 // Until it has been measured.
 const USUAL_CELL = 96;
 
+// The week's amount is the longest. The others take its type size.
+const shareOfLongest = (line, range) => {
+  const lengthOf = ({ revenueCents }) => formatMoney(revenueCents, line).length;
+  return lengthOf(line[range]) / lengthOf(line.last7Days);
+};
+
 /** Recent sales over all the reader's events, one line for each currency. */
 const Totals = () => {
   const query = useLiveTotals();
@@ -50,7 +56,7 @@ const Totals = () => {
               aria-label={`${caption}, all events: ${describe(line[range], line)}`}
               style={styles.cell}
             >
-              <FittedText variant="heading" width={width}>
+              <FittedText variant="heading" width={width * shareOfLongest(line, range)}>
                 {formatMoney(line[range].revenueCents, line)}
               </FittedText>
               <Text variant="caption" tone="muted">
