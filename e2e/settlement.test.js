@@ -124,3 +124,36 @@ test('neither a colleague who is quicker nor a lost reply doubles a payment', as
   await shows(phone, 'Ben', 'Settled');
   assert.equal((await historyOf(ben, event, ben)).payments.length, 1);
 });
+
+test('a sum above any price is settled on a narrow phone, and exported', async () => {
+  const organization = await createOrganization(server, { currency: 'COP' });
+  const event = await organization.createEvent({
+    ticketTypes: [{ name: 'General', priceCents: 99_000_000 }],
+  });
+  const displayName = 'María del Carmen Fernández-Villaverde de la Torre';
+  const maria = await organization.invite('seller', { events: [event], displayName });
+  await event.generate(maria, { quantity: 20 });
+  const phone = await openPhone(organization.organizer, {
+    path: `events/${event.id}/settlement`,
+    viewport: { width: 320, height: 800 },
+  });
+
+  await phone.tapRow('Commission No commission');
+  await phone.fill({ 'Share of revenue (%)': '7,5', 'Per ticket (COP)': '5000' });
+  await phone.tap('Save');
+  await phone.sees(/^7\.5% of revenue plus COP.5,000\.00 a ticket$/);
+  await phone.screenshot('settle-narrow');
+
+  await phone.tapRow(`${displayName} Owes`);
+  await phone.screenshot('settle-narrow-person');
+  await phone.tap('Record a payment');
+  await phone.tap('Record payment');
+  await phone.role('group', 'Settled').waitFor();
+
+  await phone.tap('Back');
+  await phone.tap('Export');
+  await phone.screenshot('settle-export');
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Settlement: Excel');
+  assert.match((await download).suggestedFilename(), /settlement\.xlsx$/);
+});

@@ -24,6 +24,9 @@ test('an event’s team is ticked, taken whole and given quotas in place', async
   await phone.assertAccessible();
   await phone.tap('Add all sellers');
   await until(async () => 'A' in (await quotasOf(organizer, namesake.membershipId)));
+  await phone.tap('Quota for all');
+  await phone.tap('Save');
+  await phone.lacks('Save');
   assert.deepEqual(await quotasOf(organizer, ana.membershipId), { A: 3 });
 
   await phone.tap('Quota for all');

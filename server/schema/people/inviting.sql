@@ -57,6 +57,8 @@ create function app.invite(organization uuid, address text, person_name text,
 language plpgsql security definer set search_path = '' as $$
 declare
   sender constant app.memberships := private.require_inviter(organization, invited_role);
+  -- A list counts as one request, so the limit on requests does not bound the mail that is sent.
+  most_unused constant int := 2000;
   latest private.invitations;
 begin
   perform private.require_managed_event(sender, a."eventId")
@@ -86,6 +88,12 @@ begin
     where id = latest.id;
     insert into private.invitation_links values (hash, latest.id);
     invited := latest.id;
+  elsif (
+    select count(*) from private.invitations
+    where organization_id = organization and sender_id = sender.id
+  ) > most_unused then
+    perform app.refuse(429, 'too_many_invitations',
+      'You can have 2,000 unused invitations at a time. Revoke some, or wait until they expire.');
   end if;
 exception when unique_violation then
   perform app.refuse(400, 'invalid_input', 'Choose each event only once', 'assignments');

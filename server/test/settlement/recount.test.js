@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { catchUp } from '#core/sequence';
 import { BALANCE_FIGURES, mergeSettlement } from '#core/settlement';
+import { assertSoundBooks } from '../support/books.js';
 import { useTestServer } from '../support/server.js';
 import { openSocket } from '../support/socket.js';
 import { until } from '../support/until.js';
@@ -13,7 +14,8 @@ const server = useTestServer();
 
 const step = fc.record({
   kind: fc.constantFrom(
-    ...['link', 'link', 'generate', 'generate', 'guest', 'online', 'refund', 'void'],
+    ...['link', 'link', 'generate', 'generate', 'guest', 'online'],
+    ...['refund', 'goodwill', 'withdraw', 'void'],
     ...['eventTerms', 'ownTerms', 'dropTerms', 'payment', 'changeRole'],
   ),
   who: fc.nat(2),
@@ -24,11 +26,15 @@ const step = fc.record({
 });
 
 /** What each kind of step does. `soldAsSeller` gathers those to whom the event's terms apply. */
-function actionsOn({ organizer, refund }, event, soldAsSeller) {
+function actionsOn({ organizer, refund, shop }, event, soldAsSeller) {
   const [sales, tickets] = [[], []];
   const take = (list, which) => list.splice(which % list.length, 1)[0];
   const sell = async ({ quantity, cents }, sellerCode) =>
-    sales.push({ quantity, ...(await event.sell({ quantity, amountCents: cents, sellerCode })) });
+    sales.push({
+      quantity,
+      cents,
+      ...(await event.sell({ quantity, amountCents: cents, sellerCode })),
+    });
   const noteRole = ({ role, membershipId }) => role === 'seller' && soldAsSeller.add(membershipId);
   return {
     online: (_person, details) => sell(details),
@@ -46,6 +52,14 @@ function actionsOn({ organizer, refund }, event, soldAsSeller) {
         201,
       );
     },
+    async goodwill(_person, { which, cents }) {
+      const sale = take(sales, which);
+      const amountCents = Math.min(cents, sale?.cents);
+      if (sale) assert.equal((await refund(sale, { amountCents })).status, 201);
+    },
+    withdraw: (_person, { which }) =>
+      sales.length &&
+      shop.ok.post('/shop/withdrawals', { saleReference: take(sales, which).reference }),
     void: (_person, { which }) =>
       tickets.length && organizer.ok.post(`/tickets/${take(tickets, which).id}/void`),
     eventTerms: (_person, { hundredths, which }) =>
@@ -134,4 +148,5 @@ test('whatever happens, fetched and live balances equal a recount from the rows'
 
   const histories = fc.array(step, { minLength: 20, maxLength: 30 });
   await fc.assert(fc.asyncProperty(histories, play), { seed: 35, numRuns: 6, endOnFailure: true });
+  await assertSoundBooks(server);
 });

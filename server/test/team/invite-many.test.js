@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
-import { quotasOf, tryAccept, twoEvents } from '../accounts/support.js';
+import { after, test } from 'node:test';
+import { quotasOf, tryAccept, tryInvite, twoEvents } from '../accounts/support.js';
 import { assertRefused } from '../support/client.js';
+import { startMailbox } from '../support/mailbox.js';
 import { useTestServer } from '../support/server.js';
 import { uniqueEmail } from '../support/world.js';
 
-const server = useTestServer();
+const mailbox = await startMailbox();
+const server = useTestServer({ env: { SMTP_URL: mailbox.url } });
+after(() => mailbox.close());
 
 test('a list is answered person by person, as its preview said, and is safe to repeat', async () => {
   const { organization, organizer, a, b } = await twoEvents(server);
@@ -76,4 +79,32 @@ test('a lost link is replaced without revoking, and the invitation still works o
   const again = await organizer.ok.post(`/invitations/${sent.id}/links`);
   assert.equal((await tryAccept(server, again)).status, 200);
   assertRefused(await tryAccept(server, sent), 401);
+});
+
+test('each person of a list is mailed their own link, and a repeat mails nobody again', async (t) => {
+  const { organization, organizer } = await twoEvents(server);
+  const people = Array.from({ length: 5 }, () => ({ email: uniqueEmail() }));
+  const { mock: mails } = t.mock.method(server.app.mailer, 'send');
+  const send = () =>
+    organizer.ok.post(`/organizations/${organization.id}/invitations/batch`, {
+      people,
+      role: 'seller',
+    });
+  for (const { email, invitationLink } of (await send()).items) {
+    assert.ok((await mailbox.next(email)).text.includes(invitationLink));
+  }
+  assert.ok((await send()).items.every(({ mailed }) => mailed));
+  assert.equal(mails.callCount(), people.length);
+});
+
+test('one sender has at most 2,000 unused invitations', async () => {
+  const { organization, organizer } = await twoEvents(server);
+  await server.sql(
+    `insert into private.invitations (token_hash, organization_id, email, role, sender_id)
+     select uuid_send(gen_random_uuid()), $1, n || '@example.com', 'seller', $2
+     from generate_series(1, 1999) n`,
+    [organization.id, organizer.membershipId],
+  );
+  assert.equal((await tryInvite(organizer, organization)).status, 201);
+  assertRefused(await tryInvite(organizer, organization), 429, /2,000 unused/);
 });

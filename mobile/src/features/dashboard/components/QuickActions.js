@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../components';
+import { Icon, salesAreOver, Text, Touchable } from '../../../components';
 import { useOffline } from '../../../sync';
 import { centered, colors, outline, radius, size, space } from '../../../theme';
 
@@ -13,15 +13,18 @@ const ACTIONS = [
   { label: 'Generate', icon: 'ticket-confirmation', screen: 'GenerateTicket', sells: true },
   { label: 'Tickets', icon: 'format-list-bulleted', screen: 'GeneratedTickets' },
   { label: 'Team', icon: 'account-group', screen: 'EventTeam' },
+  { label: 'Settle up', icon: 'hand-coin', screen: 'Settlement', afterSales: true },
 ];
 
 const QuickActions = ({ eventId, status, soldOut }) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const { fontScale } = useWindowDimensions();
+  const isOffered = ({ sells, afterSales }) =>
+    sells ? status === 'on_sale' : !afterSales || salesAreOver({ status });
   return (
     <View style={styles.actions}>
-      {ACTIONS.filter(({ sells }) => !sells || status === 'on_sale').map((action) => (
+      {ACTIONS.filter(isOffered).map((action) => (
         <Touchable
           key={action.screen}
           label={action.label}

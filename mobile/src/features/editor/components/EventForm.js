@@ -15,6 +15,7 @@ import {
   useLeaveGuard,
   useSubmitForm,
 } from '../../../components';
+import { openInTab } from '../../../services/navigation';
 import { CopiedTeam } from '../../team';
 import {
   blankValues,
@@ -69,6 +70,8 @@ const EventForm = (props) => {
       toast(saved ? 'Event saved' : 'Draft created');
       if (saved) navigation.goBack();
       else navigation.popTo('Events', { created: id });
+      // A copy has its prices and its team already, so its next step is to go on sale.
+      if (original) openInTab('Events', 'Dashboard', { eventId: id });
     },
   });
   const release = useLeaveGuard(form.dirty);

@@ -14,19 +14,18 @@ const Working = ({ balance, money }) => (
         role="group"
         aria-label={`${label}: ${value}`}
         accessibilityHint={detail}
-        style={styles.line}
       >
-        <View style={styles.words}>
+        <View style={styles.line}>
           <Text variant="label">{label}</Text>
-          {!!detail && (
-            <Text variant="caption" tone="muted">
-              {detail}
-            </Text>
-          )}
+          <Text variant="strong" align="right" style={styles.value}>
+            {value}
+          </Text>
         </View>
-        <Text variant="strong" style={styles.value}>
-          {value}
-        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
       </View>
     ))}
   </View>
@@ -34,9 +33,8 @@ const Working = ({ balance, money }) => (
 
 const styles = StyleSheet.create({
   lines: { gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
-  line: { ...inline, gap: space.md },
-  words: { flex: 1 },
-  value: { fontVariant: ['tabular-nums'] },
+  line: { ...inline, flexWrap: 'wrap', columnGap: space.md },
+  value: { flexGrow: 1, fontVariant: ['tabular-nums'] },
 });
 
 export default Working;

@@ -18,6 +18,7 @@ import TermsRow from '../components/TermsRow';
 import Totals from '../components/Totals';
 import { useRightsOver } from '../rights';
 import { useSettlement } from '../settlementApi';
+import BalanceScreen from './BalanceScreen';
 
 const keyOf = ({ membershipId }) => membershipId;
 
@@ -35,6 +36,10 @@ const SettlementScreen = ({ navigation, route }) => {
   const isNamesake = useMemo(() => namesakesAmong(event?.items ?? []), [event?.items]);
   const paying = event?.items.find((balance) => keyOf(balance) === payment.subject);
 
+  if (event?.ownSales && event.items[0]) {
+    return <BalanceScreen route={{ params: { eventId, membershipId: keyOf(event.items[0]) } }} />;
+  }
+
   const renderBalance = ({ item }) => (
     <BalanceCard
       event={event}
@@ -50,7 +55,7 @@ const SettlementScreen = ({ navigation, route }) => {
       title="Settle up"
       subtitle={event?.name}
       scroll={false}
-      actions={event && !event.ownSales && <ExportSheet eventId={eventId} />}
+      actions={event && <ExportSheet eventId={eventId} />}
     >
       <PagedList
         query={query}
@@ -63,7 +68,7 @@ const SettlementScreen = ({ navigation, route }) => {
             <>
               <EventStateNote event={event} />
               <Totals event={event} isLive={query.isLive} />
-              <TermsRow event={event} readOnly={event.ownSales} />
+              <TermsRow event={event} />
               {event.items.length >= SEARCH_FROM && (
                 <SearchBox label="Search by name or email" value={search} onChange={setSearch} />
               )}
