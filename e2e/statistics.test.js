@@ -34,6 +34,7 @@ test('a week compares with the one before, and shows a dash if that had no sales
   const phone = await openStatistics(norte.organizer, firstWeek);
   await phone.tap('Week', 'radio');
   await phone.sees('Against the previous week');
+  await phone.sees('This event has ended.');
   await hears(phone, 'Tickets: 4 tickets against 0 tickets, no percentage');
   assert.equal(await phone.text('—').count(), 2);
 

@@ -12,8 +12,14 @@ const STATES = {
   },
 };
 
+// A past event that was filled from a file will never go on sale.
+const ENDED_DRAFT = { ...STATES.draft, icon: 'history', words: 'This event has ended.' };
+
 /** `{ label, tone, icon, words }` for an event that is not on sale, and nothing for any other. */
-export const eventState = (event) => STATES[event?.status];
+export const eventState = (event) =>
+  event?.status === 'draft' && Date.parse(event.endsAt) <= Date.now()
+    ? ENDED_DRAFT
+    : STATES[event?.status];
 
 /** Closed or cancelled: nothing more will be sold, so no seats, quota or link should be offered. */
 export const salesAreOver = (event) => ['closed', 'cancelled'].includes(event?.status);

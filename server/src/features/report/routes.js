@@ -1,4 +1,13 @@
-import { described, idParams, integer, listOf, object, string, uuid } from '../../http/schemas.js';
+import {
+  described,
+  idParams,
+  instant,
+  integer,
+  listOf,
+  object,
+  string,
+  uuid,
+} from '../../http/schemas.js';
 import { withScope } from '../dashboard/parts.js';
 import { heading } from '../dashboard/schemas.js';
 import { REPORT_FIGURES, readReport } from './queries.js';
@@ -8,6 +17,7 @@ const figures = Object.fromEntries(REPORT_FIGURES.map((figure) => [figure, integ
 const report = object({
   ...heading,
   status: string,
+  endsAt: instant,
   rows: listOf(object({ ticketTypeId: uuid, ticketTypeName: string, ...figures })),
   total: object(figures),
   commissionCents: described(integer, 'A memo, outside the net: what the team has earned'),

@@ -6,6 +6,7 @@ const connection = is.object({
   organizationId: is.uuid,
   name: is.string,
   status: is.string,
+  endsAt: is.instant,
   timezone: is.string,
   updatedAt: is.instant,
   hasKey: is.boolean,
