@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '#core/time';
+import { DAY, MINUTE } from '#core/time';
 import { scratchDeployment } from '../server/test/support/deployment.js';
 import { until } from '../server/test/support/until.js';
 import { createOrganization, fromNow } from '../server/test/support/world.js';
@@ -51,7 +51,25 @@ test('offline, the next events open whole, and any other with its name and total
   await phone.role('group', '4 of 100 sold').waitFor();
   await phone.role('group', 'Revenue: €60.00').waitFor();
   await phone.sees(BANNER);
+  await phone.sees('The details are not on this phone yet');
   await phone.screenshot('dashboard-never-opened');
+});
+
+test('after 70 minutes offline, the last hour is unknown and not empty', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  const event = await createEvent();
+  await event.sell({ quantity: 2 });
+  const phone = await openPhone(organizer, { path: `events/${event.id}` });
+  await phone.sees('Live');
+  await phone.role('radio', 'Last hour').first().click();
+  await phone.role('button', /^Online: 2 tickets/).waitFor();
+
+  await phone.setOffline(true);
+  await phone.sees(BANNER);
+  await phone.page.clock.setFixedTime(Date.now() + 70 * MINUTE);
+  await phone.sees(/^Not known/);
+  assert.equal(await phone.text(/^No sales in the last hour/).count(), 0);
+  await phone.screenshot('dashboard-unknown-hour');
 });
 
 test('with the server stopped, nothing that needs it is enabled under the banner', async (t) => {

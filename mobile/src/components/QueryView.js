@@ -5,7 +5,10 @@ import Skeleton from './Skeleton';
 const QueryView = ({ query, skeleton, children }) => {
   useFreshness(query);
   if (query.currentData !== undefined) return children(query.currentData);
-  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.isError) {
+    const title = query.totals && 'The details are not on this phone yet';
+    return <ErrorState error={query.error} title={title} onRetry={query.refetch} />;
+  }
   return <Skeleton blocks={skeleton} />;
 };
 
