@@ -38,10 +38,11 @@ async function overtakeReply({ path, role, address }) {
   const phone = await openPhone(organizer, { path: path(event) });
   const figure = (sold) => phone.role(role, new RegExp(`\\b${sold} of 100 sold`));
   const rename = (name) => organizer.ok.patch(`/events/${event.id}`, { name });
-  await figure(0).evaluate(noteFigures);
   // Only an open socket can show a rename, so every later sale comes as a message.
   await rename('Noche Solar');
   await phone.sees('Noche Solar');
+  if (role === 'group') await phone.sees('Live');
+  await figure(0).evaluate(noteFigures);
 
   const replies = await holdReplies(phone.page, address);
   await rename('Noche Lunar');
