@@ -34,6 +34,9 @@ test('an event’s team is ticked, taken whole and given quotas in place', async
   await phone.tap('Save');
   await phone.tap('Ben Castro: Quota 20');
   await phone.fill({ Quota: '5' });
+  await organizer.ok.put(`/memberships/${ben.membershipId}/assignments/${a.id}`, { quota: 7 });
+  await phone.tap('Save');
+  await phone.sees('Someone else has changed this to “7”');
   await phone.tap('Save');
   await phone.tap('Ana Soler', 'checkbox');
   await phone.tap('Remove');

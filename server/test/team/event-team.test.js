@@ -45,6 +45,23 @@ test('taking everyone erases no quota, and a quota for everyone adds nobody', as
   assertRefused(await ben.get(`/events/${a.id}`), 404);
 });
 
+test('of two people who edit one quota at once, the second is told', async () => {
+  const { organizer, a, ana } = await crew();
+  const member = `/memberships/${ana.membershipId}`;
+  const place = `${member}/assignments/${a.id}`;
+  const edits = [
+    (quota) => organizer.put(place, { quota, expected: { quota: 3 } }),
+    (generationQuota) =>
+      organizer.patch(member, { generationQuota, expected: { generationQuota: null } }),
+  ];
+  for (const edit of edits) {
+    const replies = await Promise.all([edit(5), edit(8)]);
+    assert.deepEqual(replies.map(({ status }) => status).sort(), [204, 409]);
+  }
+  await organizer.ok.delete(place);
+  assertRefused(await edits[0](5), 404, /no longer on the event/);
+});
+
 test('one change that a promoter may not make stops them all', async () => {
   const { a, ana, diego } = await crew();
   assertRefused(await change(diego, a, [ana, diego], { assigned: false }), 403);

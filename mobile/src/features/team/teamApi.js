@@ -63,10 +63,10 @@ const teamApi = api.enhanceEndpoints({ addTagTypes: ['Team'] }).injectEndpoints(
         url: `/memberships/${id}`,
         data,
       })),
-      assignMember: change(({ quota, ...ids }) => ({
+      assignMember: change(({ membershipId, eventId, ...data }) => ({
         method: 'PUT',
-        url: assignmentUrl(ids),
-        data: { quota },
+        url: assignmentUrl({ membershipId, eventId }),
+        data,
       })),
       unassignMember: change((ids) => ({ method: 'DELETE', url: assignmentUrl(ids) })),
     };
@@ -82,6 +82,8 @@ export const {
   useEventTeamQuery,
   useInvitationOutcomesQuery,
   useInvitePeopleMutation,
+  useLazyEventTeamQuery,
+  useLazyTeamMemberQuery,
   useRevokeInvitationMutation,
   useTeamInvitationsInfiniteQuery,
   useTeamMemberEventsInfiniteQuery,

@@ -1,4 +1,6 @@
 import { limits } from '#core/limits';
+import { changesTo, editOf } from '../../http/edits.js';
+import { ApiError } from '../../http/errors.js';
 import {
   boolean,
   cursor,
@@ -26,6 +28,30 @@ const memberFilters = {
   to: described(date, 'The last day to count'),
 };
 const assignmentParams = object({ id: uuid, eventId: uuid });
+
+const MEMBER = {
+  read: 'select active, role, generation_quota as "generationQuota" from app.members where id = $1',
+  write: 'select app.change_member($1, $2)',
+  missing: 'Team member not found',
+};
+const PLACE = {
+  read: 'select quota from app.event_assignments where membership_id = $1 and event_id = $2',
+  write: 'select app.assign_member($1, $2, $3)',
+  missing: 'This person is no longer on the event',
+};
+
+const edit = (request, { read, write, missing }, ids) =>
+  request.asMember(async ({ query }) => {
+    let changes = request.body;
+    if (changes.expected) {
+      // The request's role cannot lock these rows, so edits of one member take turns here.
+      await query('select pg_advisory_xact_lock(uuid_hash_extended($1, 1))', [request.params.id]);
+      const [stored] = (await query(read, ids)).rows;
+      if (!stored) throw new ApiError(404, 'not_found', missing);
+      changes = changesTo(stored, changes);
+    }
+    await query(write, [...ids, changes]);
+  });
 
 export default async function teamRoutes(app) {
   app.get(
@@ -85,12 +111,12 @@ export default async function teamRoutes(app) {
       schema: {
         summary: 'Deactivate or reactivate a member, or change their role or default quota',
         params: idParams,
-        body: object({}, { active: boolean, role, generationQuota: quota }),
+        body: editOf({ active: boolean, role, generationQuota: quota }),
         response: { 204: noContent },
       },
     },
     async (request, reply) => {
-      await request.sql('select app.change_member($1, $2)', [request.params.id, request.body]);
+      await edit(request, MEMBER, [request.params.id]);
       return reply.code(204).send();
     },
   );
@@ -102,13 +128,13 @@ export default async function teamRoutes(app) {
         summary:
           'Assign a member to an event, or set their quota there. With null, their default holds',
         params: assignmentParams,
-        body: object({}, place),
+        body: editOf(place),
         response: { 204: noContent },
       },
     },
     async (request, reply) => {
       const { id, eventId } = request.params;
-      await request.sql('select app.assign_member($1, $2, $3)', [id, eventId, request.body]);
+      await edit(request, PLACE, [id, eventId]);
       return reply.code(204).send();
     },
   );

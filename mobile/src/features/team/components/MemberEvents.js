@@ -8,9 +8,9 @@ import {
   PagedList,
   Pill,
   salesAreOver,
+  useSheet,
 } from '../../../components';
 import { useOffline, usePolling } from '../../../sync';
-import { quotaHint } from '../members';
 import {
   useAssignMemberMutation,
   useTeamMemberEventsInfiniteQuery,
@@ -19,7 +19,7 @@ import {
 import { askToRemove } from '../useEventTeamChanges';
 import AssignableEvents from './AssignableEvents';
 import MemberEventCard from './MemberEventCard';
-import QuotaSheet from './QuotaSheet';
+import PlaceSheet from './PlaceSheet';
 
 const eventIdOf = ({ eventId }) => eventId;
 
@@ -28,14 +28,13 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
   const [assignMember] = useAssignMemberMutation();
   const [unassignMember] = useUnassignMemberMutation();
   const [adding, setAdding] = useState(false);
-  const [editing, setEditing] = useState({ open: false });
+  const place = useSheet();
   const offline = useOffline();
 
   const isSeller = member.role === 'seller';
   const needsAssigning = member.role !== 'organizer' && !member.left;
   const mayAssign = needsAssigning && (isOrganizer || isSeller);
-  const assign = (eventId, quota) =>
-    assignMember({ membershipId: member.id, eventId, quota }).unwrap();
+  const assign = (eventId) => assignMember({ membershipId: member.id, eventId }).unwrap();
 
   const remove = async ({ eventId, name }) => {
     if (!(await askToRemove(member, { name }))) return;
@@ -55,7 +54,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
               icon="pencil"
               label={`Edit the quota for ${event.name}`}
               disabled={offline}
-              onPress={() => setEditing({ ...event, open: true })}
+              onPress={() => place.open(event)}
             />
           )}
           <IconButton
@@ -111,14 +110,16 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
         onChoose={({ id, name }) => attempt(assign(id), `Added to ${name}`)}
         onClose={() => setAdding(false)}
       />
-      <QuotaSheet
-        visible={editing.open}
-        title={editing.name}
-        hint={quotaHint(member)}
-        quota={editing.quota}
-        onSave={(quota) => assign(editing.eventId, quota)}
-        onClose={() => setEditing({ ...editing, open: false })}
-      />
+      {place.subject && (
+        <PlaceSheet
+          key={place.key}
+          title={place.subject.name}
+          member={member}
+          eventId={place.subject.eventId}
+          place={place.subject}
+          {...place.props}
+        />
+      )}
     </>
   );
 };

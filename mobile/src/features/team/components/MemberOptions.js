@@ -1,14 +1,14 @@
-import { useState } from 'react';
-import { attempt, confirm, OFFLINE_REASON, OptionsMenu } from '../../../components';
+import { attempt, confirm, OFFLINE_REASON, OptionsMenu, useSheet } from '../../../components';
 import { useOffline } from '../../../sync';
 import { nameOf } from '../../../utils/people';
 import { ROLE_OPTIONS } from '../members';
-import { useChangeMemberMutation } from '../teamApi';
+import { useChangeMemberMutation, useLazyTeamMemberQuery } from '../teamApi';
 import QuotaSheet from './QuotaSheet';
 
 const MemberOptions = ({ member }) => {
   const [changeMember] = useChangeMemberMutation();
-  const [editingQuota, setEditingQuota] = useState(false);
+  const [readMember] = useLazyTeamMemberQuery();
+  const quota = useSheet();
   const offline = useOffline();
   const name = nameOf(member);
 
@@ -35,7 +35,7 @@ const MemberOptions = ({ member }) => {
     icon: 'counter',
     title: 'Default quota',
     subtitle: 'For events with no quota of their own',
-    onPress: () => setEditingQuota(true),
+    onPress: () => quota.open(),
   };
   const deactivate = {
     icon: 'account-off',
@@ -72,12 +72,14 @@ const MemberOptions = ({ member }) => {
         )}
       />
       <QuotaSheet
-        visible={editingQuota}
+        key={quota.key}
         title="Default quota"
         hint="Tickets they may generate for each event. Leave empty for no limit."
-        quota={member.generationQuota}
-        onSave={(generationQuota) => change({ generationQuota })}
-        onClose={() => setEditingQuota(false)}
+        of={member}
+        field="generationQuota"
+        send={change}
+        reread={() => readMember(member.id).unwrap()}
+        {...quota.props}
       />
     </>
   );

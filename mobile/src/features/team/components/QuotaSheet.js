@@ -1,28 +1,36 @@
+import { useState } from 'react';
 import { object } from 'yup';
-import { Sheet, SubmitButton, TextField, toast, useSubmitForm } from '../../../components';
+import {
+  Sheet,
+  SubmitButton,
+  TextField,
+  toast,
+  useEditSaver,
+  useSubmitForm,
+} from '../../../components';
 import { countRule } from '../../../utils/rules';
 
-const schema = object({ quota: countRule() });
-
-/** Edits one quota. `onSave` gets a number, or null for none. */
-const QuotaSheet = ({ quota, hint, onSave, ...sheet }) => {
+/** Edits the quota in `of[field]`, where null is none. `send` and `reread` are useEditSaver's. */
+const QuotaSheet = ({ of, field = 'quota', hint, send, reread, ...sheet }) => {
+  const [opened] = useState(of);
+  const toFields = (holder) => ({ [field]: String(holder[field] ?? '') });
+  const saveEdit = useEditSaver({ send, reread, toFields });
   const form = useSubmitForm({
-    schema,
-    values: { quota: String(quota ?? '') },
+    schema: object({ [field]: countRule() }),
+    defaultValues: toFields(opened),
     onSubmit: async (values) => {
-      // An untouched quota is not sent, since a colleague may have changed it meanwhile.
-      if (form.wasEdited('quota')) await onSave(values.quota);
+      await saveEdit(form, opened, values);
       sheet.onClose();
       toast('Quota saved');
     },
   });
   return (
-    <Sheet dirty={form.dirty} onClosed={() => form.reset()} {...sheet}>
+    <Sheet dirty={form.dirty} {...sheet}>
       <TextField
         last
         selectTextOnFocus
         form={form}
-        name="quota"
+        name={field}
         label="Quota"
         kind="count"
         hint={hint}

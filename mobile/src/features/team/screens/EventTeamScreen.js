@@ -15,20 +15,27 @@ import {
 import { useOffline, usePolling } from '../../../sync';
 import { markOf, nameOf, peopleMatching, SEARCH_FROM } from '../../../utils/people';
 import EventTeamSummary from '../components/EventTeamSummary';
+import PlaceSheet from '../components/PlaceSheet';
 import QuotaSheet from '../components/QuotaSheet';
 import Teammate from '../components/Teammate';
-import { quotaHint } from '../members';
 import { useEventTeamQuery } from '../teamApi';
 import { useEventTeamChanges } from '../useEventTeamChanges';
 
-const placeOf = ([first, ...others]) =>
-  others.length === 0
-    ? { title: nameOf(first), hint: quotaHint(first), quota: first.quota }
-    : {
-        title: 'Quota for all',
-        hint: "Replaces the quota of every seller on this event. Leave empty for each one's default, or no limit.",
-        quota: others.every(({ quota }) => quota === first.quota) ? first.quota : null,
-      };
+const FOR_ALL =
+  "Replaces the quota of every seller on this event. Leave empty for each one's default, or no limit.";
+
+const PlacesSheet = ({ eventId, people, change, ...sheet }) => {
+  const [first] = people;
+  if (people.length === 1) {
+    return (
+      <PlaceSheet title={nameOf(first)} member={first} eventId={eventId} place={first} {...sheet} />
+    );
+  }
+  const quota = people.every((person) => person.quota === first.quota) ? first.quota : null;
+  // This replaces whatever each of them has, so nothing can clash.
+  const send = ({ expected, ...fields }) => change(people, fields);
+  return <QuotaSheet title="Quota for all" hint={FOR_ALL} of={{ quota }} send={send} {...sheet} />;
+};
 
 const EventTeamScreen = ({ navigation, route }) => {
   const { eventId } = route.params;
@@ -104,10 +111,11 @@ const EventTeamScreen = ({ navigation, route }) => {
         }
       />
       {place.subject && (
-        <QuotaSheet
+        <PlacesSheet
           key={place.key}
-          {...placeOf(place.subject)}
-          onSave={(quota) => change(place.subject, { quota })}
+          eventId={eventId}
+          people={place.subject}
+          change={change}
           {...place.props}
         />
       )}
