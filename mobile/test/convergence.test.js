@@ -41,6 +41,9 @@ const [useRanking, useRecentRanking] = Object.entries(MANAGER_PATHS).map(([name,
   liveQuery(name, { query, merge: mergeRanking }),
 );
 
+// No message carries these, so someone who joins a ranking by a sale has them at the next fetch.
+const withoutContact = ({ email: _email, photoPath: _photo, ...seller }) => seller;
+
 // Rows that come in no order, or age out, are compared through what the screen makes of them.
 const onScreen = (reply, now) => {
   const { updatedAt: _read, clockOffsetMs: _offset, since: _since, dayAgo, ...timeless } = reply;
@@ -48,7 +51,7 @@ const onScreen = (reply, now) => {
   const recent = { minutes, days, timezone: figures.timezone, timeline: { hours, days, dayAgo } };
   return {
     ...figures,
-    sellers: sellers && rankSellers(sellers, 'sold'),
+    sellers: sellers && rankSellers(sellers.map(withoutContact), 'sold'),
     milestones: new Set(milestones),
     bars:
       hours &&
