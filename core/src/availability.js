@@ -27,3 +27,7 @@ export function typeAvailability(ticketType, event) {
 /** How many more tickets the reader may generate; null if there is no limit. */
 export const quotaLeft = ({ quota, quotaUsed }) =>
   quota === null ? null : Math.max(0, quota - quotaUsed);
+
+/** The same for invitations alone, from a dashboard. */
+export const guestsLeft = ({ guestQuota = null, channels }) =>
+  guestQuota === null ? null : Math.max(0, guestQuota - channels.guest.sold);

@@ -15,6 +15,8 @@ export const limits = {
   imageBytes: 3 * 1024 * 1024,
   imageEdge: 1200,
   generatedAtOnce: 20,
+  guestsAtOnce: 500,
+  codeLength: 200,
   invitedAtOnce: 100,
   paymentCents: 1_000_000_000_000,
   noteLength: 200,

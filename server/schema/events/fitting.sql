@@ -70,11 +70,12 @@ create trigger check_event_fits after update of capacity, ends_at, timezone on a
 
 -- At today's prices and in order, made to fit the copy.
 create function app.copy_ticket_types(original uuid, copy uuid) returns void language sql as $$
-  insert into app.ticket_types (organization_id, event_id, name, price_cents, capacity, active, sort)
+  insert into app.ticket_types
+    (organization_id, event_id, name, price_cents, capacity, active, for_sellers, sort)
   select t.organization_id, e.id,
     case nth when 1 then t.name else format('%s (%s)', left(t.name, 74), nth) end,
     t.price_cents, case when t.capacity > e.capacity then e.capacity else t.capacity end,
-    t.active, row_number() over (order by t.sort, t.id)
+    t.active, t.for_sellers, row_number() over (order by t.sort, t.id)
   from app.events e, (
     select *, row_number() over (partition by app.type_name_key(name) order by sort, id) as nth
     from app.priced_ticket_types where event_id = original

@@ -7,6 +7,7 @@ create table app.ticket_types (
   capacity int check (capacity >= 0),
   active boolean not null default true,
   sort int not null default 0,
+  for_sellers boolean not null default true,
   unique (event_id, id, organization_id),
   foreign key (organization_id, event_id) references app.events (organization_id, id)
 );
@@ -19,8 +20,8 @@ create policy member_all on app.ticket_types for all to event_sales_member
   using (organization_id = any(array(select app.organization_ids('organizer')))
     or event_id in (select app.assigned_event_ids('promoter')));
 grant select on app.ticket_types to event_sales_member;
-grant insert (id, organization_id, event_id, name, price_cents, capacity, active, sort),
-  update (name, price_cents, capacity, active, sort)
+grant insert (id, organization_id, event_id, name, price_cents, capacity, active, sort, for_sellers),
+  update (name, price_cents, capacity, active, sort, for_sellers)
 on app.ticket_types to event_sales_member;
 
 create function private.ticket_type_changed() returns trigger
@@ -76,7 +77,7 @@ grant execute on function app.due_price to event_sales_member;
 
 create view app.priced_ticket_types with (security_invoker) as
 select id, organization_id, event_id, name, coalesce(app.due_price(id), price_cents) as price_cents,
-  capacity, active, sort
+  capacity, active, sort, for_sellers
 from app.ticket_types;
 grant select on app.priced_ticket_types to event_sales_member;
 

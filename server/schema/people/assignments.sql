@@ -3,6 +3,9 @@ create table app.event_assignments (
   event_id uuid not null,
   membership_id uuid not null,
   quota int check (quota >= 0),
+  -- How much of the quota may be invitations.
+  guest_quota int check (guest_quota >= 0),
+  door boolean not null default false,
   primary key (event_id, membership_id),
   foreign key (organization_id, event_id) references app.events (organization_id, id),
   foreign key (organization_id, membership_id) references app.memberships (organization_id, id)
@@ -41,7 +44,7 @@ begin
   return member;
 end $$;
 
--- Assigning someone twice must not lift their quota, so it changes only if the key is present.
+-- Assigning someone twice must not lift their quota, so each setting changes only if its key is present.
 create function app.assign_member(membership uuid, event uuid, changes jsonb) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -50,9 +53,14 @@ begin
   if member.left_at is not null then
     perform private.refuse_departed();
   end if;
-  insert into app.event_assignments
-  values (member.organization_id, event, membership, (changes ->> 'quota')::int)
-  on conflict (event_id, membership_id) do update set quota = excluded.quota where changes ? 'quota';
+  insert into app.event_assignments as a
+  values (member.organization_id, event, membership, (changes ->> 'quota')::int,
+    (changes ->> 'guestQuota')::int, coalesce((changes ->> 'door')::boolean, false))
+  on conflict (event_id, membership_id) do update set
+    quota = case when changes ? 'quota' then excluded.quota else a.quota end,
+    guest_quota = case when changes ? 'guestQuota' then excluded.guest_quota else a.guest_quota end,
+    door = case when changes ? 'door' then excluded.door else a.door end
+  where changes ?| '{quota, guestQuota, door}';
 end $$;
 grant execute on function app.assign_member to event_sales_member;
 

@@ -31,6 +31,8 @@ create table private.invited_assignments (
   invitation_id uuid not null,
   event_id uuid not null,
   quota int check (quota >= 0),
+  guest_quota int check (guest_quota >= 0),
+  door boolean,
   primary key (invitation_id, event_id),
   foreign key (organization_id, invitation_id)
     references private.invitations (organization_id, id) on delete cascade,
@@ -53,11 +55,14 @@ create view private.present_members as
 select m.*, a.email from app.memberships m join private.accounts a on a.id = m.user_id
 where m.left_at is null;
 
--- For each event, the latest quota that someone's unused invitations give.
+-- For each event, the latest of each setting that someone's unused invitations give.
 create view private.invited_quotas as
-select distinct on (1, 2, 3) i.organization_id, i.account_email, a.event_id, a.quota
+select i.organization_id, i.account_email, a.event_id,
+  (array_agg(a.quota order by a.quota is null, i.created_at desc))[1] as quota,
+  (array_agg(a.guest_quota order by a.guest_quota is null, i.created_at desc))[1] as guest_quota,
+  (array_agg(a.door order by a.door is null, i.created_at desc))[1] as door
 from private.valid_invitations i join private.invited_assignments a on a.invitation_id = i.id
-where a.quota is not null order by 1, 2, 3, i.created_at desc;
+group by 1, 2, 3;
 
 -- Organizers see every invitation of their organization, and promoters those that they sent.
 create view app.pending_invitations with (security_barrier) as

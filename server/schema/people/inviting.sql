@@ -75,7 +75,7 @@ begin
   returning id into invited;
   insert into private.invited_assignments
   select organization, invited, a.*
-  from jsonb_to_recordset(assignments) a ("eventId" uuid, quota int);
+  from jsonb_to_recordset(assignments) a ("eventId" uuid, quota int, "guestQuota" int, door boolean);
 
   repeated := (latest.sender_id, latest.role) is not distinct from (sender.id, invited_role)
     and not exists (

@@ -66,7 +66,8 @@ begin
   perform private.require_invitable(member, invitation);
 
   insert into app.event_assignments
-  select a.organization_id, a.event_id, member.id, latest.quota
+  select a.organization_id, a.event_id, member.id, latest.quota, latest.guest_quota,
+    coalesce(latest.door, false)
   from private.invited_assignments a left join private.invited_quotas latest
     on (latest.organization_id, latest.account_email, latest.event_id)
       = (invitation.organization_id, invitation.account_email, a.event_id)

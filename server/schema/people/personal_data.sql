@@ -6,8 +6,8 @@ select m.id, o.name as organization_name, o.currency, m.role, m.active, m.genera
       'revenueCents', t.revenue_cents, 'generated', t.generated) order by e.starts_at), '[]')
     from app.tallies t join app.events e on e.id = t.event_id where t.audience = m.id
   ) as sales, (
-    select coalesce(json_agg(json_build_object('eventName', e.name, 'quota', a.quota)
-      order by e.starts_at), '[]')
+    select coalesce(json_agg(json_build_object('eventName', e.name, 'quota', a.quota,
+      'guestQuota', a.guest_quota, 'door', a.door) order by e.starts_at), '[]')
     from app.event_assignments a join app.events e on e.id = a.event_id where a.membership_id = m.id
   ) as assignments
 from app.memberships m join app.organizations o on o.id = m.organization_id

@@ -49,8 +49,9 @@ begin
   end loop;
 
   insert into app.sales select * from unnest(booked);
-  insert into app.tickets (organization_id, sale_id, position, holder_name, holder_email, barcode)
-  select organization_id, id, place, name, email, barcodes[place]
+  insert into app.tickets
+    (organization_id, event_id, sale_id, position, holder_name, holder_email, barcode)
+  select organization_id, event_id, id, place, name, email, barcodes[place]
   from (select *, generate_series(1, quantity) as place from unnest(booked, holders)) tickets;
   perform private.roll_up('sale', booked);
 end $$;

@@ -13,6 +13,8 @@ export async function serveWebApp(app) {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        // The door's decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],

@@ -42,6 +42,7 @@ export class Hub {
   #hear(notification) {
     if (notification.kind === 'changes') this.topics.announceChanges(notification);
     if (notification.kind === 'resync') this.topics.announceResync(notification);
+    if (notification.kind === 'arrivals') this.topics.announceArrivals(notification);
     if (notification.kind === 'access') {
       this.#userIds.forEach((userId, connection) => {
         if (userId === notification.userId) connection.recheck();

@@ -66,6 +66,13 @@ export class Topics {
     }
   }
 
+  announceArrivals({ eventId, sellerId }) {
+    for (const audience of [WHOLE_EVENT, sellerId]) {
+      const topic = this.#byEvent.get(eventId)?.get(audience);
+      if (topic) this.#queue(topic, { type: 'arrivals', eventId });
+    }
+  }
+
   /** `audience` is one audience, 'sellers', or nothing for every reader. */
   announceResync({ eventId, audience }) {
     const isMeant = (topic) =>

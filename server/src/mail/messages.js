@@ -40,3 +40,11 @@ export const emailChangedMail = (newAddress) =>
     `Your account now signs in with ${newAddress}, and no longer with this address.`,
     'If you did not change it, show this mail to whoever runs your Event Sales server. They can give you a link that takes the account back.',
   );
+
+export const ticketsMail = ({ eventName, details, codes }) =>
+  message(
+    `Your tickets for ${eventName}`,
+    [eventName, ...details].join('\n'),
+    'Each code admits one person, once. At the door, show its attached picture or read it out:',
+    codes.join('\n'),
+  );

@@ -19,6 +19,10 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
   const { imagePaths } = await organizer.ok.put(`/events/${event.id}/images`, { images });
   const salesFile = Buffer.from('Date,Ticket,Total\n2026-03-13 21:05,General,15');
   const firstOf = async (person, path) => (await person.ok.get(path)).items[0].id;
+  const order = await event.generate(seller, { quantity: 2 });
+  const checkIn = await organizer.ok.post(`/events/${event.id}/check-ins`, {
+    code: order.tickets[1].code,
+  });
   const { operator, anonymous: nobody } = server;
   return {
     organizationId: id,
@@ -40,7 +44,9 @@ export async function fixtureOf(server, { id, organizer, shop, event, promoter, 
       'ticket-types': typeId,
       'price-changes': (await organizer.ok.post(`/ticket-types/${typeId}/price-changes`, change))
         .id,
-      tickets: (await event.generate(seller)).tickets[0].id,
+      tickets: order.tickets[0].id,
+      orderId: order.orderId,
+      'check-ins': checkIn.id,
       saleId: await firstOf(seller, `/events/${event.id}/sales`),
       code: sale.tickets[0].code,
       statements: await firstOf(organizer, `/organizations/${id}/statements`),

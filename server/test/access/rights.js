@@ -173,4 +173,23 @@ export const rights = {
   'get /events/{id}/tickets': [TEAM],
   'post /events/{id}/tickets': [TEAM, ({ event }) => event.order()],
   'post /tickets/{id}/void': [MANAGERS],
+  'post /events/{id}/guests': [
+    TEAM,
+    ({ ids }) => ({ ticketTypeId: ids['ticket-types'], guests: [{ name: 'Carla', quantity: 1 }] }),
+  ],
+  'post /events/{id}/guests/preview': [TEAM, () => ({ names: ['Carla'] })],
+  'get /events/{id}/orders': [TEAM],
+  'get /events/{id}/orders/{orderId}': [TEAM],
+  'post /events/{id}/orders/{orderId}/mail': [TEAM],
+  'post /events/{id}/orders/{orderId}/void': [MANAGERS],
+  'delete /events/{id}/orders/{orderId}/holder': [ORGANIZER],
+  'delete /events/{id}/holders': [ORGANIZER],
+  'get /events/{id}/door-list.csv': [MANAGERS],
+  'get /events/{id}/door-list.xlsx': [MANAGERS],
+  'post /events/{id}/check-ins': [
+    MANAGERS,
+    async ({ event }) => (await event.sell({ alreadyPaid: true })).tickets[0],
+  ],
+  'delete /check-ins/{id}': [MANAGERS],
+  'get /events/{id}/arrivals': [TEAM],
 };

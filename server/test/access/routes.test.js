@@ -20,6 +20,8 @@ test('every route has an entry', async () => {
 const NEEDS_A_SUCCESSOR = ['post /profile/delete', 'post /organizations/{id}/leave'];
 // Its event is on sale and has sold, and its import is a draft. Only those who may act are told.
 const KEPT = {
+  'post /events/{id}/orders/{orderId}/mail': 'no_mail',
+  'delete /events/{id}/holders': 'wrong_status',
   'post /imports/{id}/undo': 'wrong_status',
   'delete /events/{id}': 'wrong_status',
   'delete /ticket-types/{id}': 'has_sales',

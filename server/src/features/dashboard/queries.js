@@ -46,6 +46,10 @@ export const NEWS = `
   select news_sold as sold, news_cents as "revenueCents" from app.tallies
   where event_id = $1 and audience = $2`;
 
+export const PLACE = `
+  select door, guest_quota as "guestQuota" from app.event_assignments
+  where event_id = $1 and membership_id = $2`;
+
 export const TARGETS = 'select measure, amount from app.event_targets where event_id = $1';
 
 export const MILESTONES = `

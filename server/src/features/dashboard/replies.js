@@ -10,6 +10,7 @@ import {
   MILESTONES,
   NEWS,
   newestSales,
+  PLACE,
   recent,
   SELLERS,
   TARGETS,
@@ -29,13 +30,14 @@ const readDashboardParts = readerOf('figures-dashboard', {
   milestones: MILESTONES,
   targets: TARGETS,
   news: NEWS,
+  place: PLACE,
 });
 const readChannelParts = readerOf('figures-channel', { days: DAYS, ticketTypes: TICKET_TYPES });
 const readSellers = readerOf('figures-sellers', { sellers: SELLERS });
 const readSales = readerOf('figures-sales', { sales: newestSales(SALES_A_PAGE + 1, ['$4', '$5']) });
 
 export async function readDashboard(query, scope) {
-  const { days, lastDays, totals, targets, news, ...lists } = await readDashboardParts(
+  const { days, lastDays, totals, targets, news, place, ...lists } = await readDashboardParts(
     query,
     scope,
   );
@@ -48,6 +50,8 @@ export async function readDashboard(query, scope) {
     channels: byChannel(totals),
     target: targets[0] ?? null,
     news: sum(news),
+    door: place[0]?.door ?? !scope.ownSales,
+    guestQuota: place[0]?.guestQuota ?? null,
     days: lastDays
       .map((day) => ({ ...day, date: dateOf(Date.parse(day.at)) }))
       .filter(({ date }) => date >= today),

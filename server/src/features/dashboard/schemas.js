@@ -134,6 +134,8 @@ export const dashboardFields = {
   days: described(listOf(object({ date: string, channel, ...figures })), 'Today'),
   latestSales: listOf(sale),
   news: described(object(figures), 'All that was reported as it sold, with no refund taken off'),
+  door: described(boolean, 'Whether you may admit people'),
+  guestQuota: described(nullable(integer), "How much of a seller's quota may be invitations"),
   milestones: described(listOf(milestone), 'None for a seller'),
   target: described(
     nullable(object({ measure: { type: 'string', enum: TARGET_MEASURES }, amount: integer })),

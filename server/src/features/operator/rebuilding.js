@@ -24,6 +24,8 @@ function mendingSql({ name, keys, figures, expected }) {
 
 async function rebuildEvent({ query }, { id }) {
   await query('select from app.events where id = $1 for no key update', [id]);
+  // A door does not wait for the event's lock.
+  await query('select from app.arrivals where event_id = $1 order by audience for update', [id]);
   const mended = [];
   for (const rollup of rollups.filter(({ records }) => !records)) {
     if ((await query(mendingSql(rollup), [id])).rowCount > 0) mended.push(rollup.name);

@@ -76,6 +76,14 @@ export const rollups = [
   },
   balances,
   {
+    name: 'arrivals',
+    keys: ['audience', 'channel'],
+    figures: ['admitted'],
+    expected: `
+      select audience, channel, 1
+      from ${SALES} ${AUDIENCES} join app.tickets t on t.sale_id = s.id where t.status = 'used'`,
+  },
+  {
     name: 'sales',
     records: true,
     keys: ['id'],

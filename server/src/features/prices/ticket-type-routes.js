@@ -9,18 +9,22 @@ import { findManagedType, lockManagedType, price, SELECT_TICKET_TYPES } from './
 const MOST_TYPES_ORDERED = 1000;
 
 const essentials = { name: is.name, priceCents: price };
-const details = { capacity: is.nullable(is.between(0, limits.capacity)), active: is.boolean };
+const details = {
+  capacity: is.nullable(is.between(0, limits.capacity)),
+  active: is.boolean,
+  forSellers: is.described(is.boolean, 'If false, sellers cannot generate it or give it away'),
+};
 const ticketType = is.object({ id: is.uuid, ...essentials, ...details });
 
 async function addTicketType(query, id, { params, body }) {
-  const { name, priceCents, capacity, active = true } = body;
+  const { name, priceCents, capacity, active = true, forSellers = true } = body;
   const event = await lockManagedEvent(query, params.id);
   await query(
     `insert into app.ticket_types
-       (id, organization_id, event_id, name, price_cents, capacity, active, sort)
-     select $1, $2, $3, $4, $5, $6, $7, coalesce(max(sort) + 1, 0)
+       (id, organization_id, event_id, name, price_cents, capacity, active, for_sellers, sort)
+     select $1, $2, $3, $4, $5, $6, $7, $8, coalesce(max(sort) + 1, 0)
      from app.ticket_types where event_id = $3`,
-    [id, event.organizationId, event.id, name, priceCents, capacity, active],
+    [id, event.organizationId, event.id, name, priceCents, capacity, active, forSellers],
   );
 }
 

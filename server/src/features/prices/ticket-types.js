@@ -7,7 +7,7 @@ export const price = between(0, limits.priceCents);
 
 export const SELECT_TICKET_TYPES = `
   select id, organization_id as "organizationId", event_id as "eventId", name,
-    price_cents as "priceCents", capacity, active
+    price_cents as "priceCents", capacity, active, for_sellers as "forSellers"
   from app.priced_ticket_types`;
 
 const findType = async (query, id) =>

@@ -26,7 +26,8 @@ async function readTeam(query, eventId) {
   const { rows } = await query(
     `select m.id, m.display_name as "displayName", m.email, m.photo_path as "photoPath",
        m.created_at as "joinedAt", m.role,
-       a.event_id is not null as assigned, a.quota, m.generation_quota as "generationQuota",
+       a.event_id is not null as assigned, a.quota, a.guest_quota as "guestQuota",
+       coalesce(a.door, false) as door, m.generation_quota as "generationQuota",
        coalesce((select generated from app.tallies where event_id = $1 and audience = m.id), 0)
          as generated
      from app.members m left join lateral (

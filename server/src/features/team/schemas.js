@@ -22,7 +22,11 @@ export const quota = described(
 );
 
 /** What can be set about someone's place in an event. */
-export const place = { quota };
+export const place = {
+  quota,
+  guestQuota: described(quota, 'How many of those may be invitations. Null: any'),
+  door: described(boolean, 'Door duty: a seller who has it admits people'),
+};
 
 const HIDDEN = 'Null for a promoter, unless this seller is on one of their events';
 

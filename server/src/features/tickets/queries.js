@@ -1,8 +1,7 @@
 import { oneRow } from '../../http/errors.js';
-import { pageOf, readCursor } from '../../http/paging.js';
+import { pageOf, readCursor, wholeList } from '../../http/paging.js';
 import { findEvent } from '../events/event.js';
-
-const PAGE_SIZE = 50;
+import { listOrders, PAGE_SIZE, ticketsWithCode } from './orders.js';
 
 // One more than a page, and the cursor's own sale, which may have no ticket left to list.
 const SALES_A_PAGE = PAGE_SIZE + 2;
@@ -27,15 +26,36 @@ async function listTickets(query, cursor, sales, values) {
   return pageOf(rows, PAGE_SIZE, (row) => [row.createdAt, row.saleId, row.position]);
 }
 
-export async function listEventTickets(query, eventId, cursor) {
-  const { id, audience } = await findEvent(query, eventId);
+async function searchTickets(query, event, wanted) {
+  const { items, next } = await listOrders(query, event, wanted);
+  const { id: eventId, name: eventName, status: eventStatus, timezone } = event;
+  const ticketsOf = (order) =>
+    order.tickets.map((ticket) => ({
+      ...order,
+      ...ticket,
+      eventId,
+      eventName,
+      eventStatus,
+      timezone,
+    }));
+  const tickets = items.flatMap(ticketsOf);
+  const ids = await ticketsWithCode(query, eventId, wanted.search);
+  return ids.length > 0
+    ? wholeList(tickets.filter(({ id }) => ids.includes(id)))
+    : { items: tickets, next };
+}
+
+export async function listEventTickets(query, eventId, { cursor, search }) {
+  const event = await findEvent(query, eventId);
+  if (search) return searchTickets(query, event, { cursor, search });
+  const { id, audience } = event;
   const sales = `
     select id, $4::uuid as event_id, ticket_type_id, channel, created_at
     from app.newest_sales($4, $5, '{generated, guest}', $1, $2, ${SALES_A_PAGE})`;
   return listTickets(query, cursor, sales, [id, audience]);
 }
 
-export async function listMemberTickets(query, id, cursor) {
+export async function listMemberTickets(query, id, { cursor }) {
   oneRow(await query('select from app.members where id = $1', [id]), 'Member');
   const sales = `
     select id, event_id, ticket_type_id, channel, created_at from app.sales

@@ -3,21 +3,25 @@ import { retryRaces } from '../../database/retry.js';
 import { repeatHeaders } from '../../http/create-once.js';
 import * as is from '../../http/schemas.js';
 import { price } from '../prices/ticket-types.js';
+import { search } from './order-schemas.js';
 import { listEventTickets, listMemberTickets } from './queries.js';
 
-const issued = is.object({ tickets: is.listOf(is.object({ id: is.uuid, code: is.string })) });
+const issued = is.object({
+  orderId: is.uuid,
+  tickets: is.listOf(is.object({ id: is.uuid, code: is.string })),
+});
 const ticket = is.object({
   id: is.uuid,
-  code: is.string,
+  code: is.described(is.nullable(is.string), 'A seller reads only the codes that they made'),
   status: is.string,
-  channel: is.string,
+  channel: is.nullable(is.string),
   holderName: is.nullable(is.string),
   ticketTypeName: is.string,
   eventId: is.uuid,
   eventName: is.string,
   eventStatus: is.string,
   timezone: is.string,
-  createdAt: is.instant,
+  createdAt: is.nullable(is.instant),
 });
 
 async function generate(query, { params, body, headers }) {
@@ -32,18 +36,18 @@ async function generate(query, { params, body, headers }) {
     'select id, code from app.tickets where sale_id = $1 order by position',
     [rows[0].sale_id],
   );
-  return { repeated: rows[0].repeated, tickets: tickets.rows };
+  return { repeated: rows[0].repeated, orderId: rows[0].sale_id, tickets: tickets.rows };
 }
 
-const listRoute = (summary, list) => ({
+const listRoute = (summary, list, filters) => ({
   schema: {
     summary,
     params: is.idParams,
-    querystring: is.object({}, { cursor: is.cursor }),
+    querystring: is.object({}, { cursor: is.cursor, ...filters }),
     response: { 200: is.page(ticket) },
   },
   handler: (request) =>
-    request.asMember(({ query }) => list(query, request.params.id, request.query.cursor)),
+    request.asMember(({ query }) => list(query, request.params.id, request.query)),
 });
 
 export default async function ticketRoutes(app) {
@@ -58,9 +62,11 @@ export default async function ticketRoutes(app) {
           ticketTypeId: is.uuid,
           quantity: is.between(1, limits.generatedAtOnce),
           holderName: is.name,
-          holderEmail: is.email,
         },
-        { expectedPriceCents: is.described(price, 'Refused with 409 if the price has moved') },
+        {
+          holderEmail: is.email,
+          expectedPriceCents: is.described(price, 'Refused with 409 if the price has moved'),
+        },
       ),
       response: is.createdOrRepeated(issued),
     },
@@ -87,8 +93,9 @@ export default async function ticketRoutes(app) {
   app.get(
     '/events/:id/tickets',
     listRoute(
-      "An event's tickets made in the app, newest first. A seller gets their own",
+      "An event's tickets made in the app, newest first, or a search of every channel's",
       listEventTickets,
+      { search },
     ),
   );
   app.get(

@@ -1,0 +1,50 @@
+import { inChunks } from '../../spreadsheets/chunks.js';
+import { addExport, column, eventInFileName } from '../../spreadsheets/index.js';
+import { findEvent } from '../events/event.js';
+import { readOrders } from '../tickets/orders.js';
+import { CHANNEL_NAMES } from './booked-sales.js';
+
+// No email or money, since the printed list lies at the door.
+const COLUMNS = [
+  column.text('holderName', 'Name'),
+  column.count('quantity', 'Tickets'),
+  column.count('admitted', 'Admitted'),
+  column.text('ticketTypeName', 'Ticket type'),
+  column.text('channelName', 'Channel'),
+  column.text('sellerName', 'Seller'),
+  column.text('reference', 'Order'),
+  column.text('codes', 'Codes'),
+];
+
+const rowOf = (order) => ({
+  ...order,
+  channelName: CHANNEL_NAMES[order.channel],
+  codes: order.tickets
+    .filter(({ status }) => status !== 'void')
+    .map(({ code }) => code)
+    .join(' '),
+});
+
+async function readDoorList(request) {
+  const event = await request.asMember(({ query }) => findEvent(query, request.params.id));
+  const sorted = await request.sql('select app.orders_by_name($1) as ids', [event.id]);
+
+  async function* rows() {
+    for await (const ids of inChunks(sorted.rows[0].ids)) {
+      yield* (await request.asMember(({ query }) => readOrders(query, event.id, ids))).map(rowOf);
+    }
+  }
+  return {
+    ...event,
+    fileName: `${eventInFileName(event)} door list`,
+    sheets: [{ name: 'Door list', columns: COLUMNS, rows: rows() }],
+  };
+}
+
+export default async function doorListRoutes(app) {
+  addExport(app, {
+    url: '/events/:id/door-list',
+    summary: 'Every order that has a ticket, by name, as a spreadsheet to print',
+    read: readDoorList,
+  });
+}
