@@ -82,6 +82,17 @@ test('another event can be picked, and the choice shows offline and on the next 
   await phone.sees(/^22 behind .* at this point/);
 });
 
+test('without the comparison, the dashboard gives the lead that its row gave', async () => {
+  const { organizer, day } = await thisWeekAndLast();
+  const phone = await openPhone(organizer);
+  await phone.page.route('**/comparison', (route) => route.fulfill({ status: 500 }));
+  await phone.tapRow('This week');
+  await phone.sees(`3 ahead of ${day} at this point (+20.0%)`);
+  await phone.sees('Where that one ended has not loaded yet');
+  await phone.page.unroute('**/comparison');
+  await phone.sees('That one ended at 100 tickets and €1,000.00');
+});
+
 test('a target says what is missing and the daily rate, and joins the feed when reached', async () => {
   const { organizer, createEvent } = await createOrganization(server);
   const event = await createEvent({ startsAt: fromNow(4 * DAY + HOUR) });

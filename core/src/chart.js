@@ -119,7 +119,7 @@ function withEarlier({ step, points }, event, { range, now, comparison: { earlie
  */
 export function lineOf(event, view) {
   const line = (view.range === 'all' ? wholeLine : recentLine)(event, view);
-  return line && view.comparison?.earlier ? withEarlier(line, event, view) : line;
+  return line && view.comparison?.lines ? withEarlier(line, event, view) : line;
 }
 
 function wholeBars({ timeline, channel, ...event }, now) {

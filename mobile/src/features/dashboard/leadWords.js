@@ -12,17 +12,24 @@ const withChange = ({ difference, changePercent }, sentences) => {
     : sentence;
 };
 
+const endingOf = (event, { earlier, sold, revenueCents }, { isFinal, now }) => {
+  if (!sold) return 'Where that one ended has not loaded yet';
+  const [tickets, revenue] = [formatTickets(sold.final), formatMoney(revenueCents.final, event)];
+  if (Date.parse(earlier.endsAt) > now) return `That one now stands at ${tickets} and ${revenue}`;
+  return isFinal
+    ? `That one sold ${tickets} for ${revenue}`
+    : `That one ended at ${tickets} and ${revenue}`;
+};
+
 /** An event against the `previous` figures of the earlier one, in sentences. */
-export const leadWords = (event, previous, { earlier, sold, revenueCents }, { isFinal, now }) => {
+export const leadWords = (event, previous, comparison, { isFinal, now }) => {
+  const { earlier } = comparison;
   const day = formatLongDay(earlier.startsAt, earlier.timezone, now);
   const tickets = leadOver(event.sold, previous.sold);
   const revenue = leadOver(event.revenueCents, previous.revenueCents);
   const count = formatCount(Math.abs(tickets.difference));
   const amount = formatMoney(Math.abs(revenue.difference), event);
-  const [finalSold, finalRevenue] = [
-    formatTickets(sold.final),
-    formatMoney(revenueCents.final, event),
-  ];
+  const ending = endingOf(event, comparison, { isFinal, now });
 
   if (isFinal) {
     return {
@@ -37,7 +44,7 @@ export const leadWords = (event, previous, { earlier, sold, revenueCents }, { is
         'The same revenue',
         `${amount} more revenue`,
       ]),
-      ending: `That one sold ${finalSold} for ${finalRevenue}`,
+      ending,
     };
   }
   return {
@@ -52,9 +59,6 @@ export const leadWords = (event, previous, { earlier, sold, revenueCents }, { is
       'Level in revenue',
       `${amount} ahead in revenue`,
     ]),
-    ending:
-      Date.parse(earlier.endsAt) <= now
-        ? `That one ended at ${finalSold} and ${finalRevenue}`
-        : `That one now stands at ${finalSold} and ${finalRevenue}`,
+    ending,
   };
 };

@@ -2,8 +2,10 @@ import { earlierChannels } from '@event-sales/core/comparison';
 import { MINUTE } from '@event-sales/core/time';
 import { useMemo } from 'react';
 
+import { isWorthRetrying } from '../../api/errors';
 import { usePaced, useRefetchOnChange, useRefetchWhen, useServerTime } from '../../sync';
 import { thisMinute } from '../../utils/leads';
+import { useListedEarlier } from '../events';
 import { useComparisonQuery, useLiveRanking, useLiveTimeline } from './dashboardApi';
 
 const TIMELINE_LASTS_MS = 30 * MINUTE;
@@ -47,8 +49,19 @@ export const useComparison = ({ event, minute, now }) => {
   const query = useComparisonQuery({ eventId, startsAt, timezone });
   const { earlier } = query.currentData ?? {};
   useRefetchOnChange(query, earlier?.id);
-  useRefetchWhen(query, !!earlier && !earlierChannels(earlier, event, now + MINUTE), now);
-  return earlier
-    ? { comparison: query.currentData, previous: earlierChannels(earlier, event, minute) }
-    : {};
+  const isRunningOut = !!earlier && !earlierChannels(earlier, event, now + MINUTE);
+  useRefetchWhen(query, isRunningOut || isWorthRetrying(query.error), now);
+
+  // Until the comparison comes, and offline, the event's row may know the lead or know it for longer.
+  const listed = useListedEarlier(eventId);
+  const comparison = useMemo(
+    () => query.currentData ?? { eventId: listed?.id, earlier: listed },
+    [query.currentData, listed],
+  );
+  if (!comparison.earlier) return {};
+  const previous = [earlier, listed]
+    .filter((known) => known?.id === comparison.earlier.id)
+    .map((known) => earlierChannels(known, event, minute))
+    .find(Boolean);
+  return { comparison, previous };
 };

@@ -35,6 +35,12 @@ const selectUpcomingIds = (state) =>
     .map(({ id }) => id)
     .join();
 
+/** The earlier event that an upcoming event's row is compared with, as the list last read it. */
+export const useListedEarlier = (eventId) =>
+  useSelector(
+    (state) => itemsOf(selectUpcoming(state).data).find(({ id }) => id === eventId)?.earlier,
+  );
+
 /** Each sale of a listed upcoming event moves them; polling covers the clock and the other events. */
 export const useLiveTotals = () =>
   useRefetchOnChange(

@@ -1,7 +1,7 @@
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { deviceZone, formatRecent } from '@event-sales/core/time';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Card, FittedText, Text } from '../../../components';
 import { useFreshness, useOffline } from '../../../sync';
@@ -14,6 +14,7 @@ const RANGES = Object.entries({
   last24Hours: 'Last 24 h',
   last7Days: 'Last 7 days',
 });
+const NARROWEST_CELL = 76;
 // Until it has been measured.
 const USUAL_CELL = 96;
 
@@ -30,42 +31,39 @@ const Totals = () => {
   const { currentData, fulfilledTimeStamp, error } = query;
   const isStale = useOffline() || !!error;
   const [width, setWidth] = useState(USUAL_CELL);
+  const measure = ({ nativeEvent }) => setWidth(nativeEvent.layout.width || USUAL_CELL);
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
   if (!currentData) return null;
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={styles.line}>
-        {RANGES.map(([range, caption]) => (
+      <View style={styles.cells}>
+        {RANGES.map(([range, caption], place) => (
           <View
             key={range}
-            style={styles.cell}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || USUAL_CELL)}
+            style={[styles.cell, { minWidth: NARROWEST_CELL * fontScale }]}
+            onLayout={place === 0 ? measure : undefined}
           >
-            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            <Text aria-hidden variant="caption" tone="muted">
               {caption}
             </Text>
+            {currentData.items.map((line) => (
+              <View
+                key={line.currency + line.currencyDigits}
+                accessible
+                role="group"
+                aria-label={`${caption}, all events: ${describe(line[range], line)}`}
+              >
+                <FittedText variant="heading" width={width * shareOfLongest(line, range)}>
+                  {formatMoney(line[range].revenueCents, line)}
+                </FittedText>
+                <Text variant="caption" tone="muted">
+                  {formatTickets(line[range].sold)}
+                </Text>
+              </View>
+            ))}
           </View>
         ))}
       </View>
-      {currentData.items.map((line) => (
-        <View key={line.currency + line.currencyDigits} style={styles.line}>
-          {RANGES.map(([range, caption]) => (
-            <View
-              key={range}
-              accessible
-              role="group"
-              aria-label={`${caption}, all events: ${describe(line[range], line)}`}
-              style={styles.cell}
-            >
-              <FittedText variant="heading" width={width * shareOfLongest(line, range)}>
-                {formatMoney(line[range].revenueCents, line)}
-              </FittedText>
-              <Text variant="caption" tone="muted">
-                {formatTickets(line[range].sold)}
-              </Text>
-            </View>
-          ))}
-        </View>
-      ))}
       {isStale && (
         <Text variant="caption" tone="warning">
           {`As of ${formatRecent(fulfilledTimeStamp, deviceZone())}`}
@@ -77,8 +75,8 @@ const Totals = () => {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingVertical: space.md },
-  line: { flexDirection: 'row', gap: space.sm },
-  cell: { flex: 1, justifyContent: 'flex-end' },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  cell: { flex: 1, gap: space.xs },
 });
 
 export default memo(Totals);
