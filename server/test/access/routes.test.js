@@ -27,6 +27,10 @@ const KEPT = {
   'delete /ticket-types/{id}': 'has_sales',
 };
 
+// The event is days away, so a door has to name it.
+const queryFor = (route, { event }) =>
+  route === 'post /shop/tickets/{code}/use' ? `?eventId=${event.id}` : '';
+
 let readOnlyFixture;
 for (const [route, [allowed]] of Object.entries(rights)) {
   test(`${route} opens to ${allowed.join(', ')} only`, async () => {
@@ -34,7 +38,10 @@ for (const [route, [allowed]] of Object.entries(rights)) {
     const newFixture = () =>
       method === 'get' ? (readOnlyFixture ??= createFixture(server)) : createFixture(server);
     const call = async (name, fixture) =>
-      fixture.callers[name][method](fillPath(pattern, fixture), await validBody(route, fixture));
+      fixture.callers[name][method](
+        fillPath(pattern, fixture) + queryFor(route, fixture),
+        await validBody(route, fixture),
+      );
     const first = await newFixture();
     const forPeople = allowed.some((name) => PEOPLE.includes(name));
 
