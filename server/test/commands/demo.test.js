@@ -34,12 +34,22 @@ test('the demo serves a selling organizer, apart from real data, and leaves noth
   const { organizer, seller } = people;
   const { items: upcoming } = await organizer.get('/events?when=upcoming');
   const { items: past } = await organizer.get('/events?when=past');
-  assert.deepEqual([upcoming.length, past.length], [5, 1]);
+  assert.deepEqual([upcoming.length, past.length], [6, 3]);
 
   const address = `/events/${upcoming[0].id}/dashboard`;
   const first = await organizer.get(address);
   for (const [channel, { sold }] of Object.entries(first.channels)) assert.ok(sold > 0, channel);
   assert.ok(first.cumulative.length > 28, 'weeks of history');
+  assert.ok([...upcoming, ...past].every(({ imagePaths }) => imagePaths.length === 1));
+  assert.equal(first.target.measure, 'sold');
+  assert.ok(first.milestones.length > 0);
+  const part = (name) => organizer.get(`/events/${first.id}/${name}`);
+  assert.equal((await part('comparison')).eventId, past[0].id);
+  const isPast = ({ at }) => Date.parse(at) < Date.now();
+  assert.deepEqual((await part('timeline')).priceChanges.map(isPast), [true, false]);
+  assert.ok((await part('sources')).items.some(({ name }) => name === 'Instagram'));
+  const lastWeek = await organizer.get(`/events/${past[0].id}/dashboard`);
+  assert.ok(lastWeek.latestSales[0].createdAt < lastWeek.endsAt, 'no sale after the night');
   const own = await seller.get(address);
   assert.ok(own.sold > 0 && own.sold < first.sold);
   const { items: balances } = await organizer.get(`/events/${past[0].id}/settlement`);
