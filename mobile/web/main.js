@@ -2,11 +2,10 @@ import { AppRegistry } from 'react-native';
 
 import '../index';
 import { name } from '../app.json';
-import { colors, size } from '../src/theme';
+import { colors } from '../src/theme';
 
 const { style } = document.documentElement;
-['page', 'track', 'accent', 'text'].forEach((tone) => style.setProperty(`--${tone}`, colors[tone]));
-style.setProperty('--column', `${size.column}px`);
+['page', 'accent', 'text'].forEach((tone) => style.setProperty(`--${tone}`, colors[tone]));
 
 // Tabs share one cookie and one cache, so each follows a sign-in or sign-out made in another.
 const personIn = (stored) => {

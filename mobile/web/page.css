@@ -40,9 +40,6 @@ body {
 #root {
   display: flex;
   height: 100%;
-  max-width: var(--column);
-  margin: 0 auto;
-  box-shadow: 0 0 0 1px var(--track);
 }
 
 :focus-visible {

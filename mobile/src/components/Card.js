@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { colors, outline, radius, space, tint } from '../theme';
 import Touchable from './Touchable';
 
-const Card = ({ hero, stripe, onPress, label, style, ...props }) => {
+const Card = ({ hero, stripe, current, onPress, label, style, ...props }) => {
   const look = [
     styles.card,
     hero && styles.hero,
+    current && styles.current,
     stripe && [styles.striped, { borderLeftColor: colors[stripe] }],
     style,
   ];
   return onPress ? (
-    <Touchable label={label} onPress={onPress} style={look} {...props} />
+    <Touchable label={label} aria-current={current} onPress={onPress} style={look} {...props} />
   ) : (
     <View style={look} {...props} />
   );
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   hero: { borderColor: tint('accent', 0.3), padding: space.xl },
+  current: { borderColor: colors.accent, backgroundColor: colors.sheet },
   striped: { borderLeftWidth: 4, borderRadius: radius.md, padding: space.md },
 });
 

@@ -2,6 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePane } from '../services/panes';
 import { colors, inline, space } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -10,7 +11,8 @@ const Header = ({ title, subtitle, actions, onBack }) => {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
-  const back = onBack ?? (isFirst ? null : () => navigation.goBack());
+  const { topKey } = usePane();
+  const back = onBack ?? (isFirst || key === topKey ? null : () => navigation.goBack());
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
@@ -20,7 +22,7 @@ const Header = ({ title, subtitle, actions, onBack }) => {
           <Text
             role="heading"
             aria-level={1}
-            variant={back ? 'heading' : 'title'}
+            variant={back || subtitle ? 'heading' : 'title'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { openInTab } from '../services/navigation';
 import { confirm } from '../services/overlays';
+import { usePane } from '../services/panes';
 import { useLateWrites } from '../sync';
 import { inline, space, tint } from '../theme';
 import Button from './Button';
@@ -32,7 +33,8 @@ const STOP_TRYING = {
 const LateWriteNotice = () => {
   const writes = useLateWrites();
   const write = writes.find(({ status }) => status !== 'unanswered') ?? writes[0];
-  if (!useIsFocused() || !write) return null;
+  const isToldBeside = !!usePane().beside?.name;
+  if (!useIsFocused() || isToldBeside || !write) return null;
 
   const { status, subject, message, place, forget } = write;
   const { tone, icon, title } = LOOKS[status];

@@ -5,8 +5,9 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { itemsOf } from '../api/paging';
 import { useFreshness } from '../sync';
-import { colors, space } from '../theme';
+import { colors, size, space } from '../theme';
 import Button from './Button';
+import { useCentered } from './layout/room';
 import QueryView from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -49,6 +50,7 @@ const PagedList = ({
   const data = query.currentData;
   const items = useMemo(() => itemsIn(data), [data, itemsIn]);
   const loadMore = useLoadMore(query);
+  const { margins } = useCentered(size.page);
   return (
     <FlashList
       data={items}
@@ -58,7 +60,7 @@ const PagedList = ({
       refreshControl={usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]))}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, margins]}
       ItemSeparatorComponent={ruled ? Rule : Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={data && <More query={query} />}
@@ -73,7 +75,7 @@ const PagedList = ({
 };
 
 const styles = StyleSheet.create({
-  content: { padding: space.lg },
+  content: { paddingVertical: space.lg },
   header: { gap: space.md, marginBottom: space.md },
   gap: { height: space.md },
   rule: { height: 1, backgroundColor: colors.border },

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
 import { useProfileQuery } from '../api/profileApi';
+import { useWide } from '../services/panes';
+import { createPaneNavigator } from './createPaneNavigator';
 import TabBar from './TabBar';
 import { tabsFor } from './tabs';
 
 const Tab = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
+const Stack = createPaneNavigator();
 
 export const OWN_HEADERS = { headerShown: false };
 
@@ -18,12 +20,23 @@ const TabStack = ({ tab }) => (
   </Stack.Navigator>
 );
 
+const optionsOf =
+  (tab) =>
+  ({ route }) => {
+    const open = tab.screens.find(({ name }) => name === getFocusedRouteNameFromRoute(route));
+    return { title: tab.name, icon: tab.icon, fullScreen: open?.options?.fullScreen };
+  };
+
 const TabNavigator = () => {
+  const tabBarPosition = useWide() ? 'left' : 'bottom';
   const { data: profile } = useProfileQuery();
   return (
-    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ ...OWN_HEADERS, tabBarPosition }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabsFor(profile).map((tab) => (
-        <Tab.Screen key={tab.name} name={tab.route} options={{ title: tab.name, icon: tab.icon }}>
+        <Tab.Screen key={tab.name} name={tab.route} options={optionsOf(tab)}>
           {() => <TabStack tab={tab} />}
         </Tab.Screen>
       ))}

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
+import { useIsShown } from '../services/panes';
 import { selectOffline } from '../store/connectionSlice';
 import { selectSignedIn } from '../store/sessionSlice';
 
@@ -29,19 +29,19 @@ export const useFreshness = (query) => {
     return () => setShown(({ [id]: _own, ...others }) => others);
   }, [setShown, id, readAt, failed]);
 
-  const focused = useIsFocused();
+  const inView = useIsShown();
   const refetch = useEffectEvent(() => !query.isUninitialized && !isLive && query.refetch());
   useEffect(() => {
-    if (!failed || !focused || isFetching) return undefined;
+    if (!failed || !inView || isFetching) return undefined;
     const retry = setTimeout(() => refetch(), RETRY_AFTER_MS);
     return () => clearTimeout(retry);
-  }, [failed, focused, isFetching]);
+  }, [failed, inView, isFetching]);
 
   const wasAway = useRef(false);
   useEffect(() => {
-    if (focused && wasAway.current) refetch();
-    wasAway.current = !focused;
-  }, [focused]);
+    if (inView && wasAway.current) refetch();
+    wasAway.current = !inView;
+  }, [inView]);
 };
 
 const causeOf = (state, shown) => {
@@ -62,6 +62,6 @@ export const useStaleness = (shown) =>
 
 /** Query options for figures that no live message keeps current. */
 export const usePolling = () => ({
-  pollingInterval: useIsFocused() ? POLL_MS : 0,
+  pollingInterval: useIsShown() ? POLL_MS : 0,
   skipPollingIfUnfocused: true,
 });

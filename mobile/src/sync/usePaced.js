@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { useIsShown } from '../services/panes';
 import { feed } from './feed';
 
 const rowCount = ({ pages = [] }) => pages.reduce((count, { items }) => count + items.length, 0);
@@ -20,20 +20,20 @@ const isUpdate = (before, after) =>
  * A slow phone gets fewer batches, and a covered screen draws nothing until it returns.
  */
 export const usePaced = (query) => {
-  const focused = useIsFocused();
+  const inView = useIsShown();
   const [drawn, setDrawn] = useState(query);
   const paced = isUpdate(drawn, query) ? drawn : query;
 
   useEffect(() => {
-    if (drawn === query || (!focused && paced === drawn)) return undefined;
+    if (drawn === query || (!inView && paced === drawn)) return undefined;
     startTransition(() => setDrawn(query));
     return feed.hold();
-  }, [drawn, focused, paced, query]);
+  }, [drawn, inView, paced, query]);
 
   const drawNow = useEffectEvent(() => setDrawn(query));
   useLayoutEffect(() => {
-    if (focused) drawNow();
-  }, [focused]);
+    if (inView) drawNow();
+  }, [inView]);
 
   return paced;
 };

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { useIsShown } from '../services/panes';
 import { useLatest } from '../utils/useLatest';
 import { feed } from './feed';
 import { askAgain, createRefetcher } from './refetching';
@@ -13,7 +13,7 @@ import { useFollowed } from './useFollowed';
  */
 export const useRefetchOnChange = (query, events, { everyMs = 3000 } = {}) => {
   const dispatch = useDispatch();
-  const eventIds = useIsFocused() && !query.isUninitialized ? [events].flat() : [];
+  const eventIds = useIsShown() && !query.isUninitialized ? [events].flat() : [];
 
   const refetch = useLatest((isStillWanted) =>
     query.endpointName

@@ -82,7 +82,18 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 }
 
 export const radius = { xs: 6, sm: 10, md: 14, lg: 20, xl: 28, round: 999 };
 
-export const size = { target: 44, control: 52, column: 480 };
+export const size = {
+  target: 44,
+  control: 52,
+  rail: 84,
+  // The widest that a sheet or form, a page of one column, and one of two may be.
+  column: 520,
+  page: 760,
+  broadPage: 1360,
+  // From this window width, on a screen whose shorter side is `largeScreen`, a tab has two panes.
+  wide: 840,
+  largeScreen: 600,
+};
 
 export const outline = { borderWidth: 1, borderColor: colors.border };
 

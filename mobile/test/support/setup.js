@@ -32,6 +32,7 @@ jest.mock('expo-image', () => ({
     clearMemoryCache: jest.fn(async () => true),
   }),
 }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),

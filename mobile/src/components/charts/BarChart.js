@@ -4,6 +4,7 @@ import { BarChart as SvgBars } from 'react-native-svg-charts';
 import { colors, inline, space, tint } from '../../theme';
 import IconButton from '../IconButton';
 import Text from '../Text';
+import { stepKeys } from './stepKeys';
 
 const FEWEST_SLOTS = 7;
 
@@ -43,7 +44,14 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
           onPress={() => onSelect(selected + 1)}
         />
       </View>
-      <View accessible role="img" aria-label={`${title}. ${spoken}`} style={styles.figure}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${title}. ${spoken}`}
+        tabIndex={0}
+        onKeyDown={stepKeys(selected, bars.length, onSelect)}
+        style={styles.figure}
+      >
         <Text variant="caption" tone="muted">
           {formatValue(highest)}
         </Text>
@@ -67,6 +75,7 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
                   tabIndex={-1}
                   style={[styles.fill, index === selected && styles.selected]}
                   onPress={() => onSelect(index)}
+                  onHoverIn={() => onSelect(index)}
                 />
               ))}
             </View>

@@ -1,6 +1,7 @@
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useWindowDimensions } from 'react-native';
 
+import { useRoom } from '../layout/room';
 import RowGroup from '../RowGroup';
 import ChannelRow from './ChannelRow';
 
@@ -10,7 +11,8 @@ const WIDTH_BESIDE_FIGURES = 240;
 
 /** The `rows` and `total` of a split, in columns as wide as the total needs. */
 const ChannelRows = ({ rows, total, money, onOpen }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useRoom();
+  const { fontScale } = useWindowDimensions();
   const widthOf = (text) => text.length * CHARACTER_WIDTH * fontScale;
   const amountWidth = widthOf(formatMoney(total.revenueCents, money));
   const stacked = amountWidth + widthOf(formatCount(total.sold)) > width - WIDTH_BESIDE_FIGURES;

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWide } from '../../services/panes';
 import { colors, tint } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
+import { stepKeys } from './stepKeys';
 
-export const PLOT_HEIGHT = 168;
+const HEIGHTS = { narrow: 168, wide: 260 };
 export const PLOT_INSET = { top: 36, bottom: 6, left: 6, right: 6 };
 // How much of the height a level's label takes.
 const LABEL_SHARE = 0.14;
@@ -28,8 +30,8 @@ const Caption = (props) => (
 
 /**
  * The frame of a chart of `count` evenly spaced steps: its levels, `marks` (`{ place, icon }`), `goal`
- * and cursor. It calls `onScrub` with the step under the finger, and with null when that lifts.
- * `margin` is the room before the first step and after the last, in steps.
+ * and cursor. It calls `onScrub` with the step under the finger, the mouse or the arrow keys, and
+ * with null when they leave. `margin` is the room before the first step and after the last, in steps.
  */
 const Plot = ({
   count,
@@ -38,17 +40,20 @@ const Plot = ({
   highest,
   marks = [],
   goal,
+  height,
   children,
   ...cursor
 }) => {
   const { selected, onScrub, formatValue, label, reading } = cursor;
   const [width, setWidth] = useState(0);
+  const usualHeight = HEIGHTS[useWide() ? 'wide' : 'narrow'];
   const span = count - 1 + 2 * margin;
   const select = (index) => onScrub(Math.max(0, Math.min(count - 1, Math.round(index))));
-  const follow = ({ nativeEvent }) =>
-    select(
-      ((nativeEvent.locationX - PLOT_INSET.left) / (width - 2 * PLOT_INSET.left)) * span - margin,
-    );
+  const selectAt = (x) =>
+    select(((x - PLOT_INSET.left) / (width - 2 * PLOT_INSET.left)) * span - margin);
+  const follow = ({ nativeEvent }) => selectAt(nativeEvent.locationX);
+  const hover = ({ nativeEvent }) =>
+    nativeEvent.pointerType !== 'touch' && selectAt(nativeEvent.offsetX);
   const across = (place) => ({ left: `${((place + margin) / span) * 100}%` });
   const up = (value) => ({ bottom: `${((value - lowest) / (highest - lowest)) * 100}%` });
   const levels = levelsBetween(lowest, highest);
@@ -70,12 +75,17 @@ const Plot = ({
       }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
+      tabIndex={0}
+      onKeyDown={stepKeys(selected, count, onScrub)}
+      onBlur={() => onScrub(null)}
+      onPointerMove={hover}
+      onPointerLeave={() => onScrub(null)}
       onResponderGrant={follow}
       onResponderMove={follow}
       onResponderRelease={() => onScrub(null)}
       onResponderTerminate={() => onScrub(null)}
     >
-      <View style={styles.untouched}>
+      <View style={[styles.untouched, { height: height ?? usualHeight }]}>
         <View style={styles.field}>
           {[lowest, ...levels].map((level) => (
             <View key={level} style={[styles.level, styles.ruled, up(level)]} />
@@ -109,7 +119,7 @@ const Plot = ({
 };
 
 const styles = StyleSheet.create({
-  untouched: { height: PLOT_HEIGHT, pointerEvents: 'none', userSelect: 'none' },
+  untouched: { pointerEvents: 'none', userSelect: 'none' },
   field: { position: 'absolute', ...PLOT_INSET },
   level: { position: 'absolute', left: 0, right: 0 },
   ruled: { height: 1, backgroundColor: tint('text', 0.08) },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { StackedBarChart } from 'react-native-svg-charts';
 
 import { channelLooks } from '../../theme';
-import Plot, { PLOT_HEIGHT, PLOT_INSET } from './Plot';
+import Plot, { PLOT_INSET } from './Plot';
 
 const COLORS = CHANNELS.map((channel) => channelLooks[channel].color);
 const EMPTY = Object.fromEntries(CHANNELS.map((channel) => [channel, 0]));
@@ -34,6 +34,6 @@ const StackedBars = ({ bars, ...plot }) => {
   );
 };
 
-const styles = StyleSheet.create({ chart: { height: PLOT_HEIGHT } });
+const styles = StyleSheet.create({ chart: { flex: 1 } });
 
 export default StackedBars;

@@ -4,7 +4,7 @@ import { Circle, Defs, G, LinearGradient, Path, Polyline, Stop } from 'react-nat
 import { AreaChart } from 'react-native-svg-charts';
 
 import { colors } from '../../theme';
-import Plot, { PLOT_HEIGHT, PLOT_INSET } from './Plot';
+import Plot, { PLOT_INSET } from './Plot';
 
 // The chart hands `x`, `y` and `line` to its children.
 const Drawing = ({ x, y, line, data, others, selected, color, fillId }) => {
@@ -72,6 +72,6 @@ const TrendLine = ({ values, others = [], zoomed, goal, tone, ...plot }) => {
   );
 };
 
-const styles = StyleSheet.create({ chart: { height: PLOT_HEIGHT } });
+const styles = StyleSheet.create({ chart: { flex: 1 } });
 
 export default TrendLine;

@@ -2,6 +2,7 @@ import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWide } from '../../services/panes';
 import { space } from '../../theme';
 import { sharedValue } from '../../utils/sharedValue';
 import Toast from './Toast';
@@ -15,6 +16,7 @@ const hosts = sharedValue([]);
 const ToastHost = ({ atTop }) => {
   const id = useId();
   const { top, bottom } = useSafeAreaInsets();
+  const clearance = useWide() ? space.xxl : ABOVE_TAB_BAR;
   useEffect(() => {
     hosts.set([...hosts.get(), id]);
     return () => hosts.set(hosts.get().filter((other) => other !== id));
@@ -23,9 +25,7 @@ const ToastHost = ({ atTop }) => {
   const shown = toasts.use();
   if (!isNewest || shown.length === 0) return null;
   return (
-    <View
-      style={[styles.place, atTop ? { top: top + space.lg } : { bottom: bottom + ABOVE_TAB_BAR }]}
-    >
+    <View style={[styles.place, atTop ? { top: top + space.lg } : { bottom: bottom + clearance }]}>
       {shown.map((toast) => (
         <Toast key={toast.id} toast={toast} />
       ))}

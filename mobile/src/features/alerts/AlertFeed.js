@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { selectProfile, useProfile, useUpdateProfileMutation } from '../../api/profileApi';
+import { hidesMoney } from '../../services/display';
 import { useForeground } from '../../services/foreground';
 import { openInTab } from '../../services/navigation';
 import { notifications } from '../../services/notifications';
@@ -37,7 +38,10 @@ const usePushGateway = (on) => {
 const EventAlerts = ({ eventId, gateway, on }) => {
   const { dispatch, getState } = useStore();
   const [announcer] = useState(() =>
-    createAnnouncer(show, () => settingsOf(selectProfile(getState()))),
+    createAnnouncer(show, () => ({
+      ...settingsOf(selectProfile(getState())),
+      ...(hidesMoney.get() && { hideAmounts: true }),
+    })),
   );
   const query = useLiveDashboard(eventId);
   const event = query.currentData;

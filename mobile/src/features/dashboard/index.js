@@ -4,6 +4,7 @@ import RankingScreen from './screens/RankingScreen';
 import SaleScreen from './screens/SaleScreen';
 import SalesScreen from './screens/SalesScreen';
 import TaggedLinkScreen from './screens/TaggedLinkScreen';
+import WallScreen from './screens/WallScreen';
 
 const ofEvent = (name, path, component) => ({
   name,
@@ -20,6 +21,7 @@ export default {
     ofEvent('TaggedLink', '/tagged-link', TaggedLinkScreen),
     ofEvent('Sales', '/sales', SalesScreen),
     ofEvent('Sale', '/sales/:saleId', SaleScreen),
+    { ...ofEvent('Wall', '/wall', WallScreen), options: { fullScreen: true, animation: 'none' } },
   ],
   keptEndpoints: [
     'comparison',

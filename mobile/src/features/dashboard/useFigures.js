@@ -65,3 +65,11 @@ export const useComparison = ({ event, minute, now }) => {
     .find(Boolean);
   return { comparison, previous };
 };
+
+/** The figures with their comparison. Totals that are newer than their details are compared with nothing. */
+export const useComparedFigures = (eventQuery) => {
+  const figures = useFigures(eventQuery);
+  const compared = useComparison(figures);
+  const comparedId = compared.comparison?.eventId;
+  return { ...figures, ...(!eventQuery.totalsReadAt && compared), comparedId };
+};

@@ -11,7 +11,7 @@ const screen = (name, path, component) => ({ name, tab: 'Profile', path, compone
 
 export default {
   screens: [
-    screen('Profile', 'profile', ProfileScreen),
+    { ...screen('Profile', 'profile', ProfileScreen), options: { beside: { name: 'YourWork' } } },
     screen('EditProfile', 'profile/edit', EditProfileScreen),
     screen('ChangeEmail', 'profile/email', ChangeEmailScreen),
     screen('ChangePassword', 'profile/password', ChangePasswordScreen),

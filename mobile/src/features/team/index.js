@@ -7,7 +7,13 @@ export { default as CopiedTeam } from './components/CopiedTeam';
 
 export default {
   screens: [
-    { name: 'Team', tab: 'Team', path: 'team', component: TeamScreen },
+    {
+      name: 'Team',
+      tab: 'Team',
+      path: 'team',
+      component: TeamScreen,
+      options: { beside: { name: 'OpenBalances' } },
+    },
     { name: 'Invite', tab: 'Team', path: 'team/invite/:organizationId', component: InviteScreen },
     { name: 'Member', tab: 'Team', path: 'team/members/:membershipId', component: MemberScreen },
     { name: 'EventTeam', tab: 'Team', path: 'team/events/:eventId', component: EventTeamScreen },

@@ -2,7 +2,7 @@ import { formatMoney } from '@event-sales/core/money';
 import { formatMonth } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
-import { Amounts, Card, Icon, Pill, Text } from '../../../components';
+import { Amounts, Card, Icon, Pill, Text, useIsOpenBeside } from '../../../components';
 import { inline, space } from '../../../theme';
 
 const STATUSES = {
@@ -15,8 +15,14 @@ const StatementCard = ({ statement, onPress, children }) => {
   const month = formatMonth(statement.month);
   const status = STATUSES[statement.status];
   const payout = formatMoney(statement.netCents, statement);
+  const current = useIsOpenBeside('statementId', statement.id);
   const look = onPress
-    ? { onPress, stripe: status.tone, label: `${month}, ${status.label}, net payout ${payout}` }
+    ? {
+        onPress,
+        current,
+        stripe: status.tone,
+        label: `${month}, ${status.label}, net payout ${payout}`,
+      }
     : { hero: true, role: 'group', 'aria-label': month };
   return (
     <Card {...look}>

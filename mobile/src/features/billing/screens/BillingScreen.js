@@ -1,7 +1,15 @@
 import { useState } from 'react';
 
+import { itemsOf } from '../../../api/paging';
 import { membershipsAs, useProfile } from '../../../api/profileApi';
-import { EmptyState, PagedList, PickerSheet, Screen, SelectBox } from '../../../components';
+import {
+  EmptyState,
+  PagedList,
+  PickerSheet,
+  Screen,
+  SelectBox,
+  useFirstBeside,
+} from '../../../components';
 import { usePolling } from '../../../sync';
 import { useStatementsInfiniteQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
@@ -18,6 +26,8 @@ const BillingScreen = ({ navigation }) => {
     ...usePolling(),
     skip: !organization,
   });
+  const ids = itemsOf(query.currentData).map(({ id }) => id);
+  useFirstBeside('Statement', 'statementId', ids);
 
   return (
     <Screen title="Billing" scroll={false}>

@@ -85,12 +85,13 @@ const ChannelSplit = ({ view }) => {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
-  top: { ...inline, flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
+  top: { ...inline, flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: space.sm },
   unknown: { ...centered, width: 132, minHeight: 132 },
   ranges: {
     ...inline,
     flexGrow: 1,
     flexBasis: 96,
+    maxWidth: 220,
     flexWrap: 'wrap',
     justifyContent: 'space-around',
   },

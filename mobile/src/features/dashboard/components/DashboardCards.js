@@ -1,9 +1,9 @@
 import { formatRecent } from '@event-sales/core/time';
 
-import { Notice } from '../../../components';
+import { Columns, Notice } from '../../../components';
 import { SellerActions, SellerStanding } from '../../seller';
 import { WaysIn } from '../../shop';
-import { useComparison, useFigures, useRanking } from '../useFigures';
+import { useComparedFigures, useRanking } from '../useFigures';
 import ChannelSplit from './ChannelSplit';
 import ComparisonPicker from './ComparisonPicker';
 import Headline from './Headline';
@@ -12,6 +12,7 @@ import Lead from './Lead';
 import PaceTiles from './PaceTiles';
 import QuickActions from './QuickActions';
 import Result from './Result';
+import ShareSheet from './ShareSheet';
 import StatusNote from './StatusNote';
 import Target from './Target';
 import TargetSheet from './TargetSheet';
@@ -21,52 +22,69 @@ import Trend from './Trend';
 
 /** Each card takes what it needs from the one `view`, and draws nothing if it has nothing to say. */
 const DashboardCards = ({ eventQuery, sheet }) => {
-  const figures = useFigures(eventQuery);
-  const compared = useComparison(figures);
+  const figures = useComparedFigures(eventQuery);
   const { ranking } = useRanking(figures, 'all');
   const hasOlderDetails = !!eventQuery.totalsReadAt;
-  const view = { ...figures, ...(!hasOlderDetails && compared), ranking };
+  const view = { ...figures, ranking };
   const { event, isFinal } = view;
 
   return (
     <>
       <StatusNote event={event} isFinal={isFinal} />
-      {event.ownSales && <SellerActions event={event} />}
-      <Headline view={view}>
-        <Lead view={view} onPress={() => sheet.open('comparison')} />
-      </Headline>
-      {hasOlderDetails && !eventQuery.isFetching && (
-        <Notice tone="muted" icon="history">
-          {`The details below are older than these totals: they reach until ${formatRecent(view.knownUntil, event.timezone)}.`}
-        </Notice>
-      )}
-      {isFinal && <Result view={view} />}
-      {event.ownSales ? (
-        <SellerStanding event={event} />
-      ) : (
-        <QuickActions eventId={event.id} status={event.status} soldOut={event.soldOut} />
-      )}
-      <WaysIn event={event} />
-      <ChannelSplit view={view} />
-      {event.status === 'on_sale' && !isFinal && <PaceTiles view={view} />}
-      <Target view={view} onEdit={() => sheet.open('target')} />
-      <Trend
-        figures={event}
-        comparison={view.comparison}
-        now={view.minute}
-        range={isFinal ? 'all' : undefined}
+      <Columns
+        left={
+          <>
+            {event.ownSales && <SellerActions event={event} />}
+            <Headline view={view}>
+              <Lead view={view} onPress={() => sheet.open('comparison')} />
+            </Headline>
+            {hasOlderDetails && !eventQuery.isFetching && (
+              <Notice tone="muted" icon="history">
+                {`The details below are older than these totals: they reach until ${formatRecent(view.knownUntil, event.timezone)}.`}
+              </Notice>
+            )}
+            {isFinal && <Result view={view} />}
+            {event.ownSales ? (
+              <SellerStanding event={event} />
+            ) : (
+              <QuickActions
+                eventId={event.id}
+                status={event.status}
+                soldOut={event.soldOut}
+                onSheet={sheet.open}
+              />
+            )}
+            <WaysIn event={event} />
+            <ChannelSplit view={view} />
+          </>
+        }
+        right={
+          <>
+            {event.status === 'on_sale' && !isFinal && <PaceTiles view={view} />}
+            <Target view={view} onEdit={() => sheet.open('target')} />
+            <Trend
+              figures={event}
+              comparison={view.comparison}
+              now={view.minute}
+              range={isFinal ? 'all' : undefined}
+            />
+          </>
+        }
       />
-      <TopSellers view={view} />
-      <TicketTypes figures={event} />
-      <LatestSales view={view} />
+      <Columns
+        left={
+          <>
+            <TopSellers view={view} />
+            <TicketTypes figures={event} />
+          </>
+        }
+        right={<LatestSales view={view} />}
+      />
 
       {sheet.subject === 'comparison' && (
-        <ComparisonPicker
-          eventId={event.id}
-          comparedId={compared.comparison?.eventId}
-          {...sheet.props}
-        />
+        <ComparisonPicker eventId={event.id} comparedId={view.comparedId} {...sheet.props} />
       )}
+      {sheet.subject === 'share' && <ShareSheet key={sheet.key} view={view} {...sheet.props} />}
       {sheet.subject === 'target' && <TargetSheet key={sheet.key} event={event} {...sheet.props} />}
     </>
   );

@@ -31,6 +31,8 @@ const DashboardMenu = ({ onSheet, ...event }) => {
         event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
         online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
         opens('Statistics', 'chart-bar', 'Statistics'),
+        !manages && { title: 'Share', icon: 'share-variant', onPress: () => onSheet('share') },
+        opens('Wall view', 'fullscreen', 'Wall'),
         online({
           title: 'Compare with…',
           icon: 'compare-horizontal',

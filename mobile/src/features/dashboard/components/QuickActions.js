@@ -8,15 +8,16 @@ import { centered, colors, outline, radius, size, space } from '../../../theme';
 
 const NARROWEST = 64;
 
-/** What a manager does every day. Each opens a screen that takes the `eventId`. */
+/** What a manager does every day. Each opens a sheet, or a screen that takes the `eventId`. */
 const ACTIONS = [
   { label: 'Generate', icon: 'ticket-confirmation', screen: 'GenerateTicket', sells: true },
   { label: 'Tickets', icon: 'format-list-bulleted', screen: 'GeneratedTickets' },
   { label: 'Team', icon: 'account-group', screen: 'EventTeam' },
   { label: 'Settle up', icon: 'hand-coin', screen: 'Settlement', afterSales: true },
+  { label: 'Share', icon: 'share-variant', sheet: 'share' },
 ];
 
-const QuickActions = ({ eventId, status, soldOut }) => {
+const QuickActions = ({ eventId, status, soldOut, onSheet }) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const { fontScale } = useWindowDimensions();
@@ -26,10 +27,12 @@ const QuickActions = ({ eventId, status, soldOut }) => {
     <View style={styles.actions}>
       {ACTIONS.filter(isOffered).map((action) => (
         <Touchable
-          key={action.screen}
+          key={action.icon}
           label={action.label}
           disabled={!!action.sells && (offline || soldOut)}
-          onPress={() => navigation.navigate(action.screen, { eventId })}
+          onPress={() =>
+            action.sheet ? onSheet(action.sheet) : navigation.navigate(action.screen, { eventId })
+          }
           style={[styles.action, { minWidth: NARROWEST * fontScale }]}
         >
           <Icon name={action.icon} size={20} tone="accent" />

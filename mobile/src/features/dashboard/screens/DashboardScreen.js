@@ -1,33 +1,39 @@
-import { formatDateTime } from '@event-sales/core/time';
-
-import { EventStateNote, Screen, useSheet } from '../../../components';
+import { EventStateNote, IconButton, Screen, useSheet } from '../../../components';
+import { useWide } from '../../../services/panes';
 import { withLiveDashboard } from '../../../sync';
 import { FollowButton } from '../../alerts';
 import DashboardCards from '../components/DashboardCards';
 import DashboardMenu from '../components/DashboardMenu';
 import EventView from '../components/EventView';
 import Headline from '../components/Headline';
+import { whenAndWhere } from '../shownFigures';
 
 const DETAILS_SKELETON = [52, 44, 340];
 
-const whenAndWhere = ({ startsAt, timezone, venue }) =>
-  [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
-
-const DashboardScreen = ({ route, eventQuery }) => {
+const DashboardScreen = ({ route, navigation, eventQuery }) => {
   const { eventId } = route.params;
   // Until the dashboard comes, the event's row in the list gives its name and totals.
   const { totals } = eventQuery;
   const event = eventQuery.currentData ?? totals;
   const sheet = useSheet();
+  const wide = useWide();
 
   return (
     <Screen
+      broad
       title={event?.name ?? 'Event'}
       subtitle={event && whenAndWhere(event)}
       onRefresh={eventQuery.refetch}
       actions={
         event && (
           <>
+            {wide && (
+              <IconButton
+                icon="fullscreen"
+                label="Wall view"
+                onPress={() => navigation.navigate('Wall', { eventId })}
+              />
+            )}
             <FollowButton eventId={eventId} />
             <DashboardMenu
               id={eventId}

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { itemsOf } from '../../../api/paging';
-import { EmptyState } from '../../../components';
+import { EmptyState, useFirstBeside } from '../../../components';
 import { useLiveDashboard } from '../../../sync';
 import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 import EventList from './EventList';
@@ -37,6 +37,8 @@ const AllEvents = ({ when, header, create, createdId }) => {
     },
     [created],
   );
+  const ids = createdId ? [createdId] : itemsOf(query.currentData).map(({ id }) => id);
+  useFirstBeside('Dashboard', 'eventId', ids);
   const hasRows = query.currentData?.pages[0].items.length > 0 || when === 'past';
   const parts = useMemo(
     () => ({

@@ -3,11 +3,21 @@ import { earlierChannels } from '@event-sales/core/comparison';
 import { sum } from '@event-sales/core/figures';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 import { formatDateTime, formatDay } from '@event-sales/core/time';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, Icon, LeadMark, Pill, ProgressBar, Text, eventState } from '../../../components';
-import { openInTab } from '../../../services/navigation';
+import {
+  Card,
+  Icon,
+  LeadMark,
+  Pill,
+  ProgressBar,
+  Text,
+  eventState,
+  useIsOpenBeside,
+  useRoom,
+} from '../../../components';
 import { inline, space } from '../../../theme';
 import { bySign } from '../../../utils/leads';
 import EventCover from './EventCover';
@@ -38,7 +48,10 @@ const priceNews = ({ nextPriceChange: change, ...event }, now) =>
   `${change.ticketTypeName} ${formatMoney(change.priceCents, event)} from ${formatDateTime(change.at, event.timezone, now)}`;
 
 const EventRow = ({ event, now, followed, showOrganization }) => {
-  const { width, fontScale } = useWindowDimensions();
+  const navigation = useNavigation();
+  const isOpen = useIsOpenBeside('eventId', event.id);
+  const width = useRoom();
+  const { fontScale } = useWindowDimensions();
   const badge = badgeOf(event);
   const place = showOrganization ? event.organizationName : event.venue;
   const when = [formatDateTime(event.startsAt, event.timezone), place].filter(Boolean).join(' · ');
@@ -51,8 +64,9 @@ const EventRow = ({ event, now, followed, showOrganization }) => {
   return (
     <Card
       stripe={badge.tone}
+      current={isOpen}
       label={[...spoken, lead?.words, nextPrice].filter(Boolean).join(', ')}
-      onPress={() => openInTab('Events', 'Dashboard', { eventId: event.id })}
+      onPress={() => navigation.navigate('Dashboard', { eventId: event.id })}
       style={styles.card}
     >
       <EventCover

@@ -1,4 +1,4 @@
-import { EmptyState, SectionHead, Text, salesAreOver } from '../../../components';
+import { Columns, EmptyState, SectionHead, Text, salesAreOver } from '../../../components';
 import Buyers from './Buyers';
 import Comparison from './Comparison';
 import PeakHours from './PeakHours';
@@ -30,14 +30,18 @@ const Charts = ({ statistics, onPage, onOpenChannel }) =>
       <Text variant="caption" tone="muted" align="center">
         {`Days and hours are in ${statistics.timezone.replaceAll('_', ' ')} time.`}
       </Text>
-      <SalesBars statistics={statistics} onPage={onPage} />
-      <Comparison statistics={statistics} />
+      <Columns
+        left={<SalesBars statistics={statistics} onPage={onPage} />}
+        right={<Comparison statistics={statistics} />}
+      />
       <SectionHead title="All time" />
       <Text variant="caption" tone="muted">
         The figures below count every sale, whichever period is chosen.
       </Text>
-      {statistics.peakHour !== null && <PeakHours statistics={statistics} />}
-      <Buyers statistics={statistics} onOpenChannel={onOpenChannel} />
+      <Columns
+        left={statistics.peakHour !== null && <PeakHours statistics={statistics} />}
+        right={<Buyers statistics={statistics} onOpenChannel={onOpenChannel} />}
+      />
     </>
   );
 

@@ -23,6 +23,7 @@ const StatisticsScreen = ({ navigation, route }) => {
   const statistics = page.until && !query.isError ? query.data : query.currentData;
   return (
     <Screen
+      broad
       title="Statistics"
       subtitle={statistics?.ownSales && 'Your sales'}
       onRefresh={query.refetch}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Icon, Pill, Row, Text } from '../../../components';
+import { Avatar, Card, Icon, Pill, Row, Text, useIsOpenBeside } from '../../../components';
 import { inline, space } from '../../../theme';
 import { markOf, nameOf } from '../../../utils/people';
 import { describeBalance } from '../../settlement';
@@ -40,9 +40,11 @@ export const MemberSummary = ({ member, withRole, withMark = true }) => {
 
 const MemberCard = ({ member, isNamesake }) => {
   const navigation = useNavigation();
+  const isOpen = useIsOpenBeside('membershipId', member.id);
   return (
     <Card
       stripe={standingOf(member).tone}
+      current={isOpen}
       style={styles.card}
       onPress={() => navigation.navigate('Member', { membershipId: member.id })}
     >

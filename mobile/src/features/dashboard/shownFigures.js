@@ -1,0 +1,45 @@
+import { availability } from '@event-sales/core/availability';
+import { sum } from '@event-sales/core/figures';
+import { formatCount } from '@event-sales/core/money';
+import { split } from '@event-sales/core/split';
+import { formatDateTime } from '@event-sales/core/time';
+
+import { eventState } from '../../components';
+import { leadLook } from '../../utils/leads';
+import { leadWords } from './leadWords';
+
+export const whenAndWhere = ({ startsAt, timezone, venue }) =>
+  [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
+
+const badgeOf = ({ event, isFinal }) => {
+  if (isFinal && event.status !== 'cancelled') return { label: 'Final', tone: 'text' };
+  const { left, label } = availability(event);
+  return eventState(event) ?? (left === 0 ? { label, tone: 'accent' } : undefined);
+};
+
+const leadOf = (view) => {
+  if (!view.previous) return undefined;
+  const words = leadWords(view.event, sum(Object.values(view.previous)), view.comparison, view);
+  return { ...leadLook(words.difference), words: words.tickets };
+};
+
+/** What a picture or a wall says to other people. It holds neither money nor the target. */
+export const shownFigures = (view) => {
+  const { event } = view;
+  const channels = split(event.channels, 'sold').rows.map(({ channel, sold, share }) => ({
+    channel,
+    sold,
+    share,
+  }));
+  return {
+    sold: formatCount(event.sold),
+    outOf: event.ownSales ? 'sold by me' : `of ${formatCount(event.capacity)} sold`,
+    badge: badgeOf(view),
+    lead: leadOf(view),
+    channels,
+    seats: {
+      max: event.ownSales ? event.sold : event.capacity,
+      parts: channels.map(({ channel, sold }) => ({ tone: channel, value: sold })),
+    },
+  };
+};
