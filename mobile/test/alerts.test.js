@@ -129,3 +129,22 @@ test('a milestone alerts once, and on return only the highest share that was rea
   await setAppState('active');
   await expectTray(['50% sold', '90% sold']);
 });
+
+test("a seller's only milestone is the sell-out, and hiding amounts empties the tray", async () => {
+  const { organizer, createEvent, invite } = await createOrganization(server);
+  const event = await createEvent();
+  const seller = await invite('seller', { events: [event] });
+  await seller.ok.put('/profile', { followedEventId: event.id, notifySales: true });
+  await launch();
+  await signIn(server.url, { email: seller.email, password: PASSWORD });
+  await tap('Profile', 'tab');
+  await screen.findByText('Your sales: 0/100 · €0.00');
+  await event.sell({ quantity: 50 });
+  await organizer.ok.patch(`/events/${event.id}`, { capacity: 51 });
+  await event.sell();
+  await expectTray(['Sold out']);
+
+  notifee.cancelAllNotifications.mockClear();
+  await seller.ok.put('/profile', { hideAmounts: true });
+  await waitFor(() => expect(notifee.cancelAllNotifications).toHaveBeenCalledTimes(1));
+});

@@ -2,7 +2,7 @@ import { ALERT_STYLES, SUMMARY_MINUTES } from '@event-sales/core/alerts';
 import { formatCount } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, RowGroup, Segment } from '../../../components';
+import { Chips, Icon, Row, RowGroup } from '../../../components';
 import { space } from '../../../theme';
 
 const INTERVALS = SUMMARY_MINUTES.map((value) => ({ value, label: `${formatCount(value)} min` }));
@@ -43,7 +43,7 @@ const AlertStyles = ({ settings, ownSales, disabled, change }) => (
               onPress={() => change({ alertStyle })}
             />
             {chosen && alertStyle === 'summary' && (
-              <Segment
+              <Chips
                 label="Time between summaries"
                 options={INTERVALS}
                 value={settings.summaryMinutes}
@@ -59,7 +59,12 @@ const AlertStyles = ({ settings, ownSales, disabled, change }) => (
 );
 
 const styles = StyleSheet.create({
-  intervals: { marginBottom: space.md },
+  intervals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginBottom: space.xs,
+  },
 });
 
 export default AlertStyles;
