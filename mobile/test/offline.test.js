@@ -53,6 +53,7 @@ test('a network that blocks only sockets leaves the app usable, and says it is n
     }
   };
   await openEvents();
-  await screen.findByText(/^Reconnecting — showing data from /);
+  await screen.findByText(/^Offline — showing data from /);
+  await screen.findByText('Live updates are reconnecting. You can still save changes.');
   await expectOffline(false);
 });

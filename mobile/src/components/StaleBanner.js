@@ -8,10 +8,11 @@ import Text from './Text';
 
 const ZONE = deviceZone();
 
+const offline = (time) => (time ? `Offline — showing data from ${time}` : 'Offline');
 const WORDS = {
-  offline: (time) => (time ? `Offline — showing data from ${time}` : 'Offline'),
+  offline,
   failed: (time) => `Could not update — showing data from ${time}`,
-  notLive: (time) => (time ? `Reconnecting — showing data from ${time}` : 'Reconnecting'),
+  notLive: offline,
 };
 
 /** Says when what is on screen may be out of date, and how old it is. */
@@ -22,9 +23,16 @@ const StaleBanner = ({ shown }) => {
   return (
     <View accessible role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} tone="warning" />
-      <Text variant="label" tone="warning" style={styles.words}>
-        {words}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="label" tone="warning">
+          {words}
+        </Text>
+        {stale.cause === 'notLive' && (
+          <Text variant="caption" tone="warning">
+            Live updates are reconnecting. You can still save changes.
+          </Text>
+        )}
+      </View>
     </View>
   );
 };
