@@ -34,9 +34,9 @@ test("a cancellation shows on a seller's tickets and profile, and offers nothing
   const event = await createEvent();
   const seller = await invite('seller', { events: [event], quota: 5 });
   await seller.ok.put('/profile', { followedEventId: event.id });
-  await event.generate(seller);
-  const phone = await openPhone(seller, { path: `events/${event.id}/tickets` });
-  const share = phone.role('button', /^Share ticket/);
+  const { orderId } = await event.generate(seller);
+  const phone = await openPhone(seller, { path: `events/${event.id}/orders/${orderId}` });
+  const share = phone.role('button', 'Share');
   await share.waitFor();
   await organizer.ok.patch(`/events/${event.id}`, { status: 'cancelled' });
   await phone.sees('This event is cancelled.');

@@ -27,6 +27,7 @@ for (const [platform, expoPlatform] of [
       ...Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform]),
       ...modules.map((module) => module.packageName),
     ];
+    assert.ok(linked.includes('code-scanner'));
     assert.ok(native.includes('expo-image') && native.includes('react-native-keychain'));
     assert.deepEqual(
       native.filter((name) => !linked.includes(name)),

@@ -19,9 +19,9 @@ function faults(node) {
 }
 
 for (const [language, files] of [
-  ['swift', filesIn('ios', '.swift')],
-  ['kotlin', filesIn('android', '.kt')],
-  ['ruby', ['Gemfile', 'ios/Podfile']],
+  ['swift', [...filesIn('ios', '.swift'), ...filesIn('modules', '.swift')]],
+  ['kotlin', [...filesIn('android', '.kt'), ...filesIn('modules', '.kt')]],
+  ['ruby', ['Gemfile', 'ios/Podfile', ...filesIn('modules', '.podspec')]],
 ]) {
   test(`the ${language} files parse`, async () => {
     const parser = await parserFor(language);

@@ -161,6 +161,7 @@ declare
   reader constant private.ticket_reader := private.ticket_reader_of(event);
   by_name constant tsquery := private.holder_query(event, typed, '{name}');
   by_either constant tsquery := private.holder_query(event, typed, '{name, email}');
+  readable constant tsquery := case when reader.manages then by_either else by_name end;
   ticket_ids constant uuid[] := app.tickets_with_code(event, typed);
   exact constant uuid[] := array(
     select sale_id from app.tickets where id = any(ticket_ids)
@@ -175,19 +176,20 @@ declare
     where i.event_id = event);
 begin
   return array(
+    with own as materialized (
+      select id, channel from app.sales
+      where not reader.manages and seller_membership_id = reader.id and event_id = event
+    )
     select sale_id from (
-      select unnest(exact) as sale_id, '' as name, false as is_private
-      union all select sale_id, coalesce(holder_name, holder_email), true from private.holders
-      where words @@ by_either and event_id = event and sale_id <> all(exact)
-      union all select sale_id, holder_name, false from private.holders
-      where not reader.manages and words @@ by_name and event_id = event and sale_id <> all(exact)
+      select unnest(exact) as sale_id, '' as name
+      union all select sale_id, coalesce(holder_name, holder_email) from private.holders
+      where words @@ readable and event_id = event and sale_id <> all(exact)
+      union all select sale_id, holder_name from own, lateral (
+        select * from private.holders
+        where sale_id = own.id and not app.from_shop(own.channel) and holder_email is not null offset 0) h
+      where words @@ by_either and not words @@ by_name and sale_id <> all(exact)
     ) hits
-    where reader.manages or (
-      select case
-        when s.seller_membership_id is distinct from reader.id then reader.admits and not is_private
-        when app.from_shop(s.channel) then not is_private
-        else is_private or sale_id = any(exact) end
-      from app.sales s where s.id = sale_id)
+    where reader.admits or sale_id in (select id from own)
     order by lower(name collate "C"), sale_id offset skipped limit most);
 end $$;
 

@@ -33,7 +33,8 @@ export const toApiError = (error) => {
     return { status: error.status, code: error.code, message: error.message };
   const { status, data } = error.response ?? {};
   if (typeof data?.message === 'string') {
-    return { status, code: data.code, message: data.message, fields: data.fields };
+    const { code, message, fields, details } = data;
+    return { status, code, message, fields, ...(details && { details }) };
   }
   if (status && !GATEWAY_FAILURES.includes(status)) {
     return { status, code: UNEXPECTED, message: `The server answered with error ${status}.` };

@@ -41,6 +41,7 @@ export { default as Field } from './forms/Field';
 export { default as Input } from './forms/Input';
 export { default as SearchBox } from './forms/SearchBox';
 export { default as SelectBox } from './forms/SelectBox';
+export { default as SwitchField } from './forms/SwitchField';
 export { default as TextField } from './forms/TextField';
 export { default as TimeZoneField } from './forms/TimeZoneField';
 export { default as Columns } from './layout/Columns';

@@ -3,6 +3,7 @@ import alerts from './alerts';
 import auth from './auth';
 import billing from './billing';
 import dashboard from './dashboard';
+import door from './door';
 import editor from './editor';
 import events from './events';
 import imports from './imports';
@@ -28,6 +29,7 @@ export const features = withSync([
   prices,
   imports,
   tickets,
+  door,
   team,
   settlement,
   statistics,

@@ -21,6 +21,7 @@ const byEvent = (messages) => {
  */
 export const createFeed = () => {
   const followers = new Set();
+  const arrivalListeners = new Set();
   /** Each event asked for on this connection → the `seq` of its last change. */
   const lastSeqs = new Map();
   const refused = new Set();
@@ -151,9 +152,17 @@ export const createFeed = () => {
       };
     },
 
+    /** Calls `listener(eventId)` when a followed event's arrivals change. Returns how to stop. */
+    onArrivals: (listener) => {
+      arrivalListeners.add(listener);
+      return () => arrivalListeners.delete(listener);
+    },
+
     /** Takes a message. A `resync` for a large audience takes effect at a random moment of its spread. */
     receive: (message) => {
       const { type, eventId, spreadMs } = message;
+      // An arrival changes no sales figure, so it outdates nothing else.
+      if (type === 'arrivals') return arrivalListeners.forEach((listener) => listener(eventId));
       if (!isChange(message)) spreads.set(eventId, spreadMs ?? 0);
       if (type !== 'resync' || !spreadMs) return take(message);
       const takeTurn = () => {

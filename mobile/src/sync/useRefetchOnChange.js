@@ -10,8 +10,13 @@ import { useFollowed } from './useFollowed';
 /**
  * For a reply that has no merge: fetches `query` again when one of the events (an id or a list of
  * ids) sells or is edited, at most every `everyMs` and only while its screen is in view. Gives `query`.
+ * With `arrivals` it also does when someone is admitted, and with `sales: false` not for a sale.
  */
-export const useRefetchOnChange = (query, events, { everyMs = 3000 } = {}) => {
+export const useRefetchOnChange = (
+  query,
+  events,
+  { everyMs = 3000, sales = true, arrivals = false } = {},
+) => {
   const dispatch = useDispatch();
   const eventIds = useIsShown() && !query.isUninitialized ? [events].flat() : [];
 
@@ -29,6 +34,12 @@ export const useRefetchOnChange = (query, events, { everyMs = 3000 } = {}) => {
     return refetcher.current.stop;
   }, [everyMs, refetch]);
 
-  useFollowed(eventIds, () => refetcher.current.want(eventIds));
+  useFollowed(eventIds, ({ staleIds }) => {
+    if (sales || staleIds.length > 0) refetcher.current.want(eventIds);
+  });
+  const hearArrivals = useLatest((eventId) => {
+    if (arrivals && eventIds.includes(eventId)) refetcher.current.want(eventIds);
+  });
+  useEffect(() => feed.onArrivals(hearArrivals), [hearArrivals]);
   return query;
 };

@@ -26,6 +26,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo', () => require('./mocks/codeScanner'));
 jest.mock('expo-image', () => ({
   Image: Object.assign((props) => require('react').createElement('ExpoImage', props), {
     clearDiskCache: jest.fn(async () => true),

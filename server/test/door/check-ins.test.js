@@ -24,8 +24,8 @@ test('of several doors at once one admits, and the others learn when and by whom
     (status) => replies.find((reply) => reply.status === status).body,
   );
   assert.deepEqual([admitted.holderName, admitted.ticketTypeName], ['Lucía Vega', 'General']);
-  assert.deepEqual([refused.checkIn.id, refused.checkIn.by], [admitted.id, 'Dani']);
-  assert.ok(Math.abs(Date.now() - Date.parse(refused.checkIn.at)) < 600_000);
+  assert.deepEqual([refused.details.checkIn.id, refused.details.checkIn.by], [admitted.id, 'Dani']);
+  assert.ok(Math.abs(Date.now() - Date.parse(refused.details.checkIn.at)) < 600_000);
 });
 
 test('the door names each refusal, and takes a shop’s barcode', async () => {
@@ -62,7 +62,7 @@ test('2 of a party of 3 are admitted, and never more than it has', async () => {
   const doors = await Promise.all([1, 2].map(() => admit(dani, { orderId, quantity: 2 })));
   assert.deepEqual(doors.map(verdictOf).sort(), [201, 'ticket_used']);
   assert.deepEqual(
-    doors.map(({ body }) => body.order.admitted),
+    doors.map(({ body }) => (body.details ?? body).order.admitted),
     [2, 2],
   );
   assert.equal((await admit(dani, { orderId })).body.order.admitted, 3);
@@ -100,7 +100,7 @@ test('arrivals follow admissions, undoing and refunds, and no sales figure moves
   await dani.ok.delete(`/check-ins/${(await admit(dani, { orderId })).body.id}`);
   await admit(dani, linked.tickets[0]);
   await shop.ok.post(`/shop/tickets/${online.tickets[0].code}/use?eventId=${event.id}`);
-  assert.equal((await admit(dani, online.tickets[0])).body.checkIn.by, null);
+  assert.equal((await admit(dani, online.tickets[0])).body.details.checkIn.by, null);
   assert.deepEqual(await organizer.ok.get(path), before);
   await refund(online);
 

@@ -3,12 +3,11 @@ import Input from './Input';
 
 const MOST_CHARACTERS = 100;
 
-const SearchBox = ({ label, value, onChange, autoFocus }) => (
+const SearchBox = ({ label, value, onChange, ...input }) => (
   <Input
     icon="magnify"
     aria-label={label}
     placeholder={label}
-    autoFocus={autoFocus}
     autoCapitalize="none"
     autoCorrect={false}
     enterKeyHint="search"
@@ -25,6 +24,7 @@ const SearchBox = ({ label, value, onChange, autoFocus }) => (
         />
       )
     }
+    {...input}
   />
 );
 

@@ -11,6 +11,7 @@ export const ticketTypeSchema = (event) =>
     priceCents: priceRule(event),
     capacity: countRule(),
     active: boolean(),
+    forSellers: boolean(),
   });
 
 export const priceChangeSchema = (event) =>

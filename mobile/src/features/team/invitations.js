@@ -30,11 +30,13 @@ export const describeOutcome = ({ outcome, role, keptQuotas = [] }) =>
 
 export const asUnread = (text) => ({ email: text, outcome: 'unread' });
 
+export const BLANK_PLACE = { quota: '', guestQuota: '', door: false };
+
 // Organizers see every event, and quotas bind only sellers.
 export const assignmentsFor = ({ role, assignments }) =>
   role === 'organizer'
     ? []
-    : assignments.map(({ eventId, quota }) => ({
+    : assignments.map(({ eventId, quota, guestQuota, door }) => ({
         eventId,
-        quota: role === 'seller' ? quota : null,
+        ...(role === 'seller' && { quota, guestQuota, door }),
       }));

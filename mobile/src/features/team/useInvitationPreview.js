@@ -3,7 +3,7 @@ import { parsePeople } from '@event-sales/core/people';
 import { countRule } from '../../utils/rules';
 import { assignmentsFor, asUnread } from './invitations';
 import { useInvitationOutcomesQuery } from './teamApi';
-import { useAfterPause } from './useAfterPause';
+import { useAfterPause } from '../../utils/useAfterPause';
 
 const quotaRule = countRule();
 const withQuotaRead = ({ eventId, quota }) => ({

@@ -21,5 +21,5 @@ export async function explainRefusal(request, error) {
     refusedTickets(query, request.params.id, request.body),
   );
   const [latest] = tickets.sort((a, b) => admittedAt(b) - admittedAt(a));
-  return { code: error.hint, message: error.message, ...latest };
+  return { code: error.hint, message: error.message, details: latest };
 }

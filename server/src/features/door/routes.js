@@ -3,7 +3,7 @@ import { retryRaces } from '../../database/retry.js';
 import { claimId, repeatHeaders } from '../../http/create-once.js';
 import { invalidField } from '../../http/errors.js';
 import * as is from '../../http/schemas.js';
-import { order } from '../tickets/order-schemas.js';
+import { checkIn, order } from '../tickets/order-schemas.js';
 import { readOrder } from '../tickets/orders.js';
 import { explainRefusal } from './refusals.js';
 
@@ -18,10 +18,10 @@ const refusal = is.object(
     code: is.described(is.string, 'ticket_used, ticket_void, wrong_event or event_cancelled'),
     message: is.string,
   },
-  { order, checkIn: order.properties.tickets.items.properties.checkIn },
+  { details: is.object({ order, checkIn: is.nullable(checkIn) }) },
 );
 
-async function checkIn(query, request) {
+async function admit(query, request) {
   const { code, orderId, quantity = 1 } = request.body;
   const eventId = request.params.id;
   const claim = await claimId(query, request);
@@ -64,9 +64,7 @@ export default async function doorRoutes(app) {
         throw invalidField('code', 'Give either a code, or an orderId with its quantity');
       }
       try {
-        const made = await retryRaces(() =>
-          request.asMember(({ query }) => checkIn(query, request)),
-        );
+        const made = await retryRaces(() => request.asMember(({ query }) => admit(query, request)));
         return reply.code(made.isNew ? 201 : 200).send(made);
       } catch (error) {
         const explained = await explainRefusal(request, error);

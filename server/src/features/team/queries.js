@@ -9,7 +9,8 @@ export async function listMemberEvents({ query }, id, { cursor }) {
     `with m as materialized (select role, generation_quota from app.members where id = $1)
      select e.id as "eventId", e.name, app.status_now(e.status, e.ends_at) as status,
        e.starts_at::timestamptz(3) as "startsAt", e.ends_at as "endsAt", e.timezone,
-       a.event_id is not null as assigned, a.quota,
+       a.event_id is not null as assigned, a.quota, a.guest_quota as "guestQuota",
+       coalesce(a.door, false) as door,
        case when m.role = 'seller' then coalesce(a.quota, m.generation_quota) end as "quotaInForce",
        coalesce(t.sold, 0) as sold, coalesce(t.revenue_cents, 0) as "revenueCents",
        coalesce(t.generated, 0) as generated, b.balance_cents as "balanceCents"

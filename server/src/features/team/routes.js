@@ -35,7 +35,8 @@ const MEMBER = {
   missing: 'Team member not found',
 };
 const PLACE = {
-  read: 'select quota from app.event_assignments where membership_id = $1 and event_id = $2',
+  read: `select quota, guest_quota as "guestQuota", door from app.event_assignments
+    where membership_id = $1 and event_id = $2`,
   write: 'select app.assign_member($1, $2, $3)',
   missing: 'This person is no longer on the event',
 };

@@ -66,7 +66,7 @@ export const memberEvent = object({
   eventId: uuid,
   ...event,
   assigned: described(boolean, 'False for an event where only their past sales remain'),
-  quota,
+  ...place,
   quotaInForce: described(quota, "This event's quota, or else the member's own. Null is no limit"),
   ...figures,
   balanceCents: described(nullable(integer), 'Null with no cash, commission or payment'),

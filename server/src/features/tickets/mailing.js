@@ -7,7 +7,7 @@ import { ticketsMail } from '../../mail/messages.js';
 
 const PIXELS_A_SQUARE = 20;
 
-async function pictureOf(code) {
+export async function pictureOf(code) {
   const { data, size } = encode(code, { ecc: 'M', border: 4 });
   const squares = Buffer.from(data.flat().map((isDark) => (isDark ? 0 : 255)));
   const content = await sharp(squares, { raw: { width: size, height: size, channels: 1 } })

@@ -10,7 +10,7 @@ export const search = described(
   "The beginnings of words of a holder's name or email, or a whole code, barcode or shop reference",
 );
 
-const checkIn = object({
+export const checkIn = object({
   id: uuid,
   at: instant,
   by: described(nullable(string), 'Null for a shop'),

@@ -1,6 +1,7 @@
 import { formatRecent } from '@event-sales/core/time';
 
 import { Columns, Notice } from '../../../components';
+import { Arrivals, DoorDuty } from '../../door';
 import { SellerActions, SellerStanding } from '../../seller';
 import { WaysIn } from '../../shop';
 import { useComparedFigures, useRanking } from '../useFigures';
@@ -35,6 +36,7 @@ const DashboardCards = ({ eventQuery, sheet }) => {
         left={
           <>
             {event.ownSales && <SellerActions event={event} />}
+            <DoorDuty event={event} />
             <Headline view={view}>
               <Lead view={view} onPress={() => sheet.open('comparison')} />
             </Headline>
@@ -54,6 +56,7 @@ const DashboardCards = ({ eventQuery, sheet }) => {
                 onSheet={sheet.open}
               />
             )}
+            <Arrivals eventId={event.id} ownSales={event.ownSales} />
             <WaysIn event={event} />
             <ChannelSplit view={view} />
           </>

@@ -30,6 +30,8 @@ const DashboardMenu = ({ onSheet, ...event }) => {
         event.role === 'organizer' && opens('Connect your shop', 'connection', 'ConnectShop'),
         event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
         online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
+        event.status === 'on_sale' && online(opens('Add guests', 'playlist-plus', 'GuestList')),
+        !manages && opens('Your tickets', 'format-list-bulleted', 'Tickets'),
         opens('Statistics', 'chart-bar', 'Statistics'),
         !manages && { title: 'Share', icon: 'share-variant', onPress: () => onSheet('share') },
         opens('Wall view', 'fullscreen', 'Wall'),

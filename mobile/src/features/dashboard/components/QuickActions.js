@@ -11,7 +11,8 @@ const NARROWEST = 64;
 /** What a manager does every day. Each opens a sheet, or a screen that takes the `eventId`. */
 const ACTIONS = [
   { label: 'Generate', icon: 'ticket-confirmation', screen: 'GenerateTicket', sells: true },
-  { label: 'Tickets', icon: 'format-list-bulleted', screen: 'GeneratedTickets' },
+  { label: 'Tickets', icon: 'format-list-bulleted', screen: 'Tickets' },
+  { label: 'Door', icon: 'qrcode-scan', screen: 'Door' },
   { label: 'Team', icon: 'account-group', screen: 'EventTeam' },
   { label: 'Settle up', icon: 'hand-coin', screen: 'Settlement', afterSales: true },
   { label: 'Share', icon: 'share-variant', sheet: 'share' },

@@ -20,6 +20,7 @@ const TicketTypeCard = ({ type, event, menu, onEdit, onSchedule }) => (
       }
       right={
         <View style={styles.corner}>
+          {type.forSellers === false && <Pill label="Not for sellers" tone="muted" />}
           <Pill {...pillOf(type, event)} />
           {menu}
         </View>

@@ -1,21 +1,19 @@
 import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
 import { useRef } from 'react';
-import { useController } from 'react-hook-form';
 import {
   confirm,
-  Row,
   Sheet,
   SubmitButton,
+  SwitchField,
   TextField,
   toast,
-  Toggle,
   useEditSaver,
   useSubmitForm,
 } from '../../../components';
 import { useAddTicketType, useLazyTicketTypesQuery, useSaveTicketTypeMutation } from '../pricesApi';
 import { ticketTypeSchema } from '../schemas';
 
-const BLANK = { name: '', priceCents: '', capacity: '', active: true };
+const BLANK = { name: '', priceCents: '', capacity: '', active: true, forSellers: true };
 
 const STOPS_SALES = {
   title: 'Stop all sales?',
@@ -26,11 +24,12 @@ const STOPS_SALES = {
   danger: true,
 };
 
-const toFields = ({ name, priceCents, capacity, active }, event) => ({
+const toFields = ({ name, priceCents, capacity, active, forSellers = true }, event) => ({
   name,
   priceCents: formatDecimal(priceCents, event),
   capacity: String(capacity ?? ''),
   active,
+  forSellers,
 });
 
 /** Edits `type` as it was when the sheet opened, or adds a ticket type when there is none. */
@@ -62,7 +61,6 @@ const TicketTypeSheet = ({ event, type, isLastOnSale, ...sheet }) => {
       toast('Ticket type saved');
     },
   });
-  const { field: active, fieldState } = useController({ control: form.control, name: 'active' });
 
   return (
     <Sheet title={type ? 'Edit ticket type' : 'New ticket type'} dirty={form.dirty} {...sheet}>
@@ -83,15 +81,17 @@ const TicketTypeSheet = ({ event, type, isLastOnSale, ...sheet }) => {
         kind="count"
         hint="Leave empty to be limited only by the event's capacity"
       />
-      <Row
-        title="Active"
-        tone={fieldState.invalid ? 'error' : undefined}
-        subtitle={
-          fieldState.invalid
-            ? 'Someone else has switched this'
-            : 'Only active types can be sold or generated'
-        }
-        right={<Toggle label="Active" value={active.value} onChange={active.onChange} />}
+      <SwitchField
+        form={form}
+        name="active"
+        label="Active"
+        hint="Only active types can be sold or generated"
+      />
+      <SwitchField
+        form={form}
+        name="forSellers"
+        label="Open to sellers"
+        hint="If off, sellers cannot generate it or give it to guests"
       />
       <SubmitButton form={form} label="Save" />
     </Sheet>

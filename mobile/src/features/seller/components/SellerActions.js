@@ -1,4 +1,4 @@
-import { quotaLeft } from '@event-sales/core/availability';
+import { guestsLeft, quotaLeft } from '@event-sales/core/availability';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,8 +36,8 @@ const SellerActions = ({ event }) => {
   if (salesAreOver(event)) return null;
 
   const reason = whyNoMore(event);
-  const generates = (params) => ({
-    disabled: offline || !!reason || event.status !== 'on_sale',
+  const generates = (params, isUsedUp) => ({
+    disabled: offline || !!isUsedUp || !!reason || event.status !== 'on_sale',
     onPress: () => navigation.navigate('GenerateTicket', { eventId: event.id, ...params }),
   });
   return (
@@ -45,7 +45,11 @@ const SellerActions = ({ event }) => {
       <View style={styles.actions}>
         <Action channel="link" icon="qrcode" label="Show my link" onPress={() => link.open()} />
         <Action channel="generated" label="Generate ticket" {...generates()} />
-        <Action channel="guest" label="Add a guest" {...generates({ kind: 'invitation' })} />
+        <Action
+          channel="guest"
+          label="Add a guest"
+          {...generates({ kind: 'invitation' }, guestsLeft(event) === 0)}
+        />
       </View>
       {reason && (
         <Text variant="detail" tone="muted" align="center">

@@ -1,4 +1,4 @@
-import { quotaLeft } from '@event-sales/core/availability';
+import { guestsLeft, quotaLeft } from '@event-sales/core/availability';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 import { isReopened } from '@event-sales/core/settlement';
 import { useNavigation } from '@react-navigation/native';
@@ -23,6 +23,11 @@ const Quota = ({ event }) => {
         </Text>
       </View>
       {left !== null && <ProgressBar value={event.quotaUsed} max={event.quota} tone="generated" />}
+      {guestsLeft(event) !== null && (
+        <Text variant="caption" tone="muted">
+          {`Guest quota: ${formatCount(event.channels.guest.sold)} of ${formatCount(event.guestQuota)} used`}
+        </Text>
+      )}
     </Card>
   );
 };

@@ -13,7 +13,13 @@ import {
 } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { countRule, readableBy } from '../../../utils/rules';
-import { assignmentsFor, asUnread, describeOutcome, getsInvited } from '../invitations';
+import {
+  assignmentsFor,
+  asUnread,
+  BLANK_PLACE,
+  describeOutcome,
+  getsInvited,
+} from '../invitations';
 import { ROLE_OPTIONS, roleOf, useManager } from '../members';
 import { useInvitePeopleMutation } from '../teamApi';
 import { useInvitationPreview } from '../useInvitationPreview';
@@ -33,7 +39,7 @@ const schema = object({
   email: readableBy(checkList),
   assignments: array().when('role', {
     is: 'seller',
-    then: (events) => events.of(object({ quota: countRule() })),
+    then: (events) => events.of(object({ quota: countRule(), guestQuota: countRule() })),
   }),
 });
 
@@ -48,7 +54,7 @@ const InviteForm = ({ organizationId, event, onInvited }) => {
     defaultValues: {
       email: '',
       role: 'seller',
-      assignments: event ? [{ eventId: event.id, name: event.name, quota: '' }] : [],
+      assignments: event ? [{ eventId: event.id, name: event.name, ...BLANK_PLACE }] : [],
     },
     onSubmit: async (values) => {
       const { people, unread } = parsePeople(values.email);

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button, Card, IconButton, Row, SectionHead, Text, TextField } from '../../../components';
+import { BLANK_PLACE } from '../invitations';
 import AssignableEvents from './AssignableEvents';
+import PlaceFields from './PlaceFields';
 
 /** The events of an invitation. `takesQuota(eventId)` says whether a quota would apply to anyone. */
 const InvitedEvents = ({ form, organizationId, takesQuota }) => {
@@ -34,6 +36,9 @@ const InvitedEvents = ({ form, organizationId, takesQuota }) => {
               hint="Tickets they may generate. Leave empty for no limit."
             />
           )}
+          {takesQuota(eventId) && (
+            <PlaceFields form={form} path={`assignments.${index}.`} eventName={name} />
+          )}
         </Card>
       ))}
       {fields.length === 0 && (
@@ -55,7 +60,7 @@ const InvitedEvents = ({ form, organizationId, takesQuota }) => {
         organizationId={organizationId}
         taken={fields.map(({ eventId }) => eventId)}
         onChoose={({ id, name }) =>
-          append({ eventId: id, name, quota: '' }, { shouldFocus: false })
+          append({ eventId: id, name, ...BLANK_PLACE }, { shouldFocus: false })
         }
         onClose={() => setChoosing(false)}
       />

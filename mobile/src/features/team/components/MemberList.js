@@ -5,7 +5,7 @@ import { EmptyState, PagedList, Text } from '../../../components';
 import { usePolling } from '../../../sync';
 import { OpenBalancesCard } from '../../settlement';
 import { useTeamMembersInfiniteQuery } from '../teamApi';
-import { useAfterPause } from '../useAfterPause';
+import { useAfterPause } from '../../../utils/useAfterPause';
 import MemberCard from './MemberCard';
 import MemberFilters from './MemberFilters';
 

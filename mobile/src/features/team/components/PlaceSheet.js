@@ -10,6 +10,7 @@ const PlaceSheet = ({ member, eventId, place, ...sheet }) => {
     (await readTeam(eventId).unwrap()).items.find(({ id }) => id === member.id) ?? place;
   return (
     <QuotaSheet
+      wholePlace
       of={place}
       hint={quotaHint(member)}
       send={(edit) => assignMember({ membershipId: member.id, eventId, ...edit }).unwrap()}

@@ -9,19 +9,26 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { countRule } from '../../../utils/rules';
+import PlaceFields from './PlaceFields';
 
-/** Edits the quota in `of[field]`, where null is none. `send` and `reread` are useEditSaver's. */
-const QuotaSheet = ({ of, field = 'quota', hint, send, reread, ...sheet }) => {
+/**
+ * Edits the quota in `of[field]`, where null is none, and with `wholePlace` the rest of a place in
+ * an event. `send` and `reread` are useEditSaver's.
+ */
+const QuotaSheet = ({ of, field = 'quota', wholePlace, hint, send, reread, ...sheet }) => {
   const [opened] = useState(of);
-  const toFields = (holder) => ({ [field]: String(holder[field] ?? '') });
+  const toFields = (holder) => ({
+    [field]: String(holder[field] ?? ''),
+    ...(wholePlace && { guestQuota: String(holder.guestQuota ?? ''), door: !!holder.door }),
+  });
   const saveEdit = useEditSaver({ send, reread, toFields });
   const form = useSubmitForm({
-    schema: object({ [field]: countRule() }),
+    schema: object({ [field]: countRule(), ...(wholePlace && { guestQuota: countRule() }) }),
     defaultValues: toFields(opened),
     onSubmit: async (values) => {
       await saveEdit(form, opened, values);
       sheet.onClose();
-      toast('Quota saved');
+      toast(values.door === opened.door || !wholePlace ? 'Quota saved' : 'Door duty saved');
     },
   });
   return (
@@ -35,6 +42,7 @@ const QuotaSheet = ({ of, field = 'quota', hint, send, reread, ...sheet }) => {
         kind="count"
         hint={hint}
       />
+      {wholePlace && <PlaceFields form={form} />}
       <SubmitButton form={form} label="Save" />
     </Sheet>
   );

@@ -28,7 +28,14 @@ const Teammate = ({ person, mark, disabled, onToggle, onEditPlace }) => {
             />
           }
           title={nameOf(person)}
-          subtitle={[describePlace(person), mark].filter(Boolean).join(' · ')}
+          subtitle={[
+            describePlace(person),
+            Number.isInteger(person.guestQuota) && `Guest quota ${formatCount(person.guestQuota)}`,
+            person.door && 'Door duty',
+            mark,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           chevron={false}
           disabled={disabled}
           onPress={onToggle}

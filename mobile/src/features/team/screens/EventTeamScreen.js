@@ -63,7 +63,12 @@ const EventTeamScreen = ({ navigation, route }) => {
         mark={isNamesake(person) && markOf(person, event.timezone)}
         disabled={offline || !(isSeller || event.role === 'organizer')}
         onToggle={() => toggle(person)}
-        onEditPlace={sells && isSeller && person.assigned && (() => place.open([person]))}
+        onEditPlace={
+          event.status !== 'cancelled' &&
+          isSeller &&
+          person.assigned &&
+          (() => place.open([person]))
+        }
       />
     );
   };

@@ -1,28 +1,34 @@
 import { formatCount } from '@event-sales/core/money';
-import { Button, CopyableCode, Notice } from '../../../components';
-import { copyCodes, shareCodes } from '../sharing';
+import { Button, EventStateNote, Notice } from '../../../components';
+import { useOrder } from '../ticketsApi';
+import Handover from './Handover';
 
-const NewTickets = ({ event, made: { codes, ...ticket }, onMore }) => {
-  const several = codes.length > 1;
-  const noun = `${ticket.channel === 'guest' ? 'invitation' : 'ticket'}${several ? 's' : ''}`;
+const describeMade = ({ channel, tickets, ticketTypeName: type, holderName }) => {
+  const count = formatCount(tickets.length);
+  if (channel === 'guest') {
+    return tickets.length === 1
+      ? `1 ${type} invitation for ${holderName}`
+      : `${count} ${type} invitations for ${holderName}`;
+  }
+  return tickets.length === 1
+    ? `1 ${type} ticket for ${holderName}`
+    : `${count} ${type} tickets for ${holderName}`;
+};
+
+const NewTickets = ({ event, made, onMore }) => {
+  const order = useOrder(event.id, made.id).currentData ?? made;
   return (
     <>
-      <Notice tone="good" icon="check-circle-outline">
-        {`${formatCount(codes.length)} ${ticket.ticketTypeName} ${noun} for ${ticket.holderName}`}
-      </Notice>
-      <Button icon="share-variant" label="Share" onPress={() => shareCodes(event, ticket, codes)} />
-      {codes.map((code) => (
-        <CopyableCode key={code} name={`code ${code}`} code={code} />
-      ))}
-      {several && (
-        <Button
-          kind="secondary"
-          icon="content-copy"
-          label="Copy all"
-          onPress={() => copyCodes(codes)}
-        />
+      <EventStateNote event={event} />
+      {order.quantity === 0 ? (
+        <Notice tone="warning">This order has been voided.</Notice>
+      ) : (
+        <Notice tone="good" icon="check-circle-outline">
+          {describeMade(made)}
+        </Notice>
       )}
-      <Button kind="quiet" label="Generate more" onPress={onMore} />
+      <Button compact kind="quiet" icon="plus" label="Generate more" onPress={onMore} />
+      <Handover event={event} order={order} />
     </>
   );
 };

@@ -1,6 +1,5 @@
-import { availability, quotaLeft } from '@event-sales/core/availability';
 import { limits } from '@event-sales/core/limits';
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { formatMoney } from '@event-sales/core/money';
 import { useController, useWatch } from 'react-hook-form';
 import { object, string } from 'yup';
 import {
@@ -16,7 +15,9 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { countRule, emailRule, requiredText } from '../../../utils/rules';
+import { describeAllowance, obstacleOf, typesOnOffer } from '../allowance';
 import { useGenerateTickets } from '../ticketsApi';
+import { joined } from '../wording';
 
 const KINDS = [
   { value: 'ticket', label: 'Ticket' },
@@ -32,33 +33,15 @@ const schema = object({
   ticketTypeId: string().required('Choose a ticket type'),
   quantity: quantityRule,
   holderName: requiredText("Enter the holder's name"),
-  holderEmail: emailRule(),
+  holderEmail: emailRule()
+    .optional()
+    .transform((email) => email || undefined),
 });
 
-const quantityHint = (event) => {
-  const left = quotaLeft(event);
-  return [
-    `1 to ${limits.generatedAtOnce}`,
-    availability(event).label,
-    left !== null && `${formatCount(left)} of your ${formatCount(event.quota)} left`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-};
-
-/** Why not even one ticket can be made, in the order that the server checks. */
-const obstacleOf = (event) => {
-  if (event.status !== 'on_sale')
-    return 'Tickets can be generated only while the event is on sale.';
-  if (quotaLeft(event) === 0) {
-    return `Quota reached (${formatCount(event.quotaUsed)} of ${formatCount(event.quota)})`;
-  }
-  return availability(event).left === 0 ? 'Not enough capacity' : null;
-};
-
-const OrderForm = ({ event, types, forGuest, onMade }) => {
+/** `forLists` shows while the kind is Invitation. */
+const OrderForm = ({ event, types, forGuest, forLists, onMade }) => {
   const generate = useGenerateTickets();
-  const onOffer = types.filter(({ active }) => active);
+  const onOffer = typesOnOffer(event, types);
   const typeOf = (id) => types.find((type) => type.id === id);
   const form = useSubmitForm({
     schema,
@@ -72,14 +55,15 @@ const OrderForm = ({ event, types, forGuest, onMade }) => {
     onSubmit: async (order) => {
       const { name, priceCents } = typeOf(order.ticketTypeId);
       const invited = order.kind === 'invitation';
-      const { tickets } = await generate({
+      const { orderId, tickets } = await generate({
         eventId: event.id,
         order,
         typeName: name,
         expectedPriceCents: invited ? undefined : priceCents,
       });
       onMade({
-        codes: tickets.map(({ code }) => code),
+        id: orderId,
+        tickets: tickets.map((ticket) => ({ ...ticket, status: 'valid' })),
         channel: invited ? 'guest' : 'generated',
         ticketTypeName: name,
         holderName: order.holderName,
@@ -92,14 +76,16 @@ const OrderForm = ({ event, types, forGuest, onMade }) => {
   const { field: kind } = useController({ control, name: 'kind' });
   const [typeId, typedQuantity] = useWatch({ control, name: ['ticketTypeId', 'quantity'] });
   const priceOf = (type) => (kind.value === 'invitation' ? 0 : type.priceCents);
+  const wanted = { typeId, invitation: kind.value === 'invitation' };
   // A try whose reply was lost may itself have taken the last seats, and can still be repeated.
-  const obstacle = form.message ? null : obstacleOf(event);
+  const obstacle = form.message ? null : obstacleOf(event, wanted);
   const chosen = typeOf(typeId);
   const quantity = quantityRule.isValidSync(typedQuantity) && quantityRule.cast(typedQuantity);
 
   return (
     <>
       <Segment label="Kind" options={KINDS} value={kind.value} onChange={kind.onChange} />
+      {wanted.invitation && forLists}
       <ChoiceField
         form={form}
         name="ticketTypeId"
@@ -116,10 +102,14 @@ const OrderForm = ({ event, types, forGuest, onMade }) => {
         label="Quantity"
         kind="count"
         next="holderName"
-        hint={salesAreOver(event) ? undefined : quantityHint(event)}
+        hint={
+          salesAreOver(event)
+            ? undefined
+            : joined(`1 to ${limits.generatedAtOnce}`, describeAllowance(event, wanted))
+        }
       />
       <TextField form={form} name="holderName" label="Holder name" kind="name" next="holderEmail" />
-      <TextField form={form} name="holderEmail" label="Holder email" kind="email" />
+      <TextField form={form} name="holderEmail" label="Holder email" kind="email" hint="Optional" />
       {chosen && quantity && (
         <Row
           title="Total"

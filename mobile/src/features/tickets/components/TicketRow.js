@@ -2,13 +2,11 @@ import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 import { EventStatePill, Pill, Row } from '../../../components';
 import { channelLooks, space } from '../../../theme';
-import { typeLabel } from '../sharing';
+import { joined, typeLabel } from '../wording';
 
 const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Voided', tone: 'muted' } };
 
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
-const Standing = ({ ticket: { status, eventStatus }, actions }) => {
+export const Standing = ({ ticket: { status, eventStatus }, actions }) => {
   if (status !== 'valid') return <Pill {...SPENT[status]} />;
   // Closed sales leave a ticket good for the door. A cancellation does not.
   return (

@@ -2,14 +2,14 @@ import { attempt, Button, confirm } from '../../../components';
 import { useOffline } from '../../../sync';
 import { useVoidTicketMutation } from '../ticketsApi';
 
-const VoidButton = ({ ticket: { id, code, holderName } }) => {
+const VoidButton = ({ ticket: { id, code } }) => {
   const [voidTicket] = useVoidTicketMutation();
   const offline = useOffline();
 
   const askToVoid = async () => {
     const confirmed = await confirm({
       title: `Void ticket ${code}?`,
-      message: `It will no longer admit ${holderName}, and its seat is freed. This cannot be undone.`,
+      message: 'It will admit nobody, and its seat is freed. This cannot be undone.',
       action: 'Void',
       danger: true,
     });

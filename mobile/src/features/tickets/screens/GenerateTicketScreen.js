@@ -1,37 +1,34 @@
 import { useState } from 'react';
-import { EventStateNote, FormScreen, IconButton, Notice, QueryView } from '../../../components';
+import { Button, FormScreen, IconButton, QueryView } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
-import { useTicketTypes } from '../../prices';
 import NewTickets from '../components/NewTickets';
+import OnOffer, { FORM_SKELETON } from '../components/OnOffer';
 import OrderForm from '../components/OrderForm';
 
-const SKELETON = [44, 72, 72, 72, 72];
-
 const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
-  const { eventId } = route.params;
-  const types = useTicketTypes(eventId);
+  const { eventId, kind } = route.params;
   const [made, setMade] = useState(null);
 
   const order = (event) => (
-    <>
-      <EventStateNote event={event} />
-      <QueryView query={types} skeleton={SKELETON}>
-        {({ items }) =>
-          items.some(({ active }) => active) ? (
-            <OrderForm
-              event={event}
-              types={items}
-              forGuest={route.params.kind === 'invitation'}
-              onMade={setMade}
+    <OnOffer event={event}>
+      {(types) => (
+        <OrderForm
+          event={event}
+          types={types}
+          forGuest={kind === 'invitation'}
+          onMade={setMade}
+          forLists={
+            <Button
+              compact
+              kind="secondary"
+              icon="playlist-plus"
+              label="Paste a guest list"
+              onPress={() => navigation.navigate('GuestList', { eventId })}
             />
-          ) : (
-            <Notice tone="warning">
-              No ticket type is active. An organizer or promoter can add one in Prices.
-            </Notice>
-          )
-        }
-      </QueryView>
-    </>
+          }
+        />
+      )}
+    </OnOffer>
   );
 
   return (
@@ -42,13 +39,13 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
       subtitle={eventQuery.currentData?.name}
       actions={
         <IconButton
-          icon="history"
-          label="Generated tickets"
-          onPress={() => navigation.navigate('GeneratedTickets', { eventId })}
+          icon="format-list-bulleted"
+          label="Tickets"
+          onPress={() => navigation.navigate('Tickets', { eventId }, { pop: true })}
         />
       }
     >
-      <QueryView query={eventQuery} skeleton={SKELETON}>
+      <QueryView query={eventQuery} skeleton={FORM_SKELETON}>
         {(event) =>
           made ? (
             <NewTickets event={event} made={made} onMore={() => setMade(null)} />

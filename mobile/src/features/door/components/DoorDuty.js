@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../../components';
+
+/** A seller's way to the door, if they are on duty. */
+const DoorDuty = ({ event }) => {
+  const navigation = useNavigation();
+  if (!event.ownSales || !event.door || event.status === 'cancelled') return null;
+  return (
+    <Button
+      kind="secondary"
+      icon="qrcode-scan"
+      label="Door"
+      onPress={() => navigation.navigate('Door', { eventId: event.id })}
+    />
+  );
+};
+
+export default DoorDuty;

@@ -1,0 +1,89 @@
+import { formatCount } from '@event-sales/core/money';
+import { formatDateTime } from '@event-sales/core/time';
+
+import { Card, OnlineButton, Row, RowGroup, Text } from '../../../components';
+import { channelLooks } from '../../../theme';
+import { useEraseHolderMutation, useVoidOrderMutation } from '../ticketsApi';
+import { describeCheckIn, holderOf, joined, typeLabel } from '../wording';
+import Handover from './Handover';
+import OrderState from './OrderState';
+import { Standing } from './TicketRow';
+import VoidButton from './VoidButton';
+
+const VOID_ORDER = {
+  title: 'Void this order?',
+  message:
+    'Its unused tickets will admit nobody, and their seats are freed. This cannot be undone.',
+  action: 'Void',
+};
+const ERASE = {
+  title: "Erase this holder's name and email?",
+  message: 'The tickets still admit by their codes, and the figures stay. This cannot be undone.',
+  action: 'Erase',
+};
+
+const Origin = ({ order, timezone }) => (
+  <Text selectable variant="detail" tone="muted">
+    {[
+      joined(channelLooks[order.channel].label, formatDateTime(order.createdAt, timezone)),
+      order.sellerName && `Seller: ${order.sellerName}`,
+      order.reference && `Reference: ${order.reference}`,
+      order.holderEmail,
+    ]
+      .filter(Boolean)
+      .join('\n')}
+  </Text>
+);
+
+const OrderDetail = ({ event, order }) => {
+  const [voidOrder] = useVoidOrderMutation();
+  const [eraseHolder] = useEraseHolderMutation();
+  const ids = { eventId: event.id, orderId: order.id };
+  const isMadeInApp = ['generated', 'guest'].includes(order.channel);
+  const mayVoid = isMadeInApp && !event.ownSales;
+
+  return (
+    <>
+      <Card>
+        <Row
+          title={holderOf(order)}
+          subtitle={typeLabel(order)}
+          right={<OrderState order={order} event={event} />}
+        />
+        {order.channel && <Origin order={order} timezone={event.timezone} />}
+      </Card>
+      <RowGroup>
+        {order.tickets.map((ticket, place) => (
+          <Row
+            key={ticket.id}
+            title={ticket.code ?? `Ticket ${formatCount(place + 1)}`}
+            subtitle={ticket.checkIn && describeCheckIn(ticket.checkIn, event.timezone)}
+            right={<Standing ticket={ticket} actions={mayVoid && <VoidButton ticket={ticket} />} />}
+          />
+        ))}
+      </RowGroup>
+      {isMadeInApp && <Handover event={event} order={order} />}
+      {mayVoid && order.quantity - order.admitted > 1 && (
+        <OnlineButton
+          compact
+          label="Void the order"
+          question={VOID_ORDER}
+          run={() => voidOrder(ids).unwrap()}
+          done="Order voided"
+        />
+      )}
+      {event.role === 'organizer' && !!(order.holderName || order.holderEmail) && (
+        <OnlineButton
+          compact
+          icon="eraser"
+          label="Erase name and email"
+          question={ERASE}
+          run={() => eraseHolder(ids).unwrap()}
+          done="Name and email erased"
+        />
+      )}
+    </>
+  );
+};
+
+export default OrderDetail;
