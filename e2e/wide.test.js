@@ -40,11 +40,15 @@ test('every tab stands beside what it opens, and the list of events stays live',
   await laptop.assertAccessible();
 
   await laptop.tap('Tickets');
+  await laptop.role('button', 'Back').waitFor();
   await festival.sell({ quantity: 1, amountCents: 1234 });
   await laptop.sees('€12.34');
   await laptop.tapRow('Festival');
   await laptop.role('group', 'Revenue: €12.34').waitFor();
   assert.match(await laptop.page.locator('[aria-current=true]').innerText(), /Festival/);
+  assert.equal(await laptop.role('button', 'Back').count(), 0);
+  await laptop.tab('Events');
+  await laptop.role('group', 'Revenue: €75.00').waitFor();
   assert.equal(await laptop.role('button', 'Back').count(), 0);
 
   for (const [tab, beside] of [

@@ -3,12 +3,17 @@ import { NativeStackView } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { Icon } from '../components';
 import { Room } from '../components/layout/room';
 import { screens } from '../features';
 import { Pane, hasLargeScreen, useWide } from '../services/panes';
-import { colors, size } from '../theme';
+import { centered, colors, size } from '../theme';
 
-const listWidth = (width) => Math.round(Math.min(400, Math.max(350, width * 0.27)));
+/** About a phone's width, and more for large text while that leaves the other pane the larger. */
+const listWidthIn = (width, fontScale) => {
+  const usual = Math.min(400, Math.max(360, width * 0.27));
+  return Math.round(Math.min(usual * Math.max(1, fontScale), Math.max(usual, width * 0.4)));
+};
 
 /** True from the first time that `condition` is. */
 const useEver = (condition) => {
@@ -18,7 +23,14 @@ const useEver = (condition) => {
 };
 
 /** What the first screen shows beside itself until something is chosen: its `beside` option. */
-const Unchosen = ({ beside: { name, params }, route, navigation }) => {
+const Unchosen = ({ beside, route, navigation }) => {
+  if (!beside)
+    return (
+      <View style={[styles.fill, centered]}>
+        <Icon name="chart-box-outline" size={96} tone="track" />
+      </View>
+    );
+  const { name, params } = beside;
   const { component: Component } = screens.find((screen) => screen.name === name);
   // It borrows the first screen's route, which is therefore where its `setParams` go.
   const own = { ...route, params: { ...route.params, ...params } };
@@ -34,7 +46,8 @@ const Unchosen = ({ beside: { name, params }, route, navigation }) => {
  * mounted in a narrow window too, so turning a tablet or resizing a window loses nothing.
  */
 const Panes = ({ descriptors, ...stack }) => {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const listWidth = listWidthIn(width, fontScale);
   const wide = useWide();
   const wasWide = useEver(wide);
   const isApart = useEver(hasLargeScreen());
@@ -58,8 +71,7 @@ const Panes = ({ descriptors, ...stack }) => {
     () => ({
       ...list,
       render: () =>
-        wasWide &&
-        beside && <Unchosen beside={beside} route={list.route} navigation={list.navigation} />,
+        wasWide && <Unchosen beside={beside} route={list.route} navigation={list.navigation} />,
     }),
     [list, beside, wasWide],
   );
@@ -71,11 +83,11 @@ const Panes = ({ descriptors, ...stack }) => {
           aria-hidden={!showsList}
           collapsable={false}
           style={[
-            isSplit ? [styles.list, { width: listWidth(width) }] : styles.fill,
+            isSplit ? [styles.list, { width: listWidth }] : styles.fill,
             !showsList && styles.hidden,
           ]}
         >
-          <Room value={isSplit ? listWidth(width) : width}>
+          <Room value={isSplit ? listWidth : width}>
             <Pane value={listPane}>{list.render()}</Pane>
           </Room>
         </View>
@@ -85,7 +97,7 @@ const Panes = ({ descriptors, ...stack }) => {
         collapsable={false}
         style={[styles.fill, !showsStack && styles.hidden]}
       >
-        <Room value={isSplit ? width - size.rail - listWidth(width) : width}>
+        <Room value={isSplit ? width - size.rail - listWidth : width}>
           <Pane value={stackPane}>
             <NativeStackView
               {...stack}

@@ -1,11 +1,17 @@
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { network, reportNetwork } from './mocks/network';
 
 const appStateListeners = new Set();
 
+export const setDisplay = (width, height) => {
+  const display = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: display, screen: display });
+};
+
 export const resetPhone = () => {
+  setDisplay(390, 844);
   network.isUp = true;
   reportNetwork();
   AppState.currentState = 'active';

@@ -1,7 +1,16 @@
 import { formatTickets } from '@event-sales/core/money';
 import { useMemo } from 'react';
 
-import { Button, EventStateNote, Notice, Pill, QueryView, Row, Screen } from '../../../components';
+import {
+  Button,
+  Columns,
+  EventStateNote,
+  Notice,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+} from '../../../components';
 import { usePaced, withLiveDashboard } from '../../../sync';
 import { channelLooks } from '../../../theme';
 import EventView from '../components/EventView';
@@ -46,13 +55,19 @@ const Breakdown = ({ view, detail, range }) => {
     ) : (
       view.isCurrent && <RecentSellers view={view} channel={channel} range={range} />
     );
+  const trend = <Trend figures={figures} now={view.minute} range={range} />;
+  const types = <TicketTypes figures={detail}>{allTime}</TicketTypes>;
+  if (event.ownSales) return <Columns left={trend} right={types} />;
   return (
-    <>
-      {!event.ownSales &&
-        (channel === 'online' ? <Sources event={event}>{allTime}</Sources> : people)}
-      <Trend figures={figures} now={view.minute} range={range} />
-      <TicketTypes figures={detail}>{allTime}</TicketTypes>
-    </>
+    <Columns
+      left={channel === 'online' ? <Sources event={event}>{allTime}</Sources> : people}
+      right={
+        <>
+          {trend}
+          {types}
+        </>
+      }
+    />
   );
 };
 
@@ -105,6 +120,7 @@ const ChannelScreen = ({ navigation, route, eventQuery }) => {
   const { channel } = route.params;
   return (
     <Screen
+      broad
       title={channelLooks[channel]?.label ?? 'Channel'}
       subtitle={eventQuery.currentData?.name}
       onRefresh={eventQuery.refetch}

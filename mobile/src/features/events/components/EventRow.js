@@ -22,7 +22,9 @@ import { inline, space } from '../../../theme';
 import { bySign } from '../../../utils/leads';
 import EventCover from './EventCover';
 
-const NARROW_WIDTH = 360;
+const NARROW_WIDTH = 370;
+// With less room than this, the status goes under the name.
+const NAME_WIDTH = 110;
 
 const ON_SALE = { label: 'On sale', tone: 'good' };
 const FULL_TONES = { soldOut: 'accent', oversold: 'warning' };
@@ -77,7 +79,7 @@ const EventRow = ({ event, now, followed, showOrganization }) => {
       />
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.name}>
+          <View style={[styles.name, { minWidth: NAME_WIDTH * Math.min(fontScale, 1.8) }]}>
             <Text variant="strong" numberOfLines={2} style={styles.shrink}>
               {event.name}
             </Text>
@@ -88,7 +90,7 @@ const EventRow = ({ event, now, followed, showOrganization }) => {
         <Text variant="caption" tone="muted" numberOfLines={2}>
           {when}
         </Text>
-        <View style={[styles.line, styles.figures]}>
+        <View style={styles.line}>
           {event.ownSales ? (
             <Text variant="label">{sold}</Text>
           ) : (
@@ -117,11 +119,10 @@ const EventRow = ({ event, now, followed, showOrganization }) => {
 const styles = StyleSheet.create({
   card: { ...inline, padding: space.sm, paddingRight: space.md },
   body: { flex: 1, gap: 3 },
-  line: { ...inline, justifyContent: 'space-between', columnGap: space.sm },
+  line: { ...inline, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   name: { ...inline, flex: 1, gap: space.xs },
   note: { ...inline, gap: 3 },
   shrink: { flexShrink: 1 },
-  figures: { flexWrap: 'wrap' },
 });
 
 export default memo(EventRow);

@@ -38,8 +38,8 @@ const StillOpen = ({ totals, money, variant = 'figure' }) => (
 );
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  side: { flexGrow: 1, minWidth: '45%' },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  side: { minWidth: '50%', paddingRight: space.sm },
   caption: { ...inline, gap: space.xs },
 });
 

@@ -2,9 +2,10 @@ import { shares } from '@event-sales/core/shares';
 import { split } from '@event-sales/core/split';
 import { StyleSheet } from 'react-native';
 
-import { Card, ChannelRows, SectionHead } from '../../../components';
+import { Card, ChannelRows, Columns, SectionHead } from '../../../components';
 import { space } from '../../../theme';
 import Breakdown from './Breakdown';
+import PeakHours from './PeakHours';
 
 const DEVICES = [
   { device: 'ios', label: 'iOS', icon: 'apple' },
@@ -14,36 +15,45 @@ const DEVICES = [
 ];
 const SHOP_ONLY = 'Shop sales only: Online and Link.';
 
-/** How buyers arrived, on what and from where. */
+/** When and how buyers arrived, on what and from where. */
 const Buyers = ({ statistics, onOpenChannel }) => {
   const { channels, devices, provinces } = statistics;
   const soldInShop = channels.online.sold + channels.link.sold;
   const deviceShares = shares(DEVICES.map(({ device }) => devices[device]));
   return (
-    <>
-      <SectionHead icon="chart-donut" title="Tickets by channel" />
-      <Card style={styles.channels}>
-        <ChannelRows {...split(channels, 'sold')} money={statistics} onOpen={onOpenChannel} />
-      </Card>
-      <Breakdown
-        icon="cellphone"
-        title="Tickets by device"
-        total={soldInShop}
-        note={SHOP_ONLY}
-        rows={DEVICES.map((row, index) => ({
-          ...row,
-          sold: devices[row.device],
-          share: deviceShares[index],
-        }))}
-      />
-      <Breakdown
-        icon="map-marker"
-        title="Tickets in the top provinces"
-        total={soldInShop}
-        note={provinces.length > 0 ? SHOP_ONLY : 'The shop has not sent any buyer’s province.'}
-        rows={provinces.map((province) => ({ label: province.name, sold: province.sold }))}
-      />
-    </>
+    <Columns
+      left={
+        <>
+          {statistics.peakHour !== null && <PeakHours statistics={statistics} />}
+          <SectionHead icon="chart-donut" title="Tickets by channel" />
+          <Card style={styles.channels}>
+            <ChannelRows {...split(channels, 'sold')} money={statistics} onOpen={onOpenChannel} />
+          </Card>
+        </>
+      }
+      right={
+        <>
+          <Breakdown
+            icon="cellphone"
+            title="Tickets by device"
+            total={soldInShop}
+            note={SHOP_ONLY}
+            rows={DEVICES.map((row, index) => ({
+              ...row,
+              sold: devices[row.device],
+              share: deviceShares[index],
+            }))}
+          />
+          <Breakdown
+            icon="map-marker"
+            title="Tickets in the top provinces"
+            total={soldInShop}
+            note={provinces.length > 0 ? SHOP_ONLY : 'The shop has not sent any buyer’s province.'}
+            rows={provinces.map((province) => ({ label: province.name, sold: province.sold }))}
+          />
+        </>
+      }
+    />
   );
 };
 

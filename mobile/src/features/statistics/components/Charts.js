@@ -1,7 +1,6 @@
 import { Columns, EmptyState, SectionHead, Text, salesAreOver } from '../../../components';
 import Buyers from './Buyers';
 import Comparison from './Comparison';
-import PeakHours from './PeakHours';
 import SalesBars from './SalesBars';
 
 const NOTHING_LEFT = {
@@ -38,10 +37,7 @@ const Charts = ({ statistics, onPage, onOpenChannel }) =>
       <Text variant="caption" tone="muted">
         The figures below count every sale, whichever period is chosen.
       </Text>
-      <Columns
-        left={statistics.peakHour !== null && <PeakHours statistics={statistics} />}
-        right={<Buyers statistics={statistics} onOpenChannel={onOpenChannel} />}
-      />
+      <Buyers statistics={statistics} onOpenChannel={onOpenChannel} />
     </>
   );
 

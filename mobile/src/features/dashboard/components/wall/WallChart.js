@@ -9,6 +9,8 @@ import { Card, TrendLine } from '../../../../components';
 import { inline, space } from '../../../../theme';
 import { WallText } from './WallText';
 
+const LOWEST_READABLE = 100;
+
 /** Tickets over all time, beside the earlier event's. It fills whatever room it is given. */
 const WallChart = ({ view: { event, comparison, minute } }) => {
   const [height, setHeight] = useState(0);
@@ -23,7 +25,7 @@ const WallChart = ({ view: { event, comparison, minute } }) => {
   const { at, earlier } = points[selected];
   const reading = `${pointLabel(at, clock)}: ${formatTickets(values[selected])}`;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, height < LOWEST_READABLE && styles.unseen]}>
       <View style={styles.ends}>
         <WallText variant="strong" units={1.4}>
           {reading}
@@ -66,6 +68,7 @@ const WallChart = ({ view: { event, comparison, minute } }) => {
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: space.xs },
+  unseen: { opacity: 0 },
   room: { flex: 1 },
   ends: { ...inline, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
 });
