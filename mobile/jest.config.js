@@ -7,7 +7,9 @@ const UNCOMPILED = [
   '@dr.pogodin',
   '@reduxjs',
   'expo',
+  '@formatjs',
   'immer',
+  'intl-messageformat',
   'react-redux',
   'standard-navigation',
 ];

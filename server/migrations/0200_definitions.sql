@@ -2900,6 +2900,7 @@ grant update (for_sellers) on app.ticket_types to event_sales_member;
 grant update (hide_amounts) on app.profiles to event_sales_member;
 grant update (id) on app.photos to event_sales_member;
 grant update (jpeg) on app.photos to event_sales_member;
+grant update (language) on app.profiles to event_sales_member;
 grant update (measure) on app.event_targets to event_sales_member;
 grant update (quiet_from) on app.profiles to event_sales_member;
 grant update (quiet_until) on app.profiles to event_sales_member;

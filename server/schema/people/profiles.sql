@@ -16,6 +16,8 @@ create table app.profiles (
   quiet_until time,
   hide_amounts boolean not null default false,
   follow_next boolean not null default false,
+  -- Null: that of each device.
+  language text,
   constraint quiet_hours check (
     (quiet_from is null) = (quiet_until is null) and quiet_from <> quiet_until)
 );
@@ -27,7 +29,7 @@ create policy member_update on app.profiles for update to event_sales_member
   using (user_id = (select app.viewer_id()));
 grant select on app.profiles to event_sales_member;
 grant update (display_name, followed_event_id, notify_sales, push_token, alert_style,
-  summary_minutes, quiet_from, quiet_until, hide_amounts, follow_next)
+  summary_minutes, quiet_from, quiet_until, hide_amounts, follow_next, language)
   on app.profiles to event_sales_member;
 
 -- A change of setting holds at once on the person's other devices.

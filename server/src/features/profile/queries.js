@@ -8,7 +8,7 @@ export async function readAccount({ query }) {
        p.notify_sales as "notifySales", p.push_token as "pushToken",
        p.rights_version as "rightsVersion",
        p.alert_style as "alertStyle", p.summary_minutes as "summaryMinutes",
-       p.hide_amounts as "hideAmounts", p.follow_next as "followNext",
+       p.hide_amounts as "hideAmounts", p.follow_next as "followNext", p.language,
        case when p.quiet_from is not null then json_build_object(
          'from', left(p.quiet_from::text, 5), 'until', left(p.quiet_until::text, 5)
        ) end as "quietHours",
@@ -48,6 +48,7 @@ const COLUMNS = {
   summaryMinutes: 'summary_minutes',
   hideAmounts: 'hide_amounts',
   followNext: 'follow_next',
+  language: 'language',
   from: 'quiet_from',
   until: 'quiet_until',
 };

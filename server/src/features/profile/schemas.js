@@ -40,6 +40,7 @@ export const settings = {
     "On each device's own clock",
   ),
   hideAmounts: described(boolean, 'Keeps money out of alerts and the widget'),
+  language: described(nullable(oneOf(['en', 'es'])), "Null: the device's"),
 };
 
 export const profile = object({

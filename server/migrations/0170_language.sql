@@ -1,0 +1,1 @@
+alter table app.profiles add language text;
