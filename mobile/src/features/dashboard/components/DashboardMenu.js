@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { OptionsMenu } from '../../../components';
+import { OptionsMenu, eventState } from '../../../components';
 import { useOffline } from '../../../sync';
 import { useEventStatus } from '../useEventStatus';
 
@@ -17,6 +17,9 @@ const DashboardMenu = ({ onSheet, ...event }) => {
   });
   const online = (option) =>
     offline ? { ...option, disabled: true, subtitle: 'Needs a connection' } : option;
+  const state = eventState(event);
+  const whileOnSale = (option) =>
+    state ? { ...option, disabled: true, subtitle: state.words } : option;
 
   return (
     <OptionsMenu
@@ -29,7 +32,7 @@ const DashboardMenu = ({ onSheet, ...event }) => {
         event.role === 'organizer' && opens('Import sales', 'file-import', 'Imports'),
         event.role === 'organizer' && opens('Connect your shop', 'connection', 'ConnectShop'),
         event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
-        online(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket')),
+        online(whileOnSale(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket'))),
         event.status === 'on_sale' && online(opens('Add guests', 'playlist-plus', 'GuestList')),
         !manages && opens('Your tickets', 'format-list-bulleted', 'Tickets'),
         opens('Statistics', 'chart-bar', 'Statistics'),

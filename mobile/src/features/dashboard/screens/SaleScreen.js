@@ -4,6 +4,8 @@ import { formatDateTime } from '@event-sales/core/time';
 import {
   AmountLine,
   Card,
+  EventStateNote,
+  EventStatePill,
   Pill,
   QueryView,
   Row,
@@ -11,7 +13,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
-import { useRefetchOnChange } from '../../../sync';
+import { useLiveDashboard, useRefetchOnChange } from '../../../sync';
 import { channelLooks } from '../../../theme';
 import { useSaleQuery } from '../dashboardApi';
 
@@ -20,6 +22,13 @@ const STATES = {
   used: { label: 'Used', tone: 'muted' },
   void: { label: 'Void', tone: 'error' },
 };
+
+const TicketState = ({ status, event }) =>
+  status === 'valid' && event?.status === 'cancelled' ? (
+    <EventStatePill event={event} />
+  ) : (
+    <Pill {...STATES[status]} />
+  );
 
 const reversalTitle = ({ kind, quantity }) => {
   if (quantity === 0) return 'Money refunded';
@@ -57,8 +66,10 @@ const Summary = ({ sale }) => {
 const SaleScreen = ({ route }) => {
   const { eventId, saleId } = route.params;
   const query = useRefetchOnChange(useSaleQuery({ eventId, saleId }), eventId);
+  const event = useLiveDashboard(eventId).currentData;
   return (
     <Screen title="Sale" subtitle={query.currentData?.name} onRefresh={query.refetch}>
+      <EventStateNote event={event} />
       <QueryView query={query} skeleton={[220, 56, 56]}>
         {(sale) => (
           <>
@@ -83,7 +94,7 @@ const SaleScreen = ({ route }) => {
                   key={place}
                   title={code ?? `Ticket ${formatCount(place + 1)}`}
                   subtitle={holderName}
-                  right={<Pill {...STATES[status]} />}
+                  right={<TicketState status={status} event={event} />}
                 />
               ))}
             </RowGroup>

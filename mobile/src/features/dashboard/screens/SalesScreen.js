@@ -3,7 +3,7 @@ import { formatCount } from '@event-sales/core/money';
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chips, EmptyState, PagedList, Screen } from '../../../components';
+import { Button, Chips, EmptyState, EventStateNote, PagedList, Screen } from '../../../components';
 import { usePaced, useServerTime, withLiveDashboard } from '../../../sync';
 import { channelLooks, radius, space } from '../../../theme';
 import EventView from '../components/EventView';
@@ -39,13 +39,16 @@ const SalesList = memo(({ navigation, channel, now, list, query, itemsIn, onTop,
       renderItem={renderSale}
       onScroll={({ nativeEvent }) => onTop(nativeEvent.contentOffset.y < NEAR_TOP)}
       header={
-        <Chips
-          label="Channel"
-          options={FILTERS}
-          value={channel}
-          onChange={(chosen) => navigation.setParams({ channel: chosen })}
-          style={styles.filters}
-        />
+        <>
+          <EventStateNote event={event} />
+          <Chips
+            label="Channel"
+            options={FILTERS}
+            value={channel}
+            onChange={(chosen) => navigation.setParams({ channel: chosen })}
+            style={styles.filters}
+          />
+        </>
       }
       empty={
         <EmptyState
@@ -77,6 +80,8 @@ const Sales = ({ navigation, eventQuery, channel }) => {
         channel={channel}
         now={useServerTime(eventQuery).now}
         id={event.id}
+        status={event.status}
+        endsAt={event.endsAt}
         currency={event.currency}
         currencyDigits={event.currencyDigits}
         timezone={event.timezone}

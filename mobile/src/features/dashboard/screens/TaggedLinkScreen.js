@@ -44,7 +44,7 @@ const TaggedLinkScreen = ({ navigation, route }) => {
   const query = useLiveDashboard(eventId);
   const offline = useOffline();
   const content = (event) => {
-    if (salesAreOver(event)) return <EventStateNote event={event} />;
+    if (salesAreOver(event)) return null;
     if (event.shopUrl) return <LinkMaker shopUrl={event.shopUrl} />;
     const edit = () => navigation.navigate('EventEditor', { eventId });
     return (
@@ -62,6 +62,7 @@ const TaggedLinkScreen = ({ navigation, route }) => {
   };
   return (
     <FormScreen title="Tagged link" subtitle={query.currentData?.name}>
+      <EventStateNote event={query.currentData} />
       <EventView query={query} skeleton={[76, 240]}>
         {content}
       </EventView>

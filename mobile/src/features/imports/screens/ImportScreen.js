@@ -1,4 +1,4 @@
-import { EmptyState, QueryView, Screen } from '../../../components';
+import { EmptyState, EventStateNote, QueryView, Screen } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import Draft from '../components/Draft';
 import Outcome from '../components/Outcome';
@@ -17,6 +17,7 @@ const ImportScreen = ({ navigation, route, eventQuery }) => {
       subtitle={name}
       onRefresh={query.refetch}
     >
+      <EventStateNote event={eventQuery.currentData} />
       {query.error?.status === 404 ? (
         <EmptyState
           icon="file-clock"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, FormScreen, QueryView } from '../../../components';
+import { Button, EventStateNote, FormScreen, QueryView, salesAreOver } from '../../../components';
 import InviteForm from '../components/InviteForm';
 import InviteResults from '../components/InviteResults';
 import { getsInvited } from '../invitations';
@@ -16,7 +16,14 @@ const InviteScreen = ({ navigation, route }) => {
   const eventQuery = useEventTeamQuery(eventId, { skip: !eventId });
   const [people, setPeople] = useState(null);
   const formFor = (event) => (
-    <InviteForm organizationId={organizationId} event={event} onInvited={setPeople} />
+    <>
+      <EventStateNote event={event} />
+      <InviteForm
+        organizationId={organizationId}
+        event={salesAreOver(event) ? undefined : event}
+        onInvited={setPeople}
+      />
+    </>
   );
   const form = eventId ? (
     <QueryView query={eventQuery} skeleton={[140, 76]}>
