@@ -56,7 +56,11 @@ test('alert settings are saved as they are tapped, and following moves on by its
 
 test('a browser that allows notifications alerts from a hidden tab, and a tap opens the dashboard', async () => {
   const { organizer, event } = await following();
-  const phone = await openPhone(organizer, { path: 'profile', permissions: ['notifications'] });
+  const phone = await openPhone(organizer, {
+    path: 'profile',
+    permissions: ['notifications'],
+    serviceWorkers: 'allow',
+  });
   await phone.sees('0/100 · €0.00');
   await setHidden(phone, true);
   // Only an open socket can show a rename.

@@ -9,6 +9,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { KeyboardProvider } from './src/components/keyboard';
 import OverlayHost from './src/components/overlays/OverlayHost';
 import { features } from './src/features';
+import { AppBoundary } from './src/navigation/boundaries';
 import RootNavigator from './src/navigation/RootNavigator';
 import { createAppStore } from './src/store';
 import { watchConnection } from './src/sync';
@@ -26,8 +27,10 @@ const App = () => {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider theme={paperTheme}>
-                <RootNavigator />
-                <OverlayHost />
+                <AppBoundary>
+                  <RootNavigator />
+                  <OverlayHost />
+                </AppBoundary>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,7 +1,14 @@
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 
+import { colors, fonts } from './src/theme/index.js';
+import { cutFonts } from './web/plugins/fonts.mjs';
+import { installable } from './web/plugins/installable.mjs';
+import { laterScreens } from './web/plugins/later.mjs';
+import { recentZoneRules } from './web/plugins/zones.mjs';
+
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
+const ONLY_EXPORTS = /mobile\/src\/(components|features|utils)\/(?!.*Api\.js$)/;
 
 // Expo imports these for their types alone, and they name modules that do not exist at run time.
 const skipTypeDeclarations = {
@@ -12,7 +19,14 @@ const skipTypeDeclarations = {
 export default defineConfig({
   root: 'web',
   base: '/app/',
-  plugins: [skipTypeDeclarations, compression({ include: /\.(js|ttf)$/ })],
+  plugins: [
+    skipTypeDeclarations,
+    laterScreens,
+    cutFonts(Object.values(fonts)),
+    recentZoneRules,
+    installable(colors),
+    compression({ include: /\.(css|js)$/ }),
+  ],
   define: {
     __DEV__: 'false',
     global: 'globalThis',
@@ -31,6 +45,8 @@ export default defineConfig({
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
     rolldownOptions: {
+      // Lets a part that an index.js exports go with the screens that use it.
+      treeshake: { moduleSideEffects: [{ test: ONLY_EXPORTS, sideEffects: false }] },
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false, eval: false, bundlerTimings: false },
     },

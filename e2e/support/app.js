@@ -9,12 +9,20 @@ const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'Europe/Madrid',
+  // Storing the app's files takes time, so only the tests about that allow it.
+  serviceWorkers: 'block',
   permissions: ['clipboard-read', 'clipboard-write'],
 };
+
+const PLAIN_HOST = 'sales.test';
+
+/** The same loopback address, under a name that browsers do not trust as they do localhost. */
+export const overPlainHttp = (url) => `http://${PLAIN_HOST}:${new URL(url).port}`;
 
 export const launchBrowser = () =>
   chromium.launch({
     executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    args: [`--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`, '--no-proxy-server'],
   });
 
 /** A phone-sized page with storage of its own. Its uncaught errors gather in `errors`. */

@@ -30,8 +30,15 @@ export function phoneOn(page, serverUrl) {
         .click(),
     sees: (words) => text(words).first().waitFor(),
     lacks: (words) => text(words).first().waitFor({ state: 'detached' }),
-    setOffline: (offline) => page.context().setOffline(offline),
+    /** The app fetches most of its screens just after the first one shows. */
+    hasAllScreens: () =>
+      page.waitForFunction(() => performance.getEntriesByName('all-screens-loaded').length > 0),
     stored: () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])),
+
+    async setOffline(offline) {
+      if (offline && (await role('tablist').count())) await phone.hasAllScreens();
+      await page.context().setOffline(offline);
+    },
 
     /** The server gets the next such request to a matching address, but its reply never arrives. */
     async loseReply(pattern, method = 'POST') {

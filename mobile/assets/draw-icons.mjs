@@ -1,4 +1,4 @@
-// Draws the app's mark, a ticket with rising bars, into both native projects.
+// Draws the app's mark, a ticket with rising bars, into both native projects and the web app.
 // Run with `node mobile/assets/draw-icons.mjs`.
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
@@ -53,4 +53,11 @@ await picture(1024, 17)
   .toFile(catalogue('AppIcon.appiconset/AppIcon.png'));
 for (const scale of [2, 3]) {
   await picture(120 * scale, 26).toFile(catalogue(`LaunchMark.imageset/LaunchMark@${scale}x.png`));
+}
+// The mark stays within the circle that a maskable icon keeps.
+for (const pixels of [180, 192, 512]) {
+  await picture(pixels, 13)
+    .flatten({ background: PAGE })
+    .png({ palette: true })
+    .toFile(inApp(`web/public/icon-${pixels}.png`));
 }

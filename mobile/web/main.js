@@ -4,6 +4,9 @@ import '../index';
 import { name } from '../app.json';
 import { colors } from '../src/theme';
 
+// Stored writes and cached replies need their endpoints before their screens are loaded.
+import.meta.glob('../src/{api/*,features/*/*Api}.js', { eager: true });
+
 const { style } = document.documentElement;
 ['page', 'accent', 'text'].forEach((tone) => style.setProperty(`--${tone}`, colors[tone]));
 

@@ -8,6 +8,7 @@ import { readInput } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
 import { limitRates } from './http/rate-limit.js';
+import { announceRelease } from './http/release.js';
 import { takeTurns } from './http/turns.js';
 import { UpgradesOnlyToWebSocket } from './http/upgrades.js';
 import { serveWebApp } from './http/web-app.js';
@@ -37,6 +38,7 @@ export async function buildApp({ settings, database }) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
 
+  announceRelease(app);
   readInput(app);
   allowJobs(app);
   takeTurns(app);

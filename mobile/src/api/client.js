@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 import { isFromServer, isUnreachable, NO_ACCESS, toApiError } from './errors';
+import { releaseFit } from './release';
 import { createTokens } from './tokens';
 
 const TIMEOUT_MS = 15_000;
@@ -8,7 +9,7 @@ const TIMEOUT_MS = 15_000;
 /**
  * The app's one way to its server. `request` takes an axios config, resolves to the body and
  * rejects with an API error. Calls carry the session's token unless marked `anonymous`.
- * `onReply(askedAt)` hears of every reply from the server, and `onSilence` of a signed-in call with none.
+ * `onReply` hears of every reply from the server, and `onSilence` of a signed-in call with none.
  */
 export const createClient = ({
   secret,
@@ -22,6 +23,7 @@ export const createClient = ({
 
   const send = (config, accessToken) => {
     const askedAt = Date.now();
+    const report = ({ headers }) => onReply?.({ askedAt, releaseFit: releaseFit(headers) });
     return http
       .request({
         baseURL: serverUrl(),
@@ -35,12 +37,12 @@ export const createClient = ({
       })
       .then(
         (response) => {
-          onReply?.(askedAt);
+          report(response);
           return response.data;
         },
         (failure) => {
           const error = toApiError(failure);
-          if (isFromServer(error)) onReply?.(askedAt);
+          if (isFromServer(error)) report(failure.response);
           throw error;
         },
       );

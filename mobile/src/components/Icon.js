@@ -1,7 +1,7 @@
-import Glyph from '@react-native-vector-icons/material-design-icons/static';
 import { memo } from 'react';
 
 import { colors } from '../theme';
+import Glyph from './Glyph';
 
 /** Decoration only: the control or text beside an icon carries its meaning. */
 const Icon = ({ name, size = 22, tone = 'text', style }) => (

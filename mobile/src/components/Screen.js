@@ -9,6 +9,7 @@ import Header from './Header';
 import { KeyboardAwareScrollView } from './keyboard';
 import LateWriteNotice from './LateWriteNotice';
 import { Room, useCentered } from './layout/room';
+import ReleaseNotice from './ReleaseNotice';
 import StaleBanner from './StaleBanner';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -26,6 +27,7 @@ const Frame = ({ inPublic, children, ...header }) => {
     <View style={[styles.page, clearOfEdges]}>
       {!!header.title && <Header {...header} />}
       <StaleBanner shown={shown} />
+      {!inPublic && <ReleaseNotice />}
       {!inPublic && <LateWriteNotice />}
       <SetShownQueries value={setShown}>{children}</SetShownQueries>
     </View>

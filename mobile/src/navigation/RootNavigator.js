@@ -6,6 +6,7 @@ import { signedInComponents } from '../features';
 import { navigationRef, openWaitingScreen } from '../services/navigation';
 import { selectSignedIn } from '../store/sessionSlice';
 import { navigationTheme } from '../theme/libraryThemes';
+import { withinBoundary } from './boundaries';
 import { linking } from './linking';
 import TabNavigator, { OWN_HEADERS } from './TabNavigator';
 import { outerScreens } from './tabs';
@@ -26,7 +27,7 @@ const RootNavigator = () => {
         documentTitle={DOCUMENT_TITLE}
         onReady={openWaitingScreen}
       >
-        <Stack.Navigator screenOptions={OWN_HEADERS}>
+        <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={withinBoundary}>
           <Stack.Group navigationKey={sessionKey}>
             {signedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
             {outerScreens

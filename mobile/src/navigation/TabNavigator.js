@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
 import { useProfileQuery } from '../api/profileApi';
 import { useWide } from '../services/panes';
+import { withinBoundary } from './boundaries';
 import { createPaneNavigator } from './createPaneNavigator';
 import TabBar from './TabBar';
 import { tabsFor } from './tabs';
@@ -13,7 +14,11 @@ const Stack = createPaneNavigator();
 export const OWN_HEADERS = { headerShown: false };
 
 const TabStack = ({ tab }) => (
-  <Stack.Navigator initialRouteName={tab.name} screenOptions={OWN_HEADERS}>
+  <Stack.Navigator
+    initialRouteName={tab.name}
+    screenOptions={OWN_HEADERS}
+    screenLayout={withinBoundary}
+  >
     {tab.screens.map(({ name, component, options }) => (
       <Stack.Screen key={name} name={name} component={component} options={options} />
     ))}

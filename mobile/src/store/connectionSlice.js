@@ -4,6 +4,8 @@ const initialState = {
   /** When the device said that it has no network, unless the server has answered since. */
   networkLostAt: null,
   reachable: true,
+  /** What `releaseFit` made of the latest reply. */
+  releaseFit: 'same',
   /** Since when the socket has been ready, and whether it is failing. */
   connectedAt: null,
   liveDown: false,
@@ -31,8 +33,8 @@ const connectionSlice = createSlice({
     serverUnreachable: (state) => {
       state.reachable = false;
     },
-    serverAnswered: (state, { payload: { askedAt } }) => {
-      state.reachable = true;
+    serverAnswered: (state, { payload: { askedAt, releaseFit } }) => {
+      Object.assign(state, { reachable: true, releaseFit });
       if (askedAt > state.networkLostAt) state.networkLostAt = null;
     },
     socketReady: timed((state, { meta }) => {

@@ -24,7 +24,7 @@ export const createAppStore = (features) => {
       serverUrl: () => selectServerUrl(store.getState()),
       isSignedIn: () => selectSignedIn(store.getState()),
       onSessionEnded: (error) => store.dispatch(endSession(error)),
-      onReply: (askedAt) => store.dispatch(serverAnswered({ askedAt })),
+      onReply: (reply) => store.dispatch(serverAnswered(reply)),
       onSilence: () => store.dispatch(serverUnreachable()),
     }),
     cleanUps: features.flatMap((feature) => feature.onSignOut ?? []),

@@ -3,7 +3,7 @@ export { useLiveChanges, useLiveStatus, useOffline } from './hooks';
 export { useLiveDashboard } from './liveDashboard';
 export { liveList } from './liveList';
 export { liveQuery } from './liveQuery';
-export { refetchOpenScreens } from './refetching';
+export { refetchCache, refetchOpenScreens, selectIsFetching } from './refetching';
 export { useFollowed } from './useFollowed';
 export { usePaced } from './usePaced';
 export { useRefetchOnChange } from './useRefetchOnChange';

@@ -2,6 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query/react';
 
 import { api } from '../api/api';
 import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
+import { selectEntries } from './cache';
 
 /** Resolves once no request for this reply is under way. */
 export const untilAnswered = api.util.getRunningQueryThunk;
@@ -15,6 +16,17 @@ export const askAgain =
     const options = { subscribe: false, forceRefetch: true };
     return dispatch(api.endpoints[endpointName].initiate(arg, options));
   };
+
+/** Reads every cached reply anew, shown or not. */
+export const refetchCache = () => (dispatch, getState) =>
+  Promise.allSettled(
+    Object.values(selectEntries(getState())).map(({ endpointName, originalArgs }) =>
+      dispatch(askAgain(endpointName, originalArgs)),
+    ),
+  );
+
+export const selectIsFetching = (state) =>
+  Object.values(selectEntries(state)).some(({ status }) => status === 'pending');
 
 /** Has every open screen fetch again, as a return to the foreground does. */
 export const refetchOpenScreens = () => (dispatch) =>

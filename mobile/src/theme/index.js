@@ -52,7 +52,6 @@ export const coverGradients = {
 
 export const fonts = {
   regular: 'Outfit-Regular',
-  medium: 'Outfit-Medium',
   semiBold: 'Outfit-SemiBold',
   bold: 'Outfit-Bold',
   extraBold: 'Outfit-ExtraBold',

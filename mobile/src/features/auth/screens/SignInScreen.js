@@ -23,6 +23,7 @@ import {
 } from '../../../store/sessionSlice';
 import { space } from '../../../theme';
 import { emailRule, passwordRule } from '../../../utils/rules';
+import { InstallButton } from '../../install';
 import DataWithoutAccess from '../components/DataWithoutAccess';
 import PasteLinkSheet from '../components/PasteLinkSheet';
 import Welcome from '../components/Welcome';
@@ -126,6 +127,7 @@ const SignInScreen = ({ navigation }) => {
         <Button compact kind="quiet" label="Forgot your password?" onPress={forgotPassword} />
         <Button kind="secondary" icon="link-variant" label="I have a link" onPress={pasteLink} />
       </View>
+      <InstallButton />
       <PasteLinkSheet
         title="Use a link"
         hint="An invitation, a password reset or a new server's set-up link"

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { attempt, confirm, Row, RowGroup } from '../../../components';
 import { device } from '../../../services/device';
 import { signOut } from '../../../store/sessionActions';
+import { InstallRow } from '../../install';
 import { useDevicesQuery } from '../accountApi';
 
 const AccountRows = () => {
@@ -39,6 +40,7 @@ const AccountRows = () => {
         subtitle="What is stored, export, delete"
         onPress={() => navigation.navigate('YourData')}
       />
+      <InstallRow />
       <Row
         icon="logout"
         tone="error"

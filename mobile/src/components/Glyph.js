@@ -1,0 +1,1 @@
+export { default } from '@react-native-vector-icons/material-design-icons/static';

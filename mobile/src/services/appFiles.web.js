@@ -1,0 +1,44 @@
+import { sharedValue } from '../utils/sharedValue';
+
+// Plain HTTP has none.
+const workers = navigator.serviceWorker;
+
+export const replaced = sharedValue(false);
+let servedBy = workers?.controller;
+workers?.addEventListener('controllerchange', () => {
+  // The first worker only stores the release that is already running.
+  if (servedBy) replaced.set(true);
+  servedBy = workers.controller;
+});
+
+let loadRest;
+/** The web build says here how to load what its first download leaves out. */
+export const keepWith = (load) => {
+  loadRest = load;
+};
+
+const untilInstalled = async (worker) => {
+  while (worker && !['activated', 'redundant'].includes(worker.state)) {
+    await new Promise((resolve) => worker.addEventListener('statechange', resolve, { once: true }));
+  }
+  if (worker?.state === 'redundant') throw new Error('The new release was not stored whole');
+};
+
+export const appFiles = {
+  /** Loads the remaining screens, and has the server's release stored for a start with no network. */
+  keep: async () => {
+    await loadRest();
+    const stored = await workers?.getRegistration('/app/');
+    await (stored ? stored.update() : workers?.register('/app/sw.js'));
+  },
+
+  /** The worker would answer a reload with the stored release, so the new one is stored first. */
+  reload: async () => {
+    const stored = await workers?.getRegistration('/app/');
+    await stored?.update();
+    await untilInstalled(stored?.installing ?? stored?.waiting);
+    location.reload();
+  },
+
+  useReplaced: replaced.use,
+};

@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+
+import { EmptyState, Screen, Skeleton } from '../src/components';
+import { keepWith, replaced } from '../src/services/appFiles.web';
+import { useOffline } from '../src/sync';
+import { sharedValue } from '../src/utils/sharedValue';
+
+/** `{ screens }` once they are loaded, or `{ error }` after a failed try. */
+const later = sharedValue({});
+
+const importLater = async () => {
+  const url = document.querySelector('meta[name=later-screens]').content;
+  // A browser never repeats a failed import, so the file is first brought whole into its cache.
+  const reply = await fetch(url);
+  if (reply.status === 404) replaced.set(true);
+  if (!reply.ok) throw new Error(`${url} gave status ${reply.status}`);
+  await reply.arrayBuffer();
+  return import('./later');
+};
+
+let loading;
+const loadLater = () => {
+  if (later.get().error) later.set({});
+  return (loading ??= importLater().then(
+    ({ default: screens }) => {
+      later.set({ screens });
+      performance.mark('all-screens-loaded');
+    },
+    (error) => {
+      loading = null;
+      later.set({ error });
+      throw error;
+    },
+  ));
+};
+keepWith(loadLater);
+
+// A failure shows through `later`.
+const tryToLoad = () => {
+  loadLater().catch(() => {});
+};
+
+const Waiting = ({ failed }) => {
+  const offline = useOffline();
+  useEffect(tryToLoad, [offline]);
+  return (
+    <Screen title="Event Sales">
+      {failed ? (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="warning"
+          title="This screen has not been downloaded yet"
+          message="Check your connection and try again."
+          action={{ label: 'Try again', kind: 'secondary', icon: 'refresh', onPress: tryToLoad }}
+        />
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+};
+
+/** Stands in for a screen that the first download leaves out. */
+export const laterScreen = (file) =>
+  function LaterScreen(props) {
+    const { screens, error } = later.use();
+    const Loaded = screens?.[file];
+    return Loaded ? <Loaded {...props} /> : <Waiting failed={!!error} />;
+  };
