@@ -46,7 +46,7 @@ begin
     case when knows_all then t.holder_email end,
     case when knows_all then coalesce(s.reference collate "default",
       (select order_name from private.imported_rows r where r.sale_id = s.id)) end,
-    t.tickets
+    coalesce(t.tickets, '[]')
   from unnest(sale_ids) with ordinality wanted (sale_id, place)
   cross join lateral (select * from app.sales where id = wanted.sale_id limit 1) s
   cross join lateral (
@@ -134,6 +134,7 @@ begin
   else
     perform app.refuse(409, 'wrong_status', 'All holders can be erased once the event has ended');
   end if;
+  perform private.issue_owed(array(select sale_id from private.owed_tickets where event_id = event));
   update app.tickets set holder_name = null, holder_email = null
   where sale_id = any(sale_ids) and coalesce(holder_name, holder_email) is not null;
   perform private.announce_resync(event);

@@ -64,6 +64,7 @@ begin
   if organization is null then
     return;
   end if;
+  perform private.issue_owed(array(select sale_id from unnest(asked)));
 
   with picked as materialized (
     select a.*, sale, array(

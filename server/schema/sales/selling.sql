@@ -29,8 +29,8 @@ return app.refuse(refusal.status, refusal.code, refusal.message);
 create type private.holder as (name text, email text, barcodes text[]);
 
 -- Books and stores sales of one organization, with their tickets. holders[n] is that of sales[n].
--- The caller holds the events' locks.
-create function private.store_sales(sales app.sales[], holders private.holder[])
+-- With `owing`, the tickets are left to issue_owed. The caller holds the events' locks.
+create function private.store_sales(sales app.sales[], holders private.holder[], owing boolean = false)
 returns void language plpgsql as $$
 declare
   organization constant uuid := sales[1].organization_id;
@@ -40,19 +40,27 @@ declare
     select month from unnest(sales) with ordinality s, private.local_time(s.created_at, zone)
     order by s.ordinality);
   booked app.sales[] := '{}';
+  orders private.owed_tickets[];
   sale app.sales;
+  holder private.holder;
+  place int := 0;
 begin
   foreach sale in array sales loop
-    sale.booked_month := private.open_month(dated[cardinality(booked) + 1], closed);
-    sale.carried_from := nullif(dated[cardinality(booked) + 1], sale.booked_month);
-    booked := booked || sale;
+    place := place + 1;
+    holder := holders[place];
+    sale.booked_month := private.open_month(dated[place], closed);
+    sale.carried_from := nullif(dated[place], sale.booked_month);
+    booked[place] := sale;
+    orders[place] := (sale.id, organization, sale.event_id, sale.quantity,
+      holder.name, holder.email, holder.barcodes, now())::private.owed_tickets;
   end loop;
 
   insert into app.sales select * from unnest(booked);
-  insert into app.tickets
-    (organization_id, event_id, sale_id, position, holder_name, holder_email, barcode)
-  select organization_id, event_id, id, place, name, email, barcodes[place]
-  from (select *, generate_series(1, quantity) as place from unnest(booked, holders)) tickets;
+  if owing then
+    insert into private.owed_tickets select * from unnest(orders);
+  else
+    perform private.add_tickets(orders);
+  end if;
   perform private.roll_up('sale', booked);
 end $$;
 

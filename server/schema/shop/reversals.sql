@@ -84,17 +84,18 @@ declare
   organization constant uuid := private.shop_organization(key_id);
   locked constant uuid[] := private.lock_events_of(organization, requests);
   accepted uuid[];
+  sales constant app.sales[] := array(
+    select known.s from json_array_elements(requests) with ordinality a
+    left join lateral (
+      select s from app.sales s
+      where reference = a.value ->> 'saleReference' and organization_id = organization limit 1
+    ) known on (known.s).event_id = any(locked)
+    order by a.ordinality);
   sale app.sales;
   used boolean;
 begin
-  for sale in
-    select s.* from json_array_elements(requests) with ordinality a
-    left join lateral (
-      select * from app.sales
-      where reference = a.value ->> 'saleReference' and organization_id = organization limit 1
-    ) s on s.event_id = any(locked)
-    order by a.ordinality
-  loop
+  perform private.issue_owed(array(select id from unnest(sales)));
+  foreach sale in array sales loop
     -- A door locks only the ticket.
     select array_agg(code order by position), bool_or(status = 'used') into codes, used
     from (select * from app.tickets where sale_id = sale.id for no key update) tickets;

@@ -108,6 +108,7 @@ async function open({ databaseUrl, dataDir, log }, subscribers, { onFault }) {
  *
  * Inside a transaction use only the `query` it hands you: the embedded database has a single
  * connection, so a call on the database itself would wait for that very transaction.
+ * A `lane` says how urgent the work is: see queue.js.
  */
 export function startDatabase({ databaseUrl, dataDir, log }) {
   const subscribers = createSubscribers(log);
@@ -119,14 +120,16 @@ export function startDatabase({ databaseUrl, dataDir, log }) {
 
   return {
     opened,
-    query: (statement, values) => pool.withConnection(({ query }) => query(statement, values)),
-    asMember: (sessionId, work, { snapshot } = {}) =>
+    query: (statement, values, { lane } = {}) =>
+      pool.withConnection(({ query }) => query(statement, values), { lane }),
+    asMember: (sessionId, work, { snapshot, lane } = {}) =>
       pool.inTransaction(
         `${snapshot ? SNAPSHOT : 'BEGIN'}; SET LOCAL ROLE event_sales_member;
          SET LOCAL app.session_id = ${pg.escapeLiteral(String(sessionId ?? ''))}`,
         work,
+        lane,
       ),
-    asOwner: (work) => pool.inTransaction('BEGIN; SET LOCAL ROLE NONE', work),
+    asOwner: (work, { lane } = {}) => pool.inTransaction('BEGIN; SET LOCAL ROLE NONE', work, lane),
     /** A long read of everything at one instant, as the owner, that does not hold up sales. */
     survey(work) {
       const read = (source) => source.inTransaction(`${SNAPSHOT}; SET LOCAL ROLE NONE`, work);

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { DatabaseUnavailable } from './errors.js';
+import { createQueue } from './queue.js';
 
 const { INT8, NUMERIC, DATE } = pg.types.builtins;
 const INT8_ARRAY = 1016;
@@ -20,6 +21,7 @@ const WRITE_REFUSED = '25006';
  * A pool whose connections each run `setUp(client)` first. `withConnection(work)` lends one as
  * `{query}` and turns the machine's faults into DatabaseUnavailable, which `onFault` also hears.
  * While `outage()` gives an error, work is refused at once. `watch(client, answer)` sees each query.
+ * Work waits its turn in a `lane` of queue.js.
  */
 export function createPool(config, { setUp, outage, watch, onFault } = {}) {
   const lostTo = new WeakMap();
@@ -39,13 +41,23 @@ export function createPool(config, { setUp, outage, watch, onFault } = {}) {
   // The pool has already dropped the idle connection that failed; the next query opens another.
   pool.on('error', () => {});
 
+  const queue = createQueue({ places: config.max, patienceMs: config.connectionTimeoutMillis });
+
   function unavailable(cause) {
     const error = new DatabaseUnavailable(outage?.() ?? cause);
     onFault?.(error);
     return error;
   }
 
-  async function withConnection(work, { readOnly } = {}) {
+  async function withConnection(work, { lane = 'write', readOnly } = {}) {
+    if (outage?.()) throw unavailable();
+    const leave = await queue.enter(lane).catch((error) => {
+      throw unavailable(error);
+    });
+    return lend(work, readOnly).finally(leave);
+  }
+
+  async function lend(work, readOnly) {
     if (outage?.()) throw unavailable();
     const client = await pool.connect().catch((error) => {
       throw unavailable(error);
@@ -74,7 +86,7 @@ export function createPool(config, { setUp, outage, watch, onFault } = {}) {
   }
 
   /** Runs `work` between the `begin` statements and a commit, or rolls back if it throws. */
-  function inTransaction(begin, work) {
+  function inTransaction(begin, work, lane) {
     async function transact(connection) {
       try {
         await connection.query(begin);
@@ -87,8 +99,8 @@ export function createPool(config, { setUp, outage, watch, onFault } = {}) {
         throw error;
       }
     }
-    return withConnection(transact, { readOnly: begin.includes('READ ONLY') });
+    return withConnection(transact, { lane, readOnly: begin.includes('READ ONLY') });
   }
 
-  return { withConnection, inTransaction, close: () => pool.end() };
+  return { withConnection, inTransaction, unusedForMs: queue.unusedForMs, close: () => pool.end() };
 }

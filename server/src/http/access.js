@@ -10,16 +10,22 @@ export const noProfessionalAccess = () =>
   new ApiError(403, 'no_professional_access', 'This account has no professional access');
 
 /** `{id, userId, kind, expiresAt, hasAccess, followedEventId}`, or undefined for a dead token. */
-export async function findSession(database, token) {
-  const { rows } = await database.query({
-    name: 'find-session',
-    text: `select id, user_id as "userId", kind, expires_at as "expiresAt",
+export async function findSession(database, token, lane) {
+  const { rows } = await database.query(
+    {
+      name: 'find-session',
+      text: `select id, user_id as "userId", kind, expires_at as "expiresAt",
              has_access as "hasAccess", followed_event_id as "followedEventId"
            from private.find_session($1)`,
-    values: [hashToken(token)],
-  });
+    },
+    [hashToken(token)],
+    { lane },
+  );
   return rows[0];
 }
+
+// Someone at a door or a till does not wait behind a crowd of dashboards.
+const laneOf = ({ method }) => (method === 'GET' ? 'read' : 'write');
 
 function createGuards({ database, settings }) {
   const operatorHash = hashToken(settings.operatorToken);
@@ -31,15 +37,17 @@ function createGuards({ database, settings }) {
     ttl: 1000,
     ignoreFetchAbort: true,
     async fetchMethod(key) {
-      const { rows } = await database.query('select private.find_shop_key($1) as id', [
-        hashToken(key),
-      ]);
+      const { rows } = await database.query(
+        'select private.find_shop_key($1) as id',
+        [hashToken(key)],
+        { lane: 'checkout' },
+      );
       return rows[0].id ?? undefined;
     },
   });
 
   async function person(request, token, kinds, reply) {
-    const session = await request.inTurn(() => findSession(database, token));
+    const session = await request.inTurn(() => findSession(database, token, laneOf(request)));
     if (!kinds.includes(session?.kind)) throw unauthorized();
     if (!session.hasAccess)
       throw session.kind === 'widget' ? unauthorized() : noProfessionalAccess();
@@ -75,10 +83,12 @@ export function guardRoutes(app) {
   app.decorateRequest('session', null);
   app.decorateRequest('shopKeyId', null);
   app.decorateRequest('asMember', function (work, options) {
-    return this.inTurn(() => app.database.asMember(this.session.id, work, options));
+    return this.inTurn(() =>
+      app.database.asMember(this.session.id, work, { lane: laneOf(this), ...options }),
+    );
   });
-  app.decorateRequest('sql', function (statement, values) {
-    return this.asMember(({ query }) => query(statement, values));
+  app.decorateRequest('sql', function (statement, values, options) {
+    return this.asMember(({ query }) => query(statement, values), options);
   });
 
   app.addHook('onRequest', async (request, reply) => {

@@ -126,7 +126,7 @@ export class Connection {
     const messages = [...this.#afterCheck].map((type) => ({ type }));
     this.#afterCheck.clear();
     this.#hub.database.assertListening();
-    const session = await findSession(this.#hub.database, this.#token);
+    const session = await findSession(this.#hub.database, this.#token, 'read');
     if (this.#isOver) return;
     if (session?.kind !== 'member' || !session.hasAccess) {
       return this.#close(CLOSE_UNAUTHORIZED, 'The session has ended');

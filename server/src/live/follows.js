@@ -103,12 +103,15 @@ export class Follows {
 
   async #read(sessionId, eventIds) {
     if (eventIds.length === 0) return new Map();
-    const { rows } = await this.#hub.database.asMember(sessionId, ({ query }) =>
-      query({
-        name: 'followed-events',
-        text: 'select id, audience, seq from app.my_events where id = any($1)',
-        values: [eventIds],
-      }),
+    const { rows } = await this.#hub.database.asMember(
+      sessionId,
+      ({ query }) =>
+        query({
+          name: 'followed-events',
+          text: 'select id, audience, seq from app.my_events where id = any($1)',
+          values: [eventIds],
+        }),
+      { lane: 'read' },
     );
     return new Map(rows.map((event) => [event.id, event]));
   }

@@ -43,6 +43,8 @@ const SETTINGS = [
   'wal_sync_method=fsync',
   'shared_buffers=128MB',
   'work_mem=16MB',
+  // Sales wait while a table is analysed, so its sample is 3,000 rows instead of 30,000.
+  'default_statistics_target=10',
   'log_min_messages=fatal',
   'log_line_prefix=',
 ];

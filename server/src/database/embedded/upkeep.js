@@ -2,14 +2,19 @@ import { isUnavailable } from '../errors.js';
 
 const EVERY_MS = 2000;
 const CHECKPOINT_AFTER_BYTES = 64 * 1024 * 1024;
+const LULL_MS = 30_000;
 
 // Growth is read from the files, so that plans made for a small table are dropped in good time.
-const NEGLECTED_TABLES = `
-  SELECT oid::regclass::text AS name
-  FROM pg_class
+// Vacuuming a large table holds up every sale, so it waits for a lull ($1), unless most of it is dead.
+const CHORES = `
+  SELECT CASE WHEN needs_vacuum THEN 'VACUUM (ANALYZE) ' ELSE 'ANALYZE ' END || oid::regclass AS sql
+  FROM pg_class,
+    LATERAL (SELECT pg_relation_size(oid) / 8192 AS pages, pg_stat_get_dead_tuples(oid) AS dead) state,
+    LATERAL (
+      SELECT dead + pg_stat_get_ins_since_vacuum(oid) > reltuples * 0.25 + 10000
+        AND ($1 OR pages < 500 OR dead > reltuples) AS needs_vacuum) needs
   WHERE relkind = 'r' AND relnamespace::regnamespace::text IN ('app', 'private')
-    AND (pg_relation_size(oid) / 8192 > relpages * 1.25 + 4
-      OR pg_stat_get_dead_tuples(oid) > reltuples * 0.25 + 10000)`;
+    AND (needs_vacuum OR pages > relpages * 1.25 + 4)`;
 
 const LOG_SINCE_CHECKPOINT = `
   SELECT pg_current_wal_lsn() - redo_lsn AS bytes FROM pg_control_checkpoint()`;
@@ -20,15 +25,18 @@ const LOG_SINCE_CHECKPOINT = `
  */
 export function scheduleUpkeep(pool, log) {
   // VACUUM cannot run in a transaction, so the role is set for the session and put back.
-  const asOwner = (statement) =>
-    pool.withConnection(async ({ query }) => {
-      await query('SET ROLE NONE');
-      return query(statement).finally(() => query('SET ROLE event_sales_gateway'));
-    });
+  const asOwner = (statement, values) =>
+    pool.withConnection(
+      async ({ query }) => {
+        await query('SET ROLE NONE');
+        return query(statement, values).finally(() => query('SET ROLE event_sales_gateway'));
+      },
+      { lane: 'bulk' },
+    );
 
   async function tidy() {
-    const tables = await asOwner(NEGLECTED_TABLES);
-    for (const { name } of tables.rows) await asOwner(`VACUUM (ANALYZE) ${name}`);
+    const chores = await asOwner(CHORES, [pool.unusedForMs('checkout') > LULL_MS]);
+    for (const { sql } of chores.rows) await asOwner(sql);
     const { rows } = await asOwner(LOG_SINCE_CHECKPOINT);
     if (rows[0].bytes > CHECKPOINT_AFTER_BYTES) await asOwner('CHECKPOINT');
   }

@@ -13,11 +13,14 @@ export const isFromShop = ({ channel }) => channel === 'online' || channel === '
 export async function* bookedSales(request, eventId) {
   let last;
   do {
-    const { rows } = await request.sql({
-      name: 'booked-sales',
-      text: 'select * from app.booked_sales($1, $2, $3, $4)',
-      values: [eventId, last?.createdAt, last?.id, PAGE_SALES],
-    });
+    const { rows } = await request.sql(
+      {
+        name: 'booked-sales',
+        text: 'select * from app.booked_sales($1, $2, $3, $4)',
+      },
+      [eventId, last?.createdAt, last?.id, PAGE_SALES],
+      { lane: 'bulk' },
+    );
     yield* rows;
     last = rows[PAGE_SALES - 1];
   } while (last);

@@ -31,7 +31,8 @@ async function readDoorList(request) {
 
   async function* rows() {
     for await (const ids of inChunks(sorted.rows[0].ids)) {
-      yield* (await request.asMember(({ query }) => readOrders(query, event.id, ids))).map(rowOf);
+      const read = ({ query }) => readOrders(query, event.id, ids);
+      yield* (await request.asMember(read, { lane: 'bulk' })).map(rowOf);
     }
   }
   return {

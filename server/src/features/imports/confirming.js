@@ -16,7 +16,9 @@ async function stage(database, steps) {
   const planId = randomUUID();
   for (let place = 0; place < steps.length; place += STAGED_AT_ONCE) {
     const some = `[${steps.slice(place, place + STAGED_AT_ONCE)}]`;
-    await database.query('select private.stage_import_steps($1, $2, $3)', [planId, place, some]);
+    await database.query('select private.stage_import_steps($1, $2, $3)', [planId, place, some], {
+      lane: 'bulk',
+    });
   }
   return planId;
 }

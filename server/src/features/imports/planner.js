@@ -27,9 +27,8 @@ export function createPlanner(database) {
     for (const channel of ['online', 'link']) {
       for (let page = { last_at: '-infinity', last_id: NO_ID }; page.last_id;) {
         const values = [eventId, channel, page.last_at, page.last_id];
-        [page] = (
-          await database.query('select * from private.known_sales($1, $2, $3, $4)', values)
-        ).rows;
+        const text = 'select * from private.known_sales($1, $2, $3, $4)';
+        [page] = (await database.query(text, values, { lane: 'bulk' })).rows;
         if (page.sales) pages.push(page.sales);
       }
     }

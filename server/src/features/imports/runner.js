@@ -11,7 +11,7 @@ export function createRunner({ database, log }) {
   async function step(id) {
     try {
       const { rows } = await retryRaces(() =>
-        database.query('select private.advance_import($1) as more', [id]),
+        database.query('select private.advance_import($1) as more', [id], { lane: 'bulk' }),
       );
       return rows[0].more;
     } catch (err) {

@@ -50,7 +50,9 @@ export async function* rebuildRollups(database) {
     query('select id, name from app.events order by id'),
   );
   for (const [index, event] of events.entries()) {
-    const mended = await database.asOwner((connection) => rebuildEvent(connection, event));
+    const mended = await database.asOwner((connection) => rebuildEvent(connection, event), {
+      lane: 'bulk',
+    });
     yield { done: index + 1, total: events.length, event, mended };
   }
 }

@@ -99,7 +99,8 @@ export const rollups = [
     figures: ['issued', 'standing'],
     stored: `
       select sale_id, 1, ${when(`t.status <> 'void'`, 1)}
-      from ${SALES} join app.tickets t on t.sale_id = s.id`,
+      from ${SALES} join app.tickets t on t.sale_id = s.id
+      union all select sale_id, quantity, quantity from private.owed_tickets where event_id = $1`,
     expected: `select id, original_quantity, quantity from ${SALES}`,
   },
 ];

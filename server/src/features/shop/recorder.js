@@ -1,6 +1,10 @@
 import { retryRaces } from '../../database/retry.js';
 import { ApiError } from '../../http/errors.js';
 import { inGroups } from './groups.js';
+import { issueCodes } from './issuing.js';
+
+// A shop sends the lines of one buyer's order as a batch too.
+const CART_LINES = 10;
 
 function unlessRefused({ refusal, field, ...answer }) {
   if (!refusal) return answer;
@@ -15,18 +19,23 @@ const oneByOne = (answerAll, keysOf) => {
 
 /** Stores what shops report. Each SQL function takes a group of requests and answers every one. */
 export function createRecorder(database) {
-  async function record(name, shopKeyId, requests, ...options) {
+  async function record(name, shopKeyId, requests, { options = [], lane = 'checkout' } = {}) {
     const values = [shopKeyId, JSON.stringify(requests), ...options];
     const text = `select * from private.${name}(${values.map((_, index) => `$${index + 1}`)})`;
-    const { rows } = await retryRaces(() => database.query({ name, text, values }));
+    const { rows } = await retryRaces(() => database.query({ name, text }, values, { lane }));
     return rows;
   }
 
   async function recordSales(shopKeyId, sales, allOrNothing = false) {
-    const rows = await record('record_shop_sales', shopKeyId, sales, allOrNothing);
+    const lane = allOrNothing && sales.length > CART_LINES ? 'bulk' : 'checkout';
+    const rows = await record('record_shop_sales', shopKeyId, sales, {
+      options: [allOrNothing],
+      lane,
+    });
+    await issueCodes(database, shopKeyId, rows);
     return rows.map((row) => ({
       ...row,
-      tickets: row.codes.map((code) => ({ code })),
+      tickets: row.codes?.map((code) => ({ code })),
       withdrawn: row.withdrawn || undefined,
     }));
   }

@@ -3,6 +3,7 @@ import { MINUTE } from '#core/time';
 import { ApiError, invalidField } from '../../http/errors.js';
 import { wholeList } from '../../http/paging.js';
 import { described, noContent, object, page, text, uuid } from '../../http/schemas.js';
+import { issueOverdueTickets } from './issuing.js';
 import { createRecorder } from './recorder.js';
 import { createRefusalLog } from './refusals.js';
 import * as schemas from './schemas.js';
@@ -43,6 +44,7 @@ export default async function shopRoutes(app) {
   const { database } = app;
   const { recordSale, recordBatch, recordRefund, recordWithdrawal } = createRecorder(database);
   const noteRefusal = createRefusalLog(database);
+  issueOverdueTickets(app);
   // Single reports take no turns: the recorder already sends a shop's one group at a time.
   const queryInTurn = (request, sql, values) => request.inTurn(() => database.query(sql, values));
 
