@@ -1,10 +1,11 @@
-import { createContext, useContext, useEffect, useEffectEvent, useId, useRef } from 'react';
+import { createContext, useContext, useEffect, useId, useRef } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { isWorthRetrying, RETRY_AFTER_MS } from '../api/errors';
 import { useIsShown } from '../services/panes';
 import { selectOffline } from '../store/connectionSlice';
 import { selectSignedIn } from '../store/sessionSlice';
+import { useLatest } from '../utils/useLatest';
 
 const POLL_MS = 10_000;
 
@@ -30,18 +31,18 @@ export const useFreshness = (query) => {
   }, [setShown, id, readAt, failed]);
 
   const inView = useIsShown();
-  const refetch = useEffectEvent(() => !query.isUninitialized && !isLive && query.refetch());
+  const refetch = useLatest(() => !query.isUninitialized && !isLive && query.refetch());
   useEffect(() => {
     if (!failed || !inView || isFetching) return undefined;
     const retry = setTimeout(() => refetch(), RETRY_AFTER_MS);
     return () => clearTimeout(retry);
-  }, [failed, inView, isFetching]);
+  }, [failed, inView, isFetching, refetch]);
 
   const wasAway = useRef(false);
   useEffect(() => {
     if (inView && wasAway.current) refetch();
     wasAway.current = !inView;
-  }, [inView]);
+  }, [inView, refetch]);
 };
 
 const causeOf = (state, shown) => {
