@@ -49,6 +49,8 @@ export async function buildApp({ settings, database }) {
   await app.register(autoload, {
     dir: fileURLToPath(new URL('features', import.meta.url)),
     matchFilter: /routes\.js$/,
+    // A feature's index.js is what other features use, not a plugin.
+    indexPattern: /^$/,
     dirNameRoutePrefix: false,
   });
   return app;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { cleanImage } from '../src/features/images/clean.js';
+import { cleanImage } from '../src/images/clean.js';
 
 const [width, height] = [320, 240];
 const pixels = Buffer.alloc(width * height * 3).map((_, at) => (at * 7) % 251);

@@ -1,5 +1,5 @@
 import { described, idParams, listOf, object, page, string, uuid } from '../../http/schemas.js';
-import { asRole } from '../organizations/queries.js';
+import { asRole } from '../organizations/index.js';
 import { listStatements, readStatement } from './queries.js';
 import { amounts, statement, statementFields } from './statements.js';
 

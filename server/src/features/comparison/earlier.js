@@ -2,8 +2,7 @@ import { samePoint } from '#core/comparison';
 import { byChannel } from '#core/figures';
 import { MINUTE } from '#core/time';
 import { stepStart } from '#core/trend';
-import { isoText } from '../dashboard/parts.js';
-import { SUMS } from '../dashboard/queries.js';
+import { SUMS, isoText } from '../dashboard/index.js';
 
 /** How far past its point an earlier event's minutes are sent, so that a lead follows the clock. */
 const AHEAD_MS = 15 * MINUTE;

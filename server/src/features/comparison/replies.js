@@ -4,10 +4,8 @@ import { changePercent } from '#core/shares';
 import { DAY, HOUR, MINUTE } from '#core/time';
 import { stepStart } from '#core/trend';
 import { invalidField, oneRow } from '../../http/errors.js';
-import { readerOf } from '../dashboard/parts.js';
-import { DAYS, bucketsWhere } from '../dashboard/queries.js';
-import { readTrend } from '../dashboard/trend.js';
-import { findEvent } from '../events/event.js';
+import { DAYS, bucketsWhere, readTrend, readerOf } from '../dashboard/index.js';
+import { findEvent } from '../events/index.js';
 import { findCounterparts, readStandings } from './earlier.js';
 
 const readBuckets = readerOf('comparison-buckets', {

@@ -1,5 +1,5 @@
 import * as is from '../../http/schemas.js';
-import { channelBuckets, channels, runningTotals, step } from '../dashboard/schemas.js';
+import { channelBuckets, channels, runningTotals, step } from '../dashboard/index.js';
 
 /** The event that another is compared with, as it stood at the same distance before its start. */
 export const earlierEvent = is.nullable(

@@ -1,5 +1,5 @@
 import { CHANNELS } from '#core/channels';
-import { findEvent } from '../events/event.js';
+import { findEvent } from '../events/index.js';
 
 /** Runs `read(query, scope)` for the route's event in one snapshot, so figures and `seq` agree. */
 export const withScope = (request, read) =>

@@ -1,5 +1,5 @@
 import { cursor, idParams, object, page, uuid } from '../../http/schemas.js';
-import { eventFields, findEvent } from '../events/event.js';
+import { eventFields, findEvent } from '../events/index.js';
 import { withScope } from './parts.js';
 import { listSales, readChannel, readDashboard } from './replies.js';
 import { readSale } from './sale-detail.js';

@@ -1,6 +1,5 @@
 import * as is from '../../http/schemas.js';
-import { readerOf, withScope } from '../dashboard/parts.js';
-import { MEMBER_NAME } from '../dashboard/queries.js';
+import { MEMBER_NAME, readerOf, withScope } from '../dashboard/index.js';
 
 const turnout = { admitted: is.integer, sold: is.integer };
 const arrivals = is.object({

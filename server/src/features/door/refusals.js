@@ -1,4 +1,4 @@
-import { readOrder, searchOrders, ticketsWithCode } from '../tickets/orders.js';
+import { readOrder, searchOrders, ticketsWithCode } from '../tickets/index.js';
 
 async function refusedTickets(query, eventId, { code, orderId }) {
   if (orderId) {

@@ -3,8 +3,7 @@ import { retryRaces } from '../../database/retry.js';
 import { claimId, repeatHeaders } from '../../http/create-once.js';
 import { invalidField } from '../../http/errors.js';
 import * as is from '../../http/schemas.js';
-import { checkIn, order } from '../tickets/order-schemas.js';
-import { readOrder } from '../tickets/orders.js';
+import { checkIn, order, readOrder } from '../tickets/index.js';
 import { explainRefusal } from './refusals.js';
 
 const admission = is.object({

@@ -3,7 +3,7 @@ import { createOnce, repeatHeaders } from '../../http/create-once.js';
 import { changesTo, editOf } from '../../http/edits.js';
 import { oneRow } from '../../http/errors.js';
 import * as is from '../../http/schemas.js';
-import { copyImages } from '../images/queries.js';
+import { copyImages } from './images.js';
 import { eventFields, findEvent, lockManagedEvent, updateRow } from './event.js';
 import { moveScheduledPrices } from './zone-change.js';
 

@@ -1,7 +1,7 @@
 import { addExport, eventInFileName } from '../../spreadsheets/index.js';
-import { readStatement } from '../billing/queries.js';
-import { withScope } from '../dashboard/parts.js';
-import { readReport } from '../report/queries.js';
+import { readStatement } from '../billing/index.js';
+import { withScope } from '../dashboard/index.js';
+import { readReport } from '../report/index.js';
 import { reportColumns, salesBook } from './event-sales.js';
 import { statementBook } from './statement-lines.js';
 

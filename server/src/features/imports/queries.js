@@ -1,6 +1,6 @@
 import { ApiError, forbidden, notFound } from '../../http/errors.js';
 import { pageOf, readCursor } from '../../http/paging.js';
-import { findEvent } from '../events/event.js';
+import { findEvent } from '../events/index.js';
 import { draftAt } from './drafts.js';
 import { emptyReview } from './plan/preview.js';
 

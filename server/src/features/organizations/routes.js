@@ -10,8 +10,7 @@ import {
   timezone,
   uuid,
 } from '../../http/schemas.js';
-import { newLink } from '../auth/links.js';
-import { deliverInvitation, sentInvitation } from '../team/invitations.js';
+import { deliverInvitation, newLink, sentInvitation } from '../auth/index.js';
 import { currency, organizationDetails } from './details.js';
 import { asRole } from './queries.js';
 

@@ -1,7 +1,7 @@
 import { pageOf, readCursor } from '../../http/paging.js';
-import { withEarlier } from '../comparison/earlier.js';
-import { isoText } from '../dashboard/parts.js';
-import { eventColumns } from '../events/event.js';
+import { withEarlier } from '../comparison/index.js';
+import { isoText } from '../dashboard/index.js';
+import { eventColumns } from '../events/index.js';
 
 const PAGE_SIZE = 50;
 

@@ -1,9 +1,9 @@
 import { limits } from '#core/limits';
 import { wholeList } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
-import { earlierEvent } from '../comparison/schemas.js';
-import { figures, priceChange } from '../dashboard/schemas.js';
-import { eventFields } from '../events/event.js';
+import { earlierEvent } from '../comparison/index.js';
+import { figures, priceChange } from '../dashboard/index.js';
+import { eventFields } from '../events/index.js';
 import { listEvents } from './list.js';
 import { TOTALLED, readTotals } from './totals.js';
 

@@ -1,6 +1,5 @@
 import { sum } from '#core/figures';
-import { SUMS } from '../dashboard/queries.js';
-import { bucketsOfRange, rangeEdges } from '../dashboard/ranges.js';
+import { SUMS, bucketsOfRange, rangeEdges } from '../dashboard/index.js';
 
 export const TOTALLED = ['today', 'last24Hours', 'last7Days'];
 

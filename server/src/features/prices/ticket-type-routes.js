@@ -3,7 +3,7 @@ import { createOnce, repeatHeaders } from '../../http/create-once.js';
 import { changesTo, editOf } from '../../http/edits.js';
 import { wholeList } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
-import { findEvent, lockManagedEvent, updateRow } from '../events/event.js';
+import { findEvent, lockManagedEvent, updateRow } from '../events/index.js';
 import { findManagedType, lockManagedType, price, SELECT_TICKET_TYPES } from './ticket-types.js';
 
 const MOST_TYPES_ORDERED = 1000;

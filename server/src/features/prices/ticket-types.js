@@ -1,7 +1,7 @@
 import { limits } from '#core/limits';
 import { oneRow } from '../../http/errors.js';
 import { between } from '../../http/schemas.js';
-import { findManagedEvent, lockManagedEvent } from '../events/event.js';
+import { findManagedEvent, lockManagedEvent } from '../events/index.js';
 
 export const price = between(0, limits.priceCents);
 

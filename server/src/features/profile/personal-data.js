@@ -9,7 +9,7 @@ import {
   string,
   uuid,
 } from '../../http/schemas.js';
-import { role } from '../auth/schemas.js';
+import { role } from '../auth/index.js';
 import { listDevices, readAccount } from './queries.js';
 import { device, settings } from './schemas.js';
 import { totalOf, workFigures } from './work.js';

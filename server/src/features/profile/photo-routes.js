@@ -2,7 +2,7 @@ import { limits } from '#core/limits';
 import { oneRow } from '../../http/errors.js';
 import { costly } from '../../http/rate-limit.js';
 import { described, idParams, object, string } from '../../http/schemas.js';
-import { cleanPhoto } from '../images/clean.js';
+import { cleanPhoto } from '../../images/clean.js';
 import { readProfile } from './queries.js';
 import { profile } from './schemas.js';
 

@@ -3,11 +3,17 @@ import { TEAM_CHANNELS } from '#core/ranking';
 import { rankSellers } from '#core/split';
 import { RANGES } from '#core/timeline';
 import * as is from '../../http/schemas.js';
-import { isoText, readerOf } from '../dashboard/parts.js';
-import { RANKED_MEMBER, SUMS } from '../dashboard/queries.js';
-import { bucketsOfRange, rangeEdges } from '../dashboard/ranges.js';
-import { figures, rankedMember } from '../dashboard/schemas.js';
-import { findManagedEvent } from '../events/event.js';
+import {
+  RANKED_MEMBER,
+  SUMS,
+  bucketsOfRange,
+  figures,
+  isoText,
+  rangeEdges,
+  rankedMember,
+  readerOf,
+} from '../dashboard/index.js';
+import { findManagedEvent } from '../events/index.js';
 
 /** Everyone in organization $4 who has sold for the event, and its active sellers. */
 const teamWith = (rollup) => `

@@ -8,8 +8,7 @@ import {
   string,
   uuid,
 } from '../../http/schemas.js';
-import { withScope } from '../dashboard/parts.js';
-import { heading } from '../dashboard/schemas.js';
+import { heading, withScope } from '../dashboard/index.js';
 import { REPORT_FIGURES, readReport } from './queries.js';
 
 const figures = Object.fromEntries(REPORT_FIGURES.map((figure) => [figure, integer]));

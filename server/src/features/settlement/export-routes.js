@@ -1,5 +1,5 @@
 import { addExport, column, eventInFileName } from '../../spreadsheets/index.js';
-import { findManagedEvent } from '../events/event.js';
+import { findManagedEvent } from '../events/index.js';
 import { readSettlement } from './queries.js';
 
 const PAYMENTS = `

@@ -1,8 +1,8 @@
 import { createOnce, repeatHeaders } from '../../http/create-once.js';
 import { changesTo, expectedValues } from '../../http/edits.js';
 import * as is from '../../http/schemas.js';
-import { withScope } from '../dashboard/parts.js';
-import { lockManagedEvent } from '../events/event.js';
+import { withScope } from '../dashboard/index.js';
+import { lockManagedEvent } from '../events/index.js';
 import { listOpenBalances, readHistory, readSettlement } from './queries.js';
 import { history, newPayment, openBalances, settlement, terms } from './schemas.js';
 

@@ -1,5 +1,5 @@
 import * as is from '../../http/schemas.js';
-import { findEvent } from '../events/event.js';
+import { findEvent } from '../events/index.js';
 
 const connection = is.object({
   id: is.uuid,

@@ -1,7 +1,6 @@
 import { addPeriods, barsOf, midnightOf, periodStart } from '#core/periods';
 import { localDate } from '#core/time';
-import { isoText, readerOf } from '../dashboard/parts.js';
-import { bucketsWhere } from '../dashboard/queries.js';
+import { bucketsWhere, isoText, readerOf } from '../dashboard/index.js';
 
 /** The first day with sales, in this order of time. */
 const soldDay = (direction, condition = 'true') => `

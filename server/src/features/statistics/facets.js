@@ -1,6 +1,5 @@
 import { NOTHING, plus, sum } from '#core/figures';
-import { readerOf } from '../dashboard/parts.js';
-import { CHANNEL_TOTALS } from '../dashboard/queries.js';
+import { CHANNEL_TOTALS, readerOf } from '../dashboard/index.js';
 
 export const DEVICES = ['ios', 'android', 'desktop', 'other'];
 const TOP_PROVINCES = 10;

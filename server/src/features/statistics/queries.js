@@ -1,8 +1,7 @@
 import { byChannel } from '#core/figures';
 import { comparedRanges } from '#core/periods';
 import { changePercent } from '#core/shares';
-import { readerOf } from '../dashboard/parts.js';
-import { CHANNEL_TOTALS, SUMS } from '../dashboard/queries.js';
+import { CHANNEL_TOTALS, SUMS, readerOf } from '../dashboard/index.js';
 import { SOLD_SPAN, readBars } from './bars.js';
 import { FACETS, fromFacets } from './facets.js';
 

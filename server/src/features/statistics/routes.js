@@ -14,8 +14,7 @@ import {
   page,
   string,
 } from '../../http/schemas.js';
-import { withScope } from '../dashboard/parts.js';
-import { channels, figures, heading } from '../dashboard/schemas.js';
+import { channels, figures, heading, withScope } from '../dashboard/index.js';
 import { DEVICES, readSources } from './facets.js';
 import { readStatistics } from './queries.js';
 

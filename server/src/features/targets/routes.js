@@ -3,7 +3,7 @@ import { formatCount } from '#core/money';
 import { TARGET_MEASURES } from '#core/target';
 import { invalidField } from '../../http/errors.js';
 import * as is from '../../http/schemas.js';
-import { findManagedEvent } from '../events/event.js';
+import { findManagedEvent } from '../events/index.js';
 
 async function setTarget(query, event, { measure, amount }) {
   if (measure === 'sold' && amount > event.capacity) {

@@ -1,7 +1,7 @@
 import { wholeList } from '../../http/paging.js';
 import * as is from '../../http/schemas.js';
-import { role } from '../auth/schemas.js';
-import { eventFields, findManagedEvent } from '../events/event.js';
+import { role } from '../auth/index.js';
+import { eventFields, findManagedEvent } from '../events/index.js';
 import { person, place, quota } from './schemas.js';
 
 const teammate = is.object({

@@ -2,11 +2,10 @@ import fastq from 'fastq';
 import { wholeList } from '../../http/paging.js';
 import { costly } from '../../http/rate-limit.js';
 import * as is from '../../http/schemas.js';
-import { newLink } from '../auth/links.js';
-import { asRole } from '../organizations/queries.js';
+import { deliverInvitation, newLink } from '../auth/index.js';
+import { asRole } from '../organizations/index.js';
 import { listInvitations, readOutcomes, storeInvitation } from './invitation-queries.js';
 import * as schemas from './invitation-schemas.js';
-import { deliverInvitation } from './invitations.js';
 import { pageQuery } from './schemas.js';
 
 // Mail servers allow a client only a few connections.

@@ -1,7 +1,6 @@
 import { limits } from '#core/limits';
 import * as is from '../../http/schemas.js';
-import { role } from '../auth/schemas.js';
-import { sentInvitation } from './invitations.js';
+import { role, sentInvitation } from '../auth/index.js';
 import { place, quota } from './schemas.js';
 
 const { described, email, instant, listOf, nullable, object, string, uuid } = is;

@@ -13,8 +13,8 @@ import {
   text,
   uuid,
 } from '../../http/schemas.js';
-import { role } from '../auth/schemas.js';
-import { asRole } from '../organizations/queries.js';
+import { role } from '../auth/index.js';
+import { asRole } from '../organizations/index.js';
 import { listMembers, RANKS, readMember } from './members.js';
 import { listAssignableEvents, listMemberEvents } from './queries.js';
 import { assignableEvent, member, memberEvent, pageQuery, place, quota } from './schemas.js';

@@ -11,7 +11,7 @@ import {
   string,
   uuid,
 } from '../../http/schemas.js';
-import { role } from '../auth/schemas.js';
+import { role } from '../auth/index.js';
 
 export const PAGE_SIZE = 50;
 export const pageQuery = object({}, { cursor });

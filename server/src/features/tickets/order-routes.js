@@ -1,7 +1,7 @@
 import { retryRaces } from '../../database/retry.js';
 import { costly } from '../../http/rate-limit.js';
 import * as is from '../../http/schemas.js';
-import { findEvent } from '../events/event.js';
+import { findEvent } from '../events/index.js';
 import { mailOrder } from './mailing.js';
 import { order, orderParams, search } from './order-schemas.js';
 import { listOrders, readOrder } from './orders.js';

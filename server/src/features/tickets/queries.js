@@ -1,6 +1,6 @@
 import { oneRow } from '../../http/errors.js';
 import { pageOf, readCursor, wholeList } from '../../http/paging.js';
-import { findEvent } from '../events/event.js';
+import { findEvent } from '../events/index.js';
 import { listOrders, PAGE_SIZE, ticketsWithCode } from './orders.js';
 
 // One more than a page, and the cursor's own sale, which may have no ticket left to list.

@@ -2,7 +2,7 @@ import { limits } from '#core/limits';
 import { retryRaces } from '../../database/retry.js';
 import { repeatHeaders } from '../../http/create-once.js';
 import * as is from '../../http/schemas.js';
-import { price } from '../prices/ticket-types.js';
+import { price } from '../prices/index.js';
 import { search } from './order-schemas.js';
 import { listEventTickets, listMemberTickets } from './queries.js';
 

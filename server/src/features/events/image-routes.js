@@ -12,9 +12,9 @@ import {
   text,
   uuid,
 } from '../../http/schemas.js';
-import { findManagedEvent } from '../events/event.js';
-import { cleanImage } from './clean.js';
-import { readImage, replaceImages } from './queries.js';
+import { findManagedEvent } from './event.js';
+import { cleanImage } from '../../images/clean.js';
+import { readImage, replaceImages } from './images.js';
 import { createThumbnails, THUMBNAIL_EDGE } from './thumbnails.js';
 
 // Base64 adds a third, and the rest is room for the JSON around it.

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { limits } from '#core/limits';
-import { ApiError, invalidField } from '../../http/errors.js';
+import { ApiError, invalidField } from '../http/errors.js';
 
 const MEGAPIXELS = 25;
 

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
-import { readImage, requireImage } from './queries.js';
+import { readImage, requireImage } from './images.js';
 
 // A list's 80-point cover on a screen of three pixels a point.
 export const THUMBNAIL_EDGE = 240;

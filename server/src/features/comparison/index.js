@@ -1,0 +1,2 @@
+export { withEarlier } from './earlier.js';
+export { earlierEvent } from './schemas.js';

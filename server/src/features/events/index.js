@@ -1,0 +1,8 @@
+export {
+  eventColumns,
+  eventFields,
+  findEvent,
+  findManagedEvent,
+  lockManagedEvent,
+  updateRow,
+} from './event.js';

@@ -1,0 +1,1 @@
+export { asRole } from './queries.js';

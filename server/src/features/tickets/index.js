@@ -1,0 +1,2 @@
+export { checkIn, order } from './order-schemas.js';
+export { readOrder, readOrders, searchOrders, ticketsWithCode } from './orders.js';
