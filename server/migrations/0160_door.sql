@@ -44,6 +44,7 @@ create table private.check_ins (
     references app.memberships (organization_id, id)
 );
 create unique index on private.check_ins (ticket_id) where undone_at is null;
+create index on private.check_ins (membership_id) where membership_id is not null;
 alter table private.check_ins enable row level security;
 
 create table app.arrivals (

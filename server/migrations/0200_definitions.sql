@@ -2514,7 +2514,12 @@ select m.id, o.name as organization_name, o.currency, m.role, m.active, m.genera
     select coalesce(json_agg(json_build_object('eventName', e.name, 'quota', a.quota,
       'guestQuota', a.guest_quota, 'door', a.door) order by e.starts_at), '[]')
     from app.event_assignments a join app.events e on e.id = a.event_id where a.membership_id = m.id
-  ) as assignments
+  ) as assignments, (
+    select coalesce(json_agg(json_build_object('eventName', e.name, 'admittedAt', c.admitted_at,
+      'undoneAt', c.undone_at) order by c.admitted_at), '[]')
+    from private.check_ins c join app.tickets t on t.id = c.ticket_id
+    join app.events e on e.id = t.event_id where c.membership_id = m.id
+  ) as admissions
 from app.memberships m join app.organizations o on o.id = m.organization_id
 where m.user_id = (select app.viewer_id());
 

@@ -54,6 +54,11 @@ test('a retry says admitted, until that admission is undone', async () => {
   assert.equal(verdictOf(await admit(dani, ticket)), 201);
   await undo();
   assert.equal(verdictOf(await admit(dani, ticket)), 'ticket_used');
+  const [{ admissions }] = (await dani.ok.get('/profile/export')).memberships;
+  assert.deepEqual(
+    admissions.map(({ undoneAt }) => undoneAt !== null),
+    [true, false],
+  );
 });
 
 test('2 of a party of 3 are admitted, and never more than it has', async () => {

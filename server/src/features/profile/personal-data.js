@@ -46,7 +46,17 @@ const pastOrPresentMembership = object({
   joinedAt: instant,
   leftAt: nullable(instant),
   currency: string,
-  assignments: listOf(object({ eventName: string, quota: nullable(integer) })),
+  assignments: listOf(
+    object({
+      eventName: string,
+      quota: nullable(integer),
+      guestQuota: nullable(integer),
+      door: boolean,
+    }),
+  ),
+  admissions: listOf(
+    object({ eventName: string, admittedAt: instant, undoneAt: nullable(instant) }),
+  ),
   sales: listOf(
     object({ eventName: string, sold: integer, revenueCents: integer, generated: integer }),
   ),
@@ -100,7 +110,7 @@ export async function readPersonalData(db) {
   const { rows: memberships } = await db.query(
     `select id, organization_name as "organizationName", role, active,
        generation_quota as "generationQuota", seller_code as "sellerCode", created_at as "joinedAt",
-       left_at as "leftAt", currency, assignments, sales
+       left_at as "leftAt", currency, assignments, admissions, sales
      from app.my_membership_history order by created_at`,
   );
   for (const membership of memberships) {

@@ -1,10 +1,10 @@
 import { limits } from '@event-sales/core/limits';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Row, SearchBox } from '../../../components';
-import { KeepAwake } from '../../../services/display';
+import { hidesMoney, KeepAwake } from '../../../services/display';
 import { useScannerKeys } from '../../../services/keyboardScanner';
 import { useOffline } from '../../../sync';
 import { space } from '../../../theme';
@@ -15,6 +15,12 @@ import Viewfinder from './Viewfinder';
 // Two tickets held up together must be seen as two verdicts.
 const NEXT_SCAN_AFTER_MS = 1000;
 
+// The queue can see this screen.
+const hideMoney = () => {
+  hidesMoney.set(true);
+  return () => hidesMoney.set(false);
+};
+
 /** The camera, and one field for a name, a typed code or a keyboard-style scanner. */
 const DoorDesk = ({ event, door, typed, onType, isChoosing, onParty }) => {
   const offline = useOffline();
@@ -22,6 +28,7 @@ const DoorDesk = ({ event, door, typed, onType, isChoosing, onParty }) => {
   const settled = useAfterPause(typed.trim());
   const search = typed.trim() && settled;
   const field = useRef(null);
+  useFocusEffect(hideMoney);
   const isFocused = useIsFocused();
   useScannerKeys(field, isFocused && !isChoosing);
   const { verdict, lastAdmitted } = door;

@@ -37,7 +37,9 @@ function* entriesOf({ added, refunds, types }) {
       province: row.province || undefined,
       device: Object.hasOwn(DEVICES, row.device) ? DEVICES[row.device] : 'other',
       holderName: row.holderName ? tidy(row.holderName, limits.nameLength) : undefined,
-      holderEmail: /^[^\s@]+@[^\s@]+$/.test(row.holderEmail) ? row.holderEmail : undefined,
+      holderEmail: /^[^\s@]{1,64}@[^\s@]{1,189}$/.test(row.holderEmail)
+        ? row.holderEmail
+        : undefined,
       barcodes: row.barcode ? barcodesOf(row) : undefined,
     };
     const isRefunded = row.refundedTickets + row.refund > 0;
