@@ -21,7 +21,7 @@ const layered = (folder, options) => ({
 });
 
 export default [
-  { ignores: ['data/', 'mobile/dist/', 'mobile/android/', 'mobile/ios/'] },
+  { ignores: ['coverage/', 'data/', 'mobile/dist/', 'mobile/android/', 'mobile/ios/'] },
   js.configs.recommended,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
@@ -92,6 +92,18 @@ export default [
       ['theme', 'utils'],
     ],
     sealed: ['sync'],
+  }),
+  layered('server/src', {
+    layers: [
+      'commands',
+      ['demo', 'serve', 'operator-client', 'operator-steps'],
+      'app',
+      'features',
+      ['images', 'live', 'mail', 'spreadsheets'],
+      ['http', 'jobs'],
+      ['database', 'settings', 'progress'],
+      'service-urls',
+    ],
   }),
   {
     // Browser tests and benchmarks hand functions to the page.

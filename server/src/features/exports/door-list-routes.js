@@ -1,7 +1,7 @@
 import { inChunks } from '../../spreadsheets/chunks.js';
 import { addExport, column, eventInFileName } from '../../spreadsheets/index.js';
-import { findEvent } from '../events/event.js';
-import { readOrders } from '../tickets/orders.js';
+import { findEvent } from '../events/index.js';
+import { readOrders } from '../tickets/index.js';
 import { CHANNEL_NAMES } from './booked-sales.js';
 
 // No email or money, since the printed list lies at the door.

@@ -12,7 +12,7 @@ import {
   string,
   uuid,
 } from '../../http/schemas.js';
-import { role } from '../auth/schemas.js';
+import { role } from '../auth/index.js';
 
 const membership = object({
   id: uuid,

@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { isUnavailable, openDatabase } from '../../src/database/index.js';
-import { scratchDeployment } from '../support/deployment.js';
-import { noSmallDisks, smallDisk } from '../support/small-disk.js';
-import { until } from '../support/until.js';
-import { createOrganization } from '../support/world.js';
+import { isUnavailable, openDatabase } from '../../../src/database/index.js';
+import { scratchDeployment } from '../../support/deployment.js';
+import { noSmallDisks, smallDisk } from '../../support/small-disk.js';
+import { until } from '../../support/until.js';
+import { createOrganization } from '../../support/world.js';
 import {
   assertStartRefused,
   assertUnavailable,
   sellUntilRefused,
   untilHealthy,
-} from './support.js';
+} from '../support.js';
 
 const options = { skip: noSmallDisks, timeout: 180_000 };
 

@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { openDurable } from '../../src/database/embedded/durable.js';
-import { openDatabase } from '../../src/database/index.js';
-import { scratchDatabase } from '../support/database.js';
-import { until } from '../support/until.js';
+import { openDurable } from '../../../src/database/embedded/durable.js';
+import { openDatabase } from '../../../src/database/index.js';
+import { scratchDatabase } from '../../support/database.js';
+import { until } from '../../support/until.js';
 
 async function scratchFolder(t) {
   const scratch = await scratchDatabase({ serverUrl: null });

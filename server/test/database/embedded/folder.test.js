@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { assertStartRefused } from '../faults/support.js';
-import { scratchDeployment } from '../support/deployment.js';
+import { assertStartRefused } from '../../faults/support.js';
+import { scratchDeployment } from '../../support/deployment.js';
 
 const embedded = (t) => scratchDeployment(t, { serverUrl: null, migrated: true });
 
