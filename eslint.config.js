@@ -103,6 +103,7 @@ export default [
       ['http', 'jobs'],
       ['database', 'settings', 'progress'],
       'service-urls',
+      'language',
     ],
   }),
   {

@@ -11,10 +11,19 @@ import OverlayHost from './src/components/overlays/OverlayHost';
 import { features } from './src/features';
 import { AppBoundary } from './src/navigation/boundaries';
 import RootNavigator from './src/navigation/RootNavigator';
+import { useChosenLanguage } from './src/navigation/useChosenLanguage';
 import { createAppStore } from './src/store';
 import { watchConnection } from './src/sync';
 import { colors } from './src/theme';
 import { paperTheme } from './src/theme/libraryThemes';
+
+const Screens = () =>
+  useChosenLanguage() && (
+    <>
+      <RootNavigator />
+      <OverlayHost />
+    </>
+  );
 
 const App = () => {
   const [app] = useState(() => createAppStore(features));
@@ -28,8 +37,7 @@ const App = () => {
             <KeyboardProvider>
               <ThemeProvider theme={paperTheme}>
                 <AppBoundary>
-                  <RootNavigator />
-                  <OverlayHost />
+                  <Screens />
                 </AppBoundary>
               </ThemeProvider>
             </KeyboardProvider>

@@ -1,7 +1,7 @@
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 
-import { colors, fonts } from './src/theme/index.js';
+import { colors, fonts } from './src/theme/brand.js';
 import { cutFonts } from './web/plugins/fonts.mjs';
 import { installable } from './web/plugins/installable.mjs';
 import { laterScreens } from './web/plugins/later.mjs';
@@ -36,7 +36,7 @@ export default defineConfig({
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
-    dedupe: ['moment', 'moment-timezone'],
+    dedupe: ['intl-messageformat', 'moment', 'moment-timezone'],
   },
   build: {
     outDir: '../dist',

@@ -1,19 +1,20 @@
-import { formatCount } from './money.js';
+import { t } from './language.js';
 
 const UNKNOWN = { state: 'unknown', left: null, label: null };
-const SOLD_OUT = { state: 'soldOut', left: 0, label: 'Sold out' };
+const soldOut = () => ({ state: 'soldOut', left: 0, label: t('Sold out') });
 
 function ofSeats(left, { status }) {
   if (left > 0 && ['closed', 'cancelled'].includes(status))
     return { state: 'over', left, label: null };
-  if (left > 0) return { state: 'available', left, label: `${formatCount(left)} left` };
-  if (left === 0) return SOLD_OUT;
-  return { state: 'oversold', left: 0, label: `Oversold by ${formatCount(-left)}` };
+  if (left > 0)
+    return { state: 'available', left, label: t('{count, number} left', { count: left }) };
+  if (left === 0) return soldOut();
+  return { state: 'oversold', left: 0, label: t('Oversold by {count, number}', { count: -left }) };
 }
 
 /** `{ state, left, label }`. A seller learns only whether the event is sold out. */
 export function availability(event) {
-  if (event.ownSales) return event.soldOut ? SOLD_OUT : UNKNOWN;
+  if (event.ownSales) return event.soldOut ? soldOut() : UNKNOWN;
   return ofSeats(event.capacity - event.sold, event);
 }
 

@@ -1,5 +1,5 @@
+import { t } from './language.js';
 import { limits } from './limits.js';
-import { formatCount } from './money.js';
 
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\u200d|\ufe0f/g;
 const KEYCAP = /\d\u20e3/g;
@@ -23,16 +23,16 @@ const withoutDecoration = (line) =>
     .trim();
 
 function problemOf(name, quantity) {
-  if (!/\p{L}/u.test(name)) return 'This line has no name.';
+  if (!/\p{L}/u.test(name)) return t('This line has no name.');
   if (name.length > limits.nameLength)
-    return 'This is too long for a name. Put one name on each line.';
+    return t('This is too long for a name. Put one name on each line.');
   if (quantity < 1 || quantity > limits.generatedAtOnce) {
-    return `A party is from 1 to ${formatCount(limits.generatedAtOnce)} people.`;
+    return t('A party is from 1 to {most, number} people.', { most: limits.generatedAtOnce });
   }
   if (name.includes('+') || LOOSE_NUMBER.test(name)) {
-    return 'It is not clear how many people this is. Write “Carla +2” for Carla and two more.';
+    return t('It is not clear how many people this is. Write “Carla +2” for Carla and two more.');
   }
-  return name.split(/[,;]/).length > 2 ? 'Put one name on each line.' : null;
+  return name.split(/[,;]/).length > 2 ? t('Put one name on each line.') : null;
 }
 
 function readGuest(text) {

@@ -1,3 +1,5 @@
+import { t, worded } from './language.js';
+
 /** The bounds of a sales file. */
 export const importLimits = {
   fileBytes: 100 * 1024 * 1024,
@@ -12,37 +14,37 @@ export const importLimits = {
 };
 
 /** What a column of a sales file can hold, and what people call it. */
-export const importFields = {
-  order: 'Order',
-  line: 'Ticket or line id',
-  date: 'Date',
-  time: 'Time',
-  event: 'Event',
-  eventDate: 'Event date',
-  ticketType: 'Ticket type',
-  variation: 'Variation of the type',
-  addOnTo: 'Add-on to line',
-  quantity: 'Tickets',
-  amount: 'Amount paid',
-  unitPrice: 'Price per ticket',
-  fee: 'Fee',
-  secondFee: 'Second fee',
-  feeCurrency: 'Currency of the fee',
-  refund: 'Amount refunded',
-  refundedTickets: 'Tickets refunded',
-  currency: 'Currency',
-  status: 'Status',
-  secondStatus: 'Second status',
-  seller: 'Seller or code',
-  secondSeller: 'Second seller or code',
-  source: 'Source',
-  province: 'Province',
-  device: 'Device',
-  holderName: 'Holder’s name',
-  holderSurname: 'Holder’s surname',
-  holderEmail: 'Holder’s email',
-  barcode: 'Barcode',
-};
+export const importFields = worded({
+  order: () => t('Order'),
+  line: () => t('Ticket or line id'),
+  date: () => t('Date'),
+  time: () => t('Time'),
+  event: () => t('Event'),
+  eventDate: () => t('Event date'),
+  ticketType: () => t('Ticket type'),
+  variation: () => t('Variation of the type'),
+  addOnTo: () => t('Add-on to line'),
+  quantity: () => t('Tickets'),
+  amount: () => t('Amount paid'),
+  unitPrice: () => t('Price per ticket'),
+  fee: () => t('Fee'),
+  secondFee: () => t('Second fee'),
+  feeCurrency: () => t('Currency of the fee'),
+  refund: () => t('Amount refunded'),
+  refundedTickets: () => t('Tickets refunded'),
+  currency: () => t('Currency'),
+  status: () => t('Status'),
+  secondStatus: () => t('Second status'),
+  seller: () => t('Seller or code'),
+  secondSeller: () => t('Second seller or code'),
+  source: () => t('Source'),
+  province: () => t('Province'),
+  device: () => t('Device'),
+  holderName: () => t('Holder’s name'),
+  holderSurname: () => t('Holder’s surname'),
+  holderEmail: () => t('Holder’s email'),
+  barcode: () => t('Barcode'),
+});
 
 /** Fields that only complete another, and go when that one is changed. */
 export const companionOf = {

@@ -1,13 +1,16 @@
-import { formatMoney, formatTickets } from './money.js';
+import { t } from './language.js';
+import { formatMoney, formatRate, formatTickets } from './money.js';
 
 /** "75% sold", "VIP sold out". `event` is a dashboard, which names the types and the currency. */
 export function describeMilestone({ kind, value, ticketTypeId }, event) {
-  if (kind === 'share') return `${value}% sold`;
-  if (kind === 'sold_out') return 'Sold out';
-  if (kind === 'ticket_target') return `Target of ${formatTickets(value)} reached`;
-  if (kind === 'revenue_target') return `Target of ${formatMoney(value, event)} reached`;
+  if (kind === 'share') return t('{share} sold', { share: formatRate(value) });
+  if (kind === 'sold_out') return t('Sold out');
+  if (kind === 'ticket_target')
+    return t('Target of {target} reached', { target: formatTickets(value) });
+  if (kind === 'revenue_target')
+    return t('Target of {target} reached', { target: formatMoney(value, event) });
   const type = event.ticketTypes.find(({ id }) => id === ticketTypeId);
-  return type ? `${type.name} sold out` : 'A ticket type sold out';
+  return type ? t('{name} sold out', { name: type.name }) : t('A ticket type sold out');
 }
 
 /** The milestones that some `sale` messages reached. */

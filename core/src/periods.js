@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import { NOTHING, plus } from './figures.js';
-import { HOUR, MINUTE } from './time.js';
+import { t } from './language.js';
+import { formatDate, formatDay, formatMonth, formatShortMonth, HOUR, MINUTE } from './time.js';
 
 export const PERIODS = ['day', 'week', 'month'];
 
@@ -58,12 +59,16 @@ export function comparedRanges(now, period, zone) {
   return { current: rangeUntil(end), previous: rangeUntil(previousEnd) };
 }
 
+const dayAndMonth = (date) => formatDate(date, 'UTC', date);
+
 const LABELS = {
-  day: { short: 'D MMM', long: 'ddd D MMM YYYY' },
-  week: { short: 'D MMM', long: '[Week of] D MMM YYYY' },
-  month: { short: 'MMM YYYY', long: 'MMMM YYYY' },
+  day: { short: dayAndMonth, long: (date) => formatDay(date, 'UTC', null) },
+  week: {
+    short: dayAndMonth,
+    long: (date) => t('Week of {date}', { date: formatDate(date, 'UTC', null) }),
+  },
+  month: { short: formatShortMonth, long: formatMonth },
 };
 
 /** Names a bar by its `start`: "24 Oct" when `length` is 'short', "Sat 24 Oct 2026" when 'long'. */
-export const periodLabel = (start, period, length) =>
-  moment.utc(start).format(LABELS[period][length]);
+export const periodLabel = (start, period, length) => LABELS[period][length](start);

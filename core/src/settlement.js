@@ -1,4 +1,5 @@
 import { effectOf } from './figures.js';
+import { t } from './language.js';
 
 const HUNDREDTHS_OF_WHOLE = 10_000;
 
@@ -89,8 +90,8 @@ export function parsePercent(text) {
     .trim()
     .replace(',', '.');
   if (!/^(\d+\.?\d*|\.\d+)?$/.test(typed) || Number(typed) > 100) {
-    return { error: 'Enter a percentage from 0 to 100' };
+    return { error: t('Enter a percentage from 0 to 100') };
   }
-  if (/\.\d\d0*[1-9]/.test(typed)) return { error: 'A percentage has at most 2 decimals' };
+  if (/\.\d\d0*[1-9]/.test(typed)) return { error: t('A percentage has at most 2 decimals') };
   return { percent: Number(typed) };
 }

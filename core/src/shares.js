@@ -1,3 +1,5 @@
+import { formatRate } from './money.js';
+
 /**
  * Whole percentages that total 100, by largest remainder; equal remainders favour the earlier
  * value. Values that are all zero have no shares.
@@ -28,5 +30,5 @@ export function changePercent(current, previous) {
 export function formatChange(percent) {
   if (percent === null) return '—';
   const sign = ['−', '', '+'][Math.sign(percent) + 1];
-  return `${sign}${Math.abs(percent).toFixed(1)}%`;
+  return `${sign}${formatRate(Math.abs(percent).toFixed(1))}`;
 }

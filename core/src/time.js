@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { t, worded } from './language.js';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -32,29 +33,51 @@ const inZone = (instant, zone) => moment.tz(new Date(instant), zone);
 /** "23:30" */
 export const formatClock = (instant, zone) => inZone(instant, zone).format('HH:mm');
 
-const yearUnlessCurrent = (local, now) =>
-  local.year() === inZone(now, local.tz()).year() ? '' : ' YYYY';
+const NAMES = worded({
+  shortMonths: () => t('Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'),
+  months: () =>
+    t('January February March April May June July August September October November December'),
+  shortDays: () => t('Sun Mon Tue Wed Thu Fri Sat'),
+  days: () => t('Sunday Monday Tuesday Wednesday Thursday Friday Saturday'),
+});
+const nameIn = (names, index) => names.split(' ')[index];
 
-/** "16 Jan", with the year if it is not this one. */
+/** "16 Jan", with the year if it is not that of `now`. With `now` null, always with the year. */
 export function formatDate(instant, zone, now = Date.now()) {
   const local = inZone(instant, zone);
-  return local.format(`D MMM${yearUnlessCurrent(local, now)}`);
+  const date = `${local.date()} ${nameIn(NAMES.shortMonths, local.month())}`;
+  return now !== null && local.year() === inZone(now, zone).year()
+    ? date
+    : `${date} ${local.year()}`;
 }
+
+/** "Sat" */
+export const formatWeekday = (instant, zone) =>
+  nameIn(NAMES.shortDays, inZone(instant, zone).day());
 
 /** "Sat 16 Jan" */
 export const formatDay = (instant, zone, now) =>
-  `${inZone(instant, zone).format('ddd')} ${formatDate(instant, zone, now)}`;
+  `${formatWeekday(instant, zone)} ${formatDate(instant, zone, now)}`;
 
 /** "Saturday 16 Jan" */
 export const formatLongDay = (instant, zone, now) =>
-  `${inZone(instant, zone).format('dddd')} ${formatDate(instant, zone, now)}`;
+  `${nameIn(NAMES.days, inZone(instant, zone).day())} ${formatDate(instant, zone, now)}`;
 
 /** "Sat 16 Jan, 23:30" */
 export const formatDateTime = (instant, zone, now) =>
   `${formatDay(instant, zone, now)}, ${formatClock(instant, zone)}`;
 
 /** "2026-09" → "September 2026" */
-export const formatMonth = (month) => moment.utc(month, 'YYYY-MM').format('MMMM YYYY');
+export function formatMonth(text) {
+  const [year, month] = text.split('-');
+  return t('{month} {year}', { month: nameIn(NAMES.months, month - 1), year });
+}
+
+/** "2026-09" → "Sep 2026" */
+export function formatShortMonth(text) {
+  const [year, month] = text.split('-');
+  return `${nameIn(NAMES.shortMonths, month - 1)} ${year}`;
+}
 
 /** "2026-10-24" */
 export const localDate = (instant, zone) => inZone(instant, zone).format('YYYY-MM-DD');
@@ -69,8 +92,10 @@ export function formatRecent(instant, zone, now = Date.now()) {
 /** "just now", "12 min ago", and after an hour the time itself. */
 export function formatAgo(instant, zone, now = Date.now()) {
   const age = new Date(now) - new Date(instant);
-  if (age < MINUTE) return 'just now';
-  return age < HOUR ? `${Math.floor(age / MINUTE)} min ago` : formatRecent(instant, zone, now);
+  if (age < MINUTE) return t('just now');
+  return age < HOUR
+    ? t('{minutes} min ago', { minutes: Math.floor(age / MINUTE) })
+    : formatRecent(instant, zone, now);
 }
 
 /** What a clock in the zone shows at that instant: "2026-10-24T23:30". */
@@ -86,12 +111,18 @@ export function fromWallClock(wallClock, zone, saved) {
     return { instant: new Date(saved).toISOString() };
   }
   const written = moment.utc(wallClock, WALL_CLOCK, true);
-  if (!written.isValid()) return { error: 'Enter a date and time' };
+  if (!written.isValid()) return { error: t('Enter a date and time') };
 
   const local = moment.tz(wallClock, WALL_CLOCK, zone);
   if (local.format(WALL_CLOCK) !== wallClock) {
-    const time = written.format('HH:mm [on] D MMM YYYY');
-    return { error: `${time} does not exist in ${zone}: the clocks go forward` };
+    const [clock, date] = [formatClock(written, 'UTC'), formatDate(written, 'UTC', null)];
+    return {
+      error: t('{clock} on {date} does not exist in {zone}: the clocks go forward', {
+        clock,
+        date,
+        zone,
+      }),
+    };
   }
   return { instant: local.toISOString() };
 }

@@ -1,6 +1,16 @@
 import moment from 'moment-timezone';
 import { NOTHING, plus } from './figures.js';
-import { DAY, HOUR, MINUTE, formatClock, formatDate, formatDateTime, formatDay } from './time.js';
+import { t } from './language.js';
+import {
+  DAY,
+  HOUR,
+  MINUTE,
+  formatClock,
+  formatDate,
+  formatDateTime,
+  formatDay,
+  formatWeekday,
+} from './time.js';
 
 export const TREND_POINTS = 200;
 
@@ -81,12 +91,14 @@ export function addToTrend({ cumulative, cumulativeStep, timezone }, entries) {
 export function pointLabel(at, { cumulativeStep: step, timezone }, now) {
   if (STEPS[step] < DAY) return formatDateTime(at, timezone, now);
   if (step === 'day') return formatDay(at, timezone, now);
-  const weeks = step === 'week' ? 'Week of' : `${STEPS[step] / STEPS.week} weeks from`;
-  return `${weeks} ${formatDate(at, timezone, now)}`;
+  const [weeks, date] = [STEPS[step] / STEPS.week, formatDate(at, timezone, now)];
+  return weeks === 1
+    ? t('Week of {date}', { date })
+    : t('{weeks} weeks from {date}', { weeks, date });
 }
 
 /** The short form for an axis: "21:05", "Tue 21:00" or "5 Jan". */
 export function axisLabel(at, { cumulativeStep: step, timezone }, now) {
-  if (step === 'hour') return moment.tz(at, timezone).format('ddd HH:mm');
+  if (step === 'hour') return `${formatWeekday(at, timezone)} ${formatClock(at, timezone)}`;
   return STEPS[step] < HOUR ? formatClock(at, timezone) : formatDate(at, timezone, now);
 }

@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import { languageTag } from '../utils/language';
 import { isFromServer, isUnreachable, NO_ACCESS, toApiError } from './errors';
 import { releaseFit } from './release';
 import { createTokens } from './tokens';
@@ -32,6 +33,7 @@ export const createClient = ({
           // With no body, React Native's axios would still declare a form.
           ...(config.data === undefined && { 'Content-Type': false }),
           ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          'Accept-Language': languageTag(),
           ...config.headers,
         },
       })

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 const UNREACHABLE = 'unreachable';
 const UNEXPECTED = 'unexpected';
 const PASSING = [408, 429];
@@ -37,10 +39,14 @@ export const toApiError = (error) => {
     return { status, code, message, fields, ...(details && { details }) };
   }
   if (status && !GATEWAY_FAILURES.includes(status)) {
-    return { status, code: UNEXPECTED, message: `The server answered with error ${status}.` };
+    return {
+      status,
+      code: UNEXPECTED,
+      message: t('The server answered with error {status}.', { status }),
+    };
   }
   const message = ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code)
-    ? 'The server took too long to answer. Try again.'
-    : 'Cannot reach the server. Check your connection and try again.';
+    ? t('The server took too long to answer. Try again.')
+    : t('Cannot reach the server. Check your connection and try again.');
   return { code: UNREACHABLE, message };
 };

@@ -1,4 +1,10 @@
-const SIGNED_OUT = { status: 401, code: 'signed_out', message: 'Sign in again to continue.' };
+import { t } from '@event-sales/core/language';
+
+const signedOut = () => ({
+  status: 401,
+  code: 'signed_out',
+  message: t('Sign in again to continue.'),
+});
 
 /**
  * The session's tokens: the access token in memory, the refresh token in `secret`.
@@ -12,10 +18,10 @@ export const createTokens = ({ secret, requestRefresh, isSignedIn, onRefused }) 
   const refresh = async (mine) => {
     try {
       const proof = isSignedIn() && (await secret.read());
-      if (!proof) throw SIGNED_OUT;
+      if (!proof) throw signedOut();
       const { accessToken, refreshToken } = await requestRefresh(proof);
       if (mine === session) await secret.save(refreshToken);
-      if (mine !== session) throw SIGNED_OUT;
+      if (mine !== session) throw signedOut();
       mine.accessToken = accessToken;
       listeners.forEach((listener) => listener(accessToken));
       return accessToken;

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,12 +22,12 @@ export const AmountLine = ({ label, value, total }) => (
 );
 
 /** From gross down to net, as the report and the statements both show it. */
-const Amounts = ({ amounts, money, netLabel = 'Net', children }) => (
+const Amounts = ({ amounts, money, netLabel = t('Net'), children }) => (
   <View style={styles.lines}>
     {children}
-    <AmountLine label="Gross" value={formatMoney(amounts.grossCents, money)} />
-    <AmountLine label="Fees" value={formatMoney(amounts.feeCents, money)} />
-    <AmountLine label="Refunds" value={formatMoney(amounts.refundCents, money)} />
+    <AmountLine label={t('Gross')} value={formatMoney(amounts.grossCents, money)} />
+    <AmountLine label={t('Fees')} value={formatMoney(amounts.feeCents, money)} />
+    <AmountLine label={t('Refunds')} value={formatMoney(amounts.refundCents, money)} />
     <AmountLine total label={netLabel} value={formatMoney(amounts.netCents, money)} />
   </View>
 );

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { centered, radius, size, space, tint } from '../theme';
+import { withLanguage } from '../utils/language';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -33,4 +34,4 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: tint('accent') },
 });
 
-export default memo(Chips);
+export default memo(withLanguage(Chips));

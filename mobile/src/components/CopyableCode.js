@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { copyText } from '../services/clipboard';
@@ -13,8 +14,8 @@ const CopyableCode = ({ name, code, variant = 'figure' }) => (
     </Text>
     <IconButton
       icon="content-copy"
-      label={`Copy the ${name}`}
-      onPress={() => attempt(copyText(code), 'Copied')}
+      label={t('Copy the {name}', { name })}
+      onPress={() => attempt(copyText(code), t('Copied'))}
     />
   </View>
 );

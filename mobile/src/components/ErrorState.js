@@ -1,13 +1,15 @@
+import { t } from '@event-sales/core/language';
+
 import { isRefusal, isUnreachable } from '../api/errors';
 import EmptyState from './EmptyState';
 
-const ErrorState = ({ error, onRetry, title = 'Could not load this' }) => (
+const ErrorState = ({ error, onRetry, title = t('Could not load this') }) => (
   <EmptyState
     icon={isUnreachable(error) ? 'cloud-off-outline' : 'alert-circle-outline'}
     tone="warning"
-    title={isRefusal(error) ? 'Not available' : title}
+    title={isRefusal(error) ? t('Not available') : title}
     message={error.message}
-    action={{ label: 'Try again', kind: 'secondary', icon: 'refresh', onPress: onRetry }}
+    action={{ label: t('Try again'), kind: 'secondary', icon: 'refresh', onPress: onRetry }}
   />
 );
 

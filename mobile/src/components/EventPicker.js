@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 
 import SelectBox from './forms/SelectBox';
@@ -10,13 +11,13 @@ const EventPicker = ({ eventId, name, onChange }) => {
   return (
     <>
       <SelectBox
-        label="Event"
+        label={t('Event')}
         text={name ?? options.find(({ value }) => value === eventId)?.label}
         onPress={() => setOpen(true)}
       />
       <PickerSheet
         visible={open}
-        title="Event"
+        title={t('Event')}
         options={options}
         value={eventId}
         onChange={onChange}

@@ -1,19 +1,36 @@
+import { t, worded } from '@event-sales/core/language';
+
 import Notice from './Notice';
 import Pill from './Pill';
 
 const STATES = {
-  draft: { label: 'Draft', tone: 'muted', icon: 'pencil', words: 'This event is not on sale yet.' },
-  closed: { label: 'Closed', tone: 'muted', icon: 'lock', words: 'Sales are closed.' },
-  cancelled: {
-    label: 'Cancelled',
+  draft: worded({
+    label: () => t('Draft'),
+    tone: 'muted',
+    icon: 'pencil',
+    words: () => t('This event is not on sale yet.'),
+  }),
+  closed: worded({
+    label: () => t('Closed'),
+    tone: 'muted',
+    icon: 'lock',
+    words: () => t('Sales are closed.'),
+  }),
+  cancelled: worded({
+    label: () => t('Cancelled'),
     tone: 'error',
     icon: 'cancel',
-    words: 'This event is cancelled.',
-  },
+    words: () => t('This event is cancelled.'),
+  }),
 };
 
 // A past event that was filled from a file will never go on sale.
-const ENDED_DRAFT = { ...STATES.draft, icon: 'history', words: 'This event has ended.' };
+const ENDED_DRAFT = worded({
+  label: () => t('Draft'),
+  tone: 'muted',
+  icon: 'history',
+  words: () => t('This event has ended.'),
+});
 
 /** `{ label, tone, icon, words }` for an event that is not on sale, and nothing for any other. */
 export const eventState = (event) =>

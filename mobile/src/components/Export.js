@@ -1,3 +1,4 @@
+import { currentLocale, t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,16 +11,14 @@ import { attempt } from './attempt';
 import Button from './Button';
 import Row from './Row';
 
-// A spreadsheet program reads CSV by the device's region, whatever language the app is in.
-const deviceLocale = () => new Intl.NumberFormat().resolvedOptions().locale;
-
 /** Fetches the file at `url` and opens the share sheet on it. It takes a Button's props. */
 export const ExportButton = ({ url, ...button }) => {
   const dispatch = useDispatch();
   const [busy, setBusy] = useState(false);
   const share = () => {
     setBusy(true);
-    const file = dispatch(download(url, { locale: deviceLocale() }));
+    // A spreadsheet program reads CSV by the device's region, whatever language the app is in.
+    const file = dispatch(download(url, { locale: currentLocale().region }));
     return attempt(file.finally(() => setBusy(false)).then(shareFile));
   };
   return <Button busy={busy} disabled={useOffline()} onPress={share} {...button} />;
@@ -31,7 +30,7 @@ const FORMATS = { xlsx: 'Excel', csv: 'CSV' };
 export const ExportRow = ({ title, path }) => (
   <Row
     title={title}
-    subtitle={useOffline() ? 'Export needs a connection' : 'Export as a spreadsheet'}
+    subtitle={useOffline() ? t('Export needs a connection') : t('Export as a spreadsheet')}
     right={
       <View style={styles.formats}>
         {Object.entries(FORMATS).map(([extension, format]) => (

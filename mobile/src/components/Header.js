@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +18,7 @@ const Header = ({ title, subtitle, actions, onBack }) => {
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
       <View style={[styles.line, back && styles.lineWithBack]}>
-        {back && <IconButton icon="arrow-left" label="Back" onPress={back} />}
+        {back && <IconButton icon="arrow-left" label={t('Back')} onPress={back} />}
         <View style={styles.words}>
           <Text
             role="heading"

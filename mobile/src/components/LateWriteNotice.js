@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,22 +13,30 @@ import IconButton from './IconButton';
 import Text from './Text';
 
 const LOOKS = {
-  unanswered: {
+  unanswered: worded({
     tone: 'warning',
     icon: 'progress-clock',
-    title: 'Not confirmed yet. The app keeps trying.',
-  },
-  done: { tone: 'good', icon: 'check-circle', title: 'This went through after all.' },
-  refused: { tone: 'error', icon: 'alert-circle', title: 'This was refused when sent again.' },
+    title: () => t('Not confirmed yet. The app keeps trying.'),
+  }),
+  done: worded({
+    tone: 'good',
+    icon: 'check-circle',
+    title: () => t('This went through after all.'),
+  }),
+  refused: worded({
+    tone: 'error',
+    icon: 'alert-circle',
+    title: () => t('This was refused when sent again.'),
+  }),
 };
 
-const STOP_TRYING = {
-  title: 'Stop trying?',
-  message: 'It may have gone through already. Check before you do it again.',
-  action: 'Stop trying',
-  cancel: 'Keep trying',
+const STOP_TRYING = worded({
+  title: () => t('Stop trying?'),
+  message: () => t('It may have gone through already. Check before you do it again.'),
+  action: () => t('Stop trying'),
+  cancel: () => t('Keep trying'),
   danger: true,
-};
+});
 
 /** Tells what became of a write whose reply was lost, on any screen, until the person closes it. */
 const LateWriteNotice = () => {
@@ -57,8 +66,10 @@ const LateWriteNotice = () => {
           </Text>
         )}
       </View>
-      {status === 'done' && place && <Button compact kind="quiet" label="View" onPress={view} />}
-      <IconButton icon="close" label="Dismiss" onPress={close} />
+      {status === 'done' && place && (
+        <Button compact kind="quiet" label={t('View')} onPress={view} />
+      )}
+      <IconButton icon="close" label={t('Dismiss')} onPress={close} />
     </View>
   );
 };

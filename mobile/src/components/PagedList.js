@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { itemsOf } from '../api/paging';
 import { useFreshness } from '../sync';
 import { colors, size, space } from '../theme';
+import { useLanguage } from '../utils/language';
 import Button from './Button';
 import { useCentered } from './layout/room';
 import QueryView from './QueryView';
@@ -19,10 +21,10 @@ const FOLLOW_TOP = { disabled: true };
 
 const More = ({ query }) => {
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label="Loading more" style={styles.more} />;
+    return <ActivityIndicator aria-label={t('Loading more')} style={styles.more} />;
   }
   if (!query.hasNextPage) return null;
-  return <Button kind="quiet" label="Show more" onPress={() => query.fetchNextPage()} />;
+  return <Button kind="quiet" label={t('Show more')} onPress={() => query.fetchNextPage()} />;
 };
 
 /** A list reports its end once, perhaps while it is fetched again, so the wish for more is kept. */
@@ -54,6 +56,7 @@ const PagedList = ({
   return (
     <FlashList
       data={items}
+      extraData={useLanguage()}
       keyExtractor={idOf}
       renderItem={renderItem}
       onEndReached={loadMore}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { centered, colors, outline, radius, size, space } from '../theme';
+import { withLanguage } from '../utils/language';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: colors.accent },
 });
 
-export default memo(Segment);
+export default memo(withLanguage(Segment));

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { copyText } from '../services/clipboard';
@@ -9,14 +10,12 @@ import Button from './Button';
 import QrCode from './QrCode';
 import Text from './Text';
 
-const COPIED = 'Link copied';
-
 /** Opens the share sheet. Where there is none, it copies the text and says so with `copied`. */
-export const shareOrCopy = (text, copied = 'Copied') =>
+export const shareOrCopy = (text, copied = t('Copied')) =>
   attempt(shareText(text).then((how) => how === 'copied' && toast(copied)));
 
 /** A link to scan, share or copy. `children` go between the link and the buttons. */
-export const SharedLink = ({ link, codeLabel, shareLabel = 'Share link', size, children }) => (
+export const SharedLink = ({ link, codeLabel, shareLabel = t('Share link'), size, children }) => (
   <>
     <QrCode value={link} label={codeLabel} size={size} />
     <Text selectable variant="caption" tone="muted" align="center">
@@ -24,12 +23,16 @@ export const SharedLink = ({ link, codeLabel, shareLabel = 'Share link', size, c
     </Text>
     {children}
     <View style={styles.buttons}>
-      <Button icon="share-variant" label={shareLabel} onPress={() => shareOrCopy(link, COPIED)} />
+      <Button
+        icon="share-variant"
+        label={shareLabel}
+        onPress={() => shareOrCopy(link, t('Link copied'))}
+      />
       <Button
         kind="secondary"
         icon="content-copy"
-        label="Copy link"
-        onPress={() => attempt(copyText(link), COPIED)}
+        label={t('Copy link')}
+        onPress={() => attempt(copyText(link), t('Link copied'))}
       />
     </View>
   </>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '../theme';
@@ -5,7 +6,7 @@ import Shimmer from './Shimmer';
 
 /** Each entry of `blocks` is a block's height, or a list of heights for blocks side by side. */
 const Skeleton = ({ blocks = [96, 96, 96] }) => (
-  <View accessible role="progressbar" aria-label="Loading">
+  <View accessible role="progressbar" aria-label={t('Loading')}>
     <Shimmer>
       <View style={styles.column}>
         {blocks.map((line, lineIndex) => (

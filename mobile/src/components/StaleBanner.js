@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { deviceZone, formatRecent } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,10 +9,10 @@ import Text from './Text';
 
 const ZONE = deviceZone();
 
-const offline = (time) => (time ? `Offline — showing data from ${time}` : 'Offline');
+const offline = (time) => (time ? t('Offline — showing data from {time}', { time }) : t('Offline'));
 const WORDS = {
   offline,
-  failed: (time) => `Could not update — showing data from ${time}`,
+  failed: (time) => t('Could not update — showing data from {time}', { time }),
   notLive: offline,
 };
 
@@ -29,7 +30,7 @@ const StaleBanner = ({ shown }) => {
         </Text>
         {stale.cause === 'notLive' && (
           <Text variant="caption" tone="warning">
-            Live updates are reconnecting. You can still save changes.
+            {t('Live updates are reconnecting. You can still save changes.')}
           </Text>
         )}
       </View>

@@ -51,7 +51,7 @@ export { default as OptionsMenu } from './overlays/OptionsMenu';
 export { default as PickerSheet } from './overlays/PickerSheet';
 export { default as Sheet } from './overlays/Sheet';
 export { default as QueryView } from './QueryView';
-export { default as SubmitButton, OFFLINE_REASON, OfflineNote } from './forms/SubmitButton';
+export { default as SubmitButton, offlineReason, OfflineNote } from './forms/SubmitButton';
 export { FormScreen, Screen } from './Screen';
 export { useEventOptions } from './useEventOptions';
 export { eventState, EventStateNote, EventStatePill, salesAreOver } from './EventState';

@@ -1,16 +1,18 @@
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 
 import { useEventChoicesInfiniteQuery } from '../api/eventChoices';
 import { itemsOf } from '../api/paging';
+import { useLanguage } from '../utils/language';
 import { eventState } from './EventState';
 
 const markOf = (event, hasEnded) =>
-  hasEnded && event.status !== 'cancelled' ? 'Ended' : eventState(event)?.label;
+  hasEnded && event.status !== 'cancelled' ? t('Ended') : eventState(event)?.label;
 
 // Each further page would otherwise format every earlier event again.
-const optionOf = weakMapMemoize((event, hasEnded) => ({
+const optionOf = weakMapMemoize((event, hasEnded, _locale) => ({
   value: event.id,
   organizationId: event.organizationId,
   label: event.name,
@@ -32,8 +34,10 @@ export const useEventOptions = (open) => {
     if (open && hasNextPage && !isFetching && !isError) fetchNextPage();
   }, [open, hasNextPage, isFetching, isError, fetchNextPage]);
 
+  const locale = useLanguage();
   return useMemo(
-    () => itemsOf(data).map((event) => optionOf(event, Date.parse(event.endsAt) <= Date.now())),
-    [data],
+    () =>
+      itemsOf(data).map((event) => optionOf(event, Date.parse(event.endsAt) <= Date.now(), locale)),
+    [data, locale],
   );
 };

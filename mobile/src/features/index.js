@@ -1,4 +1,5 @@
 import { withSync } from '../sync';
+import { withLanguage } from '../utils/language';
 import alerts from './alerts';
 import auth from './auth';
 import billing from './billing';
@@ -40,6 +41,10 @@ export const features = withSync([
   work,
 ]);
 
-export const screens = features.flatMap((feature) => feature.screens ?? []);
+export const screens = features
+  .flatMap((feature) => feature.screens ?? [])
+  .map((screen) => ({ ...screen, component: withLanguage(screen.component) }));
 
-export const signedInComponents = features.flatMap((feature) => feature.whileSignedIn ?? []);
+export const signedInComponents = features
+  .flatMap((feature) => feature.whileSignedIn ?? [])
+  .map(withLanguage);

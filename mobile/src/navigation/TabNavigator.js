@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
 import { useProfileQuery } from '../api/profileApi';
 import { useWide } from '../services/panes';
+import { withLanguage } from '../utils/language';
 import { withinBoundary } from './boundaries';
 import { createPaneNavigator } from './createPaneNavigator';
 import TabBar from './TabBar';
@@ -29,7 +30,7 @@ const optionsOf =
   (tab) =>
   ({ route }) => {
     const open = tab.screens.find(({ name }) => name === getFocusedRouteNameFromRoute(route));
-    return { title: tab.name, icon: tab.icon, fullScreen: open?.options?.fullScreen };
+    return { title: tab.title(), icon: tab.icon, fullScreen: open?.options?.fullScreen };
   };
 
 const TabNavigator = () => {
@@ -49,4 +50,4 @@ const TabNavigator = () => {
   );
 };
 
-export default TabNavigator;
+export default withLanguage(TabNavigator);

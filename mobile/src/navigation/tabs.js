@@ -1,11 +1,13 @@
+import { t } from '@event-sales/core/language';
+
 import { membershipsAs } from '../api/profileApi';
 import { screens } from '../features';
 
 const TABS = [
-  { name: 'Events', icon: 'calendar-star' },
-  { name: 'Team', icon: 'account-group', roles: ['organizer', 'promoter'] },
-  { name: 'Billing', icon: 'receipt-text', roles: ['organizer'] },
-  { name: 'Profile', icon: 'account' },
+  { name: 'Events', title: () => t('Events'), icon: 'calendar-star' },
+  { name: 'Team', title: () => t('Team'), icon: 'account-group', roles: ['organizer', 'promoter'] },
+  { name: 'Billing', title: () => t('Billing'), icon: 'receipt-text', roles: ['organizer'] },
+  { name: 'Profile', title: () => t('Profile'), icon: 'account' },
 ];
 
 /** A tab's first screen is the one that bears its name. */

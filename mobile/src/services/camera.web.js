@@ -21,6 +21,7 @@ const scan = async (video, signal, onFrame) => {
     video.srcObject = stream;
     const [{ codesIn }] = await Promise.all([import('./decoder.web'), video.play()]);
     while (!signal.aborted) {
+      // Not translated: the screen has its own words for a camera that fails.
       if (!stream.active) throw new Error('The camera has stopped');
       onFrame(await codesIn(video));
       await new Promise((resolve) => setTimeout(resolve, BETWEEN_FRAMES_MS));

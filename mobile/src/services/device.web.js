@@ -1,7 +1,9 @@
+import { t } from '@event-sales/core/language';
+
 const firstMatch = (names) =>
   Object.entries(names).find(([mark]) => navigator.userAgent.includes(mark))?.[1];
 
-const browser = firstMatch({ Edg: 'Edge', Firefox: 'Firefox', Chrome: 'Chrome', Safari: 'Safari' });
+const known = firstMatch({ Edg: 'Edge', Firefox: 'Firefox', Chrome: 'Chrome', Safari: 'Safari' });
 const system = firstMatch({
   iPhone: 'iPhone',
   iPad: 'iPad',
@@ -13,7 +15,10 @@ const system = firstMatch({
 
 export const device = {
   noun: 'browser',
-  name: [browser ?? 'Browser', system].filter(Boolean).join(' on '),
+  get name() {
+    const browser = known ?? t('Browser');
+    return system ? t('{browser} on {system}', { browser, system }) : browser;
+  },
   defaultServer: window.location.origin,
   choosesServer: false,
   openPhoneApp: (path) => window.location.assign(`eventsales://${path}`),

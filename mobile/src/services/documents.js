@@ -1,4 +1,5 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
+import { t } from '@event-sales/core/language';
 import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
 
 // A file in a cloud drive has no known length until it is copied. The copy is named by us, since
@@ -7,7 +8,7 @@ const lend = (uri) => async (send) => {
   const files = [{ uri, fileName: 'sales' }];
   const [copy] = await keepLocalCopy({ files, destination: 'cachesDirectory' });
   if (copy.status !== 'success') {
-    throw new Error('This file could not be opened. Save it on the phone and try again.');
+    throw new Error(t('This file could not be opened. Save it on the phone and try again.'));
   }
   try {
     return await send({ uri: copy.localUri });

@@ -1,7 +1,8 @@
+import { t } from '@event-sales/core/language';
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-const CHANNEL = { id: 'sales', name: 'Sales', importance: AndroidImportance.HIGH };
+const CHANNEL = { id: 'sales', importance: AndroidImportance.HIGH };
 const isAndroid = Platform.OS === 'android';
 
 // Android reads a notification's words as HTML.
@@ -43,7 +44,7 @@ export const notifications = {
       body: literal(body),
       data: eventId ? { eventId } : {},
       android: {
-        channelId: await notifee.createChannel({ ...CHANNEL, sound: 'default' }),
+        channelId: await notifee.createChannel({ ...CHANNEL, name: t('Sales'), sound: 'default' }),
         smallIcon: 'ic_notification',
         onlyAlertOnce: quiet,
         pressAction: { id: 'default' },

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { HOUR } from '@event-sales/core/time';
 
 import { api } from '../api/api';
@@ -91,7 +92,7 @@ export const signOut = () => async (dispatch, _getState, extra) => {
 export const endSession = (error) => async (dispatch, getState, extra) => {
   if (!selectSignedIn(getState())) return;
   const lostAccess = error.code === NO_ACCESS;
-  const message = lostAccess ? error.message : 'Your session has ended. Sign in again.';
+  const message = lostAccess ? error.message : t('Your session has ended. Sign in again.');
   dispatch(sessionEnded({ message }));
   await Promise.all([extra.client.tokens.end(), lostAccess ? dispatch(wipe()) : extra.flush()]);
 };

@@ -1,28 +1,8 @@
-export const colors = {
-  page: '#000000',
-  card: '#111111',
-  raised: '#161616',
-  sheet: '#1A1A1A',
-  track: '#262626',
-  border: 'rgba(255, 255, 255, 0.15)',
-  scrim: 'rgba(0, 0, 0, 0.72)',
-  clear: 'transparent',
-  // What shows through the transparent parts of a picked picture.
-  paper: '#FFFFFF',
-  accent: '#FFCC00',
-  onAccent: '#000000',
-  text: '#FFFFFF',
-  muted: '#A0AAB5',
-  faint: '#8A95A5',
-  good: '#2ED573',
-  warning: '#FF8F00',
-  // Light enough to keep a contrast of 4.5 on its own tint over a sheet.
-  error: '#FF6459',
-  online: '#FFCC00',
-  link: '#2196F3',
-  generated: '#FF8F00',
-  guest: '#E6E9ED',
-};
+import { t, worded } from '@event-sales/core/language';
+
+import { colors, fonts } from './brand.js';
+
+export { colors, fonts };
 
 /** One of the six-digit colours above at an opacity from 0 to 1. */
 export const tint = (tone, opacity = 0.15) =>
@@ -32,10 +12,14 @@ export const tint = (tone, opacity = 0.15) =>
     .padStart(2, '0');
 
 export const channelLooks = {
-  online: { label: 'Online', icon: 'web', color: colors.online },
-  link: { label: 'Link', icon: 'link-variant', color: colors.link },
-  generated: { label: 'Generated', icon: 'ticket-confirmation', color: colors.generated },
-  guest: { label: 'Guests', icon: 'account-heart', color: colors.guest },
+  online: worded({ label: () => t('Online'), icon: 'web', color: colors.online }),
+  link: worded({ label: () => t('Link'), icon: 'link-variant', color: colors.link }),
+  generated: worded({
+    label: () => t('Generated'),
+    icon: 'ticket-confirmation',
+    color: colors.generated,
+  }),
+  guest: worded({ label: () => t('Guests'), icon: 'account-heart', color: colors.guest }),
 };
 
 export const coverGradients = {
@@ -48,13 +32,6 @@ export const coverGradients = {
     ['#0B6E4F', '#B5D33D'],
     ['#B31217', '#F7B733'],
   ],
-};
-
-export const fonts = {
-  regular: 'Outfit-Regular',
-  semiBold: 'Outfit-SemiBold',
-  bold: 'Outfit-Bold',
-  extraBold: 'Outfit-ExtraBold',
 };
 
 const face = (weight, fontSize, lineHeight) => ({

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { MINUTE } from '@event-sales/core/time';
 
 import { formatMeasure } from './measures';
@@ -17,7 +18,10 @@ export const leadLook = (difference) => bySign(difference, LOOKS);
 export const leadBetween = (current, previous, measure, money) => {
   const difference = current[measure] - previous[measure];
   const gap = formatMeasure(Math.abs(difference), measure, money);
-  return { difference, words: bySign(difference, [`${gap} behind`, 'Level', `${gap} ahead`]) };
+  return {
+    difference,
+    words: bySign(difference, [t('{gap} behind', { gap }), t('Level'), t('{gap} ahead', { gap })]),
+  };
 };
 
 /** A time that stands for its whole minute, so that what follows the clock is drawn once in each. */

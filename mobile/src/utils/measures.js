@@ -1,8 +1,9 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 
 export const MEASURES = [
-  { value: 'sold', label: 'Tickets' },
-  { value: 'revenueCents', label: 'Revenue' },
+  worded({ value: 'sold', label: () => t('Tickets') }),
+  worded({ value: 'revenueCents', label: () => t('Revenue') }),
 ];
 
 export const formatMeasure = (value, measure, money) =>

@@ -1,28 +1,31 @@
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { number, string } from 'yup';
 
-const atMost = (max) => string().trim().max(max, `Use at most ${max} characters`);
+const tooLong = (max) => () => t('Use at most {max} characters', { max });
+const atMost = (max) => string().trim().max(max, tooLong(max));
 
 export const optionalText = (max = limits.nameLength) => atMost(max).default('');
 
 export const requiredText = (missing, max = limits.nameLength) => atMost(max).required(missing);
 
 export const emailRule = () =>
-  requiredText('Enter an email address', limits.emailLength)
+  requiredText(() => t('Enter an email address'), limits.emailLength)
     .lowercase()
     .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
-      message: 'Enter an email address like name@example.com',
+      message: () => t('Enter an email address like name@example.com'),
       excludeEmptyString: true,
     });
 
-export const passwordRule = () => string().required('Enter your password');
+export const passwordRule = () => string().required(() => t('Enter your password'));
 
 export const newPasswordRule = () =>
   string()
-    .min(limits.passwordMinLength, `Use at least ${limits.passwordMinLength} characters`)
-    .max(limits.passwordMaxLength, `Use at most ${limits.passwordMaxLength} characters`);
+    .min(limits.passwordMinLength, ({ min }) => t('Use at least {min} characters', { min }))
+    .max(limits.passwordMaxLength, tooLong(limits.passwordMaxLength));
 
-export const NEW_PASSWORD_HINT = `At least ${limits.passwordMinLength} characters`;
+export const newPasswordHint = () =>
+  t('At least {min} characters', { min: limits.passwordMinLength });
 
 const WHOLE_NUMBER = /^(\d+|\d{1,3}([ .,']\d{3})+)$/;
 
@@ -35,9 +38,9 @@ export const countRule = ({ min = 0, max = limits.capacity } = {}) =>
       if (text === '') return null;
       return WHOLE_NUMBER.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
     })
-    .typeError('Enter a whole number')
-    .min(min, `Enter ${min} or more`)
-    .max(max, `Enter ${max} or less`);
+    .typeError(() => t('Enter a whole number'))
+    .min(min, () => t('Enter {min} or more', { min }))
+    .max(max, () => t('Enter {max} or less', { max }));
 
 /** Text that `read` accepts. It answers with an `error` when it does not. */
 export const readableBy = (read) =>

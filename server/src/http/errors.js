@@ -1,4 +1,6 @@
 import { isUnavailable } from '../database/index.js';
+import { inLocale, localeOf } from '../language/locales.js';
+import { translateRefusal } from '../language/translate.js';
 
 /** A refusal. Its message is shown to people as it is; `fields` maps a form's fields to theirs. */
 export class ApiError extends Error {
@@ -74,7 +76,12 @@ function refusalFor(error, request) {
 }
 
 export function handleError(error, request, reply) {
-  const { status, code, message, fields } = refusalFor(error, request);
+  const refusal = refusalFor(error, request);
+  const { status, code } = refusal;
+  const locale = localeOf(request);
+  const { message, fields } = refusal.reword
+    ? inLocale(locale, refusal.reword)
+    : translateRefusal(locale, refusal);
   const clearsSoon = status === 503 || code === 'too_many_requests';
   if (clearsSoon && !reply.hasHeader('retry-after')) reply.header('retry-after', 1);
   reply.code(status).send({ code, message, fields });

@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { t } from '#core/language';
 import { EMAIL } from '#core/people';
 import { canonicalZone } from '#core/time';
 
@@ -26,21 +27,24 @@ export const formats = {
   text: { clean: (text) => text },
   'lower-case': { clean: (text) => text.toLowerCase() },
   'upper-case': { clean: (text) => text.toUpperCase() },
-  uuid: { clean: lowerCaseMatching(UUID), expected: 'an id' },
-  email: { clean: lowerCaseMatching(EMAIL), expected: 'an email address' },
-  uri: { clean: webAddress, expected: 'a web address, such as https://example.com/tickets' },
-  'time-zone': { clean: canonicalZone, expected: 'a time zone, such as Europe/Madrid' },
+  uuid: { clean: lowerCaseMatching(UUID), expected: () => t('an id') },
+  email: { clean: lowerCaseMatching(EMAIL), expected: () => t('an email address') },
+  uri: {
+    clean: webAddress,
+    expected: () => t('a web address, such as https://example.com/tickets'),
+  },
+  'time-zone': { clean: canonicalZone, expected: () => t('a time zone, such as Europe/Madrid') },
   clock: {
     clean: (text) => /^([01]?\d|2[0-3]):[0-5]\d$/.exec(text)?.[0].padStart(5, '0'),
-    expected: 'a time of day, such as 23:30',
+    expected: () => t('a time of day, such as 23:30'),
   },
   date: {
     clean: (text) => instant(`${text}T00:00Z`) && text,
-    expected: 'a date from the year 2000 on, such as 2027-01-16',
+    expected: () => t('a date from the year 2000 on, such as 2027-01-16'),
   },
   'date-time': {
     clean: instant,
-    expected:
-      'a date and time from the year 2000 on, with its offset, such as 2027-01-16T23:30+01:00',
+    expected: () =>
+      t('a date and time from the year 2000 on, with its offset, such as 2027-01-16T23:30+01:00'),
   },
 };

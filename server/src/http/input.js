@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import Ajv from 'ajv';
+import { t, worded } from '#core/language';
 import { ApiError } from './errors.js';
 import { formats } from './formats.js';
 
@@ -48,27 +49,30 @@ const createAjv = (coerceTypes) =>
     .removeKeyword('maxItems')
     .addKeyword(cuttingMaxItems);
 
-const count = (number) => number.toLocaleString('en');
-const TYPE_NAMES = {
-  integer: 'a whole number',
-  string: 'text',
-  boolean: 'true or false',
-  array: 'a list',
-  object: 'a JSON object',
-};
+const TYPE_NAMES = worded({
+  integer: () => t('a whole number'),
+  number: () => t('number'),
+  string: () => t('text'),
+  boolean: () => t('true or false'),
+  array: () => t('a list'),
+  object: () => t('a JSON object'),
+});
+const mustBe = (kind) => t('must be {kind}', { kind });
+// Each is a whole message beside a form's field, and follows the field's name anywhere else.
 const complaints = {
-  required: () => 'is required',
-  additionalProperties: () => 'is not a field of this request',
-  type: ({ schema }) => `must be ${TYPE_NAMES[[schema].flat()[0]] ?? schema}`,
-  minimum: ({ schema }) => `must be at least ${count(schema)}`,
-  maximum: ({ schema }) => `must be at most ${count(schema)}`,
-  minLength: ({ schema }) => (schema > 1 ? `needs at least ${schema} characters` : 'is required'),
-  maxLength: ({ schema }) => `can have at most ${count(schema)} characters`,
-  minItems: ({ schema }) => `needs at least ${schema}`,
-  maxItems: ({ schema }) => `can hold at most ${count(schema)}`,
-  uniqueItems: () => 'lists the same thing twice',
-  enum: ({ schema }) => `must be one of ${schema.filter(Boolean).join(', ')}`,
-  format: ({ schema }) => `must be ${formats[schema].expected ?? 'text with no NUL character'}`,
+  required: () => t('is required'),
+  additionalProperties: () => t('is not a field of this request'),
+  type: ({ schema }) => mustBe(TYPE_NAMES[[schema].flat()[0]] ?? `${schema}`),
+  minimum: ({ schema: least }) => t('must be at least {least, number}', { least }),
+  maximum: ({ schema: most }) => t('must be at most {most, number}', { most }),
+  minLength: ({ schema: least }) =>
+    least > 1 ? t('needs at least {least} characters', { least }) : t('is required'),
+  maxLength: ({ schema: most }) => t('can have at most {most, number} characters', { most }),
+  minItems: ({ schema: least }) => t('needs at least {least}', { least }),
+  maxItems: ({ schema: most }) => t('can hold at most {most, number}', { most }),
+  uniqueItems: () => t('lists the same thing twice'),
+  enum: ({ schema }) => t('must be one of {values}', { values: schema.filter(Boolean).join(', ') }),
+  format: ({ schema }) => mustBe(formats[schema].expected?.() ?? t('text with no NUL character')),
 };
 
 function refusalOf(errors, part) {
@@ -119,7 +123,11 @@ export function readInput(app) {
       validate ??= (httpPart === 'body' ? forBodies : forText).compile(schema);
       const value = input ?? {};
       dropNulls(value, schema);
-      return validate(value) ? { value } : { error: refusalOf(validate.errors, httpPart) };
+      if (validate(value)) return { value };
+      const { errors } = validate;
+      // The reader's language is not known here.
+      const reword = () => refusalOf(errors, httpPart);
+      return { error: Object.assign(reword(), { reword }) };
     };
   });
 }

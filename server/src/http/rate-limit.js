@@ -7,17 +7,16 @@ import { tooManyRequests } from './errors.js';
 export const SIGN_IN_CALLS_A_MINUTE = 1800;
 export const COSTLY_CALLS_AN_HOUR = 2000;
 
-const atMost = (max, timeWindow, scope) => ({
+const atMost = (max, timeWindow, limitOf) => ({
   max,
   timeWindow,
-  errorResponseBuilder: (_request, { after }) =>
-    tooManyRequests(`${formatCount(max)} ${scope}`, after),
+  errorResponseBuilder: (_request, { after }) => tooManyRequests(limitOf(formatCount(max)), after),
 });
 
 /** The `config` of a person's route that sends mail, decodes pictures or hashes a password. */
 export const costly = {
   rateLimit: {
-    ...atMost(COSTLY_CALLS_AN_HOUR, HOUR, 'of this kind are allowed in an hour'),
+    ...atMost(COSTLY_CALLS_AN_HOUR, HOUR, (most) => `${most} of this kind are allowed in an hour`),
     keyGenerator: (request) => request.session.userId,
   },
 };
@@ -26,7 +25,11 @@ export const costly = {
 export async function limitRates(app) {
   await app.register(rateLimit, { global: false });
   const limit = app.rateLimit(
-    atMost(SIGN_IN_CALLS_A_MINUTE, MINUTE, 'are allowed in a minute from one address'),
+    atMost(
+      SIGN_IN_CALLS_A_MINUTE,
+      MINUTE,
+      (most) => `${most} are allowed in a minute from one address`,
+    ),
   );
   app.addHook('onRoute', (route) => {
     if (route.url.startsWith('/auth/')) route.onRequest = [limit, route.onRequest ?? []].flat();

@@ -1,7 +1,10 @@
 import contentDisposition from 'content-disposition';
 import { localDate } from '#core/time';
 import { described, idParams, object, string, text } from '../http/schemas.js';
+import { localeOf } from '../language/locales.js';
+import { translate } from '../language/translate.js';
 import { decimalMarkOf, toCsv } from './csv.js';
+import { sheetIn } from './language.js';
 import { toWorkbook } from './workbook.js';
 
 const ofKind = (kind) => (key, header) => ({ kind, key, header });
@@ -9,6 +12,8 @@ const ofKind = (kind) => (key, header) => ({ kind, key, header });
 /** A sheet's columns. A row holds money in cents, and a time as an instant. */
 export const column = {
   text: ofKind('text'),
+  // One of the product's own words, which is translated.
+  word: (key, header) => ({ kind: 'text', key, header, isWord: true }),
   count: ofKind('count'),
   money: ofKind('money'),
   time: ofKind('time'),
@@ -52,8 +57,10 @@ export function addExport(app, { url, summary, read }) {
       async handler(request, reply) {
         const decimalMark = decimalMarkOf(request.query.locale);
         const { fileName, currencyDigits, timezone, sheets } = await read(request);
-        const body = await write(sheets, { currencyDigits, timezone, decimalMark });
-        const name = `${fileName}.${extension}`;
+        const locale = localeOf(request);
+        const translated = sheets.map((sheet) => sheetIn(locale, sheet));
+        const body = await write(translated, { currencyDigits, timezone, decimalMark });
+        const name = `${translate(locale, fileName)}.${extension}`;
         const fallback = name.replace(/[^ -~]/gu, '_');
         reply.header('content-disposition', contentDisposition(name, { fallback }));
         return reply.type(type + charset).send(body);

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart as SvgBars } from 'react-native-svg-charts';
 
@@ -25,7 +26,7 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
       <View style={inline}>
         <IconButton
           icon="chevron-left"
-          label={`Previous ${step}`}
+          label={t('Previous {step}', { step })}
           disabled={selected === 0}
           onPress={() => onSelect(selected - 1)}
         />
@@ -39,7 +40,7 @@ const BarChart = ({ title, step, bars, selected, onSelect, formatValue }) => {
         </View>
         <IconButton
           icon="chevron-right"
-          label={`Next ${step}`}
+          label={t('Next {step}', { step })}
           disabled={selected === bars.length - 1}
           onPress={() => onSelect(selected + 1)}
         />

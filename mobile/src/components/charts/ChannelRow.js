@@ -1,4 +1,4 @@
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { formatCount, formatMoney, formatRate } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
 import { channelLooks, inline, size, space } from '../../theme';
@@ -14,7 +14,7 @@ const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {
   const tone = row.sold > 0 ? 'text' : 'muted';
   return (
     <Touchable
-      label={`${label}: ${describe(row, money)}, ${row.share}%${row.lead ? `, ${row.lead.words}` : ''}`}
+      label={`${label}: ${describe(row, money)}, ${formatRate(row.share)}${row.lead ? `, ${row.lead.words}` : ''}`}
       onPress={onPress}
       style={styles.row}
     >
@@ -34,7 +34,7 @@ const ChannelRow = ({ row, money, amountWidth, stacked, onPress }) => {
         </View>
       </View>
       <Text variant="caption" tone="muted" align="right" style={styles.share}>
-        {row.share}%
+        {formatRate(row.share)}
       </Text>
       <Icon name="chevron-right" size={16} tone="muted" />
     </Touchable>

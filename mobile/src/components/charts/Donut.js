@@ -1,3 +1,4 @@
+import { formatRate } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-svg-charts';
 
@@ -24,7 +25,9 @@ const Donut = ({ rows, total, measure, money, onOpen }) => {
   const figure = formatMeasure(total[measure], measure, money);
   const tickets = total.sold === 1 ? 'ticket' : 'tickets';
   const unit = measure === 'sold' ? tickets : 'revenue';
-  const shares = rows.map(({ channel, share }) => `${channelLooks[channel].label} ${share}%`);
+  const shares = rows.map(
+    ({ channel, share }) => `${channelLooks[channel].label} ${formatRate(share)}`,
+  );
 
   return (
     <View accessible role="img" aria-label={`${figure} ${unit}: ${shares.join(', ')}`}>

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import IconButton from '../IconButton';
 import Input from './Input';
 
@@ -19,7 +21,7 @@ const SearchBox = ({ label, value, onChange, ...input }) => (
         <IconButton
           icon="close"
           tone="muted"
-          label="Clear the search"
+          label={t('Clear the search')}
           onPress={() => onChange('')}
         />
       )

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme';
@@ -7,7 +8,7 @@ import Touchable from '../Touchable';
 import { boxStyle } from './Field';
 
 /** Looks like an input and opens a picker. It is spoken as "label: text". */
-const SelectBox = ({ label, text, placeholder = 'Choose', icon, invalid, ...props }) => (
+const SelectBox = ({ label, text, placeholder = t('Choose'), icon, invalid, ...props }) => (
   <Touchable label={`${label}: ${text ?? placeholder}`} style={boxStyle({ invalid })} {...props}>
     <Text tone={text ? 'text' : 'faint'} numberOfLines={2} style={styles.text}>
       {text ?? placeholder}

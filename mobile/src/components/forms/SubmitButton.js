@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { useOffline } from '../../sync';
@@ -5,13 +6,13 @@ import { space } from '../../theme';
 import Button from '../Button';
 import Notice from '../Notice';
 
-export const OFFLINE_REASON = 'You are offline. This needs a connection.';
+export const offlineReason = () => t('You are offline. This needs a connection.');
 
 /** Says why the buttons near it are disabled. */
 export const OfflineNote = () =>
   useOffline() && (
     <Notice tone="warning" icon="cloud-off-outline">
-      {OFFLINE_REASON}
+      {offlineReason()}
     </Notice>
   );
 

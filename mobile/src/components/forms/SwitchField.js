@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useController } from 'react-hook-form';
 
 import Row from '../Row';
@@ -10,7 +11,7 @@ const SwitchField = ({ form, name, label, hint, spokenAs = label }) => {
     <Row
       title={label}
       tone={fieldState.invalid ? 'error' : undefined}
-      subtitle={fieldState.invalid ? 'Someone else has switched this' : hint}
+      subtitle={fieldState.invalid ? t('Someone else has switched this') : hint}
       right={<Toggle label={spokenAs} value={field.value} onChange={field.onChange} />}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -19,6 +20,9 @@ const KINDS = {
   count: { ...VERBATIM, inputMode: 'numeric' },
   price: { ...VERBATIM, inputMode: 'decimal' },
 };
+
+const revealLabel = (revealed, field) =>
+  revealed ? t('Hide {field}', { field }) : t('Show {field}', { field });
 
 const TextField = ({ form, name, label, hint, kind = 'text', next, last, style, ...props }) => {
   const { field, fieldState } = useController({ control: form.control, name });
@@ -43,7 +47,7 @@ const TextField = ({ form, name, label, hint, kind = 'text', next, last, style, 
             <IconButton
               icon={revealed ? 'eye-off-outline' : 'eye-outline'}
               tone="muted"
-              label={`${revealed ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
+              label={revealLabel(revealed, label.toLowerCase())}
               onPress={() => setRevealed(!revealed)}
             />
           )

@@ -1,10 +1,11 @@
+import { t } from '@event-sales/core/language';
 import moment from 'moment-timezone';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import ChoiceField from './ChoiceField';
 
-const TimeZoneField = ({ form, name = 'timezone', label = 'Time zone', ...props }) => {
+const TimeZoneField = ({ form, name = 'timezone', label = t('Time zone'), ...props }) => {
   const current = useWatch({ control: form.control, name });
   const options = useMemo(() => {
     // Listing by country leaves out the aliases kept for old software.

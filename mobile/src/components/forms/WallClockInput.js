@@ -1,3 +1,4 @@
+import { currentLocale } from '@event-sales/core/language';
 import {
   deviceZone,
   formatDateTime,
@@ -56,6 +57,7 @@ const WallClockInput = ({ label, value, near, invalid, dateOnly, onChange }) => 
         <DateTimePicker
           mode={dateOnly ? 'date' : 'datetime'}
           display="spinner"
+          locale={currentLocale().language}
           themeVariant="dark"
           timeZoneName={ZONE}
           value={asDate(value)}

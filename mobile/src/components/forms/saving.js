@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
 
@@ -30,4 +31,4 @@ export const useSaving = () => {
 };
 
 /** What has been sent cannot be discarded, so leaving has to wait for the answer. */
-export const sayStillSaving = () => toast('Still saving. One moment…', 'warning', 'saving');
+export const sayStillSaving = () => toast(t('Still saving. One moment…'), 'warning', 'saving');

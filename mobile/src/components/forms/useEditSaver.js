@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useRef } from 'react';
 
 import { isClash, isFinal } from '../../api/errors';
@@ -8,9 +9,9 @@ const valuesFor = (fields, valueOf) =>
   Object.fromEntries(fields.map((field) => [field, valueOf(field)]));
 
 const changedTo = (text) => {
-  if (text === '') return 'Someone else has cleared this';
+  if (text === '') return t('Someone else has cleared this');
   const quoted = text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text;
-  return `Someone else has changed this to “${quoted}”`;
+  return t('Someone else has changed this to “{text}”', { text: quoted });
 };
 
 /**
@@ -31,12 +32,13 @@ export const useEditSaver = ({ send, reread, toFields = (thing) => thing, descri
     const values = toFields(theirs);
     const takeTheirs = (field) => form.setValue(field, values[field], { shouldValidate: true });
     return {
-      message:
+      message: t(
         'Nothing was saved: someone else changed the marked fields while you were editing. Save again to use yours.',
+      ),
       fields: valuesFor(fields, (field) =>
         changedTo(describe?.[field]?.(theirs) ?? String(values[field])),
       ),
-      remedy: { label: 'Use their changes', onPress: () => fields.forEach(takeTheirs) },
+      remedy: { label: t('Use their changes'), onPress: () => fields.forEach(takeTheirs) },
     };
   };
 

@@ -1,16 +1,17 @@
+import { t, worded } from '@event-sales/core/language';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { confirm } from '../../services/overlays';
 import { sayStillSaving, useSaving } from './saving';
 
-export const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'What you entered has not been saved.',
-  action: 'Discard',
-  cancel: 'Keep editing',
+export const DISCARD = worded({
+  title: () => t('Discard your changes?'),
+  message: () => t('What you entered has not been saved.'),
+  action: () => t('Discard'),
+  cancel: () => t('Keep editing'),
   danger: true,
-};
+});
 
 /**
  * Asks before a screen with unsaved input closes, and keeps it open during a save. Call the result

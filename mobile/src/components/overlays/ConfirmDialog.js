@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -17,7 +18,7 @@ const declineOnLeaving = () => {
   return navigationRef.addListener('state', () => currentScreen() !== asker && decline());
 };
 
-const ConfirmDialog = ({ visible, title, message, action, cancel = 'Cancel', danger }) => {
+const ConfirmDialog = ({ visible, title, message, action, cancel = t('Cancel'), danger }) => {
   useEffect(declineOnLeaving, []);
   return (
     <Overlay visible={visible} label={title} onRequestClose={decline} onClosed={settleDialog}>

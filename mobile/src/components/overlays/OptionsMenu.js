@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useRef, useState } from 'react';
 
 import IconButton from '../IconButton';
@@ -6,7 +7,7 @@ import RowGroup from '../RowGroup';
 import Sheet from './Sheet';
 
 /** The three-dot button and its sheet. Each option takes a Row's props; falsy ones are skipped. */
-const OptionsMenu = ({ label = 'Options', title = label, options }) => {
+const OptionsMenu = ({ label = t('Options'), title = label, options }) => {
   const [open, setOpen] = useState(false);
   // iOS cannot present a dialog or a share sheet while this sheet is still closing.
   const chosen = useRef(null);

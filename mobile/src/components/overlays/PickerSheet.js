@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -47,8 +48,8 @@ const PickerSheet = ({ options, value, onChange, onEndReached, ...sheet }) => {
         <View style={styles.search}>
           <Input
             icon="magnify"
-            aria-label="Search"
-            placeholder="Search"
+            aria-label={t('Search')}
+            placeholder={t('Search')}
             autoCorrect={false}
             onChangeText={setSearch}
           />
@@ -64,7 +65,9 @@ const PickerSheet = ({ options, value, onChange, onEndReached, ...sheet }) => {
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <Text variant="detail" tone="muted" style={styles.nothing}>
-            {wanted ? 'Nothing matches. Try fewer letters.' : 'There is nothing to choose yet.'}
+            {wanted
+              ? t('Nothing matches. Try fewer letters.')
+              : t('There is nothing to choose yet.')}
           </Text>
         }
       />

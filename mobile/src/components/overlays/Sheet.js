@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
@@ -82,7 +83,7 @@ const Sheet = ({
               >
                 {title}
               </Text>
-              <IconButton icon="close" label="Close" tone="muted" onPress={close} />
+              <IconButton icon="close" label={t('Close')} tone="muted" onPress={close} />
             </View>
             {scroll ? (
               <ScrollView

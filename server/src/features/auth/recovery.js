@@ -10,6 +10,7 @@ import {
   string,
 } from '../../http/schemas.js';
 import { hashToken } from '../../http/tokens.js';
+import { localeOf } from '../../language/locales.js';
 import { briefly } from '../../mail/mailer.js';
 import { emailChangedMail, passwordChangedMail, resetPasswordMail } from '../../mail/messages.js';
 import { mailLink, newLink } from './links.js';
@@ -27,9 +28,9 @@ async function offerReset(app, address, { byOperator }) {
   return rows[0].offered ? offer : null;
 }
 
-async function mailReset(app, address) {
+async function mailReset(app, address, locale) {
   const offer = await offerReset(app, address, { byOperator: false });
-  if (offer) await mailLink(app, address, offer, resetPasswordMail);
+  if (offer) await mailLink(app, address, offer, (link) => resetPasswordMail(link, locale));
 }
 
 export async function recovery(app) {
@@ -58,7 +59,8 @@ export async function recovery(app) {
       },
       // After the reply, whose timing would otherwise tell which addresses have accounts.
       async onResponse({ body }, reply) {
-        if (reply.statusCode === 204 && mailer.enabled) await mailReset(app, body.email);
+        if (reply.statusCode === 204 && mailer.enabled)
+          await mailReset(app, body.email, localeOf(reply.request));
       },
     },
     async (_request, reply) => {
@@ -118,12 +120,12 @@ export async function recovery(app) {
         response: { 200: object({ email }) },
       },
     },
-    async ({ body }) => {
+    async ({ body, headers }) => {
       const { rows } = await database.query('select private.reset_password($1, $2) as email', [
         hashToken(body.token),
         await hashPassword(body.password),
       ]);
-      mailer.send(rows[0].email, passwordChangedMail(app.publicUrl()));
+      mailer.send(rows[0].email, passwordChangedMail(app.publicUrl(), localeOf({ headers })));
       return rows[0];
     },
   );
@@ -138,12 +140,12 @@ export async function recovery(app) {
         response: { 200: object({ email }) },
       },
     },
-    async ({ body }) => {
+    async ({ body, headers }) => {
       const { rows } = await database.query('select * from private.confirm_email($1)', [
         hashToken(body.token),
       ]);
       const [{ former_address: former, new_address: email }] = rows;
-      mailer.send(former, emailChangedMail(email));
+      mailer.send(former, emailChangedMail(email, localeOf({ headers })));
       return { email };
     },
   );

@@ -2,15 +2,15 @@ import { column, eventInFileName } from '../../spreadsheets/index.js';
 import { CHANNEL_NAMES, bookedSales, isFromShop } from './booked-sales.js';
 import { createSummary } from './summary.js';
 
-// An import knows these headers and statuses.
+// An import knows these headers and statuses, in every language.
 const COLUMNS = [
   column.text('order', 'Order'),
   column.text('id', 'Line id'),
   column.time('createdAt', 'Date'),
   column.text('eventName', 'Event'),
   column.text('ticketTypeName', 'Ticket type'),
-  column.text('channelName', 'Channel'),
-  column.text('status', 'Status'),
+  column.word('channelName', 'Channel'),
+  column.word('status', 'Status'),
   column.count('quantity', 'Quantity'),
   column.money('grossCents', 'Line total'),
   column.money('feeCents', 'Fee'),

@@ -13,10 +13,10 @@ const amountColumns = ({ currency }) => [
 const columnsOf = (statement) => [
   column.time('at', 'Date'),
   column.text('eventName', 'Event'),
-  column.text('kind', 'Line'),
+  column.word('kind', 'Line'),
   column.text('order', 'Order'),
   column.text('ticketTypeName', 'Ticket type'),
-  column.text('channelName', 'Channel'),
+  column.word('channelName', 'Channel'),
   column.text('sellerName', 'Seller'),
   column.count('tickets', 'Tickets'),
   ...amountColumns(statement),

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { importFields } from '#core/imports';
 import { invalidField } from '../../http/errors.js';
+import { localeOf } from '../../language/locales.js';
 import { draftAt } from './drafts.js';
 import { draftReply, fileIsGone, findImport } from './queries.js';
 
 /** Reads an uploaded file into a draft. One that is refused leaves nothing behind. */
 export async function createDraft(request, event, planner) {
   const file = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-  const { review, packed } = await planner.plan(event, { file });
+  const { review, packed } = await planner.plan(event, { file, region: localeOf(request).region });
   const id = randomUUID();
   const draft = draftAt(request.server.database, id);
   await request.sql('select app.add_import_draft($1, $2)', [draft.hash, event.id]);
@@ -59,7 +60,10 @@ export async function correctDraft(request, planner) {
     mapping: { ...earlier, ...correctionsIn(body, found.reply) },
     answers: { ...found.notes.answers, ...body.answers },
   };
-  const { review } = await planDraft(found, planner, choices);
+  const { review } = await planDraft(found, planner, {
+    ...choices,
+    region: localeOf(request).region,
+  });
   checkAnswers(body.answers ?? {}, review);
   const notes = { ...found.notes, ...choices, review };
   await found.draft.writeNotes(notes);

@@ -5,6 +5,7 @@ import { ApiError } from '../../http/errors.js';
 import { costly } from '../../http/rate-limit.js';
 import { cursor, idParams, noContent, object, page } from '../../http/schemas.js';
 import { confirmDraft } from './confirming.js';
+import { translateDraft } from './language.js';
 import { createPlanner } from './planner.js';
 import { findImport, listImports } from './queries.js';
 import { correctDraft } from './reviewing.js';
@@ -42,6 +43,9 @@ async function importRoutes(app) {
   const runner = createRunner(app);
   app.addHook('onClose', () => Promise.all([runner.close(), planner.close()]));
   keepImportsGoing(app, runner);
+  app.addHook('onRoute', (route) => {
+    if (route.url.includes('/imports')) route.preSerialization = translateDraft;
+  });
   await app.register(uploadRoute, { planner });
 
   const replyOf = async (request) => (await findImport(request)).reply;

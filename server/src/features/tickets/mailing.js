@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { encode } from 'uqr';
 import { formatDateTime } from '#core/time';
 import { ApiError, forbidden } from '../../http/errors.js';
+import { inLocale } from '../../language/locales.js';
 import { briefly } from '../../mail/mailer.js';
 import { ticketsMail } from '../../mail/messages.js';
 
@@ -31,11 +32,11 @@ function codesToMail(mailer, event, { channel, holderEmail, tickets }) {
 }
 
 /** Resolves to whether the mail server took it, or to null while that is still trying. */
-export async function mailOrder(mailer, event, order) {
+export async function mailOrder(mailer, event, order, locale) {
   const codes = codesToMail(mailer, event, order);
-  const starts = formatDateTime(event.startsAt, event.timezone);
+  const starts = inLocale(locale, () => formatDateTime(event.startsAt, event.timezone));
   const details = [starts, event.venue, order.ticketTypeName, order.holderName].filter(Boolean);
   const attachments = await Promise.all(codes.map(pictureOf));
-  const message = ticketsMail({ eventName: event.name, details, codes });
+  const message = ticketsMail({ eventName: event.name, details, codes }, locale);
   return briefly(mailer.send(order.holderEmail, { ...message, attachments }));
 }

@@ -10,7 +10,7 @@ import {
   useSubmitForm,
 } from '../../../components';
 import { startSession } from '../../../store/sessionActions';
-import { emailRule, NEW_PASSWORD_HINT, newPasswordRule, requiredText } from '../../../utils/rules';
+import { emailRule, newPasswordHint, newPasswordRule, requiredText } from '../../../utils/rules';
 import LinkScreen from '../components/LinkScreen';
 
 const schema = object({
@@ -80,7 +80,7 @@ const FirstRunForm = ({ token, serverUrl, spend }) => {
         name="password"
         label="Password"
         kind="newPassword"
-        hint={NEW_PASSWORD_HINT}
+        hint={newPasswordHint()}
         last
       />
       <SubmitButton form={form} label="Create the organization" />

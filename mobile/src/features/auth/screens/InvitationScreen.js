@@ -1,3 +1,4 @@
+import { worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,7 +18,7 @@ import { startSession } from '../../../store/sessionActions';
 import { refetchOpenScreens } from '../../../sync';
 import {
   emailRule,
-  NEW_PASSWORD_HINT,
+  newPasswordHint,
   newPasswordRule,
   passwordRule,
   requiredText,
@@ -32,7 +33,10 @@ const SCHEMAS = {
   invited: object({ password: passwordRule() }),
   other: object({ accountEmail: emailRule(), password: passwordRule() }),
 };
-const PASSWORD_HINTS = { new: NEW_PASSWORD_HINT, invited: 'This email has an account already' };
+const PASSWORD_HINTS = worded({
+  new: newPasswordHint,
+  invited: 'This email has an account already',
+});
 
 const ForgottenPassword = (account) => {
   const [asking, setAsking] = useState(false);

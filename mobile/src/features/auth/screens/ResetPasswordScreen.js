@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { SubmitButton, Text, TextField, toast, useSubmitForm } from '../../../components';
 import { endSession, postAnonymously } from '../../../store/sessionActions';
 import { serverChosen, sessionEnded } from '../../../store/sessionSlice';
-import { NEW_PASSWORD_HINT, newPasswordRule } from '../../../utils/rules';
+import { newPasswordHint, newPasswordRule } from '../../../utils/rules';
 import LinkScreen from '../components/LinkScreen';
 import { useGoHome } from '../useGoHome';
 
@@ -42,7 +42,7 @@ const ResetForm = ({ token, serverUrl, preview: { email }, spend }) => {
         name="password"
         label="New password"
         kind="newPassword"
-        hint={NEW_PASSWORD_HINT}
+        hint={newPasswordHint()}
         last
       />
       <SubmitButton form={form} label="Save the password" />

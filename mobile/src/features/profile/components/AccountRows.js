@@ -6,6 +6,7 @@ import { device } from '../../../services/device';
 import { signOut } from '../../../store/sessionActions';
 import { InstallRow } from '../../install';
 import { useDevicesQuery } from '../accountApi';
+import LanguageRow from './LanguageRow';
 
 const AccountRows = () => {
   const navigation = useNavigation();
@@ -22,6 +23,7 @@ const AccountRows = () => {
   };
   return (
     <RowGroup title="Account">
+      <LanguageRow />
       <Row
         icon="lock-reset"
         title="Change password"

@@ -2,7 +2,7 @@ import { object } from 'yup';
 
 import { useProfileQuery } from '../../../api/profileApi';
 import { FormScreen, Notice, SubmitButton, TextField } from '../../../components';
-import { NEW_PASSWORD_HINT, newPasswordRule, passwordRule } from '../../../utils/rules';
+import { newPasswordHint, newPasswordRule, passwordRule } from '../../../utils/rules';
 import { useChangePasswordMutation } from '../accountApi';
 import CurrentPasswordField from '../components/CurrentPasswordField';
 import { useSettingForm } from '../useSettingForm';
@@ -30,7 +30,7 @@ const ChangePasswordScreen = () => {
         name="newPassword"
         label="New password"
         kind="newPassword"
-        hint={NEW_PASSWORD_HINT}
+        hint={newPasswordHint()}
         last
       />
       <Notice>You stay signed in here. Your other devices are signed out.</Notice>

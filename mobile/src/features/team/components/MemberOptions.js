@@ -1,4 +1,4 @@
-import { attempt, confirm, OFFLINE_REASON, OptionsMenu, useSheet } from '../../../components';
+import { attempt, confirm, offlineReason, OptionsMenu, useSheet } from '../../../components';
 import { useOffline } from '../../../sync';
 import { nameOf } from '../../../utils/people';
 import { ROLE_OPTIONS } from '../members';
@@ -68,7 +68,7 @@ const MemberOptions = ({ member }) => {
       <OptionsMenu
         title={name}
         options={options.map((option) =>
-          offline ? { ...option, disabled: true, subtitle: OFFLINE_REASON } : option,
+          offline ? { ...option, disabled: true, subtitle: offlineReason() } : option,
         )}
       />
       <QuotaSheet

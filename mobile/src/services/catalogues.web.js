@@ -1,0 +1,3 @@
+export const catalogues = {
+  es: () => import('@event-sales/core/catalogues/es/app'),
+};

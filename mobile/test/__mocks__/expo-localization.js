@@ -1,0 +1,3 @@
+const ENGLISH = [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US' }];
+
+export const useLocales = jest.fn(() => ENGLISH);
