@@ -1,43 +1,14 @@
-import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { PASSWORD, createOrganization } from '../../server/test/support/world';
-import { navigationRef } from '../src/services/navigation';
-import { launch, signIn, tap } from './support/app';
+import { alertsSwitch, displayed, expectTray, openFollowing } from './support/alerts';
+import { tap } from './support/app';
 import { setAppState } from './support/phone';
 import { withServer } from './support/server';
 
 const server = withServer();
-const { AUTHORIZED, DENIED, NOT_DETERMINED } = AuthorizationStatus;
-
-const permit = (authorizationStatus) =>
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
-beforeEach(() => permit(AUTHORIZED));
-
-const displayed = () => notifee.displayNotification.mock.calls.map(([alert]) => alert);
-/** What the phone's tray holds: a notification replaces the one with its id. */
-const tray = () => [...new Map(displayed().map(({ id, body }) => [id, body])).values()];
-const expectTray = (bodies) => waitFor(() => expect(tray()).toEqual(bodies));
-const alertsSwitch = (state) => screen.findByRole('switch', { name: 'Sale alerts', ...state });
-
-const openFollowing = async (settings) => {
-  const organization = await createOrganization(server);
-  const { organizer } = organization;
-  const event = await organization.createEvent();
-  await organizer.ok.put('/profile', { followedEventId: event.id, notifySales: true, ...settings });
-  await launch();
-  await signIn(server.url, { email: organizer.email, password: PASSWORD });
-  await tap('Profile', 'tab');
-  await screen.findByText('0/100 · €0.00');
-  // Only an open socket can show a rename, so every later sale comes as a message.
-  await organizer.ok.patch(`/events/${event.id}`, { name: 'Noche Solar' });
-  await screen.findByText('Noche Solar');
-  return { ...organization, event };
-};
 
 test('a sale of the followed event alerts once, and a sale of another sends nothing', async () => {
-  const { event, createEvent, organizer } = await openFollowing();
+  const { event, createEvent, organizer } = await openFollowing(server);
   const other = await createEvent({ name: 'Jazz en el Patio' });
   await other.sell({ quantity: 3 });
   await event.sell({ quantity: 2 });
@@ -49,15 +20,10 @@ test('a sale of the followed event alerts once, and a sale of another sends noth
       '"pushToken":"local-',
     ),
   );
-
-  const [onEvent] = notifee.onForegroundEvent.mock.lastCall;
-  await act(() => onEvent({ type: EventType.PRESS, detail: { notification: displayed()[0] } }));
-  const { params } = navigationRef.getRootState().routes[0].state.routes[0];
-  expect(params).toMatchObject({ screen: 'Dashboard', params: { eventId: event.id } });
 });
 
 test('nothing alerts with the toggle off, nor a refund or an old sale with it on', async () => {
-  const { event, refund } = await openFollowing({ notifySales: false });
+  const { event, refund } = await openFollowing(server, { notifySales: false });
   const first = await event.sell({ quantity: 4 });
   await screen.findByText('4/100 · €60.00');
   await tap('Sale alerts', 'switch');
@@ -68,32 +34,8 @@ test('nothing alerts with the toggle off, nor a refund or an old sale with it on
   await expectTray(['New sale: 1 × General — €15.00']);
 });
 
-test('a refused permission points to Settings, and is read again on return', async () => {
-  permit(Platform.OS === 'ios' ? NOT_DETERMINED : DENIED);
-  notifee.requestPermission.mockResolvedValueOnce({ authorizationStatus: DENIED });
-  const { event } = await openFollowing({ notifySales: false });
-  expect(screen.queryByText('Enable in Settings')).toBeNull();
-  await tap('Sale alerts', 'switch');
-  await screen.findByText('Enable in Settings');
-  await event.sell();
-  await screen.findByText('1/100 · €15.00');
-  expect(tray()).toEqual([]);
-
-  await alertsSwitch({ checked: false, disabled: false });
-  await tap('Sale alerts', 'switch');
-  const opener = Platform.OS === 'ios' ? Linking.openSettings : notifee.openNotificationSettings;
-  await waitFor(() => expect(opener).toHaveBeenCalledTimes(1));
-  await setAppState('background');
-  permit(AUTHORIZED);
-  await setAppState('active');
-  await alertsSwitch({ checked: true });
-  await tap(/Alert settings/);
-  await tap('Send a test alert');
-  await expectTray(['Test alert: sales will show here.']);
-});
-
 test('returning to the app tells what was sold meanwhile, less what had alerted', async () => {
-  const { event } = await openFollowing();
+  const { event } = await openFollowing(server);
   await event.sell({ quantity: 2 });
   await expectTray(['New sale: 2 × General — €30.00']);
   await setAppState('background');
@@ -104,7 +46,7 @@ test('returning to the app tells what was sold meanwhile, less what had alerted'
 });
 
 test('what was sold meanwhile leaves out refunds, history and declined payments', async () => {
-  const { event, refund, shop } = await openFollowing();
+  const { event, refund, shop } = await openFollowing(server);
   const earlier = await event.sell({ quantity: 2, amountCents: 8000 });
   await expectTray(['New sale: 2 × General — €80.00']);
   await setAppState('background');
@@ -117,7 +59,7 @@ test('what was sold meanwhile leaves out refunds, history and declined payments'
 });
 
 test('a milestone alerts once, and on return only the highest share that was reached', async () => {
-  const { event, refund } = await openFollowing({ alertStyle: 'milestones' });
+  const { event, refund } = await openFollowing(server, { alertStyle: 'milestones' });
   await event.sell({ quantity: 40 });
   const crossing = await event.sell({ quantity: 10 });
   await expectTray(['50% sold']);

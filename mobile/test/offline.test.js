@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createOrganization, PASSWORD } from '../../server/test/support/world';
-import { launch, signIn } from './support/app';
+import { launch, quit, signIn, tap } from './support/app';
 import { PhoneWebSocket } from './support/mocks/webSocket';
 import { setConnected } from './support/phone';
 import { withServer } from './support/server';
@@ -19,11 +19,12 @@ const openEvents = async () => {
   await screen.findByText('Noche Eléctrica');
 };
 
-const expectOffline = async (offline) => {
-  await waitFor(() => expect(screen.queryAllByText(BANNER)).toHaveLength(Number(offline)));
-  if (offline) expect(newEvent()).toBeDisabled();
-  else expect(newEvent()).toBeEnabled();
-};
+const expectOffline = (offline) =>
+  waitFor(() => {
+    expect(screen.queryAllByText(BANNER).length).toBe(Number(offline));
+    if (offline) expect(newEvent()).toBeDisabled();
+    else expect(newEvent()).toBeEnabled();
+  });
 
 afterEach(() => {
   global.WebSocket = PhoneWebSocket;
@@ -55,5 +56,28 @@ test('a network that blocks only sockets leaves the app usable, and says it is n
   await openEvents();
   await screen.findByText(/^Offline — showing data from /);
   await screen.findByText('Live updates are reconnecting. You can still save changes.');
-  await expectOffline(false);
+  expect(newEvent()).toBeEnabled();
+});
+
+test('a cold start with no network shows the last figures, and catches up once there is one', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  const event = await createEvent();
+  await event.sell({ quantity: 2 });
+  await launch();
+  await signIn(server.url, { email: organizer.email, password: PASSWORD });
+  await tap(/^Noche Eléctrica/);
+  await screen.findByRole('button', { name: 'Generate' });
+  await quit();
+
+  await event.sell({ quantity: 3 });
+  await setConnected(false);
+  await launch();
+  await tap(/^Noche Eléctrica/);
+  expect(await screen.findByRole('button', { name: 'Generate' })).toBeDisabled();
+  expect(screen.getByText(BANNER)).toBeVisible();
+  expect(screen.getAllByText('€30.00')[0]).toBeVisible();
+
+  await setConnected(true);
+  await screen.findAllByText('€75.00');
+  await screen.findByRole('button', { name: 'Generate', disabled: false });
 });

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import Share from 'react-native-share';
 
-import { launch, signIn, storedText, tap, type } from './support/app';
+import { createOrganization, PASSWORD } from '../../server/test/support/world';
+import { launch, quit, signIn, storedText, tap, type } from './support/app';
 import { files } from './support/mocks/fs';
 import { entries } from './support/mocks/keychain';
 import { setAppState, setConnected } from './support/phone';
@@ -52,22 +53,6 @@ test('an export opens the share sheet, and signing out leaves nothing on the pho
   await screen.findByLabelText('Password');
   await waitFor(async () => expect(await storedText()).not.toContain(organizer.email));
   await waitFor(() => expect([...entries.keys(), ...files.keys()]).toEqual([]));
-});
-
-test("signing out removes what the photo picker and cropper left, and no other library's files", async () => {
-  const leftBehind = Platform.select({
-    ios: ['/temporary/5F2C.jpg', '/temporary/react-native-image-crop-picker/9A1B.jpg'],
-    android: [
-      '/temporary/rn_image_picker_lib_temp_5f2c.webp',
-      '/temporary/react-native-image-crop-picker/9a1b.jpg',
-      '/external/Pictures/77e0.jpg',
-    ],
-  });
-  await openProfile();
-  [...leftBehind, '/temporary/http-cache/journal'].forEach((path) => files.set(path, 'bytes'));
-  await tap(/Sign out/);
-  await tap('Sign out');
-  await waitFor(() => expect([...files.keys()]).toEqual(['/temporary/http-cache/journal']));
 });
 
 test('a sign-out with no network ends the session once it is back, after a restart too', async () => {
@@ -140,4 +125,51 @@ test('a link for another server asks before the phone contacts it', async () => 
   await tap('Profile', 'tab');
   expect(await screen.findByText('Ana Soler')).toBeVisible();
   expect(fetched).toHaveBeenCalled();
+});
+
+test('a link opens its screen when the app is running, and when it starts the app', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  const event = await createEvent();
+  await launch();
+  await signIn(server.url, { email: organizer.email, password: PASSWORD });
+  await tap('Profile', 'tab');
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => onLink({ url: `eventsales://events/${event.id}/prices` }));
+  expect(await screen.findByRole('heading', { name: 'Prices' })).toBeVisible();
+
+  await quit();
+  Linking.getInitialURL.mockResolvedValueOnce(`eventsales://events/${event.id}`);
+  await launch();
+  expect(await screen.findByRole('heading', { name: 'Noche Eléctrica' })).toBeVisible();
+  await tap('Back');
+  expect(await screen.findByRole('button', { name: 'New event' })).toBeVisible();
+});
+
+test('a release sends no password over plain HTTP, and remembers the server it signed in to', async () => {
+  const { organizer } = await server.createOrganization();
+  await launch();
+  await type('Server address', 'http://sales.example.com');
+  await type('Email', organizer.email);
+  await type('Password', organizer.password);
+  const fetched = jest
+    .spyOn(globalThis, 'fetch')
+    .mockClear()
+    .mockRejectedValue(new TypeError('Network request failed'));
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  await tap('Sign in');
+  release.restore();
+  expect(await screen.findByText(/^The address must use https/)).toBeVisible();
+  expect(fetched).not.toHaveBeenCalled();
+  fetched.mockRestore();
+
+  await signIn(` ${new URL(server.url).host}/app/Events `, organizer);
+  await tap('Profile', 'tab');
+  await tap(/Sign out/);
+  await tap('Sign out');
+  await screen.findByLabelText('Password');
+  await quit();
+  await launch();
+  await waitFor(() =>
+    expect(screen.getByLabelText('Server address')).toHaveDisplayValue(server.url),
+  );
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
+import { setAppState } from './phone';
 
 // The real server's replies and messages come when they come, so no act() can wrap them.
 beforeEach(() => {
@@ -26,6 +27,13 @@ export const tap = async (name, role = 'button') => {
 export const launch = async () => {
   render(<App />);
   await act(async () => {});
+};
+
+/** Closes the app as a person would, by way of the background. */
+export const quit = async () => {
+  await setAppState('background');
+  screen.unmount();
+  await setAppState('active');
 };
 
 export const signIn = async (serverUrl, { email, password }) => {

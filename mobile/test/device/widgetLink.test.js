@@ -1,9 +1,9 @@
 import { mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 
-import samples from '../src/features/widget/samples.json';
-import { toSnapshot } from '../src/features/widget/snapshot';
-import { THROTTLE_MS, clearWidget, linkWidget } from '../src/features/widget/widgetLink';
-import { EMPTY_WIDGET, SalesWidget, onWidget } from './support/mocks/salesWidget';
+import samples from '../../src/features/widget/samples.json';
+import { toSnapshot } from '../../src/features/widget/snapshot';
+import { THROTTLE_MS, clearWidget, linkWidget } from '../../src/features/widget/widgetLink';
+import { EMPTY_WIDGET, SalesWidget, onWidget } from '../support/mocks/salesWidget';
 
 const [{ snapshot }] = samples;
 const server = 'https://sales.example.com';

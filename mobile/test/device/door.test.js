@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, PermissionsAndroid, Vibration } from 'react-native';
 import Share from 'react-native-share';
 
-import { createOrganization, PASSWORD } from '../../server/test/support/world';
-import { createHeldCodes } from '../src/features/door/heldCodes';
-import { openInTab } from '../src/services/navigation';
-import { launch, signIn, storedText, tap } from './support/app';
-import { CodeScanner } from './support/mocks/codeScanner';
-import { withServer } from './support/server';
+import { createOrganization, PASSWORD } from '../../../server/test/support/world';
+import { createHeldCodes } from '../../src/features/door/heldCodes';
+import { openInTab } from '../../src/services/navigation';
+import { launch, signIn, storedText, tap } from '../support/app';
+import { CodeScanner } from '../support/mocks/codeScanner';
+import { withServer } from '../support/server';
 
 const server = withServer();
 

@@ -1,5 +1,10 @@
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+
+import { SCREENS } from '../../e2e/support/screens';
+import { screens } from '../src/features';
 import { parseLink } from '../src/features/auth/links';
 import { parseServerAddress } from '../src/features/auth/serverAddress';
+import { linking } from '../src/navigation/linking';
 
 const inRelease = (typed) => parseServerAddress(typed, false);
 
@@ -13,6 +18,7 @@ test.each([
 
 test.each([
   'http://sales.example.com',
+  'http://192.168.1.20:4000',
   'http://localhost.example.com',
   'http://127.0.0.1.example.com',
 ])('only a development build accepts %s', (typed) => {
@@ -32,4 +38,16 @@ test('a link is found inside a pasted message', () => {
       params: { token: 'a-B_9', server: 'https://sales.example.com' },
     },
   );
+});
+
+test('the browser tests’ list has every screen of the app, and no other', () => {
+  const shapes = (list) =>
+    [...new Set(list.map(({ path }) => path.split(/[?#]/)[0].replace(/:\w+/g, ':')))].sort();
+  expect(shapes(SCREENS)).toEqual(shapes(screens));
+});
+
+test('each screen’s address leads to that screen', () => {
+  const opened = ({ path }) =>
+    findFocusedRoute(getStateFromPath(path.replace(/:\w+/g, '17'), linking.config)).name;
+  expect(screens.map(opened)).toEqual(screens.map(({ name }) => name));
 });

@@ -11,10 +11,10 @@ import {
   Sheet,
   Text,
   toast,
-} from '../src/components';
-import { shareText } from '../src/services/share';
-import { tap } from './support/app';
-import { renderScreen } from './support/renderScreen';
+} from '../../src/components';
+import { shareText } from '../../src/services/share';
+import { tap } from '../support/app';
+import { renderScreen } from '../support/renderScreen';
 
 const share = () => attempt(shareText('A code'), 'Shared');
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
