@@ -122,3 +122,19 @@ test('nothing is backed up, and plain HTTP is left to debug builds', () => {
   assert.equal(attribute(application, 'dataExtractionRules'), '@xml/data_extraction_rules');
   assert.equal(attribute(application, 'usesCleartextTraffic'), '${usesCleartextTraffic}');
 });
+
+test('a release allows plain HTTP to exactly the hosts that Sign in accepts it for', () => {
+  const RELEASE = 'android/app/src/release';
+  const [released] = elements(parse(`${RELEASE}/AndroidManifest.xml`), 'application');
+  const rules = parse(
+    `${RELEASE}/res/${attribute(released, 'networkSecurityConfig').slice(1)}.xml`,
+  );
+  const allowed = elements(rules, '*').filter(
+    (rule) => rule.getAttribute('cleartextTrafficPermitted') === 'true',
+  );
+  const [accepted] = captures(read('src/features/auth/serverAddress.js'), /LOOPBACK = \[(.+)\]/g);
+  assert.deepEqual(
+    allowed.map((rule) => elements(rule, 'domain').map((domain) => domain.textContent)),
+    [captures(accepted, /'(.+?)'/g)],
+  );
+});

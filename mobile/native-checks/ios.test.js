@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { parse } from '@bacons/xcode/json';
 import plist from '@expo/plist';
-import { captures, filesIn, inApp, read, readJson } from './support/app.js';
+import { captures, filesIn, inApp, read, readJson, run } from './support/app.js';
 
 const projectText = read('ios/EventSales.xcodeproj/project.pbxproj');
 const { objects, rootObject } = parse(projectText);
@@ -142,4 +142,16 @@ test('the app ships a privacy manifest that declares no tracking', () => {
   for (const collected of privacy.NSPrivacyCollectedDataTypes) {
     assert.equal(collected.NSPrivacyCollectedDataTypeTracking, false);
   }
+});
+
+test('only a release has its JavaScript built in', async () => {
+  const skipsBundling = async (configuration) => {
+    const environment = await run('env', [
+      ...[`CONFIGURATION=${configuration}`, `PODFILE_DIR=${inApp('ios')}`],
+      ...['bash', 'node_modules/react-native/scripts/xcode/with-environment.sh', 'printenv'],
+    ]);
+    return /^SKIP_BUNDLING=./m.test(environment);
+  };
+  assert.equal(await skipsBundling('Debug'), true);
+  assert.equal(await skipsBundling('Release'), false);
 });

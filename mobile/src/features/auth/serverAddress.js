@@ -2,14 +2,15 @@ import { string } from 'yup';
 
 const ADDRESS =
   /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[a-f\d:]+\])(:\d{1,5})?(?:[/?#]\S*)?$/;
-const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+// An Android release allows plain HTTP to these alone, in its network_security.xml.
+const LOOPBACK = ['localhost', '127.0.0.1'];
 
 /** What a person typed or a link holds, as `{ url }` or `{ error }`. */
 export const parseServerAddress = (text, allowsHttp = __DEV__) => {
   const match = ADDRESS.exec(text.trim().toLowerCase());
   if (!match) return { error: 'Enter an address like sales.example.com' };
   const [, typedScheme, host, port = ''] = match;
-  const isLoopback = LOOPBACK.test(host);
+  const isLoopback = LOOPBACK.includes(host);
   const scheme = typedScheme ?? (isLoopback ? 'http' : 'https');
   if (scheme === 'http' && !isLoopback && !allowsHttp) {
     return { error: 'The address must use https, so that your password travels encrypted' };
