@@ -1,7 +1,9 @@
+import notifee from '@notifee/react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PASSWORD, createOrganization } from '../../server/test/support/world';
 import { alertsSwitch, displayed, expectTray, openFollowing } from './support/alerts';
-import { tap } from './support/app';
+import { launch, signIn, tap } from './support/app';
 import { setAppState } from './support/phone';
 import { withServer } from './support/server';
 
