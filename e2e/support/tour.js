@@ -33,7 +33,7 @@ export async function createTour(server, states = STATES) {
   async function trade(event) {
     await event.sell({ quantity: 2, sellerCode: seller.sellerCode });
     await event.generate(seller, { kind: 'invitation' });
-    const { saleId } = await event.generate(seller);
+    const { orderId: saleId } = await event.generate(seller);
     const file = `Order,Date,Ticket type,Quantity,Amount\n${event.state},${fromNow(-HOUR)},General,3,45.00`;
     const imported = await importFile(organizer, event, file);
     const ending = ENDINGS[event.state];

@@ -59,8 +59,12 @@ test('a workbook reaches the share sheet as bytes', async () => {
   expect(zip.toString('latin1', directory, directory + 4)).toBe('PK\x01\x02');
 });
 
-test('the charts are read out with their unit', async () => {
+test('the charts are read out with their unit, and a drag along one is no swipe back', async () => {
   await openOnEvent('Statistics');
   expect(await screen.findByLabelText(/^Tickets by day\. .*: 2 tickets/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Tickets by hour\. .*: 2 tickets/)).toBeOnTheScreen();
+  const swipes = screen
+    .UNSAFE_getAllByType('RNSScreen')
+    .map(({ props }) => props.fullScreenSwipeEnabled);
+  expect(new Set(swipes)).toEqual(new Set(['false']));
 });

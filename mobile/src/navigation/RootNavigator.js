@@ -8,7 +8,7 @@ import { selectSignedIn } from '../store/sessionSlice';
 import { navigationTheme } from '../theme/libraryThemes';
 import { withinBoundary } from './boundaries';
 import { linking } from './linking';
-import TabNavigator, { OWN_HEADERS } from './TabNavigator';
+import TabNavigator, { STACK_OPTIONS } from './TabNavigator';
 import { outerScreens } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -27,7 +27,7 @@ const RootNavigator = () => {
         documentTitle={DOCUMENT_TITLE}
         onReady={openWaitingScreen}
       >
-        <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={withinBoundary}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withinBoundary}>
           <Stack.Group navigationKey={sessionKey}>
             {signedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
             {outerScreens

@@ -12,12 +12,13 @@ import { tabsFor } from './tabs';
 const Tab = createBottomTabNavigator();
 const Stack = createPaneNavigator();
 
-export const OWN_HEADERS = { headerShown: false };
+// From iOS 26 the back swipe would start anywhere, and take the drag along a chart.
+export const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const TabStack = ({ tab }) => (
   <Stack.Navigator
     initialRouteName={tab.name}
-    screenOptions={OWN_HEADERS}
+    screenOptions={STACK_OPTIONS}
     screenLayout={withinBoundary}
   >
     {tab.screens.map(({ name, component, options }) => (
@@ -38,7 +39,7 @@ const TabNavigator = () => {
   const { data: profile } = useProfileQuery();
   return (
     <Tab.Navigator
-      screenOptions={{ ...OWN_HEADERS, tabBarPosition }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabsFor(profile).map((tab) => (
