@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     ...inline,
     flexGrow: 1,
     flexBasis: 96,
-    maxWidth: 220,
+    maxWidth: 200,
     flexWrap: 'wrap',
     justifyContent: 'space-around',
   },
