@@ -58,11 +58,12 @@ const DashboardCards = ({ eventQuery, sheet }) => {
             )}
             <Arrivals eventId={event.id} ownSales={event.ownSales} />
             <WaysIn event={event} />
-            <ChannelSplit view={view} />
+            {!event.ownSales && <ChannelSplit view={view} />}
           </>
         }
         right={
           <>
+            {event.ownSales && <ChannelSplit view={view} />}
             {event.status === 'on_sale' && !isFinal && <PaceTiles view={view} />}
             <Target view={view} onEdit={() => sheet.open('target')} />
             <Trend

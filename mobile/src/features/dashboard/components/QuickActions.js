@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { Icon, salesAreOver, Text, Touchable } from '../../../components';
+import { Icon, salesAreOver, Text, Touchable, useRoom } from '../../../components';
 import { useOffline } from '../../../sync';
 import { centered, colors, outline, radius, size, space } from '../../../theme';
 
-const NARROWEST = 64;
+// With less room, each button is as wide as its label needs, so that all stay on one line.
+const ROOM_FOR_EQUALS = 384;
 
 /** What a manager does every day. Each opens a sheet, or a screen that takes the `eventId`. */
 const ACTIONS = [
@@ -22,6 +23,7 @@ const QuickActions = ({ eventId, status, soldOut, onSheet }) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const { fontScale } = useWindowDimensions();
+  const flexBasis = useRoom() >= ROOM_FOR_EQUALS * fontScale ? 0 : 'auto';
   const isOffered = ({ sells, afterSales }) =>
     sells ? status === 'on_sale' : !afterSales || salesAreOver({ status });
   return (
@@ -34,7 +36,7 @@ const QuickActions = ({ eventId, status, soldOut, onSheet }) => {
           onPress={() =>
             action.sheet ? onSheet(action.sheet) : navigation.navigate(action.screen, { eventId })
           }
-          style={[styles.action, { minWidth: NARROWEST * fontScale }]}
+          style={[styles.action, { flexBasis }]}
         >
           <Icon name={action.icon} size={20} tone="accent" />
           <Text variant="badge">{action.label}</Text>
@@ -49,7 +51,8 @@ const styles = StyleSheet.create({
   action: {
     ...centered,
     ...outline,
-    flex: 1,
+    flexGrow: 1,
+    minWidth: size.target,
     minHeight: size.target,
     padding: space.xs,
     borderRadius: radius.md,
