@@ -20,8 +20,7 @@ end $$;
 
 create function private.member_name(membership uuid) returns text language plpgsql stable strict as $$
 begin
-  return coalesce((select display_name from app.profiles
-    where user_id = (select user_id from app.memberships where id = membership)), 'Former member');
+  return coalesce(private.seller_name(membership), 'Former member');
 end $$;
 
 -- Those of the orders that the viewer may see, in the same order. Managers read all of an order, as

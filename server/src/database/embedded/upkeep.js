@@ -6,8 +6,8 @@ const LULL_MS = 30_000;
 
 // Growth is read from the files, so that plans made for a small table are dropped in good time.
 // Vacuuming a large table holds up every sale, so it waits for a lull ($1), unless most of it is dead.
-const CHORES = `
-  SELECT CASE WHEN needs_vacuum THEN 'VACUUM (ANALYZE) ' ELSE 'ANALYZE ' END || oid::regclass AS sql
+const NEGLECTED_TABLES = `
+  SELECT oid::regclass::text AS name, needs_vacuum
   FROM pg_class,
     LATERAL (SELECT pg_relation_size(oid) / 8192 AS pages, pg_stat_get_dead_tuples(oid) AS dead) state,
     LATERAL (
@@ -35,8 +35,11 @@ export function scheduleUpkeep(pool, log) {
     );
 
   async function tidy() {
-    const chores = await asOwner(CHORES, [pool.unusedForMs('checkout') > LULL_MS]);
-    for (const { sql } of chores.rows) await asOwner(sql);
+    const tables = await asOwner(NEGLECTED_TABLES, [pool.unusedForMs('checkout') > LULL_MS]);
+    for (const table of tables.rows) {
+      await asOwner(`ANALYZE ${table.name}`);
+      if (table.needs_vacuum) await asOwner(`VACUUM ${table.name}`);
+    }
     const { rows } = await asOwner(LOG_SINCE_CHECKPOINT);
     if (rows[0].bytes > CHECKPOINT_AFTER_BYTES) await asOwner('CHECKPOINT');
   }
