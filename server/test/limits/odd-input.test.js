@@ -12,7 +12,7 @@ const server = useTestServer({ env: { TRUST_PROXY: '127.0.0.1' } });
 const NEVER_ACCEPTED = ['post /auth/first-run', 'post /auth/confirm-email'];
 // These would change, or be changed by, what other routes do to a shared fixture.
 const NEEDS_OWN_FIXTURE =
-  /^patch \/(events|members|ticket)|password|imports|delete-account|(email|delete|logout|photo|close|images)$|^post .*tickets$/;
+  /^patch \/(events|members|ticket)|password|imports|delete-account|(email|delete|logout|photo|close|images)$|^post .*tickets$|guests$/;
 const DOCUMENTED_STATUSES = [200, 201, 204, 400, 401, 403, 404, 409, 413];
 
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? ''));
