@@ -8,7 +8,7 @@ import { laterScreens } from './web/plugins/later.mjs';
 import { recentZoneRules } from './web/plugins/zones.mjs';
 
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
-const ONLY_EXPORTS = /mobile\/src\/(components|features|utils)\/(?!.*Api\.js$)/;
+const ONLY_EXPORTS = /mobile\/src\/(components|features|services|utils)\/(?!.*Api\.js$)/;
 
 // Expo imports these for their types alone, and they name modules that do not exist at run time.
 const skipTypeDeclarations = {
@@ -25,7 +25,7 @@ export default defineConfig({
     cutFonts(Object.values(fonts)),
     recentZoneRules,
     installable(colors),
-    compression({ include: /\.(css|js)$/ }),
+    compression({ include: /\.(css|js|wasm)$/ }),
   ],
   define: {
     __DEV__: 'false',

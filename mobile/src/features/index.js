@@ -8,6 +8,7 @@ import door from './door';
 import editor from './editor';
 import events from './events';
 import imports from './imports';
+import install from './install';
 import prices from './prices';
 import profile from './profile';
 import report from './report';
@@ -39,6 +40,7 @@ export const features = withSync([
   billing,
   profile,
   work,
+  install,
 ]);
 
 export const screens = features

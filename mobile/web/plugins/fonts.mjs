@@ -7,47 +7,67 @@ const inApp = (file) => new URL(`../../${file}`, import.meta.url);
 
 const ICONS = '@react-native-vector-icons/material-design-icons';
 const GLYPH_MAP = `${ICONS}/glyphmaps/MaterialDesignIcons.json`;
+const GIVEN_AS_ICON = /(?:\bicon(?:=\{?|: | = )|<Icon name=\{?)['"`]([^'"`]+)/g;
+const WEIGHTS = { Regular: 400, Medium: 500, SemiBold: 600, Bold: 700, ExtraBold: 800 };
 
-// A browser fetches a part only when a text needs it. The first covers English and Spanish.
-const PARTS = {
-  latin: [
-    [0x20, 0xff],
-    [0x2000, 0x206f],
-    [0x20ac, 0x20ac],
-    [0x2212, 0x2212],
+// Name, source and Unicode ranges. A browser takes a character from the last part that has it, and
+// fetches only the parts that it needs. The last one covers English and Spanish.
+const PARTS = [
+  ['extended', 'latin-ext', '100-2FF 1E00-1EFF 20A0-20C0'],
+  ['western', 'latin', '20-FF 131 152-153 2BB-329 2000-206F 2122 2191-2193'],
+  [
+    'common',
+    'latin',
+    '20-5A 5F 61-7A A0-A1 B7 BF D7 E1 E9 ED F1 F3 FA 2013-2019 2022 2026 20AC 2212',
   ],
-  extended: [
-    [0x100, 0x1fff],
-    [0x2070, 0x20ab],
-    [0x20ad, 0x2211],
-    [0x2213, 0x25ff],
-  ],
-};
+];
 
-const LEAN = {
-  targetFormat: 'woff2',
-  noHinting: true,
-  keepFeatures: ['ccmp', 'kern', 'liga', 'mark', 'tnum'],
+const charactersIn = (range) => {
+  const [from, to = from] = range.split('-').map((end) => parseInt(end, 16));
+  return Array.from({ length: to - from + 1 }, (_, step) => from + step);
 };
-
-const charactersIn = (ranges) =>
-  ranges.flatMap(([from, to]) => Array.from({ length: to - from + 1 }, (_, step) => from + step));
 
 /** Any quoted word that names an icon counts, so no way of passing a name around can lose one. */
 async function glyphsInUse() {
   const files = (await readdir(inApp('src'), { recursive: true })).map((file) => `src/${file}`);
-  const sources = [...files.filter((file) => file.endsWith('.js')), 'web/laterScreen.js'];
+  const sources = [...files.filter((file) => file.endsWith('.js')), 'web/standIns.js'];
   const texts = await Promise.all(sources.map((file) => readFile(inApp(file), 'utf8')));
   const words = new Set(texts.join().match(/(?<=['"])[a-z\d-]+(?=['"])/g));
-  return Object.fromEntries(Object.entries(require(GLYPH_MAP)).filter(([name]) => words.has(name)));
+  const used = Object.entries(require(GLYPH_MAP)).filter(([name]) => words.has(name));
+  const glyphs = Object.fromEntries(used);
+  texts.forEach((text, at) => {
+    const [, missing] = [...text.matchAll(GIVEN_AS_ICON)].find(([, name]) => !glyphs[name]) ?? [];
+    if (missing) throw new Error(`${sources[at]}: "${missing}" is not the whole name of an icon`);
+  });
+  return glyphs;
 }
 
-async function face(family, part, source, characters, rules) {
-  const text = String.fromCodePoint(...characters);
-  const font = await subsetFont(await readFile(source), text, LEAN);
-  const file = `${family}-${part}.woff2`;
-  await writeFile(inApp(`web/.fonts/${file}`), font);
-  return `@font-face { font-family: ${family}; src: url('./${file}'); ${rules} }`;
+async function cut(name, source, characters, options) {
+  const font = await subsetFont(
+    await readFile(require.resolve(source)),
+    String.fromCodePoint(...characters),
+    { targetFormat: 'woff2', noHinting: true, ...options },
+  );
+  await writeFile(inApp(`web/.fonts/${name}.woff2`), font);
+  return (family, rules) =>
+    `@font-face { font-family: ${family}; src: url('./${name}.woff2'); ${rules} }`;
+}
+
+/** One variable font serves every weight, in far fewer bytes than the phones' file for each. */
+async function textFaces(families, [name, source, ranges]) {
+  const weights = families.map((family) => WEIGHTS[family.split('-')[1]]);
+  const face = await cut(
+    `outfit-${name}`,
+    `@fontsource-variable/outfit/files/outfit-${source}-wght-normal.woff2`,
+    ranges.split(' ').flatMap(charactersIn),
+    {
+      keepFeatures: ['ccmp', 'kern', 'liga', 'mark', 'tnum'],
+      // The outlines are stored as changes to weight 100, and grow if they start anywhere else.
+      variationAxes: { wght: { min: 100, max: Math.max(...weights) } },
+    },
+  );
+  const rules = `font-display: swap; unicode-range: U+${ranges.replaceAll(' ', ', U+')}`;
+  return families.map((family, at) => face(family, `font-weight: ${weights[at]}; ${rules}`));
 }
 
 /** Writes web/.fonts/, which page.css imports: these weights, and the icons that the source names. */
@@ -59,22 +79,16 @@ export function cutFonts(families) {
     async buildStart() {
       glyphs = await glyphsInUse();
       await mkdir(inApp('web/.fonts'), { recursive: true });
-      const iconFont = require.resolve(`${ICONS}/fonts/MaterialDesignIcons.ttf`);
-      const faces = await Promise.all([
-        face('MaterialDesignIcons', 'used', iconFont, Object.values(glyphs), 'font-display: block'),
-        ...families.flatMap((family) =>
-          Object.entries(PARTS).map(([part, ranges]) => {
-            const range = ranges.map(
-              (ends) => `U+${ends.map((end) => end.toString(16)).join('-')}`,
-            );
-            const rules = `font-display: swap; unicode-range: ${range}`;
-            const source = inApp(`assets/fonts/${family}.ttf`);
-            return face(family, part, source, charactersIn(ranges), rules);
-          }),
-        ),
-      ]);
-      await writeFile(inApp('web/.fonts/faces.css'), faces.join('\n'));
+      const iconFont = `${ICONS}/fonts/MaterialDesignIcons.ttf`;
+      const iconFace = await cut('icons', iconFont, Object.values(glyphs));
+      const faces = await Promise.all(PARTS.map((part) => textFaces(families, part)));
+      faces.push(iconFace('MaterialDesignIcons', 'font-display: block'));
+      await writeFile(inApp('web/.fonts/faces.css'), faces.flat().join('\n'));
     },
     load: (id) => (id.endsWith(GLYPH_MAP) ? JSON.stringify(glyphs) : null),
+    // A part of Paper that the app does not use brings in the whole icon font.
+    generateBundle(_options, bundle) {
+      for (const file of Object.keys(bundle)) if (file.endsWith('.ttf')) delete bundle[file];
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { normalizePath } from 'vite';
 
@@ -6,7 +7,11 @@ const inApp = (file) => normalizePath(fileURLToPath(new URL(`../../${file}`, imp
 
 /** The way from a link to the Events list. */
 const FIRST = /\/(SignIn|Invitation|Events)Screen$/;
-const FEATURE_INDEX = /src\/features\/(\w+)\/index\.js$/;
+const STAND_INS = {
+  laterScreen: /^features\/\w+\/screens\/\w+Screen$/,
+  laterSheet: /^components\/overlays\/Sheet$/,
+  laterImage: /^components\/StoredImage$/,
+};
 const DECLARES_ENDPOINTS = /\b(injectEndpoints|liveList|liveQuery|repeatable)\(/;
 const STAND_IN = '\0stand-in:';
 
@@ -14,24 +19,26 @@ const laterChunk = (bundle) =>
   Object.values(bundle).find(({ facadeModuleId }) => facadeModuleId === inApp('web/later.js'));
 
 /**
- * Leaves all but the first screens to later.js. Where a feature's index.js imports one, it gets a
+ * Leaves most screens, sheets and stored images to later.js. Whatever else imports one gets a
  * stand-in, so the source that the phones run needs no dynamic import.
  */
 export const laterScreens = {
   name: 'later-screens',
   enforce: 'pre',
   resolveId: {
-    filter: { id: /^\.\/screens\/\w+Screen$/ },
+    filter: { id: /^\..*(Screen|Sheet|Image)$/ },
     handler(source, importer) {
-      const feature = FEATURE_INDEX.exec(importer)?.[1];
-      return feature && !FIRST.test(source) ? `${STAND_IN}./${feature}${source.slice(1)}.js` : null;
+      const file = normalizePath(path.relative(inApp('src'), path.resolve(importer, '..', source)));
+      const kind = Object.keys(STAND_INS).find((name) => STAND_INS[name].test(file));
+      return kind && !FIRST.test(file) ? `${STAND_IN}${kind}:${file}` : null;
     },
   },
-  load: (id) =>
-    id.startsWith(STAND_IN)
-      ? `import { laterScreen } from ${JSON.stringify(inApp('web/laterScreen.js'))};
-         export default laterScreen(${JSON.stringify(id.slice(STAND_IN.length))});`
-      : null,
+  load(id) {
+    if (!id.startsWith(STAND_IN)) return null;
+    const [, kind, file] = id.split(':');
+    return `import { ${kind} } from ${JSON.stringify(inApp('web/standIns.js'))};
+      export default ${kind}('./${file}.js');`;
+  },
   // Stored writes are repeated and cached replies merged before any later screen is loaded.
   generateBundle(_options, bundle) {
     const late = laterChunk(bundle)

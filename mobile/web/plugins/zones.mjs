@@ -10,9 +10,14 @@ export const recentZoneRules = {
   enforce: 'pre',
   load(id) {
     if (!id.endsWith('moment-timezone/data/packed/latest.json')) return null;
-    const { filterYears, pack, unpack } = moment.tz;
+    const { filterLinkPack, unpack } = moment.tz;
     const data = JSON.parse(readFileSync(id));
-    const zones = data.zones.map((zone) => pack(filterYears(unpack(zone), FIRST_YEAR, LAST_YEAR)));
-    return JSON.stringify({ ...data, zones });
+    const zones = new Map(data.zones.map(unpack).map((zone) => [zone.name, zone]));
+    for (const [target, name] of data.links.map((link) => link.split('|'))) {
+      zones.set(name, { ...zones.get(target), name, population: 0 });
+    }
+    const all = { ...data, zones: [...zones.values()], links: [], countries: [] };
+    const { countries } = data;
+    return JSON.stringify({ ...filterLinkPack(all, FIRST_YEAR, LAST_YEAR), countries });
   },
 };

@@ -1,4 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+// The resolver made for yup carries a second copy of it.
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
@@ -14,7 +15,7 @@ const REFUSED = 'refused';
  * offer a `remedy`: `{ label, onPress }`.
  */
 export const useSubmitForm = ({ schema, onSubmit, ...options }) => {
-  const form = useForm({ resolver: yupResolver(schema), mode: 'onTouched', ...options });
+  const form = useForm({ resolver: standardSchemaResolver(schema), mode: 'onTouched', ...options });
   const [refusal, setRefusal] = useState(null);
   const offline = useOffline();
   const whileSaving = useWhileSaving();

@@ -1,5 +1,4 @@
-import { Image } from 'expo-image';
-
+import { clearImageCache } from '../../services/imageCache';
 import EventEditorScreen from './screens/EventEditorScreen';
 
 export { useDeleteDraft } from './useDeleteDraft';
@@ -8,5 +7,5 @@ export default {
   screens: [
     { name: 'EventEditor', tab: 'Events', path: 'event-editor', component: EventEditorScreen },
   ],
-  onSignOut: [() => Image.clearMemoryCache(), () => Image.clearDiskCache()],
+  onSignOut: [clearImageCache],
 };

@@ -3,6 +3,4 @@ import FileKeeper from './FileKeeper';
 
 export { InstallButton, InstallRow } from './components/Install';
 
-export const installing = appFiles.keep ? { whileSignedIn: [FileKeeper] } : {};
-
-export default {};
+export default appFiles.keep ? { whileSignedIn: [FileKeeper] } : {};

@@ -1,4 +1,3 @@
-import { installing } from '../install';
 import ChangeEmailScreen from './screens/ChangeEmailScreen';
 import ChangePasswordScreen from './screens/ChangePasswordScreen';
 import DeleteAccountScreen from './screens/DeleteAccountScreen';
@@ -11,7 +10,6 @@ import YourDataScreen from './screens/YourDataScreen';
 const screen = (name, path, component) => ({ name, tab: 'Profile', path, component });
 
 export default {
-  ...installing,
   screens: [
     { ...screen('Profile', 'profile', ProfileScreen), options: { beside: { name: 'YourWork' } } },
     screen('EditProfile', 'profile/edit', EditProfileScreen),

@@ -1,0 +1,2 @@
+/** expo-image keeps no cache in a browser. */
+export const clearImageCache = async () => {};
