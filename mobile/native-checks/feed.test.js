@@ -35,6 +35,29 @@ test('shows each sample, with money as the app writes it, whatever the phone’s
   }
 });
 
+test('speaks the app’s language in its region, also after moving on to the next event', async (t) => {
+  const movedOn = (response) => json(404, {})(response.setHeader('followed-event', 'next'));
+  const widget = await widgetAnswered(
+    t,
+    movedOn,
+    json(200, { ...later, eventId: 'next', sold: 13, capacity: 12000 }),
+  );
+  await widget.publish({
+    ...snapshot,
+    regionTag: 'es-ES',
+    revenueText: 'Ingresos',
+    soldOfText: '{sold}/{capacity} vendidas',
+    updatedText: 'Actualizado: {time}',
+    monthsText: 'ene feb mar abr may jun jul ago sep oct nov dic',
+  });
+  assert.deepEqual((await widget.refresh()).slice(1), [
+    'Ingresos',
+    '20.210,00\u00a0€',
+    '13/12.000 vendidas',
+    'Actualizado: 25 oct, 00:25',
+  ]);
+});
+
 test('is empty with no snapshot, and with one that lacks a figure', async () => {
   assert.equal(await kotlinWidget().refresh(), null);
   assert.equal(await kotlinWidget().publish({ ...snapshot, sold: undefined }), null);

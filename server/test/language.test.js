@@ -6,7 +6,8 @@ import { translate } from '../src/language/translate.js';
 import { assertRefused } from './support/client.js';
 import { startMailbox } from './support/mailbox.js';
 import { useTestServer } from './support/server.js';
-import { createOrganization } from './support/world.js';
+import { openSocket } from './support/socket.js';
+import { createOrganization, uniqueEmail } from './support/world.js';
 
 const SPANISH = { 'accept-language': 'es-ES,es;q=0.9,en;q=0.8' };
 const mailbox = await startMailbox();
@@ -109,4 +110,41 @@ test('mail is in the language of the request', async () => {
   const { subject, text } = await mailbox.next(organizer.email);
   assert.equal(subject, 'Restablece tu contraseña de Event Sales');
   assert.match(text, /^Abre este enlace/);
+});
+
+test('an invitation is in the language of whoever sends it', async () => {
+  const email = uniqueEmail();
+  await organizer.ok.post(
+    `/organizations/${organization.id}/invitations`,
+    { email, role: 'seller' },
+    SPANISH,
+  );
+  assert.match((await mailbox.next(email)).text, /^Te invitaron .* como relaciones públicas\./);
+});
+
+test('the socket words its errors for the request that opened it', async () => {
+  const live = await openSocket(server, organizer, [], { headers: SPANISH });
+  const { code, message } = await live.follow(organization);
+  assert.deepEqual([code, message], ['not_found', 'No se encontró el evento']);
+  live.socket.close();
+});
+
+test('an export has its name, headers and statuses in the language', async () => {
+  await event.sell();
+  const read = (file, headers) =>
+    organizer.get(`/events/${event.id}/${file}.csv`, undefined, headers);
+  const { body, headers } = await read('sales', SPANISH);
+  assert.match(headers.get('content-disposition'), / ventas\.csv/);
+  assert.match(body, /En línea"?,"?Pagada/);
+
+  for (const file of ['sales', 'report', 'settlement', 'door-list']) {
+    const headersIn = async (language) =>
+      (await read(file, language)).body.split(/\r?\n/)[0].split(',');
+    const [english, translated] = [await headersIn(), await headersIn(SPANISH)];
+    assert.deepEqual(
+      translated.filter((header) => english.includes(header)),
+      [],
+      file,
+    );
+  }
 });

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 /** The web build cuts the font and its map down to the icons that the source names. */
 const Glyph = ({ name, size, color, style, ...props }) => {
-  // This fails any browser test, and leaves a person's screen working.
+  // Not translated: this fails any browser test, and leaves a person's screen working.
   if (name && !glyphs[name]) reportError(new Error(`The icon "${name}" is not in this build`));
   return (
     <Text {...props} style={[styles.glyph, { fontSize: size, color }, style]}>

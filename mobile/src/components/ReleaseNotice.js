@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { OLDEST_SERVER } from '@event-sales/core/releases';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
@@ -30,12 +31,19 @@ const ReloadOffer = () => {
     setBusy(true);
     return appFiles.reload().catch(() => {
       setBusy(false);
-      toast('The new version could not be loaded. Try again.', 'error');
+      toast(t('The new version could not be loaded. Try again.'), 'error');
     });
   };
   return (
-    <Strip tone="accent" words="A new version is available.">
-      <Button compact kind="quiet" label="Reload" busy={busy} disabled={offline} onPress={reload} />
+    <Strip tone="accent" words={t('A new version is available.')}>
+      <Button
+        compact
+        kind="quiet"
+        label={t('Reload')}
+        busy={busy}
+        disabled={offline}
+        onPress={reload}
+      />
     </Strip>
   );
 };
@@ -47,8 +55,13 @@ const ReleaseNotice = () => {
   // A server always has the web app that matches it.
   if (appFiles.reload) return (replaced || fit !== 'same') && <ReloadOffer />;
   const words = {
-    appTooOld: 'This app is too old for the server, so some things will not work. Update the app.',
-    serverTooOld: `The server is too old for this app, so some things will not work. Ask whoever runs it to upgrade to ${OLDEST_SERVER} or later.`,
+    appTooOld: t(
+      'This app is too old for the server, so some things will not work. Update the app.',
+    ),
+    serverTooOld: t(
+      'The server is too old for this app, so some things will not work. Ask whoever runs it to upgrade to {version} or later.',
+      { version: OLDEST_SERVER },
+    ),
   }[fit];
   return words && <Strip tone="warning" words={words} />;
 };

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
@@ -20,15 +21,15 @@ const Crash = ({ resetErrorBoundary }) => {
     <EmptyState
       icon="alert-circle-outline"
       tone="warning"
-      title="This screen stopped working"
-      message="Sales and everything already saved are safe."
-      action={{ label: 'Try again', icon: 'refresh', busy, onPress: retry }}
+      title={t('This screen stopped working')}
+      message={t('Sales and everything already saved are safe.')}
+      action={{ label: t('Try again'), icon: 'refresh', busy, onPress: retry }}
     />
   );
 };
 
 const CrashedScreen = (props) => (
-  <Screen title="Something went wrong">
+  <Screen title={t('Something went wrong')}>
     <Crash {...props} />
   </Screen>
 );

@@ -21,6 +21,7 @@ const untilInstalled = async (worker) => {
   while (worker && !['activated', 'redundant'].includes(worker.state)) {
     await new Promise((resolve) => worker.addEventListener('statechange', resolve, { once: true }));
   }
+  // Not translated: the notice has its own words for a failure.
   if (worker?.state === 'redundant') throw new Error('The new release was not stored whole');
 };
 

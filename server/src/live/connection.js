@@ -47,10 +47,10 @@ export class Connection {
   #heardAt = performance.now();
   #messagesThisBeat = 0;
 
-  constructor(hub, socket, stream) {
+  constructor(hub, socket, stream, locale) {
     this.#hub = hub;
     this.#socket = socket;
-    this.#outlet = new Outlet(socket, stream);
+    this.#outlet = new Outlet(socket, stream, locale);
     this.#follows = new Follows(hub, this.#outlet);
     this.#expireIn(socketRules.authenticateWithinMs);
     // Each socket keeps its own time: thousands beating at once would hold up sales.

@@ -23,8 +23,8 @@ export class Hub {
     return spreadFor('reconnect', this.#userIds.size);
   }
 
-  accept(socket, stream) {
-    this.identify(new Connection(this, socket, stream), null);
+  accept(socket, stream, locale) {
+    this.identify(new Connection(this, socket, stream, locale), null);
   }
 
   identify(connection, userId) {

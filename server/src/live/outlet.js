@@ -1,3 +1,4 @@
+import { translateRefusal } from '../language/translate.js';
 import { framed } from './frames.js';
 
 const MOST_UNREAD_BYTES = 1024 * 1024;
@@ -7,12 +8,14 @@ export class Outlet {
   topics = new Set();
   #socket;
   #stream;
+  #locale;
   #held = null;
   #heldBytes = 0;
 
-  constructor(socket, stream) {
+  constructor(socket, stream, locale) {
     this.#socket = socket;
     this.#stream = stream;
+    this.#locale = locale;
   }
 
   write(bytes) {
@@ -22,7 +25,8 @@ export class Outlet {
   }
 
   send(messages) {
-    if (messages.length > 0) this.write(framed(messages));
+    const worded = (one) => (one.type === 'error' ? translateRefusal(this.#locale, one) : one);
+    if (messages.length > 0) this.write(framed(messages.map(worded)));
   }
 
   /** Writes `{topic, bytes}` parcels in one go, less any of a topic that the reader has left. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LANGUAGES } from '#core/language';
 import { openBooks } from '../support/books.js';
 import { sellLedger } from '../support/ledger.js';
 import { useTestServer } from '../support/server.js';
@@ -22,8 +23,8 @@ const server = useTestServer({
   },
 });
 
-async function exportOf({ id }, file) {
-  const headers = { authorization: `Bearer ${books.organizer.token}` };
+async function exportOf({ id }, file, language) {
+  const headers = { authorization: `Bearer ${books.organizer.token}`, 'accept-language': language };
   return (await fetch(`${server.url}/events/${id}/${file}`, { headers })).arrayBuffer();
 }
 
@@ -44,8 +45,12 @@ async function shopFiguresOf({ id }) {
   ];
 }
 
-for (const file of ['sales.csv', 'sales.csv?locale=es', 'sales.xlsx']) {
-  test(`our own ${file} imports to the same shop figures, and adds nothing to its own event`, async () => {
+const EXPORTS = ['sales.csv', 'sales.csv?locale=es', 'sales.xlsx'].flatMap((file) =>
+  Object.keys(LANGUAGES).map((language) => [file, language]),
+);
+
+for (const [file, language] of EXPORTS) {
+  test(`our own ${file} in ${language} imports to the same shop figures, and adds nothing to its own event`, async () => {
     const { organizer } = books;
     const ticketTypes = Object.values(event.types).map(({ name, priceCents }) => ({
       name,
@@ -55,11 +60,15 @@ for (const file of ['sales.csv', 'sales.csv?locale=es', 'sales.xlsx']) {
     for (const { membershipId } of Object.values(sellers)) {
       await organizer.ok.put(`/memberships/${membershipId}/assignments/${copy.id}`, {});
     }
-    await importFile(organizer, copy, await exportOf(event, file));
+    await importFile(organizer, copy, await exportOf(event, file, language));
     assert.deepEqual(await shopFiguresOf(copy), await shopFiguresOf(event));
 
     for (const own of [event, copy]) {
-      const { preview, questions } = await draftOf(organizer, own, await exportOf(own, file));
+      const { preview, questions } = await draftOf(
+        organizer,
+        own,
+        await exportOf(own, file, language),
+      );
       assert.deepEqual([questions, preview.sold, preview.revenueCents], [[], 0, 0]);
     }
   });

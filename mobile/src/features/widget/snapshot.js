@@ -22,5 +22,5 @@ export const toSnapshot = (eventId, figures) => ({
 export const newerSnapshot = (offered, stored) =>
   stored?.eventId === offered.eventId &&
   Date.parse(stored.updatedAt) > Date.parse(offered.updatedAt)
-    ? { ...stored, hideAmounts: offered.hideAmounts }
+    ? { ...offered, ...toSnapshot(stored.eventId, stored), hideAmounts: offered.hideAmounts }
     : offered;

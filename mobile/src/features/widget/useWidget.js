@@ -4,8 +4,10 @@ import { useSelector, useStore } from 'react-redux';
 import { selectProfile } from '../../api/profileApi';
 import { watchForeground } from '../../services/foreground';
 import { selectSignedIn } from '../../store/sessionSlice';
+import { useLanguage } from '../../utils/language';
 import { toSnapshot } from './snapshot';
 import { clearWidget, linkWidget } from './widgetLink';
+import { widgetWording } from './wording';
 
 // Not an endpoint, so that the token never enters the store.
 const fetchToken = async (_dispatch, _getState, { client }) =>
@@ -19,6 +21,7 @@ export const useWidget = (eventId, figures) => {
   const store = useStore();
   // Each new session has a new `owner`, and needs a token of its own.
   const owner = useSelector((state) => state.session.owner);
+  const locale = useLanguage();
   const link = useRef(null);
 
   useEffect(() => {
@@ -41,6 +44,7 @@ export const useWidget = (eventId, figures) => {
   }, [eventId, owner, store]);
 
   useEffect(() => {
-    if (eventId && figures) link.current?.show(toSnapshot(eventId, figures));
-  }, [eventId, owner, figures]);
+    if (eventId && figures)
+      link.current?.show({ ...toSnapshot(eventId, figures), ...widgetWording() });
+  }, [eventId, owner, figures, locale]);
 };

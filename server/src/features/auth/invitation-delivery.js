@@ -1,4 +1,5 @@
 import { boolean, described, nullable, object, string, uuid } from '../../http/schemas.js';
+import { localeOf } from '../../language/locales.js';
 import { briefly } from '../../mail/mailer.js';
 import { invitationMail } from '../../mail/messages.js';
 
@@ -12,8 +13,9 @@ export const sentInvitation = object({
   ),
 });
 
-async function mail({ mailer, database }, invitation) {
-  const mailed = await mailer.send(invitation.email, invitationMail(invitation));
+async function mail(request, invitation) {
+  const { mailer, database } = request.server;
+  const mailed = await mailer.send(invitation.email, invitationMail(invitation, localeOf(request)));
   // If this note is lost, a repeat only mails once more.
   const note = () => database.query('select private.note_invitation_mailed($1)', [invitation.id]);
   if (mailed) await note().catch(() => {});
@@ -24,8 +26,8 @@ async function mail({ mailer, database }, invitation) {
  * Mails a stored invitation where the server can, and resolves to a `sentInvitation`. `inTurn(send)`
  * lets a caller with many to send hold some back.
  */
-export async function deliverInvitation(app, invitation, inTurn = (send) => send()) {
+export async function deliverInvitation(request, invitation, inTurn = (send) => send()) {
   const { id, token, link, mailedLately } = invitation;
-  const mailed = mailedLately || (await briefly(inTurn(() => mail(app, invitation))));
+  const mailed = mailedLately || (await briefly(inTurn(() => mail(request, invitation))));
   return { id, invitationToken: token, invitationLink: link, mailed };
 }

@@ -1,3 +1,5 @@
+import { localeOf } from '../../language/locales.js';
+import { translate } from '../../language/translate.js';
 import { readOrder, searchOrders, ticketsWithCode } from '../tickets/index.js';
 
 async function refusedTickets(query, eventId, { code, orderId }) {
@@ -21,5 +23,9 @@ export async function explainRefusal(request, error) {
     refusedTickets(query, request.params.id, request.body),
   );
   const [latest] = tickets.sort((a, b) => admittedAt(b) - admittedAt(a));
-  return { code: error.hint, message: error.message, details: latest };
+  return {
+    code: error.hint,
+    message: translate(localeOf(request), error.message),
+    details: latest,
+  };
 }

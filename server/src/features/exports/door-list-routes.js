@@ -10,7 +10,7 @@ const COLUMNS = [
   column.count('quantity', 'Tickets'),
   column.count('admitted', 'Admitted'),
   column.text('ticketTypeName', 'Ticket type'),
-  column.text('channelName', 'Channel'),
+  column.word('channelName', 'Channel'),
   column.text('sellerName', 'Seller'),
   column.text('reference', 'Order'),
   column.text('codes', 'Codes'),

@@ -1,5 +1,6 @@
 import { WebSocketServer } from 'ws';
 import { socketRules } from '#core/socket';
+import { localeOf } from '../../language/locales.js';
 import { Hub } from '../../live/hub.js';
 
 // A phone that has lost its signal never answers a close, and must not hold up a shutdown.
@@ -20,7 +21,7 @@ export default async function liveRoutes(app) {
   // The token comes in the first message, since a URL ends up in logs.
   app.server.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, (socket) =>
-      hub.accept(socket.on('error', noteFault), stream),
+      hub.accept(socket.on('error', noteFault), stream, localeOf(request)),
     ),
   );
 

@@ -38,7 +38,7 @@ export default async function organizationRoutes(app) {
       };
       return reply
         .code(201)
-        .send(await deliverInvitation(app, { ...rows[0], ...invited, ...offer }));
+        .send(await deliverInvitation(reply.request, { ...rows[0], ...invited, ...offer }));
     },
   );
 

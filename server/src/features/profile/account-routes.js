@@ -1,6 +1,7 @@
 import { ApiError, invalidField } from '../../http/errors.js';
 import { costly } from '../../http/rate-limit.js';
 import { email, noContent, object } from '../../http/schemas.js';
+import { localeOf } from '../../language/locales.js';
 import { briefly } from '../../mail/mailer.js';
 import { confirmEmailMail, passwordChangedMail } from '../../mail/messages.js';
 import {
@@ -40,17 +41,18 @@ async function changePassword(request, proof) {
     await hashPassword(body.newPassword),
     session.id,
   ]);
-  app.mailer.send(proof[0], passwordChangedMail(app.publicUrl()));
+  app.mailer.send(proof[0], passwordChangedMail(app.publicUrl(), localeOf(request)));
 }
 
-async function mailConfirmation(app, proof, address) {
+async function mailConfirmation(app, proof, address, locale) {
   const offer = newLink(app, 'confirm-email');
   await app.database.query('select private.offer_email_change($1, $2, $3, $4)', [
     ...proof,
     address,
     offer.tokenHash,
   ]);
-  if ((await briefly(mailLink(app, address, offer, confirmEmailMail))) !== false) return;
+  const write = (link) => confirmEmailMail(link, locale);
+  if ((await briefly(mailLink(app, address, offer, write))) !== false) return;
   throw new ApiError(
     502,
     'mail_failed',
@@ -94,7 +96,7 @@ export default async function accountRoutes(app) {
       const address = request.body.email;
       const proof = await provePassword(request);
       if (proof[0] === address) throw invalidField('email', 'This is already your email');
-      if (app.mailer.enabled) await mailConfirmation(app, proof, address);
+      if (app.mailer.enabled) await mailConfirmation(app, proof, address, localeOf(request));
       else await database.query('select private.change_email($1, $2, $3)', [...proof, address]);
       return request.asMember(readProfile);
     },

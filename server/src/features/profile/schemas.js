@@ -1,4 +1,5 @@
 import { ALERT_STYLES } from '#core/alerts';
+import { LANGUAGES } from '#core/language';
 import {
   between,
   boolean,
@@ -40,7 +41,7 @@ export const settings = {
     "On each device's own clock",
   ),
   hideAmounts: described(boolean, 'Keeps money out of alerts and the widget'),
-  language: described(nullable(oneOf(['en', 'es'])), "Null: the device's"),
+  language: described(nullable(oneOf(Object.keys(LANGUAGES))), "Null: the device's"),
 };
 
 export const profile = object({

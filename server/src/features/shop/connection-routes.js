@@ -1,4 +1,6 @@
 import * as is from '../../http/schemas.js';
+import { localeOf } from '../../language/locales.js';
+import { translateRefusal } from '../../language/translate.js';
 import { findEvent } from '../events/index.js';
 
 const connection = is.object({
@@ -25,7 +27,7 @@ const connection = is.object({
   ),
 });
 
-async function readConnection(query, id) {
+async function readConnection(query, id, locale) {
   const event = await findEvent(query, id);
   const { rows } = await query(
     `select
@@ -41,7 +43,8 @@ async function readConnection(query, id) {
      from app.require_role($2, 'organizer')`,
     [event.id, event.organizationId],
   );
-  return { ...event, ...rows[0] };
+  const [{ lastRefusal, ...shop }] = rows;
+  return { ...event, ...shop, lastRefusal: lastRefusal && translateRefusal(locale, lastRefusal) };
 }
 
 export default async function connectionRoutes(app) {
@@ -51,6 +54,7 @@ export default async function connectionRoutes(app) {
       params: is.idParams,
       response: { 200: connection },
     },
-    handler: (request) => request.asMember(({ query }) => readConnection(query, request.params.id)),
+    handler: (request) =>
+      request.asMember(({ query }) => readConnection(query, request.params.id, localeOf(request))),
   });
 }

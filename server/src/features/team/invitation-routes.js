@@ -31,7 +31,7 @@ export default async function invitationRoutes(app) {
     const { push: inTurn } = fastq.promise((send) => send(), MAILS_AT_ONCE);
     const deliver = async (person) => ({
       ...person,
-      ...(person.id && (await deliverInvitation(app, person, inTurn))),
+      ...(person.id && (await deliverInvitation(request, person, inTurn))),
     });
     return Promise.all(people.map(deliver));
   }

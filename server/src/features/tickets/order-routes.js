@@ -1,6 +1,7 @@
 import { retryRaces } from '../../database/retry.js';
 import { costly } from '../../http/rate-limit.js';
 import * as is from '../../http/schemas.js';
+import { localeOf } from '../../language/locales.js';
 import { findEvent } from '../events/index.js';
 import { mailOrder } from './mailing.js';
 import { order, orderParams, search } from './order-schemas.js';
@@ -55,7 +56,7 @@ export default async function orderRoutes(app) {
         await findEvent(query, id),
         await readOrder(query, id, orderId),
       ]);
-      return { mailed: await mailOrder(app.mailer, event, found) };
+      return { mailed: await mailOrder(app.mailer, event, found, localeOf(request)) };
     },
   });
 

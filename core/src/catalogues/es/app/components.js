@@ -83,4 +83,15 @@ export default {
   'Enter a whole number': 'Escribe un número entero',
   'Enter {min} or more': 'Escribe {min} o más',
   'Enter {max} or less': 'Escribe {max} o menos',
+  'The new version could not be loaded. Try again.':
+    'No se pudo cargar la nueva versión. Inténtalo de nuevo.',
+  'A new version is available.': 'Hay una nueva versión.',
+  Reload: 'Recargar',
+  'This app is too old for the server, so some things will not work. Update the app.':
+    'Esta app es demasiado antigua para el servidor y algunas cosas no funcionarán. Actualízala.',
+  'The server is too old for this app, so some things will not work. Ask whoever runs it to upgrade to {version} or later.':
+    'El servidor es demasiado antiguo para esta app y algunas cosas no funcionarán. Pide a quien lo administra que lo actualice a la versión {version} o posterior.',
+  'This screen stopped working': 'Esta pantalla dejó de funcionar',
+  'Sales and everything already saved are safe.': 'Las ventas y todo lo guardado están a salvo.',
+  'Something went wrong': 'Algo salió mal',
 };
