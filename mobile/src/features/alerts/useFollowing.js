@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { useProfile, useUpdateProfileMutation } from '../../api/profileApi';
 import { attempt } from '../../components';
 import { useOffline } from '../../sync';
@@ -8,15 +10,15 @@ export const useFollowing = () => {
   const offline = useOffline();
   const [save, { isLoading }] = useUpdateProfileMutation();
   const followed = profile?.notifySales
-    ? 'Following. Its sales will alert you.'
-    : 'Following. Turn on sale alerts in Profile.';
+    ? t('Following. Its sales will alert you.')
+    : t('Following. Turn on sale alerts in Profile.');
   return {
     followedId: profile?.followedEventId,
     disabled: offline || isLoading,
     follow: (followedEventId) =>
       attempt(
         save({ followedEventId }).unwrap(),
-        followedEventId ? followed : 'No longer following.',
+        followedEventId ? followed : t('No longer following.'),
       ),
   };
 };

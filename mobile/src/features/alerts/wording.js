@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { describeMilestone } from '@event-sales/core/milestones';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 
@@ -11,14 +12,18 @@ export const wordingFor = (event, { hideAmounts }) => {
   return {
     sale: ({ quantity, ticketTypeName, amountCents }) =>
       hideAmounts
-        ? `New sale: ${formatCount(quantity)} × ${ticketTypeName}`
-        : `New sale: ${formatCount(quantity)} × ${ticketTypeName} — ${formatMoney(amountCents, event)}`,
-    rush: (figures) => `More sales: ${totals(figures)}`,
-    away: (figures) => `While you were away: ${totals(figures)}`,
-    digest: (figures) => `Since your last alert: ${totals(figures)}`,
+        ? t('New sale: {count, number} × {name}', { count: quantity, name: ticketTypeName })
+        : t('New sale: {count, number} × {name} — {amount}', {
+            count: quantity,
+            name: ticketTypeName,
+            amount: formatMoney(amountCents, event),
+          }),
+    rush: (figures) => t('More sales: {figures}', { figures: totals(figures) }),
+    away: (figures) => t('While you were away: {figures}', { figures: totals(figures) }),
+    digest: (figures) => t('Since your last alert: {figures}', { figures: totals(figures) }),
     milestone: (milestone) =>
       hideAmounts && milestone.kind === 'revenue_target'
-        ? 'Revenue target reached'
+        ? t('Revenue target reached')
         : describeMilestone(milestone, event),
   };
 };

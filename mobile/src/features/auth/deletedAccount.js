@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -5,8 +6,6 @@ import { useForeground } from '../../services/foreground';
 import { postAnonymously, signOut } from '../../store/sessionActions';
 import { noticeChanged } from '../../store/sessionSlice';
 import { useOffline } from '../../sync';
-
-const DELETED = { tone: 'good', email: '', message: 'Your account has been deleted.' };
 
 /** False also when the server cannot be asked. An account is `{ serverUrl, userId }`. */
 const isDeleted = (account) => (dispatch) =>
@@ -22,7 +21,9 @@ const forget = (account) => async (dispatch, getState) => {
   if (owner?.userId === account.userId && owner.serverUrl === account.serverUrl) {
     await dispatch(signOut());
   }
-  dispatch(noticeChanged(DELETED));
+  dispatch(
+    noticeChanged({ tone: 'good', email: '', message: t('Your account has been deleted.') }),
+  );
 };
 
 /** Deletes an account with `send`, and erases it here. A lost reply does not pass for a failure. */

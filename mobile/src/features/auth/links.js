@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 /** The path of each screen that a link opens. */
 export const LINK_PATHS = {
   FirstRun: 'first-run',
@@ -14,5 +16,5 @@ export const parseLink = (text) => {
   const screen = Object.keys(LINK_PATHS).find((name) => LINK_PATHS[name] === path);
   return screen
     ? { screen, params: { token, server } }
-    : { error: 'Paste the whole link, from https:// to its end' };
+    : { error: t('Paste the whole link, from https:// to its end') };
 };

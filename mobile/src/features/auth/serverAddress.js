@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { string } from 'yup';
 
 const ADDRESS =
@@ -8,12 +9,12 @@ const LOOPBACK = ['localhost', '127.0.0.1'];
 /** What a person typed or a link holds, as `{ url }` or `{ error }`. */
 export const parseServerAddress = (text, allowsHttp = __DEV__) => {
   const match = ADDRESS.exec(text.trim().toLowerCase());
-  if (!match) return { error: 'Enter an address like sales.example.com' };
+  if (!match) return { error: t('Enter an address like sales.example.com') };
   const [, typedScheme, host, port = ''] = match;
   const isLoopback = LOOPBACK.includes(host);
   const scheme = typedScheme ?? (isLoopback ? 'http' : 'https');
   if (scheme === 'http' && !isLoopback && !allowsHttp) {
-    return { error: 'The address must use https, so that your password travels encrypted' };
+    return { error: t('The address must use https, so that your password travels encrypted') };
   }
   const isDefaultPort = port === (scheme === 'https' ? ':443' : ':80');
   return { url: `${scheme}://${host}${isDefaultPort ? '' : port}` };

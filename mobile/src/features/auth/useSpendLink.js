@@ -1,10 +1,11 @@
+import { t } from '@event-sales/core/language';
 import { useRef, useState } from 'react';
 
 import { isFinal } from '../../api/errors';
 
-const EARLIER_TRY_WORKED = {
-  message: 'Your earlier try went through. Sign in with the details that you typed then.',
-};
+const earlierTryWorked = () => ({
+  message: t('Your earlier try went through. Sign in with the details that you typed then.'),
+});
 
 export const isDeadLink = (error) => error?.code === 'invalid_link';
 
@@ -27,7 +28,7 @@ export const useSpendLink = () => {
         setRefusal(error);
         throw error;
       }
-      if (earlier.some((sent) => sent !== typed)) throw EARLIER_TRY_WORKED;
+      if (earlier.some((sent) => sent !== typed)) throw earlierTryWorked();
       return carryOn?.();
     });
 

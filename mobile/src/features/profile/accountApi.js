@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { paged } from '../../api/paging';
 import { profileApi, storeReplyAsProfile } from '../../api/profileApi';
 import { repeatable } from '../../sync';
@@ -27,7 +29,7 @@ export const {
     }),
     changePassword: build.mutation({
       query: call('PUT', '/profile/password'),
-      invalidatesTags: onSuccess('Devices'),
+      invalidatesTags: onSuccess(t('Devices')),
     }),
     deleteAccount: build.mutation({ query: call('POST', '/profile/delete') }),
     exportPersonalData: build.mutation({ query: call('GET', '/profile/export') }),
@@ -49,11 +51,11 @@ export const {
     }),
     updateOrganization: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/organizations/${id}`, data }),
-      invalidatesTags: onSuccess('Profile'),
+      invalidatesTags: onSuccess(t('Profile')),
     }),
     leaveOrganization: build.mutation({
       query: (id) => ({ method: 'POST', url: `/organizations/${id}/leave` }),
-      invalidatesTags: onSuccess('Profile'),
+      invalidatesTags: onSuccess(t('Profile')),
     }),
 
     shopKeys: build.query({
@@ -74,5 +76,5 @@ export const {
 export const useCreateShopKey = repeatable('createShopKey', {
   query: ({ id, ...data }) => ({ url: `/organizations/${id}/shop-keys`, data }),
   invalidatesTags: ['ShopKeys'],
-  describe: ({ name }) => `Shop key ${name}`,
+  describe: ({ name }) => t('Shop key {name}', { name }),
 });

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../../components';
@@ -13,7 +14,7 @@ const exampleOf = (event, settings) => {
   if (settings.alertStyle === 'milestones') {
     return words.milestone(event.ownSales ? { kind: 'sold_out' } : { kind: 'share', value: 75 });
   }
-  return words.sale({ quantity: 2, ticketTypeName: 'General', amountCents: 2 * priceCents });
+  return words.sale({ quantity: 2, ticketTypeName: t('General'), amountCents: 2 * priceCents });
 };
 
 /** An alert as these settings would word it. `event` needs only a currency. */
@@ -24,7 +25,7 @@ const AlertPreview = ({ event, settings }) => (
     </View>
     <View style={styles.words}>
       <Text variant="overline" tone="muted">
-        Example
+        {t('Example')}
       </Text>
       <Text variant="label">{exampleOf(event, settings)}</Text>
     </View>

@@ -1,29 +1,38 @@
 import { ALERT_STYLES, SUMMARY_MINUTES } from '@event-sales/core/alerts';
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatRate } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
 import { Chips, Icon, Row, RowGroup } from '../../../components';
 import { space } from '../../../theme';
 
-const INTERVALS = SUMMARY_MINUTES.map((value) => ({ value, label: `${formatCount(value)} min` }));
+const intervals = () =>
+  SUMMARY_MINUTES.map((value) => ({
+    value,
+    label: t('{minutes, number} min', { minutes: value }),
+  }));
 
 const looksFor = (ownSales) => ({
-  each: { icon: 'flash', title: 'Each sale', subtitle: 'A rush adds up in one alert' },
+  each: { icon: 'flash', title: t('Each sale'), subtitle: t('A rush adds up in one alert') },
   summary: {
     icon: 'timer-outline',
-    title: 'Summary',
-    subtitle: 'Every few minutes, if anything has sold',
+    title: t('Summary'),
+    subtitle: t('Every few minutes, if anything has sold'),
   },
   milestones: {
     icon: 'flag-checkered',
-    title: 'Milestones only',
-    subtitle: ownSales ? 'When the event sells out' : '50%, 75%, 90%, sold out and your target',
+    title: t('Milestones only'),
+    subtitle: ownSales
+      ? t('When the event sells out')
+      : t('{shares}, sold out and your target', {
+          shares: [50, 75, 90].map(formatRate).join(', '),
+        }),
   },
 });
 
 const AlertStyles = ({ settings, ownSales, disabled, change }) => (
-  <View role="radiogroup" aria-label="Alert me of">
-    <RowGroup title="Alert me of">
+  <View role="radiogroup" aria-label={t('Alert me of')}>
+    <RowGroup title={t('Alert me of')}>
       {ALERT_STYLES.map((alertStyle) => {
         const chosen = alertStyle === settings.alertStyle;
         return (
@@ -44,8 +53,8 @@ const AlertStyles = ({ settings, ownSales, disabled, change }) => (
             />
             {chosen && alertStyle === 'summary' && (
               <Chips
-                label="Time between summaries"
-                options={INTERVALS}
+                label={t('Time between summaries')}
+                options={intervals()}
                 value={settings.summaryMinutes}
                 onChange={(summaryMinutes) => change({ summaryMinutes })}
                 style={styles.intervals}

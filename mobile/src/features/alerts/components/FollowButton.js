@@ -1,4 +1,7 @@
+import { t } from '@event-sales/core/language';
+
 import { IconButton } from '../../../components';
+import { withLanguage } from '../../../utils/language';
 import { useFollowing } from '../useFollowing';
 import { memo } from 'react';
 
@@ -8,7 +11,7 @@ const FollowButton = ({ eventId }) => {
   return (
     <IconButton
       role="switch"
-      label="Follow"
+      label={t('Follow')}
       aria-checked={following}
       icon={following ? 'bell-ring' : 'bell-outline'}
       kind={following ? 'accent' : 'raised'}
@@ -18,4 +21,4 @@ const FollowButton = ({ eventId }) => {
   );
 };
 
-export default memo(FollowButton);
+export default memo(withLanguage(FollowButton));

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
@@ -8,23 +9,27 @@ import { settingsOf } from '../useSettings';
 import SaleAlertsRow from './SaleAlertsRow';
 
 const describe = (eventId, event) => {
-  if (!eventId) return { title: 'Follow an event', subtitle: 'For your widget and sale alerts' };
-  if (!event) return { title: 'Followed event', subtitle: 'Waiting for its figures' };
+  if (!eventId)
+    return { title: t('Follow an event'), subtitle: t('For your widget and sale alerts') };
+  if (!event) return { title: t('Followed event'), subtitle: t('Waiting for its figures') };
   const sold = `${formatCount(event.sold)}/${formatCount(event.capacity)}`;
   const figures = `${sold} · ${formatMoney(event.revenueCents, event)}`;
-  return { title: event.name, subtitle: event.ownSales ? `Your sales: ${figures}` : figures };
+  return {
+    title: event.name,
+    subtitle: event.ownSales ? t('Your sales: {figures}', { figures }) : figures,
+  };
 };
 
 const describeSettings = ({ alertStyle, summaryMinutes, quietHours, hideAmounts }) => {
   const styles = {
-    each: 'Each sale',
-    summary: `Every ${formatCount(summaryMinutes)} min`,
-    milestones: 'Milestones only',
+    each: t('Each sale'),
+    summary: t('Every {minutes, number} min', { minutes: summaryMinutes }),
+    milestones: t('Milestones only'),
   };
   return [
     styles[alertStyle],
-    quietHours && `Quiet ${quietHours.from}–${quietHours.until}`,
-    hideAmounts && 'No amounts',
+    quietHours && t('Quiet {from}–{until}', { from: quietHours.from, until: quietHours.until }),
+    hideAmounts && t('No amounts'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -36,7 +41,7 @@ const FollowingSection = () => {
   const eventId = settings.followedEventId;
   const event = useLiveDashboard(eventId).currentData;
   return (
-    <RowGroup title="Following">
+    <RowGroup title={t('Following')}>
       <Row
         icon={eventId ? 'bell-ring' : 'bell-outline'}
         {...describe(eventId, event)}
@@ -46,7 +51,7 @@ const FollowingSection = () => {
       <SaleAlertsRow />
       <Row
         icon="tune-variant"
-        title="Alert settings"
+        title={t('Alert settings')}
         subtitle={describeSettings(settings)}
         onPress={() => navigation.navigate('Alerts')}
       />

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatClock, MINUTE } from '@event-sales/core/time';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,8 +36,8 @@ const QuietHours = ({ hours, disabled, onChange }) => (
   <View>
     <SettingRow
       icon="weather-night"
-      title="Quiet hours"
-      subtitle="What sells meanwhile waits for one alert"
+      title={t('Quiet hours')}
+      subtitle={t('What sells meanwhile waits for one alert')}
       value={!!hours}
       disabled={disabled}
       onChange={(on) => onChange(on ? AT_FIRST : null)}
@@ -44,13 +45,13 @@ const QuietHours = ({ hours, disabled, onChange }) => (
     {hours && (
       <View style={styles.times}>
         <ClockChoice
-          label="Quiet from"
+          label={t('Quiet from')}
           value={hours.from}
           taken={hours.until}
           onChange={(from) => onChange({ ...hours, from })}
         />
         <ClockChoice
-          label="Quiet until"
+          label={t('Quiet until')}
           value={hours.until}
           taken={hours.from}
           onChange={(until) => onChange({ ...hours, until })}

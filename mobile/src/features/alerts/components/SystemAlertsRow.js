@@ -1,13 +1,14 @@
+import { t, worded } from '@event-sales/core/language';
 import { useSyncExternalStore } from 'react';
 
 import { Button, Row } from '../../../components';
 import { notifications } from '../../../services/notifications';
 
-const STATES = {
-  granted: 'Alerts also reach you while this tab is in the background',
-  default: 'Get alerts while this tab is in the background',
-  denied: "Blocked in this browser's settings, so alerts show inside the page",
-};
+const STATES = worded({
+  granted: () => t('Alerts also reach you while this tab is in the background'),
+  default: () => t('Get alerts while this tab is in the background'),
+  denied: () => t("Blocked in this browser's settings, so alerts show inside the page"),
+});
 
 /** For a browser, which shows alerts in the page until it is allowed to do more. */
 const SystemAlertsRow = () => {
@@ -17,10 +18,12 @@ const SystemAlertsRow = () => {
     <Row
       icon="web"
       tone={state === 'denied' ? 'warning' : 'accent'}
-      title="Browser notifications"
+      title={t('Browser notifications')}
       subtitle={STATES[state]}
       right={
-        state === 'default' && <Button compact kind="secondary" label="Allow" onPress={request} />
+        state === 'default' && (
+          <Button compact kind="secondary" label={t('Allow')} onPress={request} />
+        )
       }
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatClock, formatDate } from '@event-sales/core/time';
 
@@ -8,20 +9,20 @@ const WidgetPreview = ({ event, hideAmounts }) => {
   if (!event) {
     return (
       <Card>
-        <Text tone="muted">Follow an event in the app</Text>
+        <Text tone="muted">{t('Follow an event in the app')}</Text>
       </Card>
     );
   }
   const { updatedAt, timezone } = event;
   const [sold, capacity] = [event.sold, event.capacity].map(formatCount);
-  const figureName = hideAmounts ? 'Tickets sold' : 'Revenue';
+  const figureName = hideAmounts ? t('Tickets sold') : t('Revenue');
   return (
     <Card hero>
       <Text variant="strong" numberOfLines={2}>
         {event.name}
       </Text>
       <Text variant="caption" tone="muted">
-        {[event.ownSales ? 'Your sales' : figureName, eventState(event)?.label]
+        {[event.ownSales ? t('Your sales') : figureName, eventState(event)?.label]
           .filter(Boolean)
           .join(' · ')}
       </Text>
@@ -29,10 +30,15 @@ const WidgetPreview = ({ event, hideAmounts }) => {
         {hideAmounts ? sold : formatMoney(event.revenueCents, event)}
       </Text>
       <Text variant="label">
-        {hideAmounts ? `Capacity ${capacity}` : `${sold}/${capacity} sold`}
+        {hideAmounts
+          ? t('Capacity {capacity}', { capacity })
+          : t('{sold}/{capacity} sold', { sold, capacity })}
       </Text>
       <Text variant="caption" tone="muted">
-        Updated {formatDate(updatedAt, timezone)}, {formatClock(updatedAt, timezone)}
+        {t('Updated {date}, {time}', {
+          date: formatDate(updatedAt, timezone),
+          time: formatClock(updatedAt, timezone),
+        })}
       </Text>
     </Card>
   );

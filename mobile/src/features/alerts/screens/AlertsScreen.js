@@ -1,3 +1,5 @@
+import { t, worded } from '@event-sales/core/language';
+
 import { attempt, Button, OfflineNote, RowGroup, Screen } from '../../../components';
 import { notifications } from '../../../services/notifications';
 import { useLiveDashboard } from '../../../sync';
@@ -10,7 +12,11 @@ import SystemAlertsRow from '../components/SystemAlertsRow';
 import { useAlertsOn } from '../useAlertSetting';
 import { useSettings } from '../useSettings';
 
-const TEST_ALERT = { id: 'test', title: 'Event Sales', body: 'Test alert: sales will show here.' };
+const TEST_ALERT = worded({
+  id: 'test',
+  title: 'Event Sales',
+  body: () => t('Test alert: sales will show here.'),
+});
 
 const AlertsScreen = () => {
   const { settings, disabled, change } = useSettings();
@@ -20,7 +26,7 @@ const AlertsScreen = () => {
   const example =
     event ?? (membership && { ...membership, ownSales: membership.role === 'seller' });
   return (
-    <Screen title="Alerts">
+    <Screen title={t('Alerts')}>
       {example && <AlertPreview event={example} settings={settings} />}
       <OfflineNote />
       <RowGroup>
@@ -33,7 +39,7 @@ const AlertsScreen = () => {
         disabled={disabled}
         change={change}
       />
-      <RowGroup title="Peace and privacy">
+      <RowGroup title={t('Peace and privacy')}>
         <QuietHours
           hours={settings.quietHours}
           disabled={disabled}
@@ -41,8 +47,8 @@ const AlertsScreen = () => {
         />
         <SettingRow
           icon="eye-off"
-          title="Hide amounts"
-          subtitle="Keeps money out of alerts and the widget"
+          title={t('Hide amounts')}
+          subtitle={t('Keeps money out of alerts and the widget')}
           value={settings.hideAmounts}
           disabled={disabled}
           onChange={(hideAmounts) => change({ hideAmounts })}
@@ -52,7 +58,7 @@ const AlertsScreen = () => {
         <Button
           kind="secondary"
           icon="send"
-          label="Send a test alert"
+          label={t('Send a test alert')}
           onPress={() => attempt(notifications.show(TEST_ALERT))}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 
 import {
@@ -26,8 +27,8 @@ const FollowingScreen = () => {
   const [choosing, setChoosing] = useState(false);
   const options = useEventOptions(choosing);
   return (
-    <Screen title="Following">
-      <SectionHead title="Your widget" icon="widgets" />
+    <Screen title={t('Following')}>
+      <SectionHead title={t('Your widget')} icon="widgets" />
       {followedId ? (
         <QueryView query={query} skeleton={[160]}>
           {(event) => <WidgetPreview event={event} hideAmounts={settings.hideAmounts} />}
@@ -37,21 +38,23 @@ const FollowingScreen = () => {
       )}
       <Text variant="detail" tone="muted">
         {widget.isOffered
-          ? 'To add it, touch and hold your home screen and choose Event Sales among the widgets.'
-          : 'The widget comes with the Android and iPhone apps.'}
+          ? t(
+              'To add it, touch and hold your home screen and choose Event Sales among the widgets.',
+            )
+          : t('The widget comes with the Android and iPhone apps.')}
       </Text>
       <RowGroup>
         <Row
           icon="calendar-star"
-          title={followedId ? 'Follow another event' : 'Choose an event'}
-          subtitle="The widget and alerts follow one event at a time"
+          title={followedId ? t('Follow another event') : t('Choose an event')}
+          subtitle={t('The widget and alerts follow one event at a time')}
           disabled={disabled}
           onPress={() => setChoosing(true)}
         />
         <SettingRow
           icon="skip-next"
-          title="Follow my next event"
-          subtitle="Moves on by itself when the followed one ends"
+          title={t('Follow my next event')}
+          subtitle={t('Moves on by itself when the followed one ends')}
           value={settings.followNext}
           disabled={disabled}
           onChange={(followNext) => change({ followNext })}
@@ -59,7 +62,7 @@ const FollowingScreen = () => {
         {!!followedId && (
           <Row
             icon="chart-line"
-            title="Open its dashboard"
+            title={t('Open its dashboard')}
             onPress={() => openInTab('Events', 'Dashboard', { eventId: followedId })}
           />
         )}
@@ -67,7 +70,7 @@ const FollowingScreen = () => {
           <Row
             icon="bell-off"
             tone="error"
-            title="Stop following"
+            title={t('Stop following')}
             chevron={false}
             disabled={disabled}
             onPress={() => follow(null)}
@@ -77,7 +80,7 @@ const FollowingScreen = () => {
       <OfflineNote />
       <PickerSheet
         visible={choosing}
-        title="Event to follow"
+        title={t('Event to follow')}
         options={options}
         value={followedId}
         onChange={follow}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useSelector } from 'react-redux';
 
 import { EmptyState, Text } from '../../../components';
@@ -9,16 +10,16 @@ const BrokenLink = ({ message }) => (
     <EmptyState
       icon="link-variant-off"
       tone="warning"
-      title="This link does not work"
+      title={t('This link does not work')}
       message={message}
       action={{
         kind: 'secondary',
-        label: useSelector(selectSignedIn) ? 'Go to the app' : 'Go to Sign in',
+        label: useSelector(selectSignedIn) ? t('Go to the app') : t('Go to Sign in'),
         onPress: useGoHome(),
       }}
     />
     <Text variant="detail" tone="muted" align="center">
-      A link works once. If you have used this one already, you need no other.
+      {t('A link works once. If you have used this one already, you need no other.')}
     </Text>
   </>
 );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -24,21 +25,26 @@ const DataWithoutAccess = ({ email, serverUrl, message }) => {
     <>
       <Notice tone="error">{message}</Notice>
       <Text tone="muted">
-        Ask an organizer to invite or reactivate you. You can still export or delete your data.
+        {t(
+          'Ask an organizer to invite or reactivate you. You can still export or delete your data.',
+        )}
       </Text>
       <PasswordAction
         icon="export-variant"
-        label="Export my data"
-        message={`You get a file with everything that is stored about ${email}.`}
-        action="Export"
+        label={t('Export my data')}
+        message={t('You get a file with everything that is stored about {email}.', { email })}
+        action={t('Export')}
         run={(password) => post('/auth/export-data', password).then(sharePersonalData)}
       />
       <PasswordAction
         danger
         icon="delete-outline"
-        label="Delete my account"
-        message={`This removes ${email} for good. Your sales stay in each organization's books, without your name.`}
-        action="Delete"
+        label={t('Delete my account')}
+        message={t(
+          "This removes {email} for good. Your sales stay in each organization's books, without your name.",
+          { email },
+        )}
+        action={t('Delete')}
         run={remove}
       />
     </>

@@ -1,19 +1,22 @@
+import { t } from '@event-sales/core/language';
+
 import { Card, Pill, Row, Text } from '../../../components';
 import { roleNames, roleRights } from '../../../utils/roles';
-
-const ALREADY_A_MEMBER =
-  'You are on this team already. This invitation can add events, and changes no role or quota that you have.';
 
 const InvitationCard = ({ invitation: { organizationName, role, email, isMember } }) => (
   <Card hero>
     <Row
       icon="domain"
       title={organizationName}
-      subtitle={`Invites ${email}`}
+      subtitle={t('Invites {email}', { email })}
       right={<Pill label={roleNames[role]} />}
     />
     <Text variant="detail" tone="muted">
-      {isMember ? ALREADY_A_MEMBER : roleRights[role]}
+      {isMember
+        ? t(
+            'You are on this team already. This invitation can add events, and changes no role or quota that you have.',
+          )
+        : roleRights[role]}
     </Text>
   </Card>
 );

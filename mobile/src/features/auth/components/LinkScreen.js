@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -30,7 +31,7 @@ const CheckedLink = ({ kind, token, serverUrl, children }) => {
         <Button
           kind="quiet"
           icon="cellphone"
-          label="Open in the phone app"
+          label={t('Open in the phone app')}
           onPress={() => device.openPhoneApp(`${LINK_PATHS[name]}?${params}`)}
         />
       )}
@@ -46,20 +47,28 @@ const LinkContent = (props) => {
 
   if (!token || !serverUrl) {
     return (
-      <BrokenLink message={error ?? 'Part of it is missing. Copy the whole link and try again.'} />
+      <BrokenLink
+        message={error ?? t('Part of it is missing. Copy the whole link and try again.')}
+      />
     );
   }
   if (serverUrl !== trusted && !device.choosesServer) {
-    return <BrokenLink message={`It belongs to ${hostOf(serverUrl)}. Open it there.`} />;
+    return (
+      <BrokenLink
+        message={t('It belongs to {host}. Open it there.', { host: hostOf(serverUrl) })}
+      />
+    );
   }
   // Anyone can send a link, so no other server hears from the phone until its owner agrees.
   if (serverUrl !== trusted) {
     return (
       <EmptyState
         icon="server-network"
-        title={`Connect to ${hostOf(serverUrl)}?`}
-        message="This link uses that server, which will receive the password you enter. Continue only if you know it."
-        action={{ label: 'Connect', onPress: () => setTrusted(serverUrl) }}
+        title={t('Connect to {host}?', { host: hostOf(serverUrl) })}
+        message={t(
+          'This link uses that server, which will receive the password you enter. Continue only if you know it.',
+        )}
+        action={{ label: t('Connect'), onPress: () => setTrusted(serverUrl) }}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { object } from 'yup';
 
@@ -29,7 +30,7 @@ const PasswordAction = ({ label, icon, message, action, danger, run }) => {
       />
       <Sheet visible={asking} title={label} onClose={close}>
         <Text tone="muted">{message}</Text>
-        <TextField form={form} name="password" label="Your password" kind="password" last />
+        <TextField form={form} name="password" label={t('Your password')} kind="password" last />
         <SubmitButton form={form} kind={danger ? 'danger' : 'primary'} label={action} />
       </Sheet>
     </>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { object } from 'yup';
 
@@ -20,8 +21,8 @@ const PasteLinkSheet = ({ title, hint, visible, onClose }) => {
   });
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onClosed={() => form.reset()}>
-      <TextField form={form} name="link" label="Link" kind="url" hint={hint} last />
-      <SubmitButton form={form} label="Continue" />
+      <TextField form={form} name="link" label={t('Link')} kind="url" hint={hint} last />
+      <SubmitButton form={form} label={t('Continue')} />
     </Sheet>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { object } from 'yup';
@@ -31,17 +32,22 @@ const MailForm = ({ serverUrl, email = '' }) => {
     return (
       <EmptyState
         icon="email-fast-outline"
-        title="Check your mail"
-        message={`If ${sentTo} has an account, it is being sent a link to choose a new password. If nothing arrives in a few minutes, ask again, or ask whoever runs this server.`}
-        action={{ label: 'Ask again', kind: 'secondary', onPress: () => setSentTo(null) }}
+        title={t('Check your mail')}
+        message={t(
+          'If {email} has an account, it is being sent a link to choose a new password. If nothing arrives in a few minutes, ask again, or ask whoever runs this server.',
+          { email: sentTo },
+        )}
+        action={{ label: t('Ask again'), kind: 'secondary', onPress: () => setSentTo(null) }}
       />
     );
   }
   return (
     <>
-      <Text tone="muted">Enter your email, and we will send a link to choose a new password.</Text>
-      <TextField form={form} name="email" label="Your email" kind="username" last />
-      <SubmitButton form={form} label="Send the link" />
+      <Text tone="muted">
+        {t('Enter your email, and we will send a link to choose a new password.')}
+      </Text>
+      <TextField form={form} name="email" label={t('Your email')} kind="username" last />
+      <SubmitButton form={form} label={t('Send the link')} />
     </>
   );
 };
@@ -55,8 +61,10 @@ const ResetRequest = ({ serverUrl, email }) => (
       ) : (
         <EmptyState
           icon="account-key"
-          title="Ask for a reset link"
-          message="This server does not send mail. Ask the operator, who runs it, for a link that resets your password."
+          title={t('Ask for a reset link')}
+          message={t(
+            'This server does not send mail. Ask the operator, who runs it, for a link that resets your password.',
+          )}
         />
       )
     }

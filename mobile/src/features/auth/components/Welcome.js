@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
@@ -20,7 +21,7 @@ const Welcome = () => (
     <Text role="heading" aria-level={1} variant="hero" maxFontSizeMultiplier={1.3}>
       Event Sales
     </Text>
-    <Text tone="muted">Tickets and revenue, as they happen.</Text>
+    <Text tone="muted">{t('Tickets and revenue, as they happen.')}</Text>
   </View>
 );
 

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { object } from 'yup';
@@ -29,24 +30,24 @@ const Confirmation = ({ token, serverUrl, preview: { email }, spend }) => {
     <EmptyState
       icon="email-check-outline"
       tone="good"
-      title="Email confirmed"
-      message={`From now on, sign in with ${email}.`}
-      action={{ label: 'Done', onPress: goHome }}
+      title={t('Email confirmed')}
+      message={t('From now on, sign in with {email}.', { email })}
+      action={{ label: t('Done'), onPress: goHome }}
     />
   ) : (
     <>
       <EmptyState
         icon="email-outline"
-        title="Switch to this address?"
-        message={`From then on, you sign in with ${email}.`}
+        title={t('Switch to this address?')}
+        message={t('From then on, you sign in with {email}.', { email })}
       />
-      <SubmitButton form={form} label="Confirm" />
+      <SubmitButton form={form} label={t('Confirm')} />
     </>
   );
 };
 
 const ConfirmEmailScreen = () => (
-  <LinkScreen kind="confirm_email" title="Confirm your email">
+  <LinkScreen kind="confirm_email" title={t('Confirm your email')}>
     {(link) => <Confirmation {...link} />}
   </LinkScreen>
 );

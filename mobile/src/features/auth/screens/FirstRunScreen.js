@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { deviceZone } from '@event-sales/core/time';
 import { useDispatch } from 'react-redux';
 import { object, string } from 'yup';
@@ -14,13 +15,13 @@ import { emailRule, newPasswordHint, newPasswordRule, requiredText } from '../..
 import LinkScreen from '../components/LinkScreen';
 
 const schema = object({
-  organizationName: requiredText("Enter the organization's name"),
+  organizationName: requiredText(() => t("Enter the organization's name")),
   currency: string()
     .trim()
     .uppercase()
-    .matches(/^[A-Z]{3}$/, 'Enter a three-letter code, such as EUR'),
-  timezone: string().required('Choose a time zone'),
-  displayName: requiredText('Enter your name'),
+    .matches(/^[A-Z]{3}$/, () => t('Enter a three-letter code, such as EUR')),
+  timezone: string().required(() => t('Choose a time zone')),
+  displayName: requiredText(() => t('Enter your name')),
   email: emailRule(),
   password: newPasswordRule(),
 });
@@ -48,48 +49,48 @@ const FirstRunForm = ({ token, serverUrl, spend }) => {
   });
   return (
     <>
-      <SectionHead icon="domain" title="Your organization" />
+      <SectionHead icon="domain" title={t('Your organization')} />
       <TextField
         form={form}
         name="organizationName"
-        label="Organization name"
+        label={t('Organization name')}
         kind="name"
         next="currency"
       />
       <TextField
         form={form}
         name="currency"
-        label="Currency"
-        hint="Such as EUR, USD or GBP. It cannot be changed later."
+        label={t('Currency')}
+        hint={t('Such as EUR, USD or GBP. It cannot be changed later.')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <TimeZoneField form={form} />
-      <SectionHead icon="account" title="Your account" />
+      <SectionHead icon="account" title={t('Your account')} />
       <TextField
         form={form}
         name="displayName"
-        label="Your name"
+        label={t('Your name')}
         kind="name"
         autoComplete="name"
         next="email"
       />
-      <TextField form={form} name="email" label="Email" kind="username" next="password" />
+      <TextField form={form} name="email" label={t('Email')} kind="username" next="password" />
       <TextField
         form={form}
         name="password"
-        label="Password"
+        label={t('Password')}
         kind="newPassword"
         hint={newPasswordHint()}
         last
       />
-      <SubmitButton form={form} label="Create the organization" />
+      <SubmitButton form={form} label={t('Create the organization')} />
     </>
   );
 };
 
 const FirstRunScreen = () => (
-  <LinkScreen kind="first_run" title="Set up Event Sales">
+  <LinkScreen kind="first_run" title={t('Set up Event Sales')}>
     {(link) => <FirstRunForm {...link} />}
   </LinkScreen>
 );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useSelector } from 'react-redux';
 
 import { FormScreen } from '../../../components';
@@ -6,7 +7,7 @@ import ResetRequest from '../components/ResetRequest';
 import { useGoHome } from '../useGoHome';
 
 const ForgotPasswordScreen = () => (
-  <FormScreen title="Reset your password" onBack={useGoHome()}>
+  <FormScreen title={t('Reset your password')} onBack={useGoHome()}>
     <ResetRequest serverUrl={useSelector(selectServerUrl)} email={useSelector(selectKnownEmail)} />
   </FormScreen>
 );

@@ -1,4 +1,4 @@
-import { worded } from '@event-sales/core/language';
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
@@ -29,24 +29,32 @@ import ResetRequest from '../components/ResetRequest';
 import { useGoHome } from '../useGoHome';
 
 const SCHEMAS = {
-  new: object({ displayName: requiredText('Enter your name'), password: newPasswordRule() }),
+  new: object({
+    displayName: requiredText(() => t('Enter your name')),
+    password: newPasswordRule(),
+  }),
   invited: object({ password: passwordRule() }),
   other: object({ accountEmail: emailRule(), password: passwordRule() }),
 };
 const PASSWORD_HINTS = worded({
   new: newPasswordHint,
-  invited: 'This email has an account already',
+  invited: () => t('This email has an account already'),
 });
 
 const ForgottenPassword = (account) => {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button compact kind="quiet" label="Forgot your password?" onPress={() => setAsking(true)} />
-      <Sheet visible={asking} title="Reset your password" onClose={() => setAsking(false)}>
+      <Button
+        compact
+        kind="quiet"
+        label={t('Forgot your password?')}
+        onPress={() => setAsking(true)}
+      />
+      <Sheet visible={asking} title={t('Reset your password')} onClose={() => setAsking(false)}>
         <ResetRequest {...account} />
         <Text variant="detail" tone="muted" align="center">
-          Once you have a new password, open this invitation again.
+          {t('Once you have a new password, open this invitation again.')}
         </Text>
       </Sheet>
     </>
@@ -79,11 +87,11 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend, account }) => 
         const keptRole = invitation.isMember || joined.role !== invitation.role;
         toast(
           keptRole
-            ? 'Invitation accepted. Your role stays the same'
-            : `You have joined ${organizationName}`,
+            ? t('Invitation accepted. Your role stays the same')
+            : t('You have joined {name}', { name: organizationName }),
         );
       } else {
-        toast('This invitation is no longer valid. Ask for a new one.', 'error');
+        toast(t('This invitation is no longer valid. Ask for a new one.'), 'error');
       }
       // For anyone else the new session has closed this screen already.
       if (!isMine) return;
@@ -99,13 +107,15 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend, account }) => 
     <>
       <InvitationCard invitation={invitation} />
       {current && !isMine && (
-        <Notice tone="warning">Joining signs {current.email} out here.</Notice>
+        <Notice tone="warning">
+          {t('Joining signs {email} out here.', { email: current.email })}
+        </Notice>
       )}
       {account === 'other' && (
         <TextField
           form={form}
           name="accountEmail"
-          label="Your account's email"
+          label={t("Your account's email")}
           kind="username"
           next="password"
         />
@@ -114,7 +124,7 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend, account }) => 
         <TextField
           form={form}
           name="displayName"
-          label="Your name"
+          label={t('Your name')}
           kind="name"
           autoComplete="name"
           next="password"
@@ -123,12 +133,12 @@ const JoinForm = ({ token, serverUrl, preview: invitation, spend, account }) => 
       <TextField
         form={form}
         name="password"
-        label={hasAccount ? 'Your password' : 'Choose a password'}
+        label={hasAccount ? t('Your password') : t('Choose a password')}
         kind={hasAccount ? 'password' : 'newPassword'}
         hint={PASSWORD_HINTS[account]}
         last
       />
-      <SubmitButton form={form} label="Join" />
+      <SubmitButton form={form} label={t('Join')} />
       {hasAccount && <ForgottenPassword serverUrl={serverUrl} email={email} />}
     </>
   );
@@ -147,7 +157,9 @@ const Join = (link) => {
           compact
           kind="quiet"
           label={
-            usesOther ? 'Create a new account instead' : 'I have an account with another email'
+            usesOther
+              ? t('Create a new account instead')
+              : t('I have an account with another email')
           }
           onPress={() => setUsesOther(!usesOther)}
         />
@@ -157,7 +169,7 @@ const Join = (link) => {
 };
 
 const InvitationScreen = () => (
-  <LinkScreen kind="invitation" title="Invitation">
+  <LinkScreen kind="invitation" title={t('Invitation')}>
     {(link) => <Join {...link} />}
   </LinkScreen>
 );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
@@ -24,34 +25,36 @@ const ResetForm = ({ token, serverUrl, preview: { email }, spend }) => {
       );
       goHome();
       if (signedIn && (owner.email !== email || owner.serverUrl !== serverUrl)) {
-        toast(`The password of ${email} has been changed`);
+        toast(t('The password of {email} has been changed', { email }));
         return;
       }
       await dispatch(endSession({}));
       dispatch(serverChosen(serverUrl));
       dispatch(
-        sessionEnded({ email, tone: 'good', message: 'Password changed. Sign in with it.' }),
+        sessionEnded({ email, tone: 'good', message: t('Password changed. Sign in with it.') }),
       );
     },
   });
   return (
     <>
-      <Text tone="muted">{`Saving a new password signs ${email} out on every device.`}</Text>
+      <Text tone="muted">
+        {t('Saving a new password signs {email} out on every device.', { email })}
+      </Text>
       <TextField
         form={form}
         name="password"
-        label="New password"
+        label={t('New password')}
         kind="newPassword"
         hint={newPasswordHint()}
         last
       />
-      <SubmitButton form={form} label="Save the password" />
+      <SubmitButton form={form} label={t('Save the password')} />
     </>
   );
 };
 
 const ResetPasswordScreen = () => (
-  <LinkScreen kind="reset_password" title="Choose a new password">
+  <LinkScreen kind="reset_password" title={t('Choose a new password')}>
     {(link) => <ResetForm {...link} />}
   </LinkScreen>
 );

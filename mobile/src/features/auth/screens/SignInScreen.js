@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -98,17 +99,17 @@ const SignInScreen = ({ navigation }) => {
         <TextField
           form={form}
           name="server"
-          label="Server address"
+          label={t('Server address')}
           kind="url"
           icon="server-network"
-          placeholder="sales.example.com"
+          placeholder={t('sales.example.com')}
           next="email"
         />
       )}
       <TextField
         form={form}
         name="email"
-        label="Email"
+        label={t('Email')}
         kind="username"
         icon="email-outline"
         next="password"
@@ -116,21 +117,26 @@ const SignInScreen = ({ navigation }) => {
       <TextField
         form={form}
         name="password"
-        label="Password"
+        label={t('Password')}
         kind="password"
         icon="lock-outline"
         last
       />
-      <SubmitButton form={form} label="Sign in" />
+      <SubmitButton form={form} label={t('Sign in')} />
       {withoutAccess && <DataWithoutAccess {...withoutAccess} />}
       <View style={styles.others}>
-        <Button compact kind="quiet" label="Forgot your password?" onPress={forgotPassword} />
-        <Button kind="secondary" icon="link-variant" label="I have a link" onPress={pasteLink} />
+        <Button compact kind="quiet" label={t('Forgot your password?')} onPress={forgotPassword} />
+        <Button
+          kind="secondary"
+          icon="link-variant"
+          label={t('I have a link')}
+          onPress={pasteLink}
+        />
       </View>
       <InstallButton />
       <PasteLinkSheet
-        title="Use a link"
-        hint="An invitation, a password reset or a new server's set-up link"
+        title={t('Use a link')}
+        hint={t("An invitation, a password reset or a new server's set-up link")}
         visible={pasting}
         onClose={() => setPasting(false)}
       />

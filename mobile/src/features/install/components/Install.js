@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { Button, Row, useSheet } from '../../../components';
 import { homeScreen } from '../../../services/homeScreen';
 import InstallSheet from './InstallSheet';
@@ -14,9 +16,9 @@ const Offer = ({ as: Control, ...props }) => {
 };
 
 export const InstallRow = () => (
-  <Offer as={Row} title="Install the app" subtitle="Open it from your home screen" />
+  <Offer as={Row} title={t('Install the app')} subtitle={t('Open it from your home screen')} />
 );
 
 export const InstallButton = () => (
-  <Offer as={Button} compact kind="quiet" label="Install the app" />
+  <Offer as={Button} compact kind="quiet" label={t('Install the app')} />
 );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -14,40 +15,49 @@ const AccountRows = () => {
   const { data: devices } = useDevicesQuery();
   const askToSignOut = async () => {
     const confirmed = await confirm({
-      title: 'Sign out?',
-      message: `Your figures and alerts are removed from this ${device.noun}. They stay safe on the server.`,
-      action: 'Sign out',
+      title: t('Sign out?'),
+      message: t(
+        '{device, select, browser {Your figures and alerts are removed from this browser.} other {Your figures and alerts are removed from this phone.}} They stay safe on the server.',
+        { device: device.noun },
+      ),
+      action: t('Sign out'),
       danger: true,
     });
     if (confirmed) await attempt(dispatch(signOut()));
   };
   return (
-    <RowGroup title="Account">
+    <RowGroup title={t('Account')}>
       <LanguageRow />
       <Row
         icon="lock-reset"
-        title="Change password"
-        subtitle="Signs out your other devices"
+        title={t('Change password')}
+        subtitle={t('Signs out your other devices')}
         onPress={() => navigation.navigate('ChangePassword')}
       />
       <Row
         icon="devices"
-        title="Devices"
-        subtitle={devices ? `${devices.items.length} signed in` : 'Where you are signed in'}
+        title={t('Devices')}
+        subtitle={
+          devices
+            ? t('{count} signed in', { count: devices.items.length })
+            : t('Where you are signed in')
+        }
         onPress={() => navigation.navigate('Devices')}
       />
       <Row
         icon="shield-check"
-        title="Your data"
-        subtitle="What is stored, export, delete"
+        title={t('Your data')}
+        subtitle={t('What is stored, export, delete')}
         onPress={() => navigation.navigate('YourData')}
       />
       <InstallRow />
       <Row
         icon="logout"
         tone="error"
-        title="Sign out"
-        subtitle={`Clears this ${device.noun}`}
+        title={t('Sign out')}
+        subtitle={t('{device, select, browser {Clears this browser} other {Clears this phone}}', {
+          device: device.noun,
+        })}
         chevron={false}
         onPress={askToSignOut}
       />

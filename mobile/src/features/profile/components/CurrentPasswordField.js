@@ -1,7 +1,9 @@
+import { t } from '@event-sales/core/language';
+
 import { TextField } from '../../../components';
 
 const CurrentPasswordField = (props) => (
-  <TextField name="currentPassword" label="Current password" kind="password" {...props} />
+  <TextField name="currentPassword" label={t('Current password')} kind="password" {...props} />
 );
 
 export default CurrentPasswordField;

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, IconButton, Text } from '../../../components';
@@ -14,7 +15,7 @@ const IdentityCard = ({ profile, onEdit }) => (
         {profile.email}
       </Text>
     </View>
-    <IconButton kind="raised" icon="pencil" label="Edit profile" onPress={onEdit} />
+    <IconButton kind="raised" icon="pencil" label={t('Edit profile')} onPress={onEdit} />
   </Card>
 );
 

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { object } from 'yup';
 
@@ -13,14 +14,14 @@ import {
 import { requiredText } from '../../../utils/rules';
 import { useCreateShopKey } from '../accountApi';
 
-const schema = object({ name: requiredText('Give the key a name') });
+const schema = object({ name: requiredText(() => t('Give the key a name')) });
 
-const SHOWN_ONCE = {
-  title: 'Have you copied the key?',
-  message: 'It is shown only once.',
-  action: 'Yes, close',
-  cancel: 'Go back to the key',
-};
+const SHOWN_ONCE = worded({
+  title: () => t('Have you copied the key?'),
+  message: () => t('It is shown only once.'),
+  action: () => t('Yes, close'),
+  cancel: () => t('Go back to the key'),
+});
 
 const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
   const create = useCreateShopKey();
@@ -37,7 +38,7 @@ const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
   return (
     <Sheet
       visible={visible}
-      title="New shop key"
+      title={t('New shop key')}
       dirty={form.dirty}
       closeQuestion={created && SHOWN_ONCE}
       onClose={onClose}
@@ -46,21 +47,23 @@ const NewShopKeySheet = ({ organizationId, visible, onClose }) => {
       {created ? (
         <>
           <Notice tone="warning">
-            Copy the key now: it is shown only once. Whoever has it can record sales and refunds.
+            {t(
+              'Copy the key now: it is shown only once. Whoever has it can record sales and refunds.',
+            )}
           </Notice>
-          <CopyableCode name="key" code={created.key} variant="label" />
-          <Button label="Done" onPress={onClose} />
+          <CopyableCode name={t('key')} code={created.key} variant="label" />
+          <Button label={t('Done')} onPress={onClose} />
         </>
       ) : (
         <>
           <TextField
             form={form}
             name="name"
-            label="Key name"
-            hint="The shop that will use it"
+            label={t('Key name')}
+            hint={t('The shop that will use it')}
             last
           />
-          <SubmitButton form={form} label="Create the key" />
+          <SubmitButton form={form} label={t('Create the key')} />
         </>
       )}
     </Sheet>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -20,7 +21,10 @@ const MembershipRow = ({ membership }) => {
       title={organizationName}
       subtitle={
         totals
-          ? `You sold ${formatCount(totals.sold)} · ${formatMoney(totals.revenueCents, membership)}`
+          ? t('You sold {count, number} · {amount}', {
+              count: totals.sold,
+              amount: formatMoney(totals.revenueCents, membership),
+            })
           : settingsOf(membership)
       }
       right={<RolePill role={role} />}
@@ -33,20 +37,20 @@ const OrganizationRows = ({ memberships }) => {
   const [pasting, setPasting] = useState(false);
   return (
     <>
-      <RowGroup title="Organizations">
+      <RowGroup title={t('Organizations')}>
         {memberships.map((membership) => (
           <MembershipRow key={membership.id} membership={membership} />
         ))}
         <Row
           icon="plus"
-          title="Join another"
-          subtitle="With an invitation link"
+          title={t('Join another')}
+          subtitle={t('With an invitation link')}
           onPress={() => setPasting(true)}
         />
       </RowGroup>
       <PasteLinkSheet
-        title="Join an organization"
-        hint="Paste the invitation that its organizer sent you"
+        title={t('Join an organization')}
+        hint={t('Paste the invitation that its organizer sent you')}
         visible={pasting}
         onClose={() => setPasting(false)}
       />

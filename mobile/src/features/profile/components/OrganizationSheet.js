@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { object, string } from 'yup';
 
@@ -14,7 +15,10 @@ import {
 import { requiredText } from '../../../utils/rules';
 import { useUpdateOrganizationMutation } from '../accountApi';
 
-const schema = object({ name: requiredText("Enter the organization's name"), timezone: string() });
+const schema = object({
+  name: requiredText(() => t("Enter the organization's name")),
+  timezone: string(),
+});
 
 const detailsOf = ({ organizationName, timezone }) => ({ name: organizationName, timezone });
 
@@ -34,18 +38,20 @@ const OrganizationForm = ({ membership, ...sheet }) => {
     defaultValues: opened,
     onSubmit: async (values) => {
       await saveEdit(form, opened, values);
-      toast('Organization saved');
+      toast(t('Organization saved'));
       sheet.onClose();
     },
   });
   return (
-    <Sheet title="Edit organization" dirty={form.dirty} {...sheet}>
-      <TextField form={form} name="name" label="Name" kind="name" />
+    <Sheet title={t('Edit organization')} dirty={form.dirty} {...sheet}>
+      <TextField form={form} name="name" label={t('Name')} kind="name" />
       <TimeZoneField
         form={form}
-        hint="For new events and later sales. Existing events keep their own zone, and sales already booked stay in their month."
+        hint={t(
+          'For new events and later sales. Existing events keep their own zone, and sales already booked stay in their month.',
+        )}
       />
-      <SubmitButton form={form} label="Save" />
+      <SubmitButton form={form} label={t('Save')} />
     </Sheet>
   );
 };

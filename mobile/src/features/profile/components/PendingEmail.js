@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { Notice, OnlineButton } from '../../../components';
 import { useCancelEmailChangeMutation } from '../identityApi';
 
@@ -5,13 +7,15 @@ const PendingEmail = ({ email }) => {
   const [cancel] = useCancelEmailChangeMutation();
   return (
     <>
-      <Notice icon="email-fast-outline">{`To switch to ${email}, open the link sent there.`}</Notice>
+      <Notice icon="email-fast-outline">
+        {t('To switch to {email}, open the link sent there.', { email })}
+      </Notice>
       <OnlineButton
         compact
         kind="quiet"
-        label="Cancel the change"
+        label={t('Cancel the change')}
         run={() => cancel().unwrap()}
-        done="Your email stays as it is"
+        done={t('Your email stays as it is')}
       />
     </>
   );

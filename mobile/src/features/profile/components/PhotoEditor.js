@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { attempt, Avatar, Icon, OnlineButton, Text, toast, Touchable } from '../../../components';
@@ -6,9 +7,6 @@ import { useOffline } from '../../../sync';
 import { centered, colors, radius, space } from '../../../theme';
 import { useRemovePhotoMutation, useSetPhotoMutation } from '../identityApi';
 
-const DENIED = 'Allow photo access to add a photo';
-const UNREADABLE = 'This photo cannot be read. Choose another one.';
-
 /** The avatar as a button that changes the photo. A new photo is saved at once. */
 const PhotoEditor = ({ name, photoPath }) => {
   const [save, { isLoading: saving }] = useSetPhotoMutation();
@@ -16,15 +14,20 @@ const PhotoEditor = ({ name, photoPath }) => {
 
   const choose = async () => {
     const uri = await pickPhoto().catch(({ denied }) =>
-      toast(denied ? DENIED : UNREADABLE, 'error'),
+      toast(
+        denied
+          ? t('Allow photo access to add a photo')
+          : t('This photo cannot be read. Choose another one.'),
+        'error',
+      ),
     );
-    if (uri) await attempt(save({ data: uri.split(',')[1] }).unwrap(), 'Photo saved');
+    if (uri) await attempt(save({ data: uri.split(',')[1] }).unwrap(), t('Photo saved'));
   };
 
   return (
     <View style={styles.editor}>
       <Touchable
-        label={photoPath ? 'Change photo' : 'Add a photo'}
+        label={photoPath ? t('Change photo') : t('Add a photo')}
         disabled={useOffline() || saving}
         onPress={() => {
           // Not handed to the button, which would wait for ever on a picker that reports no cancel.
@@ -41,15 +44,15 @@ const PhotoEditor = ({ name, photoPath }) => {
         </View>
       </Touchable>
       <Text variant="caption" tone="muted" align="center">
-        A photo is optional. Only those who see your name see it.
+        {t('A photo is optional. Only those who see your name see it.')}
       </Text>
       {!!photoPath && (
         <OnlineButton
           compact
           kind="quiet"
-          label="Remove photo"
+          label={t('Remove photo')}
           run={() => remove().unwrap()}
-          done="Photo removed"
+          done={t('Photo removed')}
         />
       )}
     </View>

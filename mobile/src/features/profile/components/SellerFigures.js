@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
@@ -23,11 +24,13 @@ import { useMyEventsInfiniteQuery } from '../accountApi';
 
 const quotaWords = (event) => {
   const { generated, quotaInForce } = event;
-  const used = formatCount(generated);
-  if (salesAreOver(event)) return `${used} generated`;
-  if (quotaInForce === null) return `${used} generated · no limit`;
-  const left = formatCount(Math.max(quotaInForce - generated, 0));
-  return `${used} of ${formatCount(quotaInForce)} generated · ${left} left`;
+  if (salesAreOver(event)) return t('{count, number} generated', { count: generated });
+  if (quotaInForce === null) return t('{count, number} generated · no limit', { count: generated });
+  return t('{generated, number} of {quota, number} generated · {left, number} left', {
+    generated,
+    quota: quotaInForce,
+    left: Math.max(quotaInForce - generated, 0),
+  });
 };
 
 const EventCard = ({ event, money }) => {
@@ -50,7 +53,10 @@ const EventCard = ({ event, money }) => {
         </Text>
       </View>
       <Text variant="label">
-        {formatCount(event.sold)} sold · {formatMoney(event.revenueCents, money)}
+        {t('{count, number} sold · {amount}', {
+          count: event.sold,
+          amount: formatMoney(event.revenueCents, money),
+        })}
       </Text>
       {quotaInForce !== null && !salesAreOver(event) && (
         <ProgressBar value={event.generated} max={quotaInForce} />
@@ -67,12 +73,12 @@ const SellerFigures = ({ membership }) => {
   return (
     <>
       <WorkRow membership={membership} />
-      <SectionHead icon="link-variant" title="Your seller code" />
-      <CopyableCode name="seller code" code={membership.sellerCode} />
+      <SectionHead icon="link-variant" title={t('Your seller code')} />
+      <CopyableCode name={t('seller code')} code={membership.sellerCode} />
       <Text variant="caption" tone="muted">
-        Shop sales that carry this code count as yours, and use none of your quota.
+        {t('Shop sales that carry this code count as yours, and use none of your quota.')}
       </Text>
-      <SectionHead icon="calendar-star" title="Your events" />
+      <SectionHead icon="calendar-star" title={t('Your events')} />
       <QueryView query={events} skeleton={[112, 112]}>
         {(data) =>
           itemsOf(data).length > 0 ? (
@@ -81,7 +87,7 @@ const SellerFigures = ({ membership }) => {
             ))
           ) : (
             <Text variant="detail" tone="muted">
-              No events yet. Ask your organizer to assign you to one.
+              {t('No events yet. Ask your organizer to assign you to one.')}
             </Text>
           )
         }
@@ -89,7 +95,7 @@ const SellerFigures = ({ membership }) => {
       {events.hasNextPage && (
         <Button
           kind="quiet"
-          label="Show more"
+          label={t('Show more')}
           busy={events.isFetchingNextPage}
           onPress={() => events.fetchNextPage()}
         />

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { deviceZone, formatAgo } from '@event-sales/core/time';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,15 +29,15 @@ const RevokeButton = ({ id, name }) => {
   return (
     <OnlineButton
       compact
-      label="Revoke"
-      aria-label={`Revoke ${name}`}
+      label={t('Revoke')}
+      aria-label={t('Revoke {name}', { name })}
       question={{
-        title: `Revoke ${name}?`,
-        message: 'The shop that uses this key can no longer record sales. Past sales stay.',
-        action: 'Revoke',
+        title: t('Revoke {name}?', { name }),
+        message: t('The shop that uses this key can no longer record sales. Past sales stay.'),
+        action: t('Revoke'),
       }}
       run={() => revoke(id).unwrap()}
-      done="Key revoked"
+      done={t('Key revoked')}
     />
   );
 };
@@ -49,11 +50,15 @@ const KeyRow = ({ id, name, lastUsedAt, paused }) => {
       <Row
         icon="key-variant"
         title={name}
-        subtitle={lastUsedAt ? `Last used ${formatAgo(lastUsedAt, deviceZone())}` : 'Never used'}
+        subtitle={
+          lastUsedAt
+            ? t('Last used {time}', { time: formatAgo(lastUsedAt, deviceZone()) })
+            : t('Never used')
+        }
         right={
           paused ? (
             <View>
-              <Pill label="Paused" tone="warning" />
+              <Pill label={t('Paused')} tone="warning" />
             </View>
           ) : (
             revoke
@@ -66,10 +71,10 @@ const KeyRow = ({ id, name, lastUsedAt, paused }) => {
           <OnlineButton
             compact
             kind="primary"
-            label="Resume"
-            aria-label={`Resume ${name}`}
+            label={t('Resume')}
+            aria-label={t('Resume {name}', { name })}
             run={() => resume(id).unwrap()}
-            done="Key resumed"
+            done={t('Key resumed')}
           />
         </View>
       )}
@@ -82,15 +87,16 @@ const ShopKeys = ({ organizationId }) => {
   const [adding, setAdding] = useState(false);
   return (
     <>
-      <SectionHead icon="storefront" title="Shop keys" />
+      <SectionHead icon="storefront" title={t('Shop keys')} />
       <Card>
         <Text variant="detail" tone="muted">
-          Your web shop sends its Online and Link sales with a key. Give each shop its own.
+          {t('Your web shop sends its Online and Link sales with a key. Give each shop its own.')}
         </Text>
         {keys.currentData?.items.some(({ paused }) => paused) && (
           <Notice tone="warning">
-            The server was restored from a backup, so a key that you had revoked may be back. Resume
-            the keys that your shops use, and revoke the rest.
+            {t(
+              'The server was restored from a backup, so a key that you had revoked may be back. Resume the keys that your shops use, and revoke the rest.',
+            )}
           </Notice>
         )}
         <QueryView query={keys} skeleton={[56]}>
@@ -107,7 +113,7 @@ const ShopKeys = ({ organizationId }) => {
         <Button
           kind="secondary"
           icon="plus"
-          label="New shop key"
+          label={t('New shop key')}
           disabled={useOffline()}
           onPress={() => setAdding(true)}
         />

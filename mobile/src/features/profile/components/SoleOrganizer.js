@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { Button, Card, Row, Text } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 
@@ -7,16 +9,17 @@ const SoleOrganizer = ({ organizationName }) => (
     <Row
       icon="account-key"
       tone="warning"
-      title={`You are the only organizer of ${organizationName}`}
+      title={t('You are the only organizer of {name}', { name: organizationName })}
     />
     <Text variant="detail" tone="muted">
-      Before you delete your account, make someone else an organizer. If the organization has
-      stopped for good, ask whoever runs this server to close it.
+      {t(
+        'Before you delete your account, make someone else an organizer. If the organization has stopped for good, ask whoever runs this server to close it.',
+      )}
     </Text>
     <Button
       kind="secondary"
       icon="account-group"
-      label="Open Team"
+      label={t('Open Team')}
       onPress={() => openInTab('Team', 'Team')}
     />
   </Card>

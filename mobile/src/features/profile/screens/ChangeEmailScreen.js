@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { object } from 'yup';
 
 import { useProfile } from '../../../api/profileApi';
@@ -16,14 +17,22 @@ const ChangeEmailScreen = () => {
     defaultValues: { email: '', currentPassword: '' },
     save: async (values) => {
       const { pendingEmail } = await changeEmail(values).unwrap();
-      return pendingEmail ? `Open the link sent to ${pendingEmail}` : 'Email changed';
+      return pendingEmail
+        ? t('Open the link sent to {email}', { email: pendingEmail })
+        : t('Email changed');
     },
   });
   return (
-    <FormScreen title="Change email" subtitle={useProfile()?.email}>
-      <TextField form={form} name="email" label="New email" kind="email" next="currentPassword" />
+    <FormScreen title={t('Change email')} subtitle={useProfile()?.email}>
+      <TextField
+        form={form}
+        name="email"
+        label={t('New email')}
+        kind="email"
+        next="currentPassword"
+      />
       <CurrentPasswordField form={form} last />
-      <SubmitButton form={form} label="Change email" />
+      <SubmitButton form={form} label={t('Change email')} />
     </FormScreen>
   );
 };

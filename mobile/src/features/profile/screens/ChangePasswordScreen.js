@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { object } from 'yup';
 
 import { useProfileQuery } from '../../../api/profileApi';
@@ -18,26 +19,28 @@ const ChangePasswordScreen = () => {
     save: async (values) => {
       await changePassword(values).unwrap();
       return pendingEmail
-        ? 'Password changed. The change of email is cancelled.'
-        : 'Password changed';
+        ? t('Password changed. The change of email is cancelled.')
+        : t('Password changed');
     },
   });
   return (
-    <FormScreen title="Change password">
+    <FormScreen title={t('Change password')}>
       <CurrentPasswordField form={form} next="newPassword" />
       <TextField
         form={form}
         name="newPassword"
-        label="New password"
+        label={t('New password')}
         kind="newPassword"
         hint={newPasswordHint()}
         last
       />
-      <Notice>You stay signed in here. Your other devices are signed out.</Notice>
+      <Notice>{t('You stay signed in here. Your other devices are signed out.')}</Notice>
       {!!pendingEmail && (
-        <Notice tone="warning">{`This also cancels the change of your email to ${pendingEmail}.`}</Notice>
+        <Notice tone="warning">
+          {t('This also cancels the change of your email to {email}.', { email: pendingEmail })}
+        </Notice>
       )}
-      <SubmitButton form={form} label="Change password" />
+      <SubmitButton form={form} label={t('Change password')} />
     </FormScreen>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useDispatch, useSelector } from 'react-redux';
 import { object } from 'yup';
 
@@ -28,9 +29,9 @@ const DeletionForm = () => {
     defaultValues: { currentPassword: '' },
     onSubmit: async (values) => {
       const confirmed = await confirm({
-        title: 'Delete your account?',
-        message: 'This cannot be undone.',
-        action: 'Delete',
+        title: t('Delete your account?'),
+        message: t('This cannot be undone.'),
+        action: t('Delete'),
         danger: true,
       });
       if (!confirmed) return;
@@ -42,23 +43,27 @@ const DeletionForm = () => {
       <RowGroup>
         <Row
           icon="account-remove"
-          title="What goes"
-          subtitle="Your name, email, password and devices, and your place in every organization."
+          title={t('What goes')}
+          subtitle={t(
+            'Your name, email, password and devices, and your place in every organization.',
+          )}
         />
         <Row
           icon="book-open-variant"
-          title="What stays"
-          subtitle="Your sales stay in each organization's books, without your name. Tickets stay valid."
+          title={t('What stays')}
+          subtitle={t(
+            "Your sales stay in each organization's books, without your name. Tickets stay valid.",
+          )}
         />
       </RowGroup>
       <CurrentPasswordField form={form} last />
-      <SubmitButton form={form} kind="danger" label="Delete my account" />
+      <SubmitButton form={form} kind="danger" label={t('Delete my account')} />
     </>
   );
 };
 
 const DeleteAccountScreen = () => (
-  <FormScreen title="Delete account">
+  <FormScreen title={t('Delete account')}>
     <QueryView query={useProfileQuery()} skeleton={[56, 56, 76]}>
       {({ memberships }) => {
         const held = memberships.filter(({ soleOrganizer }) => soleOrganizer);

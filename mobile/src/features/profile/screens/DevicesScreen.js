@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { deviceZone, formatAgo, formatDate } from '@event-sales/core/time';
 
 import {
@@ -17,30 +18,41 @@ import {
   useSignOutOtherDevicesMutation,
 } from '../accountApi';
 
+// A device is named in the language that it signed in with, but its browser reads the same in all.
+const BROWSER = /^(Edge|Firefox|Chrome|Safari) /;
+
 const DeviceRow = ({ id, deviceName, createdAt, lastUsedAt, current }) => {
   const [signOutDevice] = useSignOutDeviceMutation();
-  const name = deviceName ?? 'Unnamed device';
+  const name = deviceName ?? t('Unnamed device');
   const zone = deviceZone();
   return (
     <Row
-      icon={name.includes(' on ') ? 'web' : 'cellphone'}
+      icon={BROWSER.test(name) ? 'web' : 'cellphone'}
       title={name}
-      subtitle={`Last used ${formatAgo(lastUsedAt, zone)}\nSigned in ${formatDate(createdAt, zone)}`}
+      subtitle={[
+        t('Last used {time}', { time: formatAgo(lastUsedAt, zone) }),
+        t('Signed in {date}', { date: formatDate(createdAt, zone) }),
+      ].join('\n')}
       right={
         current ? (
-          <Pill tone="good" label={`This ${device.noun}`} />
+          <Pill
+            tone="good"
+            label={t('{device, select, browser {This browser} other {This phone}}', {
+              device: device.noun,
+            })}
+          />
         ) : (
           <OnlineButton
             compact
-            label="Sign out"
-            aria-label={`Sign out ${name}`}
+            label={t('Sign out')}
+            aria-label={t('Sign out {name}', { name })}
             question={{
-              title: `Sign out ${name}?`,
-              message: 'It loses access at once.',
-              action: 'Sign out',
+              title: t('Sign out {name}?', { name }),
+              message: t('It loses access at once.'),
+              action: t('Sign out'),
             }}
             run={() => signOutDevice(id).unwrap()}
-            done="Device signed out"
+            done={t('Device signed out')}
           />
         )
       }
@@ -52,7 +64,7 @@ const DevicesScreen = () => {
   const devices = useDevicesQuery();
   const [signOutOthers] = useSignOutOtherDevicesMutation();
   return (
-    <Screen title="Devices" onRefresh={devices.refetch}>
+    <Screen title={t('Devices')} onRefresh={devices.refetch}>
       <QueryView query={devices} skeleton={[64, 64]}>
         {({ items }) => (
           <>
@@ -63,21 +75,21 @@ const DevicesScreen = () => {
             </RowGroup>
             <Text variant="detail" tone="muted">
               {items.length > 1
-                ? 'If you do not recognize a device, sign it out and change your password.'
-                : 'You are not signed in anywhere else.'}
+                ? t('If you do not recognize a device, sign it out and change your password.')
+                : t('You are not signed in anywhere else.')}
             </Text>
             {items.length > 1 && (
               <>
                 <OfflineNote />
                 <OnlineButton
-                  label="Sign out all other devices"
+                  label={t('Sign out all other devices')}
                   question={{
-                    title: 'Sign out all other devices?',
-                    message: 'They lose access at once. You stay signed in here.',
-                    action: 'Sign them out',
+                    title: t('Sign out all other devices?'),
+                    message: t('They lose access at once. You stay signed in here.'),
+                    action: t('Sign them out'),
                   }}
                   run={() => signOutOthers().unwrap()}
-                  done="Other devices signed out"
+                  done={t('Other devices signed out')}
                 />
               </>
             )}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -7,7 +8,7 @@ import { requiredText } from '../../../utils/rules';
 import PhotoEditor from '../components/PhotoEditor';
 import { useSettingForm } from '../useSettingForm';
 
-const schema = object({ displayName: requiredText('Enter your name') });
+const schema = object({ displayName: requiredText(() => t('Enter your name')) });
 
 const EditProfileScreen = ({ navigation }) => {
   const { displayName = '', email, photoPath } = useProfile() ?? {};
@@ -19,10 +20,10 @@ const EditProfileScreen = ({ navigation }) => {
     save: (changes) =>
       update(changes)
         .unwrap()
-        .then(() => 'Name saved'),
+        .then(() => t('Name saved')),
   });
   return (
-    <FormScreen title="Edit profile">
+    <FormScreen title={t('Edit profile')}>
       <PhotoEditor
         name={useWatch({ control: form.control, name: 'displayName' })}
         photoPath={photoPath}
@@ -30,17 +31,17 @@ const EditProfileScreen = ({ navigation }) => {
       <TextField
         form={form}
         name="displayName"
-        label="Name"
-        hint="Your team sees it beside your sales"
+        label={t('Name')}
+        hint={t('Your team sees it beside your sales')}
         kind="name"
         autoComplete="name"
         last
       />
-      <SubmitButton form={form} label="Save" />
-      <RowGroup title="Signing in">
+      <SubmitButton form={form} label={t('Save')} />
+      <RowGroup title={t('Signing in')}>
         <Row
           icon="email"
-          title="Change email"
+          title={t('Change email')}
           subtitle={email}
           onPress={() => navigation.navigate('ChangeEmail')}
         />

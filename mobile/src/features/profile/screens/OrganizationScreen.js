@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -30,11 +31,11 @@ const OrganizationScreen = ({ route, navigation }) => {
   const [editing, setEditing] = useState(false);
   if (!membership) {
     return (
-      <Screen title="Organization">
+      <Screen title={t('Organization')}>
         <EmptyState
           icon="domain-off"
-          title="You are not a member"
-          message="To join this organization again, ask its organizer for an invitation."
+          title={t('You are not a member')}
+          message={t('To join this organization again, ask its organizer for an invitation.')}
         />
       </Screen>
     );
@@ -43,8 +44,10 @@ const OrganizationScreen = ({ route, navigation }) => {
   const isOrganizer = role === 'organizer';
   const consequence =
     memberships.length === 1
-      ? 'It is your only organization, so you cannot sign in until you are invited again.'
-      : 'You lose its events until you are invited again.';
+      ? t(
+          'It is your only organization, so you cannot sign in until you are invited again. Your sales stay in its books.',
+        )
+      : t('You lose its events until you are invited again. Your sales stay in its books.');
   return (
     <Screen
       title={organizationName}
@@ -52,12 +55,16 @@ const OrganizationScreen = ({ route, navigation }) => {
       onRefresh={() => dispatch(profileApi.util.invalidateTags(['Profile', 'ShopKeys']))}
       actions={
         isOrganizer && (
-          <IconButton icon="pencil" label="Edit organization" onPress={() => setEditing(true)} />
+          <IconButton
+            icon="pencil"
+            label={t('Edit organization')}
+            onPress={() => setEditing(true)}
+          />
         )
       }
     >
       <Card style={styles.role}>
-        <Row icon="badge-account" title="Your role" right={<RolePill role={role} />} />
+        <Row icon="badge-account" title={t('Your role')} right={<RolePill role={role} />} />
         <Text variant="detail" tone="muted">
           {roleRights[role]}
         </Text>
@@ -68,24 +75,25 @@ const OrganizationScreen = ({ route, navigation }) => {
         <OfflineNote />
         {membership.soleOrganizer ? (
           <Text variant="detail" tone="muted">
-            You are its only organizer. To leave, first make someone else an organizer in Team. To
-            close the organization, ask whoever runs this server.
+            {t(
+              'You are its only organizer. To leave, first make someone else an organizer in Team. To close the organization, ask whoever runs this server.',
+            )}
           </Text>
         ) : (
           <OnlineButton
             icon="exit-run"
-            label="Leave this organization"
+            label={t('Leave this organization')}
             question={{
-              title: `Leave ${organizationName}?`,
-              message: `${consequence} Your sales stay in its books.`,
-              action: 'Leave',
+              title: t('Leave {name}?', { name: organizationName }),
+              message: consequence,
+              action: t('Leave'),
             }}
             run={() =>
               leave(organizationId)
                 .unwrap()
                 .then(() => navigation.goBack())
             }
-            done={`You have left ${organizationName}`}
+            done={t('You have left {name}', { name: organizationName })}
           />
         )}
       </View>

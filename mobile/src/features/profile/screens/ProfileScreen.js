@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
@@ -22,7 +23,7 @@ const ProfileScreen = ({ navigation }) => {
   }, [dispatch]);
   useFocusEffect(refresh);
   return (
-    <Screen title="Profile" onRefresh={refresh}>
+    <Screen title={t('Profile')} onRefresh={refresh}>
       <QueryView query={query} skeleton={[98, 56, 56]}>
         {(profile) => (
           <>

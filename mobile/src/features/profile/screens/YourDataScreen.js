@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useSelector } from 'react-redux';
 
 import {
@@ -14,23 +15,28 @@ import { hostOf, sharePersonalData } from '../../auth';
 import { useExportPersonalDataMutation } from '../accountApi';
 
 const ON_THE_SERVER = [
-  {
+  worded({
     icon: 'account',
-    title: 'Your account',
-    subtitle:
-      'Name, email, photo, the event you follow and your alert settings. Your password is kept only as a hash.',
-  },
-  {
+    title: () => t('Your account'),
+    subtitle: () =>
+      t(
+        'Name, email, photo, the event you follow and your alert settings. Your password is kept only as a hash.',
+      ),
+  }),
+  worded({
     icon: 'ticket-confirmation',
-    title: 'Your work',
-    subtitle:
-      'Your roles and quotas, the sales credited to you, the tickets you generate or void, and your commission and payments.',
-  },
-  {
+    title: () => t('Your work'),
+    subtitle: () =>
+      t(
+        'Your roles and quotas, the sales credited to you, the tickets you generate or void, and your commission and payments.',
+      ),
+  }),
+  worded({
     icon: 'devices',
-    title: 'Your devices',
-    subtitle: 'The name of each signed-in device, and when it signed in and was last used.',
-  },
+    title: () => t('Your devices'),
+    subtitle: () =>
+      t('The name of each signed-in device, and when it signed in and was last used.'),
+  }),
 ];
 
 const YourDataScreen = ({ navigation }) => {
@@ -38,33 +44,33 @@ const YourDataScreen = ({ navigation }) => {
   const [fetchExport] = useExportPersonalDataMutation();
   const exportData = () => fetchExport().unwrap().then(sharePersonalData);
   return (
-    <Screen title="Your data">
+    <Screen title={t('Your data')}>
       <Notice tone="good" icon="shield-check">
-        No tracking, analytics or advertising. The app talks only to {host}.
+        {t('No tracking, analytics or advertising. The app talks only to {host}.', { host })}
       </Notice>
-      <RowGroup title="On the server">
+      <RowGroup title={t('On the server')}>
         {ON_THE_SERVER.map((row) => (
           <Row key={row.title} {...row} />
         ))}
       </RowGroup>
-      <RowGroup title="On this device">
+      <RowGroup title={t('On this device')}>
         <Row
           icon="cloud-off-outline"
-          title="A copy for offline use"
-          subtitle="The screens you last loaded, and your sign-in. Signing out removes them."
+          title={t('A copy for offline use')}
+          subtitle={t('The screens you last loaded, and your sign-in. Signing out removes them.')}
         />
       </RowGroup>
       <OfflineNote />
       <OnlineButton
         kind="secondary"
         icon="export-variant"
-        label="Export my data"
+        label={t('Export my data')}
         run={exportData}
       />
       <Button
         kind="danger"
         icon="delete-outline"
-        label="Delete my account"
+        label={t('Delete my account')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />
     </Screen>
