@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { api } from '../../api/api';
 import { repeatable } from '../../sync';
 
@@ -39,6 +41,6 @@ export const useCreateEvent = repeatable('createEvent', {
   query: (data) => ({ url: '/events', data }),
   amendable: true,
   identify: ({ organizationId, name, startsAt }) => [organizationId, name, startsAt],
-  describe: ({ name }) => `Create the draft ${name}`,
+  describe: ({ name }) => t('Create the draft {name}', { name }),
   invalidatesTags: ['Events'],
 });

@@ -1,10 +1,11 @@
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { fromWallClock, toWallClock } from '@event-sales/core/time';
 import { array, object, string } from 'yup';
 
 import { countRule, optionalText, requiredText } from '../../utils/rules';
 
-const COPY = ' (copy)';
+const nameOfCopy = (name) => t('{name} (copy)', { name });
 
 const instantOf = (field, values, saved) =>
   fromWallClock(values[field], values.timezone, saved?.[field]);
@@ -13,7 +14,7 @@ const dateProblem = (field, values, saved) => {
   const { instant, error } = instantOf(field, values, saved);
   if (error || field === 'startsAt') return error;
   const endsTooSoon = instant <= instantOf('startsAt', values, saved).instant;
-  return endsTooSoon && 'The end must be later than the start';
+  return endsTooSoon && t('The end must be later than the start');
 };
 
 const dateRule = (saved) =>
@@ -25,19 +26,22 @@ const dateRule = (saved) =>
 /** `saved` is the event being edited, if there is one. */
 export const eventSchema = (saved) =>
   object({
-    organizationId: string().required('Choose an organization'),
-    name: requiredText("Enter the event's name", limits.eventNameLength),
+    organizationId: string().required(t('Choose an organization')),
+    name: requiredText(t("Enter the event's name"), limits.eventNameLength),
     venue: optionalText(limits.venueLength),
     description: optionalText(limits.descriptionLength),
-    timezone: string().required('Choose a time zone'),
+    timezone: string().required(t('Choose a time zone')),
     startsAt: dateRule(saved),
     endsAt: dateRule(saved),
-    capacity: countRule({ min: 1 }).required('Enter the total capacity'),
+    capacity: countRule({ min: 1 }).required(t('Enter the total capacity')),
     shopUrl: optionalText(limits.urlLength).matches(/^https?:\/\/\S+$/i, {
-      message: 'Enter an address like https://example.com/tickets',
+      message: t('Enter an address like https://example.com/tickets'),
       excludeEmptyString: true,
     }),
-    images: array().max(limits.eventImages, `Keep at most ${limits.eventImages} images`),
+    images: array().max(
+      limits.eventImages,
+      t('Keep at most {most} images', { most: limits.eventImages }),
+    ),
   });
 
 export const blankValues = ({ organizationId, timezone }) => ({
@@ -68,7 +72,7 @@ export const savedValues = (event) => ({
 
 const shortened = (name) =>
   name
-    .slice(0, limits.eventNameLength - COPY.length)
+    .slice(0, limits.eventNameLength - nameOfCopy('').length)
     // Half of an emoji that the cut went through.
     .replace(/[\uD800-\uDBFF]$/, '')
     .trimEnd();
@@ -76,7 +80,7 @@ const shortened = (name) =>
 /** The shop address stays behind: it sells the original's tickets. */
 export const copiedValues = (event) => ({
   ...savedValues(event),
-  name: shortened(event.name) + COPY,
+  name: nameOfCopy(shortened(event.name)),
   startsAt: '',
   endsAt: '',
   shopUrl: '',

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { unlessGone } from '../../api/errors';
@@ -11,18 +12,18 @@ export const useDeleteDraft = (eventId) => {
   return {
     icon: 'delete',
     tone: 'error',
-    title: 'Delete draft',
+    title: t('Delete draft'),
     disabled: isLoading,
     onPress: async () => {
       const confirmed = await confirm({
-        title: 'Delete this draft?',
-        message: 'Its ticket types, images and quotas go with it. This cannot be undone.',
-        action: 'Delete draft',
-        cancel: 'Keep draft',
+        title: t('Delete this draft?'),
+        message: t('Its ticket types, images and quotas go with it. This cannot be undone.'),
+        action: t('Delete draft'),
+        cancel: t('Keep draft'),
         danger: true,
       });
       if (!confirmed) return;
-      if (await attempt(remove(eventId).unwrap().catch(unlessGone), 'Draft deleted')) {
+      if (await attempt(remove(eventId).unwrap().catch(unlessGone), t('Draft deleted'))) {
         navigation.popTo('Events');
       }
     },

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { useRef } from 'react';
 
@@ -6,10 +7,14 @@ import { useCreateEvent, useEditEventMutation, useLazyEventToEditQuery } from '.
 import { detailsOf, savedValues } from './eventForm';
 import { useSaveImages } from './useSaveImages';
 
-const OTHER_ORGANIZATION =
-  'This draft is already saved in the organization you first chose. Choose that one again.';
-const OTHER_TEAM =
-  'This draft is already saved with your first choice of team. Switch back, then change the team from its dashboard.';
+const ALREADY_SAVED = worded({
+  organization: () =>
+    t('This draft is already saved in the organization you first chose. Choose that one again.'),
+  team: () =>
+    t(
+      'This draft is already saved with your first choice of team. Switch back, then change the team from its dashboard.',
+    ),
+});
 
 const describe = {
   startsAt: ({ startsAt, timezone }) => formatDateTime(startsAt, timezone),
@@ -43,8 +48,9 @@ export const useSaveEvent = ({ saved, original }) => {
       ...(original && { duplicatedFrom: original.id, copyTeam }),
     });
     const before = stored.current;
-    if (!saved && before.organizationId !== organizationId) throw new Error(OTHER_ORGANIZATION);
-    if (original && before.copyTeam !== copyTeam) throw new Error(OTHER_TEAM);
+    if (!saved && before.organizationId !== organizationId)
+      throw new Error(ALREADY_SAVED.organization);
+    if (original && before.copyTeam !== copyTeam) throw new Error(ALREADY_SAVED.team);
     await saveEdit(form, before, details);
     await saveImages(form, before.id);
     return before.id;

@@ -1,10 +1,8 @@
+import { t } from '@event-sales/core/language';
 import { useRef } from 'react';
 
 import { isClash, isFinal } from '../../api/errors';
 import { useLazyEventToEditQuery, useSetEventImagesMutation } from './editorApi';
-
-const CLASH =
-  'Someone else changed them too. Their changes now show with yours: check them and save again.';
 
 const listing = (images) => images.map(({ path, uri }) => path ?? uri).join();
 const forUpload = ({ path, uri }) => (path ? { path } : { data: uri.split(',')[1] });
@@ -44,8 +42,14 @@ export const useSaveImages = ({ saved, original }) => {
         form.setValue('images', merged, { shouldDirty: true, shouldValidate: true });
         seen.current = imagePaths;
       }
-      const reason = isClash(error) ? CLASH : error.message;
-      throw new Error(`The event is saved, but its images are not. ${reason}`, { cause: error });
+      const reason = isClash(error)
+        ? t(
+            'Someone else changed them too. Their changes now show with yours: check them and save again.',
+          )
+        : error.message;
+      throw new Error(t('The event is saved, but its images are not. {reason}', { reason }), {
+        cause: error,
+      });
     }
   };
 };

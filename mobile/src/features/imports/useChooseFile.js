@@ -1,5 +1,5 @@
 import { importLimits } from '@event-sales/core/imports';
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -21,7 +21,9 @@ export const useChooseFile = (eventId) => {
       const file = await chosen;
       if (!file) return;
       if (file.size > importLimits.fileBytes) {
-        throw new Error(`This file is over ${formatCount(MOST_MEGABYTES)} MB. Export it in parts.`);
+        throw new Error(
+          t('This file is over {most, number} MB. Export it in parts.', { most: MOST_MEGABYTES }),
+        );
       }
       setState({ busy: true });
       const { id } = await file.lend((body) => upload({ eventId, name: file.name, body }).unwrap());

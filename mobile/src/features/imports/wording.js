@@ -1,23 +1,25 @@
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
+import { formatMoney } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 
 const LOOKS = {
-  running: { label: 'Importing', tone: 'accent' },
-  undoing: { label: 'Undoing', tone: 'warning' },
-  done: { label: 'Imported', tone: 'good' },
-  failed: { label: 'Failed', tone: 'error' },
-  undone: { label: 'Undone', tone: 'muted' },
+  running: worded({ label: () => t('Importing'), tone: 'accent' }),
+  undoing: worded({ label: () => t('Undoing'), tone: 'warning' }),
+  done: worded({ label: () => t('Imported'), tone: 'good' }),
+  failed: worded({ label: () => t('Failed'), tone: 'error' }),
+  undone: worded({ label: () => t('Undone|an import'), tone: 'muted' }),
 };
 
 export const statusLook = ({ status, undoing }) => LOOKS[undoing ? 'undoing' : status];
 
 export const whatIsNew = ({ newTickets, newCents }, money) => {
   const amount = formatMoney(newCents, money);
-  if (newTickets === 0 && newCents === 0) return 'No new tickets';
-  return newTickets === 1
-    ? `1 new ticket, ${amount}`
-    : `${formatCount(newTickets)} new tickets, ${amount}`;
+  if (newTickets === 0 && newCents === 0) return t('No new tickets');
+  return t('{count, plural, one {# new ticket} other {# new tickets}}, {amount}', {
+    count: newTickets,
+    amount,
+  });
 };
 
 export const whoAndWhen = (name, at, { timezone }) =>
-  `${name ?? 'A former organizer'} · ${formatDateTime(at, timezone)}`;
+  `${name ?? t('A former organizer')} · ${formatDateTime(at, timezone)}`;

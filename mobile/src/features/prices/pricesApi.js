@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { api } from '../../api/api';
 import { repeatable, usePolling } from '../../sync';
 
@@ -59,7 +61,7 @@ export const useAddTicketType = repeatable('addTicketType', {
   query: ({ eventId, ...data }) => ({ url: `/events/${eventId}/ticket-types`, data }),
   amendable: true,
   identify: ({ eventId, name }) => [eventId, name],
-  describe: ({ name }) => `Add the ticket type ${name}`,
+  describe: ({ name }) => t('Add the ticket type {name}', { name }),
   opens: ({ eventId }) => ['Events', 'Prices', { eventId }],
   invalidatesTags: typesAndEvent,
 });

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { parsePrice } from '@event-sales/core/money';
 import { fromWallClock } from '@event-sales/core/time';
 import { boolean, object } from 'yup';
@@ -7,7 +8,7 @@ const priceRule = (event) => readableBy((text) => parsePrice(text, event));
 
 export const ticketTypeSchema = (event) =>
   object({
-    name: requiredText('Enter a name'),
+    name: requiredText(t('Enter a name')),
     priceCents: priceRule(event),
     capacity: countRule(),
     active: boolean(),

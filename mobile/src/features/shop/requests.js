@@ -1,4 +1,5 @@
 // Only ids and numbers go into a body, so nothing in it can end the shell's quotes.
+// Not translated: a shell command.
 const curl = (url, body) =>
   [
     `curl '${url.replaceAll("'", '%27')}'`,

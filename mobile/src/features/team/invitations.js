@@ -1,25 +1,26 @@
-import { formatCount } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
 
 export const getsInvited = ({ outcome }) => outcome === 'invited' || outcome === 'adds_events';
 
-const OTHER_ROLE = {
-  seller: 'Is a seller already. An invitation changes no role: do that on their page.',
-  promoter: 'Is a promoter already. An invitation changes no role: do that on their page.',
-  organizer: 'Is an organizer already. An invitation changes no role: do that on their page.',
-};
-const OUTCOMES = {
-  adds_events: 'Is on the team already, so the invitation only adds events.',
-  already_member: 'Is on the team, and needs no invitation.',
-  deactivated: 'Is deactivated. An organizer can reactivate them on their page.',
-  yourself: 'This is your own address.',
-  unread: 'This is not an email address.',
-};
+const OTHER_ROLE = worded({
+  seller: () => t('Is a seller already. An invitation changes no role: do that on their page.'),
+  promoter: () => t('Is a promoter already. An invitation changes no role: do that on their page.'),
+  organizer: () =>
+    t('Is an organizer already. An invitation changes no role: do that on their page.'),
+});
+const OUTCOMES = worded({
+  adds_events: () => t('Is on the team already, so the invitation only adds events.'),
+  already_member: () => t('Is on the team, and needs no invitation.'),
+  deactivated: () => t('Is deactivated. An organizer can reactivate them on their page.'),
+  yourself: () => t('This is your own address.'),
+  unread: () => t('This is not an email address.'),
+});
 
 const describeKept = ({ eventName, quota, isOnEvent }) => {
-  if (quota === null) return `Is on ${eventName} already, with no limit.`;
+  if (quota === null) return t('Is on {eventName} already, with no limit.', { eventName });
   return isOnEvent
-    ? `Is on ${eventName} already, with a quota of ${formatCount(quota)}.`
-    : `Keeps their quota of ${formatCount(quota)} for ${eventName}.`;
+    ? t('Is on {eventName} already, with a quota of {quota, number}.', { eventName, quota })
+    : t('Keeps their quota of {quota, number} for {eventName}.', { quota, eventName });
 };
 
 /** How an invitation differs from what the form offers. Empty if it does not. */

@@ -1,18 +1,19 @@
+import { t, worded } from '@event-sales/core/language';
 import { addPeriods, periodLabel, periodStart } from '@event-sales/core/periods';
 import { localDate } from '@event-sales/core/time';
 
 export const SORTS = [
-  { value: 'name', label: 'Name', icon: 'sort-alphabetical-ascending' },
-  { value: 'sold', label: 'Most tickets', icon: 'ticket-confirmation' },
-  { value: 'revenue', label: 'Most revenue', icon: 'cash-multiple' },
-  { value: 'balance', label: 'Largest balance', icon: 'hand-coin' },
+  worded({ value: 'name', label: () => t('Name'), icon: 'sort-alphabetical-ascending' }),
+  worded({ value: 'sold', label: () => t('Most tickets'), icon: 'ticket-confirmation' }),
+  worded({ value: 'revenue', label: () => t('Most revenue'), icon: 'cash-multiple' }),
+  worded({ value: 'balance', label: () => t('Largest balance'), icon: 'hand-coin' }),
 ];
 
 export const SCOPES = [
-  { value: 'all', label: 'All' },
-  { value: 'month', label: 'This month' },
-  { value: 'event', label: 'Event' },
-  { value: 'dates', label: 'Dates' },
+  worded({ value: 'all', label: () => t('All') }),
+  worded({ value: 'month', label: () => t('This month') }),
+  worded({ value: 'event', label: () => t('Event') }),
+  worded({ value: 'dates', label: () => t('Dates') }),
 ];
 
 /** The first and last day of the month that is `monthsBack` before this one. */
@@ -22,4 +23,7 @@ export const monthDates = (zone, monthsBack = 0) => {
 };
 
 export const describeDates = ({ from, to }) =>
-  `${periodLabel(from, 'day', 'long')} to ${periodLabel(to, 'day', 'long')}`;
+  t('{from} to {to}', {
+    from: periodLabel(from, 'day', 'long'),
+    to: periodLabel(to, 'day', 'long'),
+  });

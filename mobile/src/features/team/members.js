@@ -1,35 +1,39 @@
-import { formatCount } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
 import { membershipsAs, useProfile } from '../../api/profileApi';
 import { roleNames } from '../../utils/roles';
 
 export const ROLE_OPTIONS = [
-  {
+  worded({
     value: 'seller',
-    label: roleNames.seller,
-    detail: 'Sells for their events and sees only their own sales',
-  },
-  {
+    label: () => roleNames.seller,
+    detail: () => t('Sells for their events and sees only their own sales'),
+  }),
+  worded({
     value: 'promoter',
-    label: roleNames.promoter,
-    detail: 'Manages their events and sellers, without billing',
-  },
-  {
+    label: () => roleNames.promoter,
+    detail: () => t('Manages their events and sellers, without billing'),
+  }),
+  worded({
     value: 'organizer',
-    label: roleNames.organizer,
-    detail: 'Manages every event, the team and billing',
-  },
+    label: () => roleNames.organizer,
+    detail: () => t('Manages every event, the team and billing'),
+  }),
 ];
 
 export const roleOf = ({ role }) => ROLE_OPTIONS.find(({ value }) => value === role);
 
 export const quotaHint = ({ generationQuota }) =>
   generationQuota === null
-    ? 'Tickets they may generate. Leave empty for no limit.'
-    : `Tickets they may generate. Leave empty for their default of ${formatCount(generationQuota)}.`;
+    ? t('Tickets they may generate. Leave empty for no limit.')
+    : t('Tickets they may generate. Leave empty for their default of {quota, number}.', {
+        quota: generationQuota,
+      });
 
 export const standingOf = ({ active, left }) => {
-  if (active) return { label: 'Active', tone: 'good' };
-  return left ? { label: 'Left', tone: 'muted' } : { label: 'Deactivated', tone: 'warning' };
+  if (active) return { label: t('Active|a member'), tone: 'good' };
+  return left
+    ? { label: t('Left|the organization'), tone: 'muted' }
+    : { label: t('Deactivated'), tone: 'warning' };
 };
 
 /** The signed-in person's memberships that have a team to manage. */

@@ -1,12 +1,14 @@
+import { t } from '@event-sales/core/language';
+
 import { attempt, confirm } from '../../components';
 import { nameOf } from '../../utils/people';
 import { useChangeEventTeamMutation } from './teamApi';
 
 export const askToRemove = (person, event) =>
   confirm({
-    title: `Remove ${nameOf(person)} from ${event.name}?`,
-    message: 'They stop seeing the event at once. Their sales, tickets and balance remain.',
-    action: 'Remove',
+    title: t('Remove {name} from {eventName}?', { name: nameOf(person), eventName: event.name }),
+    message: t('They stop seeing the event at once. Their sales, tickets and balance remain.'),
+    action: t('Remove'),
     danger: true,
   });
 

@@ -1,1 +1,71 @@
-export default {};
+export default {
+  '{count, plural, one {# row} other {# rows}}': '{count, plural, one {# fila} other {# filas}}',
+  'Undone|an import': 'Deshecha',
+  'None|of the columns': 'Ninguna',
+  'Import|one that was made': 'Importación',
+  '{count, plural, one {# new ticket} other {# new tickets}}, {amount}':
+    '{count, plural, one {# entrada nueva} other {# entradas nuevas}}, {amount}',
+  'This file is over {most, number} MB. Export it in parts.':
+    'Este archivo supera los {most, number} MB. Expórtalo por partes.',
+  Importing: 'Importando',
+  Undoing: 'Deshaciendo',
+  Imported: 'Importada',
+  Failed: 'Fallida',
+  'No new tickets': 'No hay entradas nuevas',
+  'A former organizer': 'Un antiguo organizador',
+  'Already here': 'Ya están aquí',
+  'Refunded since': 'Reembolsadas después',
+  'New, but refunded': 'Nuevas, pero reembolsadas',
+  'Here, but not in this file': 'Aquí, pero no en el archivo',
+  'Unpaid or cancelled, skipped': 'Sin pagar o canceladas, omitidas',
+  'Made in the app, skipped': 'Creadas en la app, omitidas',
+  'Repeated, skipped': 'Repetidas, omitidas',
+  'Totals or notes, skipped': 'Totales o notas, omitidos',
+  'Cannot be read': 'No se pueden leer',
+  'New ticket types': 'Tipos de entrada nuevos',
+  'First sale': 'Primera venta',
+  'Last sale': 'Última venta',
+  'Bring in your shop’s orders': 'Trae los pedidos de tu tienda',
+  'Export them from any ticket shop as CSV or XLSX. You see what will change before anything is stored, and a later export adds only what is new.':
+    'Expórtalos de cualquier tienda de entradas en CSV o XLSX. Verás qué cambia antes de guardar nada, y una exportación posterior solo añade lo nuevo.',
+  'Reading the file': 'Leyendo el archivo',
+  'Choose a file': 'Elegir un archivo',
+  'You can also drop it on this page.': 'También puedes soltarlo en esta página.',
+  'This file changes nothing, so there is nothing to import.':
+    'Este archivo no cambia nada, así que no hay nada que importar.',
+  'Reading the file again': 'Releyendo el archivo',
+  Import: 'Importar',
+  '{amount} refunded since': 'Reembolsos posteriores: {amount}',
+  'These sales are being imported.': 'Se están importando estas ventas.',
+  'These sales are being withdrawn.': 'Se están retirando estas ventas.',
+  'These sales are in your figures.': 'Estas ventas ya están en tus cifras.',
+  'This import was undone. The file can be imported again.':
+    'Esta importación se deshizo. El archivo se puede volver a importar.',
+  'This import could not be finished, so it added nothing. Choose the file again.':
+    'No se pudo terminar esta importación, así que no añadió nada. Vuelve a elegir el archivo.',
+  'See the dashboard': 'Ver el panel',
+  Confirmed: 'Confirmada',
+  'Undo this import': 'Deshacer la importación',
+  'Undo this import?': '¿Deshacer esta importación?',
+  'The sales that it added leave every figure, and their tickets stop admitting. Its refunds of earlier sales stay.':
+    'Las ventas que añadió salen de todas las cifras, y sus entradas dejan de dar acceso. Sus reembolsos de ventas anteriores se mantienen.',
+  'The sales that it added leave every figure, and their tickets stop admitting.':
+    'Las ventas que añadió salen de todas las cifras, y sus entradas dejan de dar acceso.',
+  'Row {row, number}: {message}': 'Fila {row, number}: {message}',
+  'Leave these rows out': 'Omitir estas filas',
+  'Some rows cannot be read': 'Algunas filas no se pueden leer',
+  'Or correct the file, and choose it again': 'O corrige el archivo y vuelve a elegirlo',
+  '{share} done. It goes on if you leave this screen.':
+    '{share} completado. Continúa aunque salgas de esta pantalla.',
+  '{count, number} of {total, number} are used. No other is stored.':
+    '{count, plural, one {Se usa #} other {Se usan #}} de {total, number}. No se guarda ninguna otra.',
+  'How it was read': 'Cómo se leyó',
+  Columns: 'Columnas',
+  Preview: 'Vista previa',
+  'This preview is gone': 'Esta vista previa caducó',
+  'A file waits an hour for you to confirm it. Nothing was imported.':
+    'Un archivo espera una hora a que lo confirmes. No se importó nada.',
+  'Start again': 'Empezar de nuevo',
+  'Import sales': 'Importar ventas',
+  'Imported so far': 'Importado hasta ahora',
+};

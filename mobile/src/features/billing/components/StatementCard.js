@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { formatMonth } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +7,9 @@ import { Amounts, Card, Icon, Pill, Text, useIsOpenBeside } from '../../../compo
 import { inline, space } from '../../../theme';
 
 const STATUSES = {
-  open: { label: 'Open', tone: 'accent' },
-  invoiced: { label: 'Invoiced', tone: 'warning' },
-  paid: { label: 'Paid', tone: 'good' },
+  open: worded({ label: () => t('Open|a statement'), tone: 'accent' }),
+  invoiced: worded({ label: () => t('Invoiced'), tone: 'warning' }),
+  paid: worded({ label: () => t('Paid'), tone: 'good' }),
 };
 
 const StatementCard = ({ statement, onPress, children }) => {
@@ -21,7 +22,7 @@ const StatementCard = ({ statement, onPress, children }) => {
         onPress,
         current,
         stripe: status.tone,
-        label: `${month}, ${status.label}, net payout ${payout}`,
+        label: t('{month}, {status}, net payout {payout}', { month, status: status.label, payout }),
       }
     : { hero: true, role: 'group', 'aria-label': month };
   return (
@@ -33,7 +34,7 @@ const StatementCard = ({ statement, onPress, children }) => {
         <Pill {...status} />
         {onPress && <Icon name="chevron-right" size={20} tone="muted" />}
       </View>
-      <Amounts amounts={statement} money={statement} netLabel="Net payout" />
+      <Amounts amounts={statement} money={statement} netLabel={t('Net payout')} />
       {children}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 
 import { itemsOf } from '../../../api/paging';
@@ -30,14 +31,14 @@ const BillingScreen = ({ navigation }) => {
   useFirstBeside('Statement', 'statementId', ids);
 
   return (
-    <Screen title="Billing" scroll={false}>
+    <Screen title={t('Billing')} scroll={false}>
       <PagedList
         query={query}
         skeleton={[180, 180, 180]}
         header={
           organizations.length > 1 && (
             <SelectBox
-              label="Organization"
+              label={t('Organization')}
               text={organization.label}
               onPress={() => setChoosing(true)}
             />
@@ -52,14 +53,14 @@ const BillingScreen = ({ navigation }) => {
         empty={
           <EmptyState
             icon="receipt-text"
-            title="No statements yet"
-            message="Put an event on sale. A month’s statement opens with its first sale."
+            title={t('No statements yet')}
+            message={t('Put an event on sale. A month’s statement opens with its first sale.')}
           />
         }
       />
       <PickerSheet
         visible={choosing}
-        title="Organization"
+        title={t('Organization')}
         options={organizations}
         value={organization?.value}
         onChange={setChosen}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { formatMonth } from '@event-sales/core/time';
 
@@ -17,15 +18,21 @@ import { useStatementQuery } from '../billingApi';
 import StatementCard from '../components/StatementCard';
 
 const TeamMemo = ({ amounts, money }) => (
-  <AmountLine label="Collected by your team" value={formatMoney(amounts.teamCents, money)} />
+  <AmountLine label={t('Collected by your team')} value={formatMoney(amounts.teamCents, money)} />
 );
 
 const carriedText = (part, money) => {
   const month = formatMonth(part.month);
   const { grossCents, feeCents, refundCents, netCents, teamCents } = part;
   return grossCents || feeCents || refundCents
-    ? `This payout includes ${formatMoney(netCents, money)} carried from ${month}, which was already invoiced.`
-    : `What your team collected includes ${formatMoney(teamCents, money)} carried from ${month}, which was already invoiced.`;
+    ? t('This payout includes {amount} carried from {month}, which was already invoiced.', {
+        amount: formatMoney(netCents, money),
+        month,
+      })
+    : t(
+        'What your team collected includes {amount} carried from {month}, which was already invoiced.',
+        { amount: formatMoney(teamCents, money), month },
+      );
 };
 
 const eventsOf = (statement) => statement?.events ?? [];
@@ -35,22 +42,23 @@ const Summary = ({ statement }) => (
     <StatementCard statement={statement}>
       <TeamMemo amounts={statement} money={statement} />
       <Text variant="caption" tone="muted">
-        The payout covers Online and Link sales. Your team already holds the money for generated
-        tickets, so it is not part of it.
+        {t(
+          'The payout covers Online and Link sales. Your team already holds the money for generated tickets, so it is not part of it.',
+        )}
       </Text>
     </StatementCard>
     {statement.carried?.map((part) => (
       <Notice key={part.month}>{carriedText(part, statement)}</Notice>
     ))}
-    <ExportRow title="Every line" path={`/statements/${statement.id}/lines`} />
-    <SectionHead icon="calendar-star" title="By event" />
+    <ExportRow title={t('Every line')} path={`/statements/${statement.id}/lines`} />
+    <SectionHead icon="calendar-star" title={t('By event')} />
   </>
 );
 
 const EventAmounts = ({ event, money }) => (
   <Card role="group" aria-label={event.name}>
     <Text variant="strong">{event.name}</Text>
-    <Amounts amounts={event} money={money} netLabel="Net payout" />
+    <Amounts amounts={event} money={money} netLabel={t('Net payout')} />
     {event.teamCents !== 0 && <TeamMemo amounts={event} money={money} />}
   </Card>
 );
@@ -59,7 +67,7 @@ const StatementScreen = ({ route }) => {
   const query = useStatementQuery(route.params.statementId, usePolling());
   const statement = query.currentData;
   return (
-    <Screen title="Statement" subtitle={statement?.organizationName} scroll={false}>
+    <Screen title={t('Statement')} subtitle={statement?.organizationName} scroll={false}>
       <PagedList
         query={query}
         itemsIn={eventsOf}

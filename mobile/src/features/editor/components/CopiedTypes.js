@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 
 import { QueryView, Row, RowGroup } from '../../../components';
@@ -7,9 +8,13 @@ const CopiedTypes = ({ original }) => (
   <QueryView query={useTicketTypes(original.id)} skeleton={[64]}>
     {({ items }) =>
       items.length > 0 && (
-        <RowGroup title="Ticket types to copy">
+        <RowGroup title={t('Ticket types to copy')}>
           {items.map(({ id, name, priceCents }) => (
-            <Row key={id} title={name} subtitle={`${formatMoney(priceCents, original)} · 0 sold`} />
+            <Row
+              key={id}
+              title={name}
+              subtitle={t('{price} · 0 sold', { price: formatMoney(priceCents, original) })}
+            />
           ))}
         </RowGroup>
       )

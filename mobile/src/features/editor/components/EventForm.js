@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -30,13 +31,14 @@ import CopiedTypes from './CopiedTypes';
 import ImagesField from './ImagesField';
 import StaysClosed, { CLOSED_MEANWHILE } from './StaysClosed';
 
-const ENDS_SALES = {
-  title: 'Close sales?',
-  message: 'The new end is in the past, so sales would close at once and could not be reopened.',
-  action: 'Save and close sales',
-  cancel: 'Keep editing',
+const ENDS_SALES = worded({
+  title: () => t('Close sales?'),
+  message: () =>
+    t('The new end is in the past, so sales would close at once and could not be reopened.'),
+  action: () => t('Save and close sales'),
+  cancel: () => t('Keep editing'),
   danger: true,
-};
+});
 
 const questionFor = (values, saved) => {
   if (endsSales(values, saved)) return ENDS_SALES;
@@ -67,7 +69,7 @@ const EventForm = (props) => {
       if (question && !(await confirm(question))) return;
       const id = await save(form, values);
       release();
-      toast(saved ? 'Event saved' : 'Draft created');
+      toast(saved ? t('Event saved') : t('Draft created'));
       if (saved) navigation.goBack();
       else navigation.popTo('Events', { created: id });
       // A copy has its prices and its team already, so its next step is to go on sale.
@@ -87,17 +89,17 @@ const EventForm = (props) => {
         <ChoiceField
           form={form}
           name="organizationId"
-          label="Organization"
+          label={t('Organization')}
           options={memberships.map(({ organizationId, organizationName }) => ({
             value: organizationId,
             label: organizationName,
           }))}
         />
       )}
-      <TextField form={form} name="name" label="Name" kind="name" next="venue" />
-      <TextField form={form} name="venue" label="Venue" kind="name" />
-      <DateTimeField form={form} name="startsAt" label="Starts" />
-      <DateTimeField form={form} name="endsAt" label="Ends" near={startsAt} />
+      <TextField form={form} name="name" label={t('Name')} kind="name" next="venue" />
+      <TextField form={form} name="venue" label={t('Venue')} kind="name" />
+      <DateTimeField form={form} name="startsAt" label={t('Starts')} />
+      <DateTimeField form={form} name="endsAt" label={t('Ends')} near={startsAt} />
       <StaysClosed
         form={form}
         event={saved}
@@ -107,31 +109,31 @@ const EventForm = (props) => {
         form={form}
         hint={
           saved && timezone !== saved.timezone
-            ? 'The start, the end and any scheduled price changes keep their local times.'
-            : 'The start and end are the times at the venue.'
+            ? t('The start, the end and any scheduled price changes keep their local times.')
+            : t('The start and end are the times at the venue.')
         }
       />
-      <TextField form={form} name="capacity" label="Total capacity" kind="count" />
+      <TextField form={form} name="capacity" label={t('Total capacity')} kind="count" />
       <ImagesField form={form} />
-      <TextField form={form} name="description" label="Description" multiline />
+      <TextField form={form} name="description" label={t('Description')} multiline />
       <TextField
         form={form}
         name="shopUrl"
-        label="Shop address"
+        label={t('Shop address')}
         kind="url"
-        hint="Optional. The page that sellers' links lead to."
+        hint={t("Optional. The page that sellers' links lead to.")}
       />
       {!!original?.shopUrl && !shopUrl && (
         <Button
           compact
           kind="quiet"
-          label="Use the original's shop address"
+          label={t("Use the original's shop address")}
           onPress={() => form.setValue('shopUrl', original.shopUrl, { shouldDirty: true })}
         />
       )}
       {original && <CopiedTypes original={original} />}
       {original && <CopiedTeam form={form} original={original} />}
-      <SubmitButton form={form} label="Save" />
+      <SubmitButton form={form} label={t('Save')} />
     </>
   );
 };

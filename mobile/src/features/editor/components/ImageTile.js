@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,19 +15,19 @@ const ImageTile = ({ image: { path, uri }, place, count, onMove, onRemove }) => 
         <StoredImage
           path={path}
           thumbnail
-          label={`Image ${place}`}
+          label={t('Image {place}', { place })}
           style={StyleSheet.absoluteFill}
         />
       ) : (
         <Image
           source={{ uri }}
-          accessibilityLabel={`Image ${place}`}
+          accessibilityLabel={t('Image {place}', { place })}
           style={StyleSheet.absoluteFill}
         />
       )}
       <IconButton
         icon="close"
-        label={`Remove image ${place}`}
+        label={t('Remove image {place}', { place })}
         style={styles.remove}
         onPress={onRemove}
       />
@@ -35,13 +36,13 @@ const ImageTile = ({ image: { path, uri }, place, count, onMove, onRemove }) => 
       <View style={styles.moves}>
         <IconButton
           icon="chevron-left"
-          label={`Move image ${place} earlier`}
+          label={t('Move image {place} earlier', { place })}
           disabled={place === 1}
           onPress={() => onMove(-1)}
         />
         <IconButton
           icon="chevron-right"
-          label={`Move image ${place} later`}
+          label={t('Move image {place} later', { place })}
           disabled={place === count}
           onPress={() => onMove(1)}
         />

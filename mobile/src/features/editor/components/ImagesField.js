@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
@@ -10,8 +11,10 @@ import { centered, colors, outline, radius, space } from '../../../theme';
 import { moved } from '../../../utils/lists';
 import ImageTile, { TILE_WIDTH } from './ImageTile';
 
-const DENIED = 'Allow photo access to add images';
-const UNREADABLE = 'That file cannot be read as a picture. Choose another';
+const PROBLEMS = worded({
+  denied: () => t('Allow photo access to add images'),
+  unreadable: () => t('That file cannot be read as a picture. Choose another'),
+});
 
 /** Its value lists stored images as `{ path }` and newly picked ones as `{ key, uri }`. */
 const ImagesField = ({ form }) => {
@@ -28,15 +31,15 @@ const ImagesField = ({ form }) => {
           [...form.getValues('images'), { key: nanoid(), uri }].slice(0, limits.eventImages),
         );
     } catch (error) {
-      setProblem(error.denied ? DENIED : UNREADABLE);
+      setProblem(error.denied ? 'denied' : 'unreadable');
     }
   };
 
   return (
     <Field
-      label="Images"
-      hint={`Up to ${limits.eventImages}. The first is the cover.`}
-      error={problem ?? fieldState.error?.message}
+      label={t('Images')}
+      hint={t('Up to {most}. The first is the cover.', { most: limits.eventImages })}
+      error={PROBLEMS[problem] ?? fieldState.error?.message}
     >
       <View style={styles.tiles}>
         {images.map((image, index) => (
@@ -50,14 +53,14 @@ const ImagesField = ({ form }) => {
           />
         ))}
         {images.length < limits.eventImages && (
-          <Touchable label="Add image" style={styles.add} onPress={add}>
+          <Touchable label={t('Add image')} style={styles.add} onPress={add}>
             <Icon name="image-plus" tone="accent" size={28} />
           </Touchable>
         )}
       </View>
-      {problem === DENIED && (
+      {problem === 'denied' && (
         <Button
-          label="Open Settings"
+          label={t('Open Settings')}
           kind="secondary"
           compact
           onPress={() => Linking.openSettings()}

@@ -1,21 +1,26 @@
+import { t, worded } from '@event-sales/core/language';
 import { useWatch } from 'react-hook-form';
 
 import { Button, Notice } from '../../../components';
 import { postponesInVain } from '../eventForm';
 
-const WORDS = {
-  closed:
-    'Sales have closed, and new dates do not reopen them. To sell for these dates, duplicate the event.',
-  cancelled:
-    'This event is cancelled, and new dates do not bring it back. To sell for these dates, duplicate it.',
-};
+const WORDS = worded({
+  closed: () =>
+    t(
+      'Sales have closed, and new dates do not reopen them. To sell for these dates, duplicate the event.',
+    ),
+  cancelled: () =>
+    t(
+      'This event is cancelled, and new dates do not bring it back. To sell for these dates, duplicate it.',
+    ),
+});
 
-export const CLOSED_MEANWHILE = {
-  title: 'This event has just ended',
-  message: WORDS.closed,
-  action: 'Save anyway',
-  cancel: 'Keep editing',
-};
+export const CLOSED_MEANWHILE = worded({
+  title: () => t('This event has just ended'),
+  message: () => WORDS.closed,
+  action: () => t('Save anyway'),
+  cancel: () => t('Keep editing'),
+});
 
 /** Shows beside the dates as soon as an event whose sales are over is given an end still to come. */
 const StaysClosed = ({ form, event, onDuplicate }) => {
@@ -27,7 +32,7 @@ const StaysClosed = ({ form, event, onDuplicate }) => {
       <Button
         kind="secondary"
         icon="content-copy"
-        label="Duplicate instead"
+        label={t('Duplicate instead')}
         onPress={onDuplicate}
       />
     </>

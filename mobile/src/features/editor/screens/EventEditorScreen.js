@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 
 import { membershipsAs, useProfile } from '../../../api/profileApi';
@@ -8,15 +9,15 @@ import { useEventToEditQuery } from '../editorApi';
 const NotAllowed = () => (
   <EmptyState
     icon="lock-outline"
-    title="For organizers and promoters"
-    message="Ask your organizer to create or change an event."
+    title={t('For organizers and promoters')}
+    message={t('Ask your organizer to create or change an event.')}
   />
 );
 
 const NewEvent = () => {
   const memberships = membershipsAs(useProfile(), 'organizer', 'promoter');
   return (
-    <FormScreen title="New event">
+    <FormScreen title={t('New event')}>
       {memberships.length > 0 ? <EventForm memberships={memberships} /> : <NotAllowed />}
     </FormScreen>
   );
@@ -26,7 +27,7 @@ const StoredEvent = ({ id, asCopy }) => {
   const [typed, setTyped] = useState(null);
   const copying = asCopy || !!typed;
   return (
-    <FormScreen title={copying ? 'Duplicate event' : 'Edit event'}>
+    <FormScreen title={copying ? t('Duplicate event') : t('Edit event')}>
       <QueryView query={useEventToEditQuery(id)} skeleton={[72, 72, 72, 72, 72]}>
         {(event) => {
           if (event.role === 'seller') return <NotAllowed />;

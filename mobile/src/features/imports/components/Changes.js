@@ -1,28 +1,29 @@
-import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 
 import { AmountLine, Card, Text } from '../../../components';
 import { whatIsNew } from '../wording';
 
-const formatRows = (count) => (count === 1 ? '1 row' : `${formatCount(count)} rows`);
+const formatRows = (count) => t('{count, plural, one {# row} other {# rows}}', { count });
 
 const linesOf = (preview, event) => {
   const when = (instant) => formatDateTime(instant, event.timezone);
   const refund = () =>
     `${formatTickets(preview.refundedTickets)}, ${formatMoney(preview.refundedCents, event)}`;
   return [
-    ['Already here', preview.knownTickets, formatTickets],
-    ['Refunded since', preview.refundedTickets + preview.refundedCents, refund],
-    ['New, but refunded', preview.alreadyRefundedTickets, formatTickets],
-    ['Here, but not in this file', preview.missingTickets, formatTickets],
-    ['Unpaid or cancelled, skipped', preview.unpaidRows, formatRows],
-    ['Made in the app, skipped', preview.appRows, formatRows],
-    ['Repeated, skipped', preview.repeatedRows, formatRows],
-    ['Totals or notes, skipped', preview.totalsRows, formatRows],
-    ['Cannot be read', preview.unreadRows, formatRows],
-    ['New ticket types', preview.newTicketTypes.join(', '), String],
-    ['First sale', preview.firstSaleAt, when],
-    ['Last sale', preview.lastSaleAt, when],
+    [t('Already here'), preview.knownTickets, formatTickets],
+    [t('Refunded since'), preview.refundedTickets + preview.refundedCents, refund],
+    [t('New, but refunded'), preview.alreadyRefundedTickets, formatTickets],
+    [t('Here, but not in this file'), preview.missingTickets, formatTickets],
+    [t('Unpaid or cancelled, skipped'), preview.unpaidRows, formatRows],
+    [t('Made in the app, skipped'), preview.appRows, formatRows],
+    [t('Repeated, skipped'), preview.repeatedRows, formatRows],
+    [t('Totals or notes, skipped'), preview.totalsRows, formatRows],
+    [t('Cannot be read'), preview.unreadRows, formatRows],
+    [t('New ticket types'), preview.newTicketTypes.join(', '), String],
+    [t('First sale'), preview.firstSaleAt, when],
+    [t('Last sale'), preview.lastSaleAt, when],
   ].filter(([, value]) => value);
 };
 

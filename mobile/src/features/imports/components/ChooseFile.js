@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { Button, Card, Notice, OfflineNote, Text } from '../../../components';
 import { takesDrops } from '../../../services/documents';
 import { useOffline } from '../../../sync';
@@ -7,22 +9,23 @@ const ChooseFile = ({ eventId }) => {
   const { choose, busy, refusal } = useChooseFile(eventId);
   return (
     <Card hero>
-      <Text variant="heading">Bring in your shop’s orders</Text>
+      <Text variant="heading">{t('Bring in your shop’s orders')}</Text>
       <Text variant="detail" tone="muted">
-        Export them from any ticket shop as CSV or XLSX. You see what will change before anything is
-        stored, and a later export adds only what is new.
+        {t(
+          'Export them from any ticket shop as CSV or XLSX. You see what will change before anything is stored, and a later export adds only what is new.',
+        )}
       </Text>
       {!!refusal && <Notice tone="error">{refusal}</Notice>}
       <Button
         icon="file-upload"
-        label={busy ? 'Reading the file' : 'Choose a file'}
+        label={busy ? t('Reading the file') : t('Choose a file')}
         busy={busy}
         disabled={useOffline()}
         onPress={choose}
       />
       {takesDrops && (
         <Text variant="caption" tone="muted" align="center">
-          You can also drop it on this page.
+          {t('You can also drop it on this page.')}
         </Text>
       )}
       <OfflineNote />

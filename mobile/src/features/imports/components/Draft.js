@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -54,10 +55,12 @@ const Draft = ({ record, event }) => {
       {problems.length > 0 && <Problems record={record} {...controls} />}
       {confirming.error && <Notice tone="error">{confirming.error.message}</Notice>}
       {ready && !busy && !changesSomething(preview) ? (
-        <Notice tone="good">This file changes nothing, so there is nothing to import.</Notice>
+        <Notice tone="good">
+          {t('This file changes nothing, so there is nothing to import.')}
+        </Notice>
       ) : (
         <Button
-          label={correcting.isLoading ? 'Reading the file again' : 'Import'}
+          label={correcting.isLoading ? t('Reading the file again') : t('Import')}
           busy={busy}
           disabled={offline || !(ready || busy)}
           onPress={() => confirmImport(id)}

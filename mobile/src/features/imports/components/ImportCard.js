@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,9 @@ const ImportCard = ({ record, event, onPress }) => {
       </View>
       <Text variant="label">{whatIsNew(record.preview, event)}</Text>
       {refundedCents > 0 && (
-        <Text variant="detail">{`${formatMoney(refundedCents, event)} refunded since`}</Text>
+        <Text variant="detail">
+          {t('{amount} refunded since', { amount: formatMoney(refundedCents, event) })}
+        </Text>
       )}
       <Text variant="caption" tone="muted">
         {whoAndWhen(record.importedBy, record.importedAt, event)}

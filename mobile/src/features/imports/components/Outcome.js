@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Notice, OfflineNote, OnlineButton, Row, RowGroup } from '../../../components';
@@ -7,25 +8,29 @@ import Changes from './Changes';
 import Progress from './Progress';
 
 const NOTICES = {
-  running: ['accent', 'These sales are being imported.'],
-  undoing: ['warning', 'These sales are being withdrawn.'],
-  done: ['good', 'These sales are in your figures.'],
-  undone: ['warning', 'This import was undone. The file can be imported again.'],
-  failed: [
-    'error',
-    'This import could not be finished, so it added nothing. Choose the file again.',
-  ],
+  running: worded({ tone: 'accent', message: () => t('These sales are being imported.') }),
+  undoing: worded({ tone: 'warning', message: () => t('These sales are being withdrawn.') }),
+  done: worded({ tone: 'good', message: () => t('These sales are in your figures.') }),
+  undone: worded({
+    tone: 'warning',
+    message: () => t('This import was undone. The file can be imported again.'),
+  }),
+  failed: worded({
+    tone: 'error',
+    message: () =>
+      t('This import could not be finished, so it added nothing. Choose the file again.'),
+  }),
 };
 
 const Outcome = ({ record, event }) => {
   const navigation = useNavigation();
   const [undo] = useUndoImportMutation();
   const { status, preview } = record;
-  const [tone, notice] = NOTICES[record.undoing ? 'undoing' : status];
+  const { tone, message } = NOTICES[record.undoing ? 'undoing' : status];
   const hasRefunded = preview.refundedTickets + preview.refundedCents > 0;
   return (
     <>
-      <Notice tone={tone}>{notice}</Notice>
+      <Notice tone={tone}>{message}</Notice>
       {status !== 'failed' && (
         <Changes preview={preview} event={event}>
           <Progress record={record} />
@@ -33,7 +38,7 @@ const Outcome = ({ record, event }) => {
       )}
       {status === 'done' && (
         <Button
-          label="See the dashboard"
+          label={t('See the dashboard')}
           onPress={() => navigation.popTo('Dashboard', { eventId: event.id })}
         />
       )}
@@ -41,14 +46,14 @@ const Outcome = ({ record, event }) => {
         {record.importedAt && (
           <Row
             icon="file-import"
-            title="Confirmed"
+            title={t('Confirmed')}
             subtitle={whoAndWhen(record.importedBy, record.importedAt, event)}
           />
         )}
         {record.undoneAt && (
           <Row
             icon="undo"
-            title="Undone"
+            title={t('Undone|an import')}
             subtitle={whoAndWhen(record.undoneBy, record.undoneAt, event)}
           />
         )}
@@ -56,13 +61,17 @@ const Outcome = ({ record, event }) => {
       {status === 'done' && (
         <>
           <OnlineButton
-            label="Undo this import"
+            label={t('Undo this import')}
             question={{
-              title: 'Undo this import?',
+              title: t('Undo this import?'),
               message: hasRefunded
-                ? 'The sales that it added leave every figure, and their tickets stop admitting. Its refunds of earlier sales stay.'
-                : 'The sales that it added leave every figure, and their tickets stop admitting.',
-              action: 'Undo',
+                ? t(
+                    'The sales that it added leave every figure, and their tickets stop admitting. Its refunds of earlier sales stay.',
+                  )
+                : t(
+                    'The sales that it added leave every figure, and their tickets stop admitting.',
+                  ),
+              action: t('Undo'),
             }}
             run={() => undo(record.id).unwrap()}
           />

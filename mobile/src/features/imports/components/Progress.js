@@ -1,4 +1,5 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatRate } from '@event-sales/core/money';
 
 import { ProgressBar, Text } from '../../../components';
 
@@ -7,7 +8,7 @@ const Progress = ({ record: { status, percent } }) =>
     <>
       <ProgressBar value={percent} max={100} />
       <Text variant="caption" tone="muted">
-        {`${formatCount(percent)}% done. It goes on if you leave this screen.`}
+        {t('{share} done. It goes on if you leave this screen.', { share: formatRate(percent) })}
       </Text>
     </>
   );

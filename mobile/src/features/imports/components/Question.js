@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { Button, Card, Row, RowGroup, Text } from '../../../components';
 
 const MOST_LISTED = 5;
@@ -19,7 +21,7 @@ const Question = ({
       {shown.length > MOST_LISTED ? (
         <Button
           kind="secondary"
-          label="Choose"
+          label={t('Choose')}
           disabled={disabled}
           onPress={() => pick({ title: label, options: shown, onChange })}
         />

@@ -1,5 +1,5 @@
 import { companionOf, importFields } from '@event-sales/core/imports';
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { zoneNames } from '@event-sales/core/time';
 import { useState } from 'react';
 
@@ -19,7 +19,7 @@ const Reading = ({ record: { choices, columns, mapping, samples }, disabled, ...
 
   const valuesOf = (header) => samples[header].join(' · ');
   const headers = [
-    { value: null, label: 'None' },
+    { value: null, label: t('None|of the columns') },
     ...columns.map((header) => ({ value: header, label: header, detail: valuesOf(header) })),
   ];
   const fields = Object.keys(importFields);
@@ -38,7 +38,7 @@ const Reading = ({ record: { choices, columns, mapping, samples }, disabled, ...
   );
 
   return (
-    <RowGroup title="How it was read">
+    <RowGroup title={t('How it was read')}>
       {choices
         .filter(({ id }) => id !== 'problems')
         .map(({ id, label, options, answer: value }) =>
@@ -50,8 +50,11 @@ const Reading = ({ record: { choices, columns, mapping, samples }, disabled, ...
           }),
         )}
       <Row
-        title="Columns"
-        subtitle={`${formatCount(used.length)} of ${formatCount(columns.length)} are used. No other is stored.`}
+        title={t('Columns')}
+        subtitle={t('{count, number} of {total, number} are used. No other is stored.', {
+          count: used.length,
+          total: columns.length,
+        })}
         aria-expanded={showsColumns}
         chevron={false}
         right={<Icon name={showsColumns ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />}
@@ -61,7 +64,9 @@ const Reading = ({ record: { choices, columns, mapping, samples }, disabled, ...
         [...used, ...unused].map((field) =>
           row(
             `column.${field}`,
-            mapping[field] ? `${mapping[field]}: ${valuesOf(mapping[field])}` : 'None',
+            mapping[field]
+              ? `${mapping[field]}: ${valuesOf(mapping[field])}`
+              : t('None|of the columns'),
             {
               title: importFields[field],
               options: headers,

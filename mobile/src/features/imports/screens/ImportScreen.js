@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EmptyState, EventStateNote, QueryView, Screen } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import Draft from '../components/Draft';
@@ -13,7 +15,7 @@ const ImportScreen = ({ navigation, route, eventQuery }) => {
   const Body = status === 'draft' ? Draft : Outcome;
   return (
     <Screen
-      title={status === 'draft' ? 'Preview' : 'Import'}
+      title={status === 'draft' ? t('Preview') : t('Import|one that was made')}
       subtitle={name}
       onRefresh={query.refetch}
     >
@@ -21,9 +23,12 @@ const ImportScreen = ({ navigation, route, eventQuery }) => {
       {query.error?.status === 404 ? (
         <EmptyState
           icon="file-clock"
-          title="This preview is gone"
-          message="A file waits an hour for you to confirm it. Nothing was imported."
-          action={{ label: 'Start again', onPress: () => navigation.popTo('Imports', { eventId }) }}
+          title={t('This preview is gone')}
+          message={t('A file waits an hour for you to confirm it. Nothing was imported.')}
+          action={{
+            label: t('Start again'),
+            onPress: () => navigation.popTo('Imports', { eventId }),
+          }}
         />
       ) : (
         <QueryView query={eventQuery} skeleton={SKELETON}>

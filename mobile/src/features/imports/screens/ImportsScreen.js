@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EventStateNote, PagedList, Screen, SectionHead } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import ChooseFile from '../components/ChooseFile';
@@ -10,7 +12,7 @@ const ImportsScreen = ({ navigation, route, eventQuery }) => {
   const query = useImports(eventId);
   const open = ({ id }) => navigation.navigate('Import', { eventId, importId: id });
   return (
-    <Screen title="Import sales" subtitle={event?.name} scroll={false}>
+    <Screen title={t('Import sales')} subtitle={event?.name} scroll={false}>
       <PagedList
         query={query}
         skeleton={[96, 96]}
@@ -19,7 +21,7 @@ const ImportsScreen = ({ navigation, route, eventQuery }) => {
             {event && <EventStateNote event={event} />}
             {event?.role === 'organizer' && <ChooseFile eventId={eventId} />}
             {query.currentData?.pages[0].items.length > 0 && (
-              <SectionHead title="Imported so far" />
+              <SectionHead title={t('Imported so far')} />
             )}
           </>
         }

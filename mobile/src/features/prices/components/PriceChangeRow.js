@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 import { attempt, Button, confirm, Pill, Row } from '../../../components';
@@ -5,8 +6,8 @@ import { useOffline } from '../../../sync';
 import { useCancelPriceChangeMutation } from '../pricesApi';
 
 const SETTLED = {
-  applied: { label: 'Applied', tone: 'good' },
-  cancelled: { label: 'Cancelled', tone: 'muted' },
+  applied: worded({ label: () => t('Applied'), tone: 'good' }),
+  cancelled: worded({ label: () => t('Cancelled'), tone: 'muted' }),
 };
 
 const PriceChangeRow = ({ change, event }) => {
@@ -17,21 +18,21 @@ const PriceChangeRow = ({ change, event }) => {
 
   const askToCancel = async () => {
     const confirmed = await confirm({
-      title: `Cancel the change to ${price}?`,
-      message: `The price will not change on ${when}.`,
-      action: 'Cancel change',
-      cancel: 'Keep it',
+      title: t('Cancel the change to {price}?', { price }),
+      message: t('The price will not change on {when}.', { when }),
+      action: t('Cancel change'),
+      cancel: t('Keep it'),
       danger: true,
     });
-    if (confirmed) await attempt(cancel(change.id).unwrap(), 'Change cancelled');
+    if (confirmed) await attempt(cancel(change.id).unwrap(), t('Change cancelled'));
   };
 
   const cancelButton = (
     <Button
       compact
       kind="danger"
-      label="Cancel"
-      aria-label={`Cancel the change to ${price}`}
+      label={t('Cancel')}
+      aria-label={t('Cancel the change to {price}', { price })}
       busy={isLoading}
       disabled={offline}
       onPress={askToCancel}

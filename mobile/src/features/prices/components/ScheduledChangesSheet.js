@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney, parsePrice } from '@event-sales/core/money';
 import { fromWallClock } from '@event-sales/core/time';
 import {
@@ -31,13 +32,15 @@ const ScheduledChangesSheet = ({ event, type, ...sheet }) => {
         effectiveAt: fromWallClock(typed.effectiveAt, event.timezone).instant,
       }).unwrap();
       form.reset();
-      toast('Change scheduled');
+      toast(t('Change scheduled'));
     },
   });
 
   return (
-    <Sheet title="Scheduled changes" dirty={form.dirty} {...sheet}>
-      <Text variant="strong">{`${type.name} · ${formatMoney(type.priceCents, event)} now`}</Text>
+    <Sheet title={t('Scheduled changes')} dirty={form.dirty} {...sheet}>
+      <Text variant="strong">
+        {t('{name} · {price} now', { name: type.name, price: formatMoney(type.priceCents, event) })}
+      </Text>
       <QueryView query={changes} skeleton={[56]}>
         {({ items }) =>
           items.length ? (
@@ -48,7 +51,7 @@ const ScheduledChangesSheet = ({ event, type, ...sheet }) => {
             </RowGroup>
           ) : (
             <Text tone="muted">
-              {isOver ? 'No change was scheduled.' : 'No changes yet. Schedule one below.'}
+              {isOver ? t('No change was scheduled.') : t('No changes yet. Schedule one below.')}
             </Text>
           )
         }
@@ -60,16 +63,16 @@ const ScheduledChangesSheet = ({ event, type, ...sheet }) => {
           <TextField
             form={form}
             name="newPriceCents"
-            label={`New price (${event.currency})`}
+            label={t('New price ({currency})', { currency: event.currency })}
             kind="price"
           />
           <DateTimeField
             form={form}
             name="effectiveAt"
-            label="Takes effect"
-            hint={`In the event's time zone, ${event.timezone}`}
+            label={t('Takes effect')}
+            hint={t("In the event's time zone, {zone}", { zone: event.timezone })}
           />
-          <SubmitButton form={form} label="Schedule change" />
+          <SubmitButton form={form} label={t('Schedule change')} />
         </>
       )}
     </Sheet>

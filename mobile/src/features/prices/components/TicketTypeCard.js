@@ -1,14 +1,15 @@
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Pill, Row, salesAreOver, Text } from '../../../components';
 import { useOffline } from '../../../sync';
 import { inline, space } from '../../../theme';
 
 const pillOf = (type, event) => {
-  if (!type.active) return { label: 'Inactive', tone: 'muted' };
+  if (!type.active) return { label: t('Inactive'), tone: 'muted' };
   return salesAreOver(event)
-    ? { label: 'Off sale', tone: 'muted' }
-    : { label: 'Active', tone: 'good' };
+    ? { label: t('Off sale'), tone: 'muted' }
+    : { label: t('Active'), tone: 'good' };
 };
 
 const TicketTypeCard = ({ type, event, menu, onEdit, onSchedule }) => (
@@ -16,11 +17,13 @@ const TicketTypeCard = ({ type, event, menu, onEdit, onSchedule }) => (
     <Row
       title={type.name}
       subtitle={
-        type.capacity === null ? 'No limit of its own' : `Capacity ${formatCount(type.capacity)}`
+        type.capacity === null
+          ? t('No limit of its own')
+          : t('Capacity {capacity, number}', { capacity: type.capacity })
       }
       right={
         <View style={styles.corner}>
-          {type.forSellers === false && <Pill label="Not for sellers" tone="muted" />}
+          {type.forSellers === false && <Pill label={t('Not for sellers')} tone="muted" />}
           <Pill {...pillOf(type, event)} />
           {menu}
         </View>
@@ -34,8 +37,8 @@ const TicketTypeCard = ({ type, event, menu, onEdit, onSchedule }) => (
         compact
         kind="secondary"
         icon="pencil-outline"
-        label="Edit"
-        aria-label={`Edit ${type.name}`}
+        label={t('Edit')}
+        aria-label={t('Edit {name}', { name: type.name })}
         disabled={useOffline()}
         onPress={onEdit}
         style={styles.action}
@@ -44,8 +47,8 @@ const TicketTypeCard = ({ type, event, menu, onEdit, onSchedule }) => (
         compact
         kind="secondary"
         icon="clock-outline"
-        label="Scheduled changes"
-        aria-label={`Scheduled changes for ${type.name}`}
+        label={t('Scheduled changes')}
+        aria-label={t('Scheduled changes for {name}', { name: type.name })}
         onPress={onSchedule}
         style={styles.action}
       />

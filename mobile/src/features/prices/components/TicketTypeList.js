@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { Button, EmptyState, EventStateNote, Notice, OfflineNote } from '../../../components';
 import { useOffline } from '../../../sync';
@@ -21,7 +22,7 @@ const TicketTypeList = ({ event, types }) => {
     event.status === 'on_sale' && active.length === 1 && active[0].id === type?.id;
   const add = {
     icon: 'plus',
-    label: 'Add ticket type',
+    label: t('Add ticket type'),
     disabled: offline,
     onPress: () => open('type'),
   };
@@ -30,7 +31,7 @@ const TicketTypeList = ({ event, types }) => {
     <>
       <EventStateNote event={event} />
       {event.status === 'on_sale' && active.length === 0 && (
-        <Notice tone="warning">No ticket type is active, so nothing can be sold.</Notice>
+        <Notice tone="warning">{t('No ticket type is active, so nothing can be sold.')}</Notice>
       )}
       {types.map((type) => (
         <TicketTypeCard
@@ -54,8 +55,8 @@ const TicketTypeList = ({ event, types }) => {
       ) : (
         <EmptyState
           icon="tag-outline"
-          title="No ticket types yet"
-          message="Add one so that the event can go on sale."
+          title={t('No ticket types yet')}
+          message={t('Add one so that the event can go on sale.')}
           action={add}
         />
       )}

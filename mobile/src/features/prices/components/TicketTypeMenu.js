@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { unlessGone } from '../../../api/errors';
 import { attempt, confirm, OptionsMenu } from '../../../components';
 import { useOffline } from '../../../sync';
@@ -23,31 +25,34 @@ const TicketTypeMenu = ({ event, type, types, isLastOnSale }) => {
 
   const askToDelete = async () => {
     const confirmed = await confirm({
-      title: `Delete ${type.name}?`,
+      title: t('Delete {name}?', { name: type.name }),
       message: isLastOnSale
-        ? 'It is the only active ticket type. Nothing can be sold or generated until you add another.'
-        : 'Its scheduled changes go with it. If your shop offers it, take it off there first.',
-      action: 'Delete ticket type',
-      cancel: 'Keep it',
+        ? t(
+            'It is the only active ticket type. Nothing can be sold or generated until you add another.',
+          )
+        : t('Its scheduled changes go with it. If your shop offers it, take it off there first.'),
+      action: t('Delete ticket type'),
+      cancel: t('Keep it'),
       danger: true,
     });
     if (!confirmed) return;
     await attempt(
       remove({ eventId: event.id, id: type.id }).unwrap().catch(unlessGone),
-      'Ticket type deleted',
+      t('Ticket type deleted'),
     );
   };
 
   return (
     <OptionsMenu
-      label={`Options for ${type.name}`}
+      label={t('Options for {name}', { name: type.name })}
       title={type.name}
       options={[
-        move('Move up', 'arrow-up', -1),
-        move('Move down', 'arrow-down', 1),
+        move(t('Move up'), 'arrow-up', -1),
+        move(t('Move down'), 'arrow-down', 1),
         {
-          title: 'Delete',
-          subtitle: hasSold && 'It has sales. To stop selling it, edit it and switch off Active.',
+          title: t('Delete'),
+          subtitle:
+            hasSold && t('It has sales. To stop selling it, edit it and switch off Active.'),
           icon: 'delete',
           tone: 'error',
           disabled: offline || hasSold,

@@ -1,4 +1,5 @@
-import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
+import { formatMoney, formatTyped, parsePrice } from '@event-sales/core/money';
 import { useRef } from 'react';
 import {
   confirm,
@@ -15,18 +16,20 @@ import { ticketTypeSchema } from '../schemas';
 
 const BLANK = { name: '', priceCents: '', capacity: '', active: true, forSellers: true };
 
-const STOPS_SALES = {
-  title: 'Stop all sales?',
-  message:
-    'This is the only active ticket type. Nothing can be sold or generated until one is active again.',
-  action: 'Save and stop sales',
-  cancel: 'Keep editing',
+const STOPS_SALES = worded({
+  title: () => t('Stop all sales?'),
+  message: () =>
+    t(
+      'This is the only active ticket type. Nothing can be sold or generated until one is active again.',
+    ),
+  action: () => t('Save and stop sales'),
+  cancel: () => t('Keep editing'),
   danger: true,
-};
+});
 
 const toFields = ({ name, priceCents, capacity, active, forSellers = true }, event) => ({
   name,
-  priceCents: formatDecimal(priceCents, event),
+  priceCents: formatTyped(priceCents, event),
   capacity: String(capacity ?? ''),
   active,
   forSellers,
@@ -58,42 +61,46 @@ const TicketTypeSheet = ({ event, type, isLastOnSale, ...sheet }) => {
       stored.current ??= await add({ eventId, ...wanted });
       await saveEdit(form, stored.current, wanted);
       sheet.onClose();
-      toast('Ticket type saved');
+      toast(t('Ticket type saved'));
     },
   });
 
   return (
-    <Sheet title={type ? 'Edit ticket type' : 'New ticket type'} dirty={form.dirty} {...sheet}>
-      <TextField form={form} name="name" label="Name" kind="name" next="priceCents" />
+    <Sheet
+      title={type ? t('Edit ticket type') : t('New ticket type')}
+      dirty={form.dirty}
+      {...sheet}
+    >
+      <TextField form={form} name="name" label={t('Name')} kind="name" next="priceCents" />
       <TextField
         form={form}
         name="priceCents"
-        label={`Price (${event.currency})`}
+        label={t('Price ({currency})', { currency: event.currency })}
         kind="price"
         next="capacity"
-        hint={type && 'Earlier sales keep their price'}
+        hint={type && t('Earlier sales keep their price')}
       />
       <TextField
         last
         form={form}
         name="capacity"
-        label="Capacity"
+        label={t('Capacity')}
         kind="count"
-        hint="Leave empty to be limited only by the event's capacity"
+        hint={t("Leave empty to be limited only by the event's capacity")}
       />
       <SwitchField
         form={form}
         name="active"
-        label="Active"
-        hint="Only active types can be sold or generated"
+        label={t('Active')}
+        hint={t('Only active types can be sold or generated')}
       />
       <SwitchField
         form={form}
         name="forSellers"
-        label="Open to sellers"
-        hint="If off, sellers cannot generate it or give it to guests"
+        label={t('Open to sellers')}
+        hint={t('If off, sellers cannot generate it or give it to guests')}
       />
-      <SubmitButton form={form} label="Save" />
+      <SubmitButton form={form} label={t('Save')} />
     </Sheet>
   );
 };

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EmptyState, QueryView, Screen } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import TicketTypeList from '../components/TicketTypeList';
@@ -9,7 +11,7 @@ const PricesScreen = ({ route, eventQuery }) => {
   const types = useTicketTypes(route.params.eventId);
   return (
     <Screen
-      title="Prices"
+      title={t('Prices')}
       subtitle={eventQuery.currentData?.name}
       onRefresh={() => Promise.all([eventQuery.refetch(), types.refetch()])}
     >
@@ -18,8 +20,8 @@ const PricesScreen = ({ route, eventQuery }) => {
           event.ownSales ? (
             <EmptyState
               icon="lock-outline"
-              title="Organizers and promoters set prices"
-              message="You see the current prices when you generate a ticket."
+              title={t('Organizers and promoters set prices')}
+              message={t('You see the current prices when you generate a ticket.')}
             />
           ) : (
             <QueryView query={types} skeleton={SKELETON}>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 
 import {
@@ -20,8 +21,8 @@ const Figures = ({ title, figures, report, hero, children }) => (
   <Card hero={hero} role="group" aria-label={title}>
     <Text variant="strong">{title}</Text>
     <Amounts amounts={figures} money={report}>
-      <AmountLine label="Sold" value={formatCount(figures.sold)} />
-      <AmountLine label="Invitations" value={formatCount(figures.invitations)} />
+      <AmountLine label={t('Sold')} value={formatCount(figures.sold)} />
+      <AmountLine label={t('Invitations')} value={formatCount(figures.invitations)} />
     </Amounts>
     {children}
   </Card>
@@ -29,9 +30,9 @@ const Figures = ({ title, figures, report, hero, children }) => (
 
 const CommissionMemo = ({ report }) => (
   <>
-    <AmountLine label="Team commission" value={formatMoney(report.commissionCents, report)} />
+    <AmountLine label={t('Team commission')} value={formatMoney(report.commissionCents, report)} />
     <Text variant="caption" tone="muted">
-      You settle commission with your team, so it is not taken off the net.
+      {t('You settle commission with your team, so it is not taken off the net.')}
     </Text>
   </>
 );
@@ -40,10 +41,10 @@ const Exports = ({ eventId }) => (
   <>
     <ExportButton
       icon="export-variant"
-      label={useOffline() ? 'Export needs a connection' : 'Export'}
+      label={useOffline() ? t('Export needs a connection') : t('Export')}
       url={`/events/${eventId}/report.csv`}
     />
-    <ExportRow title="Every sale" path={`/events/${eventId}/sales`} />
+    <ExportRow title={t('Every sale')} path={`/events/${eventId}/sales`} />
   </>
 );
 
@@ -51,16 +52,16 @@ const Report = ({ eventId, report }) =>
   report.rows.length === 0 ? (
     <EmptyState
       icon="file-chart"
-      title="Nothing to report yet"
-      message="Add a ticket type under Prices, and its figures appear here."
+      title={t('Nothing to report yet')}
+      message={t('Add a ticket type under Prices, and its figures appear here.')}
     />
   ) : (
     <>
-      <Figures hero title="Total" figures={report.total} report={report}>
+      <Figures hero title={t('Total')} figures={report.total} report={report}>
         {report.commissionCents > 0 && <CommissionMemo report={report} />}
       </Figures>
       <Exports eventId={eventId} />
-      <SectionHead icon="ticket" title="By ticket type" />
+      <SectionHead icon="ticket" title={t('By ticket type')} />
       {report.rows.map((row) => (
         <Figures key={row.ticketTypeId} title={row.ticketTypeName} figures={row} report={report} />
       ))}
@@ -71,7 +72,11 @@ const FinancialReportScreen = ({ route }) => {
   const { eventId } = route.params;
   const query = useReportQuery(eventId, usePolling());
   return (
-    <Screen title="Financial report" subtitle={query.currentData?.name} onRefresh={query.refetch}>
+    <Screen
+      title={t('Financial report')}
+      subtitle={query.currentData?.name}
+      onRefresh={query.refetch}
+    >
       <EventStateNote event={query.currentData} />
       <QueryView query={query} skeleton={[250, 52, 240]}>
         {(report) => <Report eventId={eventId} report={report} />}

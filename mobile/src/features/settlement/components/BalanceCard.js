@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { isReopened, standingOf } from '@event-sales/core/settlement';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,8 +32,8 @@ const BalanceCard = ({ event, balance, isNamesake, onOpen, onSettle }) => {
               <Text variant="label" tone={tone}>
                 {sentence}
               </Text>
-              {isReopened(balance) && <Pill label="Reopened" tone="error" />}
-              {!balance.active && <Pill label="Inactive" tone="muted" />}
+              {isReopened(balance) && <Pill label={t('Reopened')} tone="error" />}
+              {!balance.active && <Pill label={t('Inactive|a member')} tone="muted" />}
             </View>
           </View>
           {!settles && <Icon name="chevron-right" size={20} tone="muted" />}
@@ -41,8 +42,8 @@ const BalanceCard = ({ event, balance, isNamesake, onOpen, onSettle }) => {
           <Button
             compact
             kind="secondary"
-            label="Settle"
-            aria-label={`Settle with ${name}`}
+            label={t('Settle')}
+            aria-label={t('Settle with {name}', { name })}
             disabled={offline}
             onPress={onSettle}
           />

@@ -1,8 +1,13 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 
 import { FigureLine } from '../../../components';
 
-const CAPTIONS = { cashCents: 'Cash', commissionCents: 'Commission', paidCents: 'Payments' };
+const CAPTIONS = worded({
+  cashCents: () => t('Cash'),
+  commissionCents: () => t('Commission'),
+  paidCents: () => t('Payments'),
+});
 
 const BalanceFigures = ({ of, money }) => (
   <FigureLine

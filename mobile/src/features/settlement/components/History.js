@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 
 import { OnlineButton, Pill, Row, RowGroup } from '../../../components';
@@ -8,7 +9,11 @@ import { describePayment, describeRecord, describeTerms } from '../wording';
 const lookOf = (payment, money) => {
   const { amountCents, correctsPaymentId } = payment;
   if (correctsPaymentId) {
-    return { icon: 'undo', tone: 'muted', title: `Correction: ${formatMoney(amountCents, money)}` };
+    return {
+      icon: 'undo',
+      tone: 'muted',
+      title: t('Correction: {amount}', { amount: formatMoney(amountCents, money) }),
+    };
   }
   const title = describePayment(payment, money);
   return amountCents > 0
@@ -24,29 +29,32 @@ const UndoButton = ({ event, balance, payment }) => {
     amountCents: -payment.amountCents,
     correctsPaymentId: payment.id,
   };
-  const description = `Undo the payment of ${amount} for ${nameOf(balance)}`;
+  const description = t('Undo the payment of {amount} for {name}', {
+    amount,
+    name: nameOf(balance),
+  });
   return (
     <OnlineButton
       compact
       kind="quiet"
-      label="Undo"
-      aria-label={`Undo the payment of ${amount}`}
+      label={t('Undo')}
+      aria-label={t('Undo the payment of {amount}', { amount })}
       question={{
-        title: `Undo the payment of ${amount}?`,
-        message: 'Its opposite is recorded, which cancels it out. Both stay in the list.',
-        action: 'Record the opposite',
+        title: t('Undo the payment of {amount}?', { amount }),
+        message: t('Its opposite is recorded, which cancels it out. Both stay in the list.'),
+        action: t('Record the opposite'),
       }}
       run={() => recordPayment({ eventId: event.id, payment: opposite, description })}
-      done="Payment undone"
+      done={t('Payment undone')}
     />
   );
 };
 
 const describeChange = (change, event) => {
   const record = describeRecord(change, event);
-  if (change.percent === null) return { title: 'Personal terms removed', subtitle: record };
+  if (change.percent === null) return { title: t('Personal terms removed'), subtitle: record };
   return {
-    title: change.own ? 'Personal terms set' : "The event's terms set",
+    title: change.own ? t('Personal terms set') : t("The event's terms set"),
     subtitle: `${describeTerms(change, event)}\n${record}`,
   };
 };
@@ -55,14 +63,14 @@ const describeChange = (change, event) => {
 const History = ({ event, balance, history: { payments, termChanges }, mayPay }) => {
   const endOf = (payment) => {
     if (payments.some(({ correctsPaymentId }) => correctsPaymentId === payment.id)) {
-      return <Pill label="Undone" tone="muted" />;
+      return <Pill label={t('Undone')} tone="muted" />;
     }
     return mayPay && !payment.correctsPaymentId && <UndoButton {...{ event, balance, payment }} />;
   };
   return (
     <>
       {payments.length > 0 && (
-        <RowGroup title="Payments">
+        <RowGroup title={t('Payments')}>
           {payments.map((payment) => (
             <Row
               key={payment.id}
@@ -74,7 +82,7 @@ const History = ({ event, balance, history: { payments, termChanges }, mayPay })
         </RowGroup>
       )}
       {termChanges.length > 0 && (
-        <RowGroup title="Changes to the terms">
+        <RowGroup title={t('Changes to the terms')}>
           {termChanges.map((change, place) => (
             <Row
               key={termChanges.length - place}

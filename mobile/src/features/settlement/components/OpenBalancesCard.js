@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,10 +19,10 @@ const OpenBalancesCard = () => {
     <Card hero style={styles.card} onPress={() => navigation.navigate('OpenBalances')}>
       <View style={styles.top}>
         <Text variant="detail" tone="muted" style={styles.title}>
-          Open balances
+          {t('Open balances')}
         </Text>
         <Text variant="label" tone="accent">
-          Settle up
+          {t('Settle up')}
         </Text>
         <Icon name="chevron-right" size={20} tone="accent" />
       </View>

@@ -1,5 +1,6 @@
+import { t, worded } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
-import { formatDecimal, formatMoney, parseAmount } from '@event-sales/core/money';
+import { formatMoney, formatTyped, parseAmount } from '@event-sales/core/money';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { object } from 'yup';
@@ -21,20 +22,22 @@ import { useRecordPayment } from '../settlementApi';
 import { describeBalance, describeNewPayment } from '../wording';
 
 const DIRECTIONS = [
-  { value: 1, label: 'Hands in' },
-  { value: -1, label: 'Is paid' },
+  worded({ value: 1, label: () => t('Hands in') }),
+  worded({ value: -1, label: () => t('Is paid') }),
 ];
 
 const valuesFor = ({ balanceCents }, money) => ({
   direction: balanceCents < 0 ? -1 : 1,
-  amountCents: balanceCents ? formatDecimal(Math.abs(balanceCents), money) : '',
+  amountCents: balanceCents ? formatTyped(Math.abs(balanceCents), money) : '',
   note: '',
 });
 
 const describeRest = (cents, money) => {
-  if (cents === 0) return 'This settles the balance.';
+  if (cents === 0) return t('This settles the balance.');
   const amount = formatMoney(Math.abs(cents), money);
-  return cents > 0 ? `They will then owe ${amount}.` : `They will then be owed ${amount}.`;
+  return cents > 0
+    ? t('They will then owe {amount}.', { amount })
+    : t('They will then be owed {amount}.', { amount });
 };
 
 /** `balance` is live. The form keeps to the payments that it was filled in from. */
@@ -75,15 +78,15 @@ const PaymentSheet = ({ event, balance, ...sheet }) => {
       {overtaken ? (
         <>
           <Notice tone="warning">
-            A payment has just been recorded for this person. The balance above includes it.
+            {t('A payment has just been recorded for this person. The balance above includes it.')}
           </Notice>
-          <Button label="Done" onPress={sheet.onClose} />
-          <Button kind="quiet" label="Record another payment" onPress={startAgain} />
+          <Button label={t('Done')} onPress={sheet.onClose} />
+          <Button kind="quiet" label={t('Record another payment')} onPress={startAgain} />
         </>
       ) : (
         <>
           <Segment
-            label="Direction"
+            label={t('Direction')}
             options={DIRECTIONS}
             value={direction.value}
             onChange={direction.onChange}
@@ -93,12 +96,18 @@ const PaymentSheet = ({ event, balance, ...sheet }) => {
             selectTextOnFocus
             form={form}
             name="amountCents"
-            label={`Amount (${event.currency})`}
+            label={t('Amount ({currency})', { currency: event.currency })}
             kind="price"
             hint={cents && describeRest(balance.balanceCents - direction.value * cents, event)}
           />
-          <TextField last form={form} name="note" label="Note" hint="Optional. They see it too." />
-          <SubmitButton form={form} label="Record payment" />
+          <TextField
+            last
+            form={form}
+            name="note"
+            label={t('Note')}
+            hint={t('Optional. They see it too.')}
+          />
+          <SubmitButton form={form} label={t('Record payment')} />
         </>
       )}
     </Sheet>

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,8 +6,18 @@ import { Icon, Text } from '../../../components';
 import { inline, space } from '../../../theme';
 
 const SIDES = [
-  { field: 'toCollectCents', caption: 'To collect', icon: 'arrow-bottom-left', tone: 'warning' },
-  { field: 'toPayCents', caption: 'To pay out', icon: 'arrow-top-right', tone: 'link' },
+  worded({
+    field: 'toCollectCents',
+    caption: () => t('To collect'),
+    icon: 'arrow-bottom-left',
+    tone: 'warning',
+  }),
+  worded({
+    field: 'toPayCents',
+    caption: () => t('To pay out'),
+    icon: 'arrow-top-right',
+    tone: 'link',
+  }),
 ];
 
 /** What is owed each way, side by side. One person's debt does not pay another, so neither is netted. */

@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { standingOf, totalsOf } from '@event-sales/core/settlement';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,15 +8,19 @@ import BalanceFigures from './BalanceFigures';
 import StillOpen from './StillOpen';
 
 const progressOf = (settled, open) => {
-  if (open > 0) return `${formatCount(settled)} of ${formatCount(settled + open)} settled`;
-  return settled > 0 ? 'Everyone is settled' : 'Nothing to settle yet';
+  if (open > 0)
+    return t('{count, number} of {total, number} settled', {
+      count: settled,
+      total: settled + open,
+    });
+  return settled > 0 ? t('Everyone is settled') : t('Nothing to settle yet');
 };
 
 const Totals = ({ event, isLive }) => {
   const totals = totalsOf(event.items);
   const settled = event.items.filter((balance) => standingOf(balance) === 'settled').length;
   return (
-    <Card hero role="group" aria-label="Totals">
+    <Card hero role="group" aria-label={t('Totals')}>
       <View style={styles.top}>
         <Text variant="detail" tone="muted" style={styles.progress}>
           {progressOf(settled, totals.open)}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { EMPTY_BALANCE, isReopened } from '@event-sales/core/settlement';
 
 import {
@@ -30,14 +31,14 @@ const Standing = ({ event, balance, isLive }) => {
       <BalanceHero event={event} balance={balance} isOwn={isOwn} isLive={isLive} />
       {isReopened(balance) && (
         <Notice tone="warning" icon="lock-open-variant">
-          This balance was settled. A sale, refund, void or change of terms has reopened it.
+          {t('This balance was settled. A sale, refund, void or change of terms has reopened it.')}
         </Notice>
       )}
       {mayPay && (
         <Button
           kind={balance.balanceCents === 0 ? 'secondary' : 'primary'}
           icon="hand-coin"
-          label="Record a payment"
+          label={t('Record a payment')}
           disabled={offline}
           onPress={() => payment.open()}
         />
@@ -66,7 +67,7 @@ const BalanceScreen = ({ route }) => {
 
   return (
     <Screen
-      title={balance ? nameOf(balance) : 'Balance'}
+      title={balance ? nameOf(balance) : t('Balance')}
       subtitle={event?.name}
       onRefresh={() => Promise.all([settlement.refetch(), historyQuery.refetch()])}
       actions={
@@ -74,7 +75,7 @@ const BalanceScreen = ({ route }) => {
         history && (
           <IconButton
             icon="share-variant"
-            label="Share as text"
+            label={t('Share as text')}
             onPress={() => shareOrCopy(balanceAsText(event, balance, history.payments))}
           />
         )

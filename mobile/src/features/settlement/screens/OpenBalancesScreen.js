@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 
 import { Card, EmptyState, PagedList, Pill, Row, Screen, Text } from '../../../components';
@@ -17,14 +17,14 @@ const OpenBalancesScreen = ({ navigation }) => {
         chevron
         title={event.name}
         subtitle={`${formatDateTime(event.startsAt, event.timezone)} · ${event.organizationName}`}
-        right={<Pill label={`${formatCount(event.open)} open`} tone="warning" />}
+        right={<Pill label={t('{count, number} open', { count: event.open })} tone="warning" />}
       />
       <StillOpen totals={event} money={event} variant="strong" />
     </Card>
   );
 
   return (
-    <Screen title="Open balances" scroll={false}>
+    <Screen title={t('Open balances')} scroll={false}>
       <PagedList
         query={query}
         renderItem={renderEvent}
@@ -33,7 +33,7 @@ const OpenBalancesScreen = ({ navigation }) => {
           totals.length > 0 && (
             <Card hero>
               <Text variant="detail" tone="muted">
-                All the events that you manage
+                {t('All the events that you manage')}
               </Text>
               <CurrencyTotals totals={totals} variant="title" />
             </Card>
@@ -43,8 +43,8 @@ const OpenBalancesScreen = ({ navigation }) => {
           <EmptyState
             icon="check-all"
             tone="good"
-            title="Everyone is settled"
-            message="An event shows here while someone owes money for it or is owed some."
+            title={t('Everyone is settled')}
+            message={t('An event shows here while someone owes money for it or is owed some.')}
           />
         }
       />

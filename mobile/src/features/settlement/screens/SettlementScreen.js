@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { namesakesAmong } from '@event-sales/core/people';
 import { unsettledFirst } from '@event-sales/core/settlement';
 import { useCallback, useMemo, useState } from 'react';
@@ -52,7 +53,7 @@ const SettlementScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title="Settle up"
+      title={t('Settle up')}
       subtitle={event?.name}
       scroll={false}
       actions={event && <ExportSheet eventId={eventId} />}
@@ -70,21 +71,29 @@ const SettlementScreen = ({ navigation, route }) => {
               <Totals event={event} isLive={query.isLive} />
               <TermsRow event={event} />
               {event.items.length >= SEARCH_FROM && (
-                <SearchBox label="Search by name or email" value={search} onChange={setSearch} />
+                <SearchBox
+                  label={t('Search by name or email')}
+                  value={search}
+                  onChange={setSearch}
+                />
               )}
             </>
           )
         }
         empty={
           search ? (
-            <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />
+            <EmptyState
+              icon="account-search"
+              title={t('Nobody matches')}
+              message={t('Try fewer letters.')}
+            />
           ) : (
             <EmptyState
               icon="hand-coin"
-              title="No sellers on this event"
-              message="Each seller's cash, commission and balance show here."
+              title={t('No sellers on this event')}
+              message={t("Each seller's cash, commission and balance show here.")}
               action={{
-                label: 'Choose the team',
+                label: t('Choose the team'),
                 onPress: () => navigation.navigate('EventTeam', { eventId }),
               }}
             />

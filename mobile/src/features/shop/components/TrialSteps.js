@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -24,7 +25,7 @@ const Request = ({ command, copyLabel, kind }) => (
       kind={kind}
       icon="content-copy"
       label={copyLabel}
-      onPress={() => attempt(copyText(command), 'Copied')}
+      onPress={() => attempt(copyText(command), t('Copied'))}
     />
   </Card>
 );
@@ -43,7 +44,9 @@ const TrialSteps = ({ connection: event }) => {
   const ticketType = ticketTypes.find(({ id }) => id === typeId) ?? ticketTypes[0];
   if (!ticketType) {
     return (
-      <Notice>Add an active ticket type under Prices, and a ready request appears here.</Notice>
+      <Notice>
+        {t('Add an active ticket type under Prices, and a ready request appears here.')}
+      </Notice>
     );
   }
 
@@ -51,19 +54,29 @@ const TrialSteps = ({ connection: event }) => {
   const { sale, withdrawal } = trialRequests({ serverUrl, event, ticketType, reference });
   return (
     <>
-      <SectionHead title="2. Report a sale" />
-      <Hint>Your shop sends this for every sale, with its own order number as the reference.</Hint>
+      <SectionHead title={t('2. Report a sale')} />
+      <Hint>
+        {t('Your shop sends this for every sale, with its own order number as the reference.')}
+      </Hint>
       {ticketTypes.length > 1 && (
-        <SelectBox label="Ticket type" text={ticketType.name} onPress={() => setChoosing(true)} />
+        <SelectBox
+          label={t('Ticket type')}
+          text={ticketType.name}
+          onPress={() => setChoosing(true)}
+        />
       )}
-      <Request command={sale} copyLabel="Copy the request" />
-      <SectionHead title="3. Take the trial out" />
-      <Hint>The trial counts as a real sale until it is withdrawn.</Hint>
-      <Request command={withdrawal} copyLabel="Copy the withdrawal" kind="secondary" />
-      <Hint>{`Refunds, fees and sellers’ codes are described at ${serverUrl}/openapi.json`}</Hint>
+      <Request command={sale} copyLabel={t('Copy the request')} />
+      <SectionHead title={t('3. Take the trial out')} />
+      <Hint>{t('The trial counts as a real sale until it is withdrawn.')}</Hint>
+      <Request command={withdrawal} copyLabel={t('Copy the withdrawal')} kind="secondary" />
+      <Hint>
+        {t('Refunds, fees and sellers’ codes are described at {serverUrl}/openapi.json', {
+          serverUrl,
+        })}
+      </Hint>
       <PickerSheet
         visible={choosing}
-        title="Ticket type"
+        title={t('Ticket type')}
         options={ticketTypes.map(({ id, name }) => ({ value: id, label: name }))}
         value={ticketType.id}
         onChange={setTypeId}

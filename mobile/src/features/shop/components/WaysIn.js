@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -11,19 +12,19 @@ const WaysIn = ({ event: { id: eventId, role, status, channels } }) => {
   if (role !== 'organizer' || status === 'cancelled' || hasShopSales) return null;
   return (
     <>
-      <SectionHead icon="storefront" title="Bring in your shop’s sales" />
+      <SectionHead icon="storefront" title={t('Bring in your shop’s sales')} />
       <Card style={styles.card}>
         <RowGroup>
           <Row
             icon="file-import"
-            title="Import a file"
-            subtitle="The orders that any ticket shop exports, as CSV or Excel"
+            title={t('Import a file')}
+            subtitle={t('The orders that any ticket shop exports, as CSV or Excel')}
             onPress={() => navigation.navigate('Imports', { eventId })}
           />
           <Row
             icon="connection"
-            title="Connect your shop"
-            subtitle="For a programmer: each sale arrives as it happens"
+            title={t('Connect your shop')}
+            subtitle={t('For a programmer: each sale arrives as it happens')}
             onPress={() => navigation.navigate('ConnectShop', { eventId })}
           />
         </RowGroup>

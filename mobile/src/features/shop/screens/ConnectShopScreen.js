@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EventStateNote, QueryView, Screen } from '../../../components';
 import { usePolling, useRefetchOnChange } from '../../../sync';
 import ShopActivity from '../components/ShopActivity';
@@ -10,7 +12,11 @@ const ConnectShopScreen = ({ route }) => {
   // No message tells of a refusal, so this polls as well.
   const query = useRefetchOnChange(useShopConnectionQuery(eventId, usePolling()), eventId);
   return (
-    <Screen title="Connect your shop" subtitle={query.currentData?.name} onRefresh={query.refetch}>
+    <Screen
+      title={t('Connect your shop')}
+      subtitle={query.currentData?.name}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query} skeleton={[48, 80, 280]}>
         {(connection) => (
           <>

@@ -1,11 +1,11 @@
-import { formatCount, formatTickets } from '@event-sales/core/money';
+import { formatCount, formatRate, formatTickets } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ProgressBar, SectionHead, Text } from '../../../components';
 import { inline, space } from '../../../theme';
 
 const Line = ({ label, icon, sold, share, total }) => {
-  const percentage = share === undefined ? '' : `${share}%`;
+  const percentage = share === undefined ? '' : formatRate(share);
   const spoken = [`${label}: ${formatTickets(sold)}`, percentage].filter(Boolean).join(', ');
   return (
     <View accessible role="group" aria-label={spoken} style={styles.line}>

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { shares } from '@event-sales/core/shares';
 import { split } from '@event-sales/core/split';
 import { StyleSheet } from 'react-native';
@@ -10,14 +11,14 @@ import PeakHours from './PeakHours';
 const DEVICES = [
   { device: 'ios', label: 'iOS', icon: 'apple' },
   { device: 'android', label: 'Android', icon: 'android' },
-  { device: 'desktop', label: 'Desktop', icon: 'monitor' },
-  { device: 'other', label: 'Other', icon: 'devices' },
+  worded({ device: 'desktop', label: () => t('Desktop'), icon: 'monitor' }),
+  worded({ device: 'other', label: () => t('Other'), icon: 'devices' }),
 ];
-const SHOP_ONLY = 'Shop sales only: Online and Link.';
 
 /** When and how buyers arrived, on what and from where. */
 const Buyers = ({ statistics, onOpenChannel }) => {
   const { channels, devices, provinces } = statistics;
+  const shopOnly = t('Shop sales only: Online and Link.');
   const soldInShop = channels.online.sold + channels.link.sold;
   const deviceShares = shares(DEVICES.map(({ device }) => devices[device]));
   return (
@@ -25,7 +26,7 @@ const Buyers = ({ statistics, onOpenChannel }) => {
       left={
         <>
           {statistics.peakHour !== null && <PeakHours statistics={statistics} />}
-          <SectionHead icon="chart-donut" title="Tickets by channel" />
+          <SectionHead icon="chart-donut" title={t('Tickets by channel')} />
           <Card style={styles.channels}>
             <ChannelRows {...split(channels, 'sold')} money={statistics} onOpen={onOpenChannel} />
           </Card>
@@ -35,9 +36,9 @@ const Buyers = ({ statistics, onOpenChannel }) => {
         <>
           <Breakdown
             icon="cellphone"
-            title="Tickets by device"
+            title={t('Tickets by device')}
             total={soldInShop}
-            note={SHOP_ONLY}
+            note={shopOnly}
             rows={DEVICES.map((row, index) => ({
               ...row,
               sold: devices[row.device],
@@ -46,9 +47,11 @@ const Buyers = ({ statistics, onOpenChannel }) => {
           />
           <Breakdown
             icon="map-marker"
-            title="Tickets in the top provinces"
+            title={t('Tickets in the top provinces')}
             total={soldInShop}
-            note={provinces.length > 0 ? SHOP_ONLY : 'The shop has not sent any buyer’s province.'}
+            note={
+              provinces.length > 0 ? shopOnly : t('The shop has not sent any buyer’s province.')
+            }
             rows={provinces.map((province) => ({ label: province.name, sold: province.sold }))}
           />
         </>

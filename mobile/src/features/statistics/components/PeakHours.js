@@ -1,9 +1,8 @@
+import { t } from '@event-sales/core/language';
 import { formatTickets } from '@event-sales/core/money';
 import { useState } from 'react';
 
 import { BarChart, Card, Pill, SectionHead } from '../../../components';
-
-const TITLE = 'Tickets by hour';
 
 const clock = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
@@ -11,19 +10,19 @@ const PeakHours = ({ statistics: { hours, peakHour } }) => {
   const [chosen, setChosen] = useState();
   const bars = hours.map((sold, hour) => ({
     value: sold,
-    name: `${clock(hour)} to ${clock(hour + 1)}`,
+    name: t('{start} to {end}', { start: clock(hour), end: clock(hour + 1) }),
     tick: clock(hour),
     reading: formatTickets(sold),
   }));
   return (
     <>
-      <SectionHead icon="clock-outline" title={TITLE}>
-        <Pill label={`Peak ${clock(peakHour)}`} />
+      <SectionHead icon="clock-outline" title={t('Tickets by hour')}>
+        <Pill label={t('Peak {time}', { time: clock(peakHour) })} />
       </SectionHead>
       <Card>
         <BarChart
-          title={TITLE}
-          step="hour"
+          title={t('Tickets by hour')}
+          step={t('hour')}
           bars={bars}
           selected={chosen ?? peakHour}
           onSelect={setChosen}

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { periodLabel } from '@event-sales/core/periods';
 import { useState } from 'react';
@@ -8,7 +9,13 @@ import { useOffline } from '../../../sync';
 import { inline, space } from '../../../theme';
 import { BARS_SHOWN } from '../statisticsApi';
 
-const TITLES = { day: 'Tickets by day', week: 'Tickets by week', month: 'Tickets by month' };
+const TITLES = worded({
+  day: () => t('Tickets by day'),
+  week: () => t('Tickets by week'),
+  month: () => t('Tickets by month'),
+});
+
+const STEPS = worded({ day: () => t('day'), week: () => t('week'), month: () => t('month') });
 
 const PageButton = ({ label, until, onPage }) => (
   <Button
@@ -39,7 +46,7 @@ const SalesBars = ({ statistics, onPage }) => {
       <Card>
         <BarChart
           title={TITLES[period]}
-          step={period}
+          step={STEPS[period]}
           bars={bars}
           selected={chosen < 0 ? bars.length - 1 : chosen}
           onSelect={(index) => setChosenStart(bars[index].start)}
@@ -47,8 +54,8 @@ const SalesBars = ({ statistics, onPage }) => {
         />
         {!!(earlier || later) && (
           <View style={styles.pages}>
-            <PageButton label="Earlier" until={earlier} onPage={onPage} />
-            <PageButton label="Later" until={later} onPage={onPage} />
+            <PageButton label={t('Earlier')} until={earlier} onPage={onPage} />
+            <PageButton label={t('Later')} until={later} onPage={onPage} />
           </View>
         )}
       </Card>

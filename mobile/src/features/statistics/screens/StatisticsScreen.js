@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 
 import { EventPicker, EventStateNote, QueryView, Screen, Segment } from '../../../components';
@@ -6,9 +7,9 @@ import Charts from '../components/Charts';
 import { useStatisticsQuery } from '../statisticsApi';
 
 const PERIODS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
+  worded({ value: 'day', label: () => t('Day') }),
+  worded({ value: 'week', label: () => t('Week') }),
+  worded({ value: 'month', label: () => t('Month') }),
 ];
 
 const StatisticsScreen = ({ navigation, route }) => {
@@ -24,8 +25,8 @@ const StatisticsScreen = ({ navigation, route }) => {
   return (
     <Screen
       broad
-      title="Statistics"
-      subtitle={statistics?.ownSales && 'Your sales'}
+      title={t('Statistics')}
+      subtitle={statistics?.ownSales && t('Your sales')}
       onRefresh={query.refetch}
     >
       <EventPicker
@@ -34,7 +35,7 @@ const StatisticsScreen = ({ navigation, route }) => {
         onChange={(chosen) => navigation.setParams({ eventId: chosen })}
       />
       <EventStateNote event={statistics} />
-      <Segment label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      <Segment label={t('Period')} options={PERIODS} value={period} onChange={setPeriod} />
       <QueryView query={{ ...query, currentData: statistics }} skeleton={[280, 180, 280]}>
         {() => (
           <Charts

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { eventState, PickerSheet, QueryView, Sheet } from '../../../components';
 import { useAssignableEventsQuery } from '../teamApi';
@@ -5,7 +6,7 @@ import { useAssignableEventsQuery } from '../teamApi';
 /** Offers the organization's upcoming events, less those `taken`. `onChoose` gets the event. */
 const AssignableEvents = ({ organizationId, taken, onChoose, ...sheet }) => {
   const query = useAssignableEventsQuery(organizationId);
-  const title = 'Choose an event';
+  const title = t('Choose an event');
   if (!query.currentData) {
     return (
       <Sheet title={title} {...sheet}>

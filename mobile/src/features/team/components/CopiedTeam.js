@@ -1,18 +1,17 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { useController } from 'react-hook-form';
 import { Row, RowGroup, Toggle } from '../../../components';
 import { useEventTeamQuery } from '../teamApi';
-
-const TITLE = 'Keep the team';
 
 const describeTeam = ({ items, role }) => {
   const { length } = items.filter(
     (one) => one.assigned && (one.role === 'seller' || role === 'organizer'),
   );
-  if (length === 0) return 'Nobody is on the original, so only its commission is kept';
-  return length === 1
-    ? '1 person, with their quota and commission'
-    : `${formatCount(length)} people, with their quotas and commission`;
+  if (length === 0) return t('Nobody is on the original, so only its commission is kept');
+  return t(
+    '{count, plural, one {# person, with their quota and commission} other {# people, with their quotas and commission}}',
+    { count: length },
+  );
 };
 
 /** The switch `copyTeam` of the form that duplicates `original`. */
@@ -20,12 +19,12 @@ const CopiedTeam = ({ form, original }) => {
   const { field } = useController({ control: form.control, name: 'copyTeam' });
   const team = useEventTeamQuery(original.id).currentData;
   return (
-    <RowGroup title="Team">
+    <RowGroup title={t('Team')}>
       <Row
         icon="account-group"
-        title={TITLE}
+        title={t('Keep the team')}
         subtitle={team && describeTeam(team)}
-        right={<Toggle label={TITLE} value={field.value} onChange={field.onChange} />}
+        right={<Toggle label={t('Keep the team')} value={field.value} onChange={field.onChange} />}
       />
     </RowGroup>
   );

@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, ProgressBar, Row, RowGroup, salesAreOver, Text } from '../../../components';
@@ -8,8 +8,8 @@ import { TermsRow, useSettlement } from '../../settlement';
 
 const describeOpen = ({ items }) => {
   const open = items.filter(({ balanceCents }) => balanceCents !== 0).length;
-  if (open === 0) return 'No open balance';
-  return open === 1 ? '1 open balance' : `${formatCount(open)} open balances`;
+  if (open === 0) return t('No open balance');
+  return t('{open, plural, one {# open balance} other {# open balances}}', { open });
 };
 
 /** How much of the team is on the event, what can be set for all of them, and their money. */
@@ -32,21 +32,30 @@ const EventTeamSummary = ({ event, onAdd, onEditPlaces }) => {
     <>
       {sellers.length > 0 && (
         <Card hero>
-          <Text variant="figure">{`Sellers on this event: ${formatCount(on.length)} of ${formatCount(sellers.length)}`}</Text>
+          <Text variant="figure">
+            {t('Sellers on this event: {count, number} of {total, number}', {
+              count: on.length,
+              total: sellers.length,
+            })}
+          </Text>
           <ProgressBar value={on.length} max={sellers.length} />
           {!salesAreOver(event) && (
             <View style={styles.buttons}>
-              <Button label="Add all sellers" {...forAll(off, onAdd)} />
-              <Button label="Quota for all" {...forAll(on, onEditPlaces)} />
+              <Button label={t('Add all sellers')} {...forAll(off, onAdd)} />
+              <Button label={t('Quota for all')} {...forAll(on, onEditPlaces)} />
             </View>
           )}
         </Card>
       )}
       <RowGroup>
-        {settlement ? <TermsRow event={settlement} /> : <Row icon="percent" title="Commission" />}
+        {settlement ? (
+          <TermsRow event={settlement} />
+        ) : (
+          <Row icon="percent" title={t('Commission')} />
+        )}
         <Row
           icon="hand-coin"
-          title="Settle up"
+          title={t('Settle up')}
           subtitle={settlement && describeOpen(settlement)}
           onPress={() => navigation.navigate('Settlement', { eventId: event.id }, { pop: true })}
         />

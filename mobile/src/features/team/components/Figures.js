@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { FigureLine } from '../../../components';
 
@@ -5,14 +6,14 @@ import { FigureLine } from '../../../components';
 const Figures = ({ of: { sold, revenueCents, generated }, currency, quota = null }) => (
   <FigureLine
     figures={[
-      { value: formatCount(sold), caption: 'Sold' },
-      { value: formatMoney(revenueCents, currency), caption: 'Revenue' },
+      { value: formatCount(sold), caption: t('Sold') },
+      { value: formatMoney(revenueCents, currency), caption: t('Revenue') },
       {
         value:
           quota === null
             ? formatCount(generated)
-            : `${formatCount(generated)} of ${formatCount(quota)}`,
-        caption: 'Generated + guests',
+            : t('{count, number} of {total, number}', { count: generated, total: quota }),
+        caption: t('Generated + guests'),
       },
     ]}
   />

@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import {
   attempt,
@@ -21,10 +21,12 @@ import InvitationLink from './InvitationLink';
 
 const describe = (invitation, zone) => {
   const events = invitation.assignments.map(({ eventName, quota }) =>
-    quota === null ? eventName : `${eventName} (quota ${formatCount(quota)})`,
+    quota === null ? eventName : t('{name} (quota {quota, number})', { name: eventName, quota }),
   );
   const offer = [invitation.name, roleOf(invitation).label, ...events].filter(Boolean).join(' · ');
-  return `${offer}\nExpires ${formatDateTime(invitation.expiresAt, zone)}`;
+  return [offer, t('Expires {date}', { date: formatDateTime(invitation.expiresAt, zone) })].join(
+    '\n',
+  );
 };
 
 const InvitationList = ({ manager, header, invite }) => {
@@ -38,12 +40,12 @@ const InvitationList = ({ manager, header, invite }) => {
 
   const revoke = async ({ id, email }) => {
     const confirmed = await confirm({
-      title: 'Revoke this invitation?',
-      message: `The link for ${email} will stop working.`,
-      action: 'Revoke',
+      title: t('Revoke this invitation?'),
+      message: t('The link for {email} will stop working.', { email }),
+      action: t('Revoke'),
       danger: true,
     });
-    if (confirmed) await attempt(revokeInvitation(id).unwrap(), 'Invitation revoked');
+    if (confirmed) await attempt(revokeInvitation(id).unwrap(), t('Invitation revoked'));
   };
 
   return (
@@ -63,7 +65,7 @@ const InvitationList = ({ manager, header, invite }) => {
                   <IconButton
                     kind="raised"
                     icon="qrcode"
-                    label={`Show the link for ${item.email}`}
+                    label={t('Show the link for {email}', { email: item.email })}
                     disabled={offline}
                     onPress={() => attempt(showLink(item))}
                   />
@@ -71,7 +73,7 @@ const InvitationList = ({ manager, header, invite }) => {
                 <IconButton
                   icon="close"
                   tone="error"
-                  label={`Revoke the invitation for ${item.email}`}
+                  label={t('Revoke the invitation for {email}', { email: item.email })}
                   disabled={offline}
                   onPress={() => revoke(item)}
                 />
@@ -82,13 +84,13 @@ const InvitationList = ({ manager, header, invite }) => {
         empty={
           <EmptyState
             icon="email-outline"
-            title="No pending invitations"
-            message="An invitation waits here until it is accepted, for up to 7 days."
-            action={{ ...invite, label: 'Invite someone' }}
+            title={t('No pending invitations')}
+            message={t('An invitation waits here until it is accepted, for up to 7 days.')}
+            action={{ ...invite, label: t('Invite someone') }}
           />
         }
       />
-      <Sheet title="Invitation link" {...link.props}>
+      <Sheet title={t('Invitation link')} {...link.props}>
         {link.subject && <InvitationLink invitation={link.subject} />}
       </Sheet>
     </>

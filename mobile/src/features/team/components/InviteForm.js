@@ -1,5 +1,5 @@
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
-import { formatCount } from '@event-sales/core/money';
 import { parsePeople } from '@event-sales/core/people';
 import { useWatch } from 'react-hook-form';
 import { array, object } from 'yup';
@@ -28,10 +28,15 @@ import Invitee from './Invitee';
 
 const checkList = (text) => {
   const { length } = parsePeople(text).people;
-  if (length === 0) return { error: 'Enter an email address like name@example.com' };
-  const [given, most] = [length, limits.invitedAtOnce].map(formatCount);
-  return length > limits.invitedAtOnce
-    ? { error: `This list has ${given} addresses. Invite at most ${most} at a time` }
+  if (length === 0) return { error: t('Enter an email address like name@example.com') };
+  const most = limits.invitedAtOnce;
+  return length > most
+    ? {
+        error: t(
+          'This list has {count, number} addresses. Invite at most {most, number} at a time',
+          { count: length, most },
+        ),
+      }
     : {};
 };
 
@@ -81,9 +86,9 @@ const InviteForm = ({ organizationId, event, onInvited }) => {
         multiline
         form={form}
         name="email"
-        label="Email"
+        label={t('Email')}
         kind="email"
-        hint="One address, or paste a whole list from a mail, a chat or a spreadsheet."
+        hint={t('One address, or paste a whole list from a mail, a chat or a spreadsheet.')}
       />
       {exceptions.length > 0 && (
         <RowGroup>
@@ -100,7 +105,7 @@ const InviteForm = ({ organizationId, event, onInvited }) => {
         <ChoiceField
           form={form}
           name="role"
-          label="Role"
+          label={t('Role')}
           options={ROLE_OPTIONS}
           hint={roleOf({ role }).detail}
         />
@@ -111,7 +116,9 @@ const InviteForm = ({ organizationId, event, onInvited }) => {
       <SubmitButton
         form={form}
         label={
-          invited.length > 1 ? `Invite ${formatCount(invited.length)} people` : 'Create invitation'
+          invited.length > 1
+            ? t('Invite {count, number} people', { count: invited.length })
+            : t('Create invitation')
         }
         disabled={isCurrent && invited.length === 0}
       />

@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import {
   attempt,
   Button,
@@ -15,10 +15,10 @@ import Invitee from './Invitee';
 
 const describeMail = ({ email, mailed }) => {
   if (mailed === null)
-    return `The mail to ${email} is still on its way. You can also share the link.`;
+    return t('The mail to {email} is still on its way. You can also share the link.', { email });
   return mailed
-    ? `The invitation was mailed to ${email}. You can also share its link.`
-    : `No mail was sent. Share this link with ${email}, or let them scan it.`;
+    ? t('The invitation was mailed to {email}. You can also share its link.', { email })
+    : t('No mail was sent. Share this link with {email}, or let them scan it.', { email });
 };
 
 const One = ({ person }) => (
@@ -37,27 +37,33 @@ const Several = ({ people }) => {
   return (
     <>
       <Notice tone={leftOut.length > 0 ? 'warning' : 'good'}>
-        {`${formatCount(invited.length)} of ${formatCount(people.length)} invited. An invitation works once, for 7 days.`}
+        {t('{count, number} of {total, number} invited. An invitation works once, for 7 days.', {
+          count: invited.length,
+          total: people.length,
+        })}
       </Notice>
       {invited.length > 1 && (
         <Button
           kind="secondary"
           icon="content-copy"
-          label="Copy all links"
+          label={t('Copy all links')}
           onPress={() =>
-            attempt(copyText(allLinks.join('\n')), 'Copied. Send each person only their own link')
+            attempt(
+              copyText(allLinks.join('\n')),
+              t('Copied. Send each person only their own link'),
+            )
           }
         />
       )}
       {leftOut.length > 0 && (
-        <RowGroup title="Left out">
+        <RowGroup title={t('Left out')}>
           {leftOut.map((person) => (
             <Invitee key={person.email} person={person} />
           ))}
         </RowGroup>
       )}
       {invited.length > 0 && (
-        <RowGroup title="Invited">
+        <RowGroup title={t('Invited')}>
           {invited.map((person) => (
             <Invitee
               key={person.email}
@@ -66,7 +72,7 @@ const Several = ({ people }) => {
                 <IconButton
                   kind="raised"
                   icon="qrcode"
-                  label={`Show the link for ${person.email}`}
+                  label={t('Show the link for {email}', { email: person.email })}
                   onPress={() => link.open(person)}
                 />
               }
@@ -74,7 +80,7 @@ const Several = ({ people }) => {
           ))}
         </RowGroup>
       )}
-      <Sheet title="Invitation link" {...link.props}>
+      <Sheet title={t('Invitation link')} {...link.props}>
         {link.subject && <InvitationLink invitation={link.subject} />}
       </Sheet>
     </>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -12,7 +13,7 @@ const InvitedEvents = ({ form, organizationId, takesQuota }) => {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'assignments' });
   return (
     <>
-      <SectionHead title="Events" />
+      <SectionHead title={t('Events')} />
       {fields.map(({ id, eventId, name }, index) => (
         <Card key={id}>
           <Row
@@ -21,7 +22,7 @@ const InvitedEvents = ({ form, organizationId, takesQuota }) => {
               <IconButton
                 icon="close"
                 tone="muted"
-                label={`Remove ${name}`}
+                label={t('Remove {name}', { name })}
                 onPress={() => remove(index)}
               />
             }
@@ -30,10 +31,10 @@ const InvitedEvents = ({ form, organizationId, takesQuota }) => {
             <TextField
               form={form}
               name={`assignments.${index}.quota`}
-              label="Quota"
-              aria-label={`Quota for ${name}`}
+              label={t('Quota')}
+              aria-label={t('Quota for {name}', { name })}
               kind="count"
-              hint="Tickets they may generate. Leave empty for no limit."
+              hint={t('Tickets they may generate. Leave empty for no limit.')}
             />
           )}
           {takesQuota(eventId) && (
@@ -43,13 +44,13 @@ const InvitedEvents = ({ form, organizationId, takesQuota }) => {
       ))}
       {fields.length === 0 && (
         <Text variant="detail" tone="muted">
-          They see only the events that you add, now or later.
+          {t('They see only the events that you add, now or later.')}
         </Text>
       )}
       <Button
         kind="secondary"
         icon="plus"
-        label="Add an event"
+        label={t('Add an event')}
         onPress={() => {
           Keyboard.dismiss();
           setChoosing(true);

@@ -1,16 +1,18 @@
+import { t } from '@event-sales/core/language';
+
 import { Row } from '../../../components';
 import { describeOutcome, getsInvited } from '../invitations';
 
-const DELIVERIES = new Map([
-  [true, 'Invited by mail.'],
-  [null, 'Invited. The mail is still on its way.'],
-  [false, 'Invited. No mail was sent, so share their link.'],
-]);
+const describeDelivery = ({ mailed }) => {
+  if (mailed === undefined) return '';
+  if (mailed === null) return t('Invited. The mail is still on its way.');
+  return mailed ? t('Invited by mail.') : t('Invited. No mail was sent, so share their link.');
+};
 
 /** One entry of a pasted list, with what will happen or has happened to it. */
 const Invitee = ({ person, ...row }) => {
   const name = person.displayName || person.name;
-  const words = [DELIVERIES.get(person.mailed), describeOutcome(person)].filter(Boolean).join(' ');
+  const words = [describeDelivery(person), describeOutcome(person)].filter(Boolean).join(' ');
   return (
     <Row
       icon={getsInvited(person) ? 'check' : 'minus'}

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Icon, Pill, Row, Text, useIsOpenBeside } from '../../../components';
@@ -7,7 +8,7 @@ import { describeBalance } from '../../settlement';
 import { roleOf, standingOf, useManager } from '../members';
 import Figures from './Figures';
 
-const CANCEL_OUT = { tone: 'muted', sentence: 'Their open balances cancel out' };
+const CANCEL_OUT = worded({ tone: 'muted', sentence: () => t('Their open balances cancel out') });
 
 export const BalanceLine = ({ tone, sentence }) => (
   <View style={styles.balance}>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -10,8 +11,8 @@ import { BalanceLine } from './MemberCard';
 const lookOf = (event, money) => {
   if (event.balanceCents) return describeBalance(event, money);
   return event.balanceCents === 0
-    ? { tone: 'good', sentence: 'Settled' }
-    : { tone: 'muted', sentence: 'Commission and balance' };
+    ? { tone: 'good', sentence: t('Settled') }
+    : { tone: 'muted', sentence: t('Commission and balance') };
 };
 
 const MemberEventCard = ({ member, event, controls }) => {

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { itemsOf } from '../../../api/paging';
 import {
@@ -40,19 +41,19 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
     if (!(await askToRemove(member, { name }))) return;
     await attempt(
       unassignMember({ membershipId: member.id, eventId }).unwrap(),
-      `Removed from ${name}`,
+      t('Removed from {name}', { name }),
     );
   };
 
   const controlsFor = (event) => {
-    if (!event.assigned) return needsAssigning && <Pill label="Removed" tone="muted" />;
+    if (!event.assigned) return needsAssigning && <Pill label={t('Removed')} tone="muted" />;
     return (
       mayAssign && (
         <>
           {isSeller && !salesAreOver(event) && (
             <IconButton
               icon="pencil"
-              label={`Edit the quota for ${event.name}`}
+              label={t('Edit the quota for {name}', { name: event.name })}
               disabled={offline}
               onPress={() => place.open(event)}
             />
@@ -60,7 +61,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
           <IconButton
             icon="close"
             tone="muted"
-            label={`Remove from ${event.name}`}
+            label={t('Remove from {name}', { name: event.name })}
             disabled={offline}
             onPress={() => remove(event)}
           />
@@ -83,7 +84,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
               <Button
                 kind="secondary"
                 icon="plus"
-                label="Add to an event"
+                label={t('Add to an event')}
                 disabled={offline}
                 onPress={() => setAdding(true)}
               />
@@ -96,8 +97,8 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
         empty={
           <EmptyState
             icon="calendar-blank"
-            title="No events yet"
-            message="Each event that they are added to or sell for shows here."
+            title={t('No events yet')}
+            message={t('Each event that they are added to or sell for shows here.')}
           />
         }
       />
@@ -107,7 +108,7 @@ const MemberEvents = ({ member, header, isOrganizer, onRefresh }) => {
         taken={itemsOf(query.currentData)
           .filter(({ assigned }) => assigned)
           .map(eventIdOf)}
-        onChoose={({ id, name }) => attempt(assign(id), `Added to ${name}`)}
+        onChoose={({ id, name }) => attempt(assign(id), t('Added to {name}', { name }))}
         onClose={() => setAdding(false)}
       />
       {place.subject && (

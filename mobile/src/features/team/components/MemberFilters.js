@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,7 +19,7 @@ const EventChoice = ({ organizationId, onChoose, ...sheet }) => {
   );
   return (
     <PickerSheet
-      title="Event"
+      title={t('Event')}
       options={options}
       onChange={(chosen) => onChoose(options.find(({ value }) => value === chosen))}
       {...sheet}
@@ -43,17 +44,17 @@ const MemberFilters = ({ manager, search, onSearch, scope, onScope, sort, onSort
     <View>
       <View style={styles.line}>
         <View style={styles.search}>
-          <SearchBox label="Search by name or email" value={search} onChange={onSearch} />
+          <SearchBox label={t('Search by name or email')} value={search} onChange={onSearch} />
         </View>
         <IconButton
           kind="raised"
           icon="sort"
-          label={`Sort: ${sortName}`}
+          label={t('Sort: {name}', { name: sortName })}
           onPress={() => setChoosing('sort')}
         />
       </View>
       <Chips
-        label="Figures for"
+        label={t('Figures for')}
         options={SCOPES}
         value={scope.kind}
         onChange={choose}
@@ -65,7 +66,7 @@ const MemberFilters = ({ manager, search, onSearch, scope, onScope, sort, onSort
         </Text>
       )}
       <PickerSheet
-        title="Sort by"
+        title={t('Sort by')}
         options={SORTS}
         value={sort}
         onChange={onSort}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { namesakesAmong } from '@event-sales/core/people';
 import { useMemo, useState } from 'react';
 import { itemsOf } from '../../../api/paging';
@@ -14,19 +15,25 @@ const eachOnce = (data) => [...new Map(itemsOf(data).map((one) => [one.id, one])
 
 const Nobody = ({ search, scope, invite }) => {
   if (search)
-    return <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />;
+    return (
+      <EmptyState
+        icon="account-search"
+        title={t('Nobody matches')}
+        message={t('Try fewer letters.')}
+      />
+    );
   return scope.kind === 'event' ? (
     <EmptyState
       icon="account-group"
-      title="Nobody is on this event"
-      message="Choose its team from the event's dashboard."
+      title={t('Nobody is on this event')}
+      message={t("Choose its team from the event's dashboard.")}
     />
   ) : (
     <EmptyState
       icon="account-group"
-      title="Invite your first seller."
-      message="Sellers generate tickets within a quota and see only their own sales."
-      action={{ ...invite, label: 'Invite a seller' }}
+      title={t('Invite your first seller.')}
+      message={t('Sellers generate tickets within a quota and see only their own sales.')}
+      action={{ ...invite, label: t('Invite a seller') }}
     />
   );
 };
@@ -73,7 +80,7 @@ const MemberList = ({ manager, header, invite }) => {
           )}
           {manager.role === 'promoter' && (
             <Text variant="caption" tone="muted">
-              Figures cover your own events.
+              {t('Figures cover your own events.')}
             </Text>
           )}
         </>

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { attempt, confirm, offlineReason, OptionsMenu, useSheet } from '../../../components';
 import { useOffline } from '../../../sync';
 import { nameOf } from '../../../utils/people';
@@ -19,43 +21,49 @@ const MemberOptions = ({ member }) => {
 
   const roleChanges = ROLE_OPTIONS.filter(({ value }) => value !== member.role).map((role) => ({
     icon: 'account-switch',
-    title: `Make ${role.value}`,
+    title: t(
+      '{role, select, organizer {Make organizer} promoter {Make promoter} other {Make seller}}',
+      { role: role.value },
+    ),
     subtitle: role.detail,
     onPress: askThenChange(
       {
-        title: `Change ${name} to ${role.value}?`,
+        title: t(
+          '{role, select, organizer {Change {name} to organizer?} promoter {Change {name} to promoter?} other {Change {name} to seller?}}',
+          { name, role: role.value },
+        ),
         message: `${role.detail}.`,
-        action: 'Change role',
+        action: t('Change role'),
       },
       { role: role.value },
-      'Role changed',
+      t('Role changed'),
     ),
   }));
   const defaultQuota = {
     icon: 'counter',
-    title: 'Default quota',
-    subtitle: 'For events with no quota of their own',
+    title: t('Default quota'),
+    subtitle: t('For events with no quota of their own'),
     onPress: () => quota.open(),
   };
   const deactivate = {
     icon: 'account-off',
     tone: 'error',
-    title: 'Deactivate',
+    title: t('Deactivate'),
     onPress: askThenChange(
       {
-        title: `Deactivate ${name}?`,
-        message: 'They lose access at once. Their sales, tickets and balances remain.',
-        action: 'Deactivate',
+        title: t('Deactivate {name}?', { name }),
+        message: t('They lose access at once. Their sales, tickets and balances remain.'),
+        action: t('Deactivate'),
         danger: true,
       },
       { active: false },
-      `${name} is deactivated`,
+      t('{name} is deactivated', { name }),
     ),
   };
   const reactivate = {
     icon: 'account-check',
-    title: 'Reactivate',
-    onPress: () => attempt(change({ active: true }), `${name} is active again`),
+    title: t('Reactivate'),
+    onPress: () => attempt(change({ active: true }), t('{name} is active again', { name })),
   };
   const options = [
     ...(member.role === 'seller' ? [defaultQuota] : []),
@@ -73,8 +81,8 @@ const MemberOptions = ({ member }) => {
       />
       <QuotaSheet
         key={quota.key}
-        title="Default quota"
-        hint="Tickets they may generate for each event. Leave empty for no limit."
+        title={t('Default quota')}
+        hint={t('Tickets they may generate for each event. Leave empty for no limit.')}
         of={member}
         field="generationQuota"
         send={change}

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EmptyState, PagedList } from '../../../components';
 import { TicketRow, VoidButton } from '../../tickets';
 import { useTeamMemberTicketsInfiniteQuery } from '../teamApi';
@@ -17,8 +19,8 @@ const MemberTickets = ({ member, header, onRefresh }) => {
       empty={
         <EmptyState
           icon="ticket-confirmation-outline"
-          title="No generated tickets"
-          message="Tickets and invitations that they make in the app show here."
+          title={t('No generated tickets')}
+          message={t('Tickets and invitations that they make in the app show here.')}
         />
       }
     />

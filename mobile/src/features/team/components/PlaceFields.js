@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { SwitchField, TextField } from '../../../components';
 
 /** The guest quota and door duty of a seller's place. `path` begins the names of their fields. */
@@ -6,17 +8,17 @@ const PlaceFields = ({ form, path = '', eventName }) => (
     <TextField
       form={form}
       name={`${path}guestQuota`}
-      label="Guest quota"
-      aria-label={eventName ? `Guest quota for ${eventName}` : 'Guest quota'}
+      label={t('Guest quota')}
+      aria-label={eventName ? t('Guest quota for {name}', { name: eventName }) : t('Guest quota')}
       kind="count"
-      hint="How many of those may be free guests. Leave empty for any."
+      hint={t('How many of those may be free guests. Leave empty for any.')}
     />
     <SwitchField
       form={form}
       name={`${path}door`}
-      label="Door duty"
-      spokenAs={eventName && `Door duty for ${eventName}`}
-      hint="They can admit people, and see the name, type and state of any ticket"
+      label={t('Door duty')}
+      spokenAs={eventName && t('Door duty for {name}', { name: eventName })}
+      hint={t('They can admit people, and see the name, type and state of any ticket')}
     />
   </>
 );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { object } from 'yup';
 import {
@@ -28,7 +29,7 @@ const QuotaSheet = ({ of, field = 'quota', wholePlace, hint, send, reread, ...sh
     onSubmit: async (values) => {
       await saveEdit(form, opened, values);
       sheet.onClose();
-      toast(values.door === opened.door || !wholePlace ? 'Quota saved' : 'Door duty saved');
+      toast(values.door === opened.door || !wholePlace ? t('Quota saved') : t('Door duty saved'));
     },
   });
   return (
@@ -38,12 +39,12 @@ const QuotaSheet = ({ of, field = 'quota', wholePlace, hint, send, reread, ...sh
         selectTextOnFocus
         form={form}
         name={field}
-        label="Quota"
+        label={t('Quota')}
         kind="count"
         hint={hint}
       />
       {wholePlace && <PlaceFields form={form} />}
-      <SubmitButton form={form} label="Save" />
+      <SubmitButton form={form} label={t('Save')} />
     </Sheet>
   );
 };

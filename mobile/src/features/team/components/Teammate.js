@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row } from '../../../components';
 import { inline, space } from '../../../theme';
@@ -7,13 +7,13 @@ import { roleOf } from '../members';
 
 const describePlace = (person) => {
   if (person.role !== 'seller') return roleOf(person).label;
-  return person.generated > 0 && `${formatCount(person.generated)} generated`;
+  return person.generated > 0 && t('{count, number} generated', { count: person.generated });
 };
 
 /** One person on an event's Team page: a tick, and a button for their place in the event. */
 const Teammate = ({ person, mark, disabled, onToggle, onEditPlace }) => {
   const quota = person.quota ?? person.generationQuota;
-  const limit = quota === null ? 'No limit' : `Quota ${formatCount(quota)}`;
+  const limit = quota === null ? t('No limit') : t('Quota {quota, number}', { quota });
   return (
     <View style={styles.line}>
       <View style={styles.person}>
@@ -30,8 +30,9 @@ const Teammate = ({ person, mark, disabled, onToggle, onEditPlace }) => {
           title={nameOf(person)}
           subtitle={[
             describePlace(person),
-            Number.isInteger(person.guestQuota) && `Guest quota ${formatCount(person.guestQuota)}`,
-            person.door && 'Door duty',
+            Number.isInteger(person.guestQuota) &&
+              t('Guest quota {quota, number}', { quota: person.guestQuota }),
+            person.door && t('Door duty'),
             mark,
           ]
             .filter(Boolean)

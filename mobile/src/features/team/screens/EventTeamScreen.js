@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { namesakesAmong } from '@event-sales/core/people';
 import { useCallback, useMemo, useState } from 'react';
 import {
@@ -21,9 +22,6 @@ import Teammate from '../components/Teammate';
 import { useEventTeamQuery } from '../teamApi';
 import { useEventTeamChanges } from '../useEventTeamChanges';
 
-const FOR_ALL =
-  "Replaces the quota of every seller on this event. Leave empty for each one's default, or no limit.";
-
 const PlacesSheet = ({ eventId, people, change, ...sheet }) => {
   const [first] = people;
   if (people.length === 1) {
@@ -34,7 +32,17 @@ const PlacesSheet = ({ eventId, people, change, ...sheet }) => {
   const quota = people.every((person) => person.quota === first.quota) ? first.quota : null;
   // This replaces whatever each of them has, so nothing can clash.
   const send = ({ expected, ...fields }) => change(people, fields);
-  return <QuotaSheet title="Quota for all" hint={FOR_ALL} of={{ quota }} send={send} {...sheet} />;
+  return (
+    <QuotaSheet
+      title={t('Quota for all')}
+      hint={t(
+        "Replaces the quota of every seller on this event. Leave empty for each one's default, or no limit.",
+      )}
+      of={{ quota }}
+      send={send}
+      {...sheet}
+    />
+  );
 };
 
 const EventTeamScreen = ({ navigation, route }) => {
@@ -50,7 +58,7 @@ const EventTeamScreen = ({ navigation, route }) => {
 
   const sells = !!event && !salesAreOver(event);
   const invite = sells && {
-    label: 'Invite sellers',
+    label: t('Invite sellers'),
     disabled: offline,
     onPress: () => navigation.navigate('Invite', { organizationId: event.organizationId, eventId }),
   };
@@ -75,7 +83,7 @@ const EventTeamScreen = ({ navigation, route }) => {
 
   return (
     <Screen
-      title="Event team"
+      title={t('Event team')}
       subtitle={event?.name}
       scroll={false}
       actions={invite && <IconButton icon="plus" kind="accent" {...invite} />}
@@ -95,21 +103,29 @@ const EventTeamScreen = ({ navigation, route }) => {
                 onAdd={(people) => attempt(change(people, { assigned: true }))}
                 onEditPlaces={place.open}
               />
-              {event.items.length > 0 && <SectionHead title="Who is on it" />}
+              {event.items.length > 0 && <SectionHead title={t('Who is on it')} />}
               {event.items.length >= SEARCH_FROM && (
-                <SearchBox label="Search by name or email" value={search} onChange={setSearch} />
+                <SearchBox
+                  label={t('Search by name or email')}
+                  value={search}
+                  onChange={setSearch}
+                />
               )}
             </>
           )
         }
         empty={
           search ? (
-            <EmptyState icon="account-search" title="Nobody matches" message="Try fewer letters." />
+            <EmptyState
+              icon="account-search"
+              title={t('Nobody matches')}
+              message={t('Try fewer letters.')}
+            />
           ) : (
             <EmptyState
               icon="account-group"
-              title="No sellers yet"
-              message="People show here once they have accepted their invitation."
+              title={t('No sellers yet')}
+              message={t('People show here once they have accepted their invitation.')}
               action={invite}
             />
           )

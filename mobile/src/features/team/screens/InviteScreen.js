@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { Button, EventStateNote, FormScreen, QueryView, salesAreOver } from '../../../components';
 import InviteForm from '../components/InviteForm';
@@ -7,8 +8,8 @@ import { useManager } from '../members';
 import { useEventTeamQuery } from '../teamApi';
 
 const titleFor = (people) => {
-  if (!people) return 'Invite to the team';
-  return people.length === 1 && getsInvited(people[0]) ? 'Invitation ready' : 'Invitations';
+  if (!people) return t('Invite to the team');
+  return people.length === 1 && getsInvited(people[0]) ? t('Invitation ready') : t('Invitations');
 };
 
 const InviteScreen = ({ navigation, route }) => {
@@ -39,7 +40,9 @@ const InviteScreen = ({ navigation, route }) => {
       title={titleFor(people)}
       subtitle={useManager(organizationId)?.organizationName}
       actions={
-        people && <Button compact kind="quiet" label="Done" onPress={() => navigation.goBack()} />
+        people && (
+          <Button compact kind="quiet" label={t('Done')} onPress={() => navigation.goBack()} />
+        )
       }
     >
       {people ? <InviteResults people={people} /> : form}

@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { Card, QueryView, Screen, Segment, Text } from '../../../components';
 import { usePolling } from '../../../sync';
@@ -11,15 +11,18 @@ import { roleOf, useManager } from '../members';
 import { useTeamMemberQuery } from '../teamApi';
 
 const LISTS = [
-  { value: 'events', label: 'Events' },
-  { value: 'tickets', label: 'Generated tickets' },
+  worded({ value: 'events', label: () => t('Events') }),
+  worded({ value: 'tickets', label: () => t('Generated tickets') }),
 ];
 
 const describeSeller = ({ sellerCode, generationQuota }) => {
-  if (!sellerCode) return 'You see their email and code once they are on one of your events.';
+  if (!sellerCode) return t('You see their email and code once they are on one of your events.');
   return generationQuota === null
-    ? `Seller code ${sellerCode} · No default quota`
-    : `Seller code ${sellerCode} · Default quota ${formatCount(generationQuota)}`;
+    ? t('Seller code {code} · No default quota', { code: sellerCode })
+    : t('Seller code {code} · Default quota {quota, number}', {
+        code: sellerCode,
+        quota: generationQuota,
+      });
 };
 
 const MemberScreen = ({ route }) => {
@@ -30,7 +33,7 @@ const MemberScreen = ({ route }) => {
 
   if (!member) {
     return (
-      <Screen title="Team member">
+      <Screen title={t('Team member')}>
         <QueryView query={query} skeleton={[150, 44, 116]} />
       </Screen>
     );
@@ -51,7 +54,7 @@ const MemberScreen = ({ route }) => {
           {describeSeller(member)}
         </Text>
       )}
-      <Segment label="Show" options={LISTS} value={list} onChange={setList} />
+      <Segment label={t('Show')} options={LISTS} value={list} onChange={setList} />
     </>
   );
   return (

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { IconButton, PickerSheet, Screen, Segment, SelectBox } from '../../../components';
 import { useOffline } from '../../../sync';
@@ -6,8 +7,8 @@ import MemberList from '../components/MemberList';
 import { roleOf, useManagedMemberships } from '../members';
 
 const LISTS = [
-  { value: 'members', label: 'Members' },
-  { value: 'invited', label: 'Invited' },
+  worded({ value: 'members', label: () => t('Members') }),
+  worded({ value: 'invited', label: () => t('Invited') }),
 ];
 
 const TeamScreen = ({ navigation }) => {
@@ -23,7 +24,7 @@ const TeamScreen = ({ navigation }) => {
 
   const { organizationId, organizationName } = manager;
   const invite = {
-    label: 'Invite',
+    label: t('Invite'),
     disabled: offline,
     onPress: () => navigation.navigate('Invite', { organizationId }),
   };
@@ -31,22 +32,26 @@ const TeamScreen = ({ navigation }) => {
   const header = (
     <>
       {managed.length > 1 && (
-        <SelectBox label="Organization" text={organizationName} onPress={() => setChoosing(true)} />
+        <SelectBox
+          label={t('Organization')}
+          text={organizationName}
+          onPress={() => setChoosing(true)}
+        />
       )}
-      <Segment label="Show" options={LISTS} value={list} onChange={setList} />
+      <Segment label={t('Show')} options={LISTS} value={list} onChange={setList} />
     </>
   );
 
   return (
     <Screen
-      title="Team"
+      title={t('Team')}
       scroll={false}
       actions={<IconButton icon="plus" kind="accent" {...invite} />}
     >
       <List key={organizationId} manager={manager} header={header} invite={invite} />
       <PickerSheet
         visible={choosing}
-        title="Organization"
+        title={t('Organization')}
         options={managed.map((membership) => ({
           value: membership.organizationId,
           label: membership.organizationName,
