@@ -20,11 +20,14 @@ const CODE_KEY =
   /^(name|tab|screen|key|type|font\w*|\w*Tags|\w*agTypes|tags?|initialRouteName|d|transform|boxShadow|preserveAspectRatio|textMode|Authorization)$/;
 const CODE_CALL =
   /^(navigate|push|replace|popTo|openInTab|invalidateTags|require|requireNative\w+|includes|getEnforcing|querySelector\w*|matchMedia|warn|error|info)$/;
+// Anywhere inside one of these, a lone word names a cache tag, a tab or a screen.
+const NAMES_CODE = /^(\w*Tags|opens|screen|inTab|openedByLink|useFirstBeside)$/;
 const TRANSPARENT =
   /^(Conditional|Logical|Array|Chain)Expression$|^JSXExpressionContainer$|^SpreadElement$/;
 
 const nameOf = (node) => node?.name ?? node?.property?.name ?? node?.value;
 const isFunction = ({ type }) => /Function/.test(type);
+const namesCode = ({ callee, key, id }) => NAMES_CODE.test(nameOf(callee ?? key ?? id));
 
 function wordsOf(node) {
   if (node.type === 'JSXText') return node.value.trim();
@@ -44,6 +47,7 @@ function isShown(node, ancestors, words) {
   // A sheet of a spreadsheet shows its name.
   if (key === 'name' && ancestors[index - 1].properties?.some((one) => nameOf(one.key) === 'rows'))
     return true;
+  if (!/\s/.test(words) && ancestors.some(namesCode)) return false;
   const isName =
     !/\s/.test(words) ||
     !['name', 'push', 'replace', 'error'].includes(key ?? nameOf(holder.callee));

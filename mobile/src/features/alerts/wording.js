@@ -1,6 +1,6 @@
 import { t } from '@event-sales/core/language';
 import { describeMilestone } from '@event-sales/core/milestones';
-import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
+import { formatMoney, formatTickets } from '@event-sales/core/money';
 
 /** The words of each alert. With `hideAmounts`, none of them names any money. */
 export const wordingFor = (event, { hideAmounts }) => {

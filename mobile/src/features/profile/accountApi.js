@@ -29,7 +29,7 @@ export const {
     }),
     changePassword: build.mutation({
       query: call('PUT', '/profile/password'),
-      invalidatesTags: onSuccess(t('Devices')),
+      invalidatesTags: onSuccess('Devices'),
     }),
     deleteAccount: build.mutation({ query: call('POST', '/profile/delete') }),
     exportPersonalData: build.mutation({ query: call('GET', '/profile/export') }),
@@ -51,11 +51,11 @@ export const {
     }),
     updateOrganization: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/organizations/${id}`, data }),
-      invalidatesTags: onSuccess(t('Profile')),
+      invalidatesTags: onSuccess('Profile'),
     }),
     leaveOrganization: build.mutation({
       query: (id) => ({ method: 'POST', url: `/organizations/${id}/leave` }),
-      invalidatesTags: onSuccess(t('Profile')),
+      invalidatesTags: onSuccess('Profile'),
     }),
 
     shopKeys: build.query({

@@ -1,5 +1,5 @@
 import { t } from '@event-sales/core/language';
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { formatMoney } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 

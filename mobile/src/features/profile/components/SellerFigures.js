@@ -1,5 +1,5 @@
 import { t } from '@event-sales/core/language';
-import { formatCount, formatMoney } from '@event-sales/core/money';
+import { formatMoney } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
