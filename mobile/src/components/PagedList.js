@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { itemsOf } from '../api/paging';
-import { useFreshness } from '../sync';
+import { scrollPacing, useFreshness } from '../sync';
 import { colors, size, space } from '../theme';
 import { useLanguage } from '../utils/language';
 import Button from './Button';
@@ -59,6 +59,7 @@ const PagedList = ({
       extraData={useLanguage()}
       keyExtractor={idOf}
       renderItem={renderItem}
+      onScroll={scrollPacing.onScroll}
       onEndReached={loadMore}
       refreshControl={usePullToRefresh(() => Promise.all([query.refetch(), onRefresh?.()]))}
       keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SetShownQueries } from '../sync';
+import { scrollPacing, SetShownQueries } from '../sync';
 import { colors, size, space } from '../theme';
 import Header from './Header';
 import { KeyboardAwareScrollView } from './keyboard';
@@ -48,6 +48,7 @@ export const Screen = ({ scroll = true, broad, onRefresh, children, ...header })
           contentContainerStyle={[styles.content, margins]}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          {...scrollPacing}
         >
           <Room value={width}>{children}</Room>
         </ScrollView>

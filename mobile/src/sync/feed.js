@@ -3,6 +3,9 @@ import { socketRules } from '@event-sales/core/socket';
 
 const AFTER_ONE_MS = 100;
 const AFTER_SEVERAL_MS = 200;
+const WHILE_SCROLLING_MS = 1000;
+// Scroll events that come closer together than this are one movement.
+const STILL_AFTER_MS = 400;
 
 const isChange = ({ type }) => type === 'sale' || type === 'reversal';
 
@@ -38,6 +41,7 @@ export const createFeed = () => {
   let waiting = [];
   let pause = null;
   let holds = 0;
+  let scrolledAt = -Infinity;
 
   const setBacklog = (changes) => {
     backlog = changes;
@@ -107,11 +111,17 @@ export const createFeed = () => {
     deliver();
   };
 
+  const pauseAfter = (batch) => {
+    if (batch.length === 1) return AFTER_ONE_MS;
+    const isScrolling = performance.now() - scrolledAt < STILL_AFTER_MS;
+    return isScrolling ? WHILE_SCROLLING_MS : AFTER_SEVERAL_MS;
+  };
+
   function deliver() {
     if (pause || holds > 0 || waiting.length === 0) return;
     const batch = waiting;
     waiting = [];
-    pause = setTimeout(endPause, batch.length > 1 ? AFTER_SEVERAL_MS : AFTER_ONE_MS);
+    pause = setTimeout(endPause, pauseAfter(batch));
     addToBacklog(batch);
     // A batch longer than the backlog can push all of a quiet event's changes out of it.
     const isStale = (message) => !isChange(message) || !backlogs.has(message.eventId);
@@ -188,6 +198,10 @@ export const createFeed = () => {
       };
     },
 
+    noteScroll: () => {
+      scrolledAt = performance.now();
+    },
+
     /** After a change of rights, an event that was refused may be open again. */
     retryRefused: () => {
       refused.forEach((eventId) => lastSeqs.delete(eventId));
@@ -214,3 +228,6 @@ export const createFeed = () => {
 };
 
 export const feed = createFeed();
+
+/** Props for whatever scrolls. Moving figures cannot be read, so a rush then comes once a second. */
+export const scrollPacing = { onScroll: feed.noteScroll, scrollEventThrottle: 200 };

@@ -1,3 +1,4 @@
+export { scrollPacing } from './feed';
 export { SetShownQueries, useFreshness, usePolling, useStaleness } from './freshness';
 export { useLiveChanges, useLiveStatus, useOffline } from './hooks';
 export { useLiveDashboard } from './liveDashboard';

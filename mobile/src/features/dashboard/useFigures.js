@@ -58,12 +58,14 @@ export const useComparison = ({ event, minute, now }) => {
     () => query.currentData ?? { eventId: listed?.id, earlier: listed },
     [query.currentData, listed],
   );
-  if (!comparison.earlier) return {};
-  const previous = [earlier, listed]
-    .filter((known) => known?.id === comparison.earlier.id)
-    .map((known) => earlierChannels(known, event, minute))
-    .find(Boolean);
-  return { comparison, previous };
+  return useMemo(() => {
+    if (!comparison.earlier) return {};
+    const previous = [earlier, listed]
+      .filter((known) => known?.id === comparison.earlier.id)
+      .map((known) => earlierChannels(known, event, minute))
+      .find(Boolean);
+    return { comparison, previous };
+  }, [comparison, earlier, listed, event, minute]);
 };
 
 /** The figures with their comparison. Totals that are newer than their details are compared with nothing. */

@@ -1,6 +1,8 @@
 import { formatRecent } from '@event-sales/core/time';
+import { memo } from 'react';
 
 import { Columns, Notice } from '../../../components';
+import { withLanguage } from '../../../utils/language';
 import { Arrivals, DoorDuty } from '../../door';
 import { SellerActions, SellerStanding } from '../../seller';
 import { WaysIn } from '../../shop';
@@ -22,11 +24,8 @@ import TopSellers from './TopSellers';
 import Trend from './Trend';
 
 /** Each card takes what it needs from the one `view`, and draws nothing if it has nothing to say. */
-const DashboardCards = ({ eventQuery, sheet }) => {
-  const figures = useComparedFigures(eventQuery);
-  const { ranking } = useRanking(figures, 'all');
+const Cards = ({ eventQuery, sheet, ...view }) => {
   const hasOlderDetails = !!eventQuery.totalsReadAt;
-  const view = { ...figures, ranking };
   const { event, isFinal } = view;
 
   return (
@@ -92,6 +91,15 @@ const DashboardCards = ({ eventQuery, sheet }) => {
       {sheet.subject === 'target' && <TargetSheet key={sheet.key} event={event} {...sheet.props} />}
     </>
   );
+};
+
+// Each batch of sales runs the hooks below at once. The cards must wait for the paced figures.
+const Drawn = memo(withLanguage(Cards));
+
+const DashboardCards = (props) => {
+  const figures = useComparedFigures(props.eventQuery);
+  const { ranking } = useRanking(figures, 'all');
+  return <Drawn {...props} {...figures} ranking={ranking} />;
 };
 
 export default DashboardCards;
