@@ -15,6 +15,8 @@ test('in WebKit: sign-in, a live sale, a sheet, and a start with the server stop
   await browser.type('Email', organizer.email);
   await browser.type('Password', PASSWORD);
   await browser.tap('Sign in');
+  // The totals push the rows down as they come.
+  await browser.sees('Last 7 days');
   await browser.tapText('Noche Eléctrica');
   await browser.named('0 of 100 sold');
   await browser.sees('Live');

@@ -15,10 +15,12 @@ export async function countDownloads(page) {
   await devTools.send('Network.enable');
 
   return {
-    /** The `{ url, bytes }` of every request begun before this time on the page's clock. */
-    async askedBefore(ms) {
+    /** The `{ url, bytes }` of every request to `path`, begun before this time on the page's clock. */
+    async askedBefore(ms, path = '/') {
       const limit = ms + (await page.evaluate(() => performance.timeOrigin));
-      const asked = [...requests.values()].filter(({ askedAt }) => askedAt < limit);
+      const asked = [...requests.values()].filter(
+        ({ url, askedAt }) => askedAt < limit && url.includes(path),
+      );
       await until(() => asked.every(({ bytes }) => bytes !== undefined));
       return asked;
     },

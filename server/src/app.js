@@ -3,6 +3,7 @@ import autoload from '@fastify/autoload';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './http/access.js';
 import { handleBrokenRequest } from './http/broken-requests.js';
+import { compressReads } from './http/compression.js';
 import { handleError, handleNotFound } from './http/errors.js';
 import { readInput } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
@@ -43,6 +44,7 @@ export async function buildApp({ settings, database }) {
   allowJobs(app);
   takeTurns(app);
   guardRoutes(app);
+  await compressReads(app);
   await limitRates(app);
   await describeRoutes(app);
   await app.register(serveWebApp);

@@ -8,6 +8,7 @@ const inApp = (file) => new URL(`../../${file}`, import.meta.url);
 const ICONS = '@react-native-vector-icons/material-design-icons';
 const GLYPH_MAP = `${ICONS}/glyphmaps/MaterialDesignIcons.json`;
 const GIVEN_AS_ICON = /(?:\bicon(?:=\{?|: | = )|<Icon name=\{?)['"`]([^'"`]+)/g;
+const FIRST_SCREENS = /^(web|src\/(?!features)|src\/features.(auth|events|install))/;
 const WEIGHTS = { Regular: 400, Medium: 500, SemiBold: 600, Bold: 700, ExtraBold: 800 };
 
 // Name, source and Unicode ranges. A browser takes a character from the last part that has it, and
@@ -28,9 +29,11 @@ const charactersIn = (range) => {
 };
 
 /** Any quoted word that names an icon counts, so no way of passing a name around can lose one. */
-async function glyphsInUse() {
+async function glyphsIn(places) {
   const files = (await readdir(inApp('src'), { recursive: true })).map((file) => `src/${file}`);
-  const sources = [...files.filter((file) => file.endsWith('.js')), 'web/standIns.js'];
+  const sources = [...files, 'web/standIns.js'].filter(
+    (file) => file.endsWith('.js') && places.test(file),
+  );
   const texts = await Promise.all(sources.map((file) => readFile(inApp(file), 'utf8')));
   const words = new Set(texts.join().match(/(?<=['"])[a-z\d-]+(?=['"])/g));
   const used = Object.entries(require(GLYPH_MAP)).filter(([name]) => words.has(name));
@@ -51,6 +54,12 @@ async function cut(name, source, characters, options) {
   await writeFile(inApp(`web/.fonts/${name}.woff2`), font);
   return (family, rules) =>
     `@font-face { font-family: ${family}; src: url('./${name}.woff2'); ${rules} }`;
+}
+
+async function iconFace(name, glyphs) {
+  const face = await cut(`icons-${name}`, `${ICONS}/fonts/MaterialDesignIcons.ttf`, glyphs);
+  const range = glyphs.map((glyph) => `U+${glyph.toString(16)}`);
+  return face('MaterialDesignIcons', `font-display: block; unicode-range: ${range}`);
 }
 
 /** One variable font serves every weight, in far fewer bytes than the phones' file for each. */
@@ -77,12 +86,13 @@ export function cutFonts(families) {
     name: 'cut-fonts',
     enforce: 'pre',
     async buildStart() {
-      glyphs = await glyphsInUse();
+      glyphs = await glyphsIn(/./);
       await mkdir(inApp('web/.fonts'), { recursive: true });
-      const iconFont = `${ICONS}/fonts/MaterialDesignIcons.ttf`;
-      const iconFace = await cut('icons', iconFont, Object.values(glyphs));
       const faces = await Promise.all(PARTS.map((part) => textFaces(families, part)));
-      faces.push(iconFace('MaterialDesignIcons', 'font-display: block'));
+      const first = Object.values(await glyphsIn(FIRST_SCREENS));
+      const later = Object.values(glyphs).filter((glyph) => !first.includes(glyph));
+      // The face that covers the space gives the line its height, so it is always fetched.
+      faces.push(await iconFace('later', later), await iconFace('first', [0x20, ...first]));
       await writeFile(inApp('web/.fonts/faces.css'), faces.flat().join('\n'));
     },
     load: (id) => (id.endsWith(GLYPH_MAP) ? JSON.stringify(glyphs) : null),

@@ -30,10 +30,16 @@ export async function serveWebApp(app) {
   for (const url of ['/', '/app'])
     app.get(url, hidden, (_request, reply) => reply.redirect('/app/'));
 
+  // These are named by their content. The page's policy binds them, so they need not repeat it.
+  app.get('/app/assets/*', { ...hidden, helmet: false }, (request, reply) =>
+    reply
+      .header('x-content-type-options', 'nosniff')
+      .sendFile(request.params['*'], path.join(root, 'assets'), { maxAge: '1y', immutable: true }),
+  );
+
+  // Any path that is no file is a screen.
   app.get('/app/*', hidden, (request, reply) => {
     const file = request.params['*'];
-    // Files in assets/ are named by their content; any path that is no file is a screen.
-    if (file.startsWith('assets/')) return reply.sendFile(file, { maxAge: '1y', immutable: true });
     return reply.sendFile(path.extname(file) ? file : 'index.html');
   });
 }
