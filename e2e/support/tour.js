@@ -78,7 +78,7 @@ async function readScreen() {
   const showing = (selector) =>
     [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
   const title = showing('[aria-level="1"]').at(-1)?.textContent;
-  if (!title || window.leftScreen?.isConnected || showing('[aria-label="Loading"]').length > 0)
+  if (!title || window.leftScreen?.isConnected || showing('[role="progressbar"]').length > 0)
     return null;
   return {
     title,

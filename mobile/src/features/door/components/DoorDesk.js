@@ -3,7 +3,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, Row, SearchBox } from '../../../components';
+import { Button, EventStateNote, Notice, Row, SearchBox } from '../../../components';
 import { hidesMoney, KeepAwake } from '../../../services/display';
 import { useScannerKeys } from '../../../services/keyboardScanner';
 import { useOffline } from '../../../sync';
@@ -53,6 +53,7 @@ const DoorDesk = ({ event, door, typed, onType, isChoosing, onParty }) => {
     <>
       {isFocused && <KeepAwake />}
       <View style={styles.top}>
+        <EventStateNote event={event} />
         {offline && (
           <Notice tone="error" icon="wifi-off">
             The door needs a connection. Nobody can be admitted until it is back.
