@@ -4,6 +4,7 @@ const UNCOMPILED = [
   '@react-navigation',
   '@shopify/flash-list',
   '@notifee',
+  '@noble',
   '@dr.pogodin',
   '@reduxjs',
   'expo',
@@ -14,12 +15,13 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
-const projectFor = (platform) => ({
+const projectFor = (platform, folder) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: [`<rootDir>/${folder}/**/*.test.js`],
   modulePaths: ['<rootDir>/node_modules'],
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
@@ -29,9 +31,9 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 });
 
-/** Every test runs once as each phone, on the native code paths. */
+/** Every test runs as iOS. Those in test/device, where the platforms differ, run as Android too. */
 module.exports = {
-  projects: ['ios', 'android'].map(projectFor),
+  projects: [projectFor('ios', 'test'), projectFor('android', 'test/device')],
   collectCoverageFrom: ['src/**/*.js', '!**/*.web.js'],
   coverageDirectory: '../coverage/app',
   coverageReporters: ['text-summary', 'html'],

@@ -65,6 +65,8 @@ test('the charts are read out with their unit, and a drag along one is no swipe 
   expect(screen.getByLabelText(/^Tickets by hour\. .*: 2 tickets/)).toBeOnTheScreen();
   const swipes = screen
     .UNSAFE_getAllByType('RNSScreen')
+    // Only a stack's screens have an id.
+    .filter(({ props }) => props.screenId)
     .map(({ props }) => props.fullScreenSwipeEnabled);
   expect(new Set(swipes)).toEqual(new Set(['false']));
 });
