@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatMonth } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
@@ -20,9 +21,9 @@ const WorkMonth = ({ month, money }) => (
 );
 
 export const figuresOf = ({ sold, revenueCents, commissionCents }, money) => [
-  { caption: 'Tickets', value: formatCount(sold) },
-  { caption: 'Revenue', value: formatMoney(revenueCents, money) },
-  { caption: 'Commission', value: formatMoney(commissionCents, money) },
+  { caption: t('Tickets'), value: formatCount(sold) },
+  { caption: t('Revenue'), value: formatMoney(revenueCents, money) },
+  { caption: t('Commission'), value: formatMoney(commissionCents, money) },
 ];
 
 const styles = StyleSheet.create({

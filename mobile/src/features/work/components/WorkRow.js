@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../../components';
@@ -12,9 +13,10 @@ const WorkRow = ({ membership }) => {
   return (
     <Row
       icon="wallet"
-      title="Your work"
+      title={t('Your work')}
       subtitle={
-        open.map(({ sentence }) => sentence).join(' · ') || 'Your own sales, commission and balance'
+        open.map(({ sentence }) => sentence).join(' · ') ||
+        t('Your own sales, commission and balance')
       }
       onPress={() => navigation.navigate('YourWork', { membershipId: membership?.id })}
     />

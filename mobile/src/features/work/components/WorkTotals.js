@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,14 +15,14 @@ const WorkTotals = ({ totals, money, isLive }) => {
   const balances =
     open.length > 0
       ? open
-      : [{ title: 'Open balance', tone: 'good', amount: formatMoney(0, money) }];
+      : [{ title: t('Open balance'), tone: 'good', amount: formatMoney(0, money) }];
   return (
     <>
       <Card hero>
         <View>
           <View style={inline}>
             <Text variant="detail" tone="muted" style={styles.title}>
-              Your sales, all time
+              {t('Your sales, all time')}
             </Text>
             <LiveMark isLive={isLive} />
           </View>
@@ -35,7 +36,7 @@ const WorkTotals = ({ totals, money, isLive }) => {
       <View style={styles.tiles}>
         <Tile
           value={formatMoney(totals.commissionCents, money)}
-          caption="Commission earned"
+          caption={t('Commission earned')}
           style={styles.tile}
         />
         {balances.map(({ title, tone, amount }) => (

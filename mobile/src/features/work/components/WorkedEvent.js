@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ const WorkedEvent = ({ event, money, onPress }) => {
       <View style={styles.head}>
         <View style={styles.name}>
           <Text variant="strong" numberOfLines={2}>
-            {event.name ?? 'An event that you are no longer on'}
+            {event.name ?? t('An event that you are no longer on')}
           </Text>
           <Text variant="caption" tone="muted">
             {formatDateTime(event.startsAt, event.timezone)}

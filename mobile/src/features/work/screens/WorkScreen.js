@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { StyleSheet } from 'react-native';
 
 import { itemsOf } from '../../../api/paging';
@@ -33,7 +34,7 @@ const WorkScreen = ({ route, navigation }) => {
   };
 
   return (
-    <Screen title="Your work" subtitle={membership?.organizationName} scroll={false}>
+    <Screen title={t('Your work')} subtitle={membership?.organizationName} scroll={false}>
       <PagedList
         query={query}
         itemsIn={rowsOf}
@@ -44,7 +45,7 @@ const WorkScreen = ({ route, navigation }) => {
           <>
             {memberships.length > 1 && (
               <Chips
-                label="Organization"
+                label={t('Organization')}
                 options={memberships.map(({ id, organizationName }) => ({
                   value: id,
                   label: organizationName,
@@ -62,8 +63,10 @@ const WorkScreen = ({ route, navigation }) => {
         empty={
           <EmptyState
             icon="wallet-outline"
-            title="No sales of your own yet"
-            message="Tickets and guests that you add, and sales through a seller's link, show here with what they earn you."
+            title={t('No sales of your own yet')}
+            message={t(
+              "Tickets and guests that you add, and sales through a seller's link, show here with what they earn you.",
+            )}
           />
         }
       />
