@@ -45,3 +45,32 @@ grant select on app.my_ticket_history to event_sales_member;
 
 create index on app.sale_reversals (voided_by_membership_id)
   where voided_by_membership_id is not null;
+
+-- Every other record that names the person, with nothing about anyone else.
+create view app.my_records with (security_barrier) as
+select m.id as membership_id, r.kind, r.at, (select name from app.events where id = r.event_id) as event_name,
+  r.details
+from app.memberships m cross join lateral (
+  select 'comparison_chosen', null::timestamptz, event_id,
+    jsonb_build_object('comparedWith', (select name from app.events where id = compared_with))
+  from app.comparison_choices where membership_id = m.id
+  union all select 'seller_on_event', since, event_id, jsonb_build_object('until', until)
+  from private.selling_spells where membership_id = m.id
+  union all select 'terms_received', set_at, event_id,
+    jsonb_build_object('percent', percent, 'perTicketCents', per_ticket_cents)
+  from app.commission_terms where membership_id = m.id
+  union all select 'terms_set', set_at, event_id, '{}'
+  from app.commission_terms where set_by_membership_id = m.id
+  union all select 'payment_recorded', recorded_at, event_id, '{}'
+  from app.payments where recorded_by_membership_id = m.id
+  union all select 'import_made', created_at, event_id, jsonb_build_object('fileName', name)
+  from app.imports where membership_id = m.id
+  union all select 'import_undone', undone_at, event_id, '{}'
+  from app.imports where undone_by_membership_id = m.id
+  union all select 'admission_undone', undone_at, (select event_id from app.tickets where id = ticket_id), '{}'
+  from private.check_ins where undone_by_membership_id = m.id
+  union all select 'invitation_sent', created_at, null, jsonb_build_object('role', role)
+  from private.invitations where sender_id = m.id
+) r (kind, at, event_id, details)
+where m.user_id = (select app.viewer_id());
+grant select on app.my_records to event_sales_member;

@@ -15,7 +15,8 @@ select m.id as membership_id, e.id as event_id, e.name, e.starts_at, e.timezone,
 from app.memberships m
 cross join lateral (
   select event_id from app.tallies where audience = m.id
-  union select event_id from app.balances where membership_id = m.id and paid_cents <> 0
+  union select event_id from app.balances b where membership_id = m.id
+    and exists (select from app.payments where event_id = b.event_id and membership_id = m.id)
 ) worked
 join app.events e on e.id = worked.event_id
 left join app.balances b on b.event_id = e.id and b.membership_id = m.id

@@ -37,6 +37,18 @@ const workedEvent = object({
   payments: listOf(object({ amountCents: integer, note: nullable(string), recordedAt: instant })),
 });
 
+const record = object(
+  { kind: string, at: nullable(instant), eventName: nullable(string) },
+  {
+    comparedWith: nullable(string),
+    until: nullable(instant),
+    percent: nullable({ type: 'number' }),
+    perTicketCents: nullable(integer),
+    fileName: string,
+    role,
+  },
+);
+
 const pastOrPresentMembership = object({
   organizationName: string,
   role,
@@ -63,6 +75,7 @@ const pastOrPresentMembership = object({
   work: listOf(workedEvent),
   generatedTickets: listOf(ticket),
   voidedTickets: listOf(ticket),
+  records: described(listOf(record), 'Whatever else you chose, did or were given'),
 });
 
 export const personalData = object({
@@ -106,6 +119,15 @@ async function readWorkedEvents({ query }, membershipId) {
   return rows.map((event) => ({ ...event, ...totalOf([event]) }));
 }
 
+async function readRecords({ query }, membershipId) {
+  const { rows } = await query(
+    `select kind, nullif(at, '-infinity') as at, event_name as "eventName", details
+     from app.my_records where membership_id = $1 order by at, kind`,
+    [membershipId],
+  );
+  return rows.map(({ details, ...row }) => ({ ...row, ...details }));
+}
+
 export async function readPersonalData(db) {
   const { rows: memberships } = await db.query(
     `select id, organization_name as "organizationName", role, active,
@@ -114,6 +136,7 @@ export async function readPersonalData(db) {
      from app.my_membership_history order by created_at`,
   );
   for (const membership of memberships) {
+    membership.records = await readRecords(db, membership.id);
     membership.work = await readWorkedEvents(db, membership.id);
     membership.generatedTickets = await readTickets(db, 'generated_by', membership.id);
     membership.voidedTickets = await readTickets(db, 'voided_by', membership.id);
