@@ -6,8 +6,15 @@ const HUNDREDTHS_OF_WHOLE = 10_000;
 export const NO_TERMS = Object.freeze({ percent: 0, perTicketCents: 0 });
 export const BALANCE_FIGURES = ['cashCents', 'commissionCents', 'paidCents', 'balanceCents'];
 
+/** The sales that earn commission. The event's terms leave out those made as a manager. */
+export const earningOf = ({ terms, sold, revenueCents, managerSold = 0, managerCents = 0 }) =>
+  terms === 'event'
+    ? { sold: sold - managerSold, revenueCents: revenueCents - managerCents }
+    : { sold, revenueCents };
+
 /** Rounded once, half up. The revenue is split so that no product outgrows a safe integer. */
-export function commissionOf({ sold, revenueCents, percent, perTicketCents }) {
+export function commissionOf({ percent, perTicketCents, ...balance }) {
+  const { sold, revenueCents } = earningOf(balance);
   const rate = Math.round(percent * 100);
   const rest = revenueCents % HUNDREDTHS_OF_WHOLE;
   const share =
@@ -44,10 +51,10 @@ export function totalsOf(balances) {
 
 export const EMPTY_BALANCE = Object.freeze({
   ...Object.fromEntries(BALANCE_FIGURES.map((figure) => [figure, 0])),
-  ...{ sold: 0, revenueCents: 0, terms: 'none', ...NO_TERMS, active: true, wasSettled: false },
+  ...{ sold: 0, revenueCents: 0, managerSold: 0, managerCents: 0 },
+  ...{ terms: 'none', ...NO_TERMS, active: true, wasSettled: false },
 });
 
-// If a newcomer who generates is a seller after all, the server asks for another fetch.
 const newcomer = ({ sellerId, sellerName }) => ({
   ...EMPTY_BALANCE,
   membershipId: sellerId,
@@ -56,11 +63,14 @@ const newcomer = ({ sellerId, sellerName }) => ({
 
 function afterChange(before, change, eventTerms) {
   const { sold, revenueCents } = effectOf(change);
-  const sellsAsSeller =
-    change.type === 'sale' && (change.channel === 'link' || before.role === 'seller');
+  const sellsAsSeller = change.type === 'sale' && !change.byManager;
   const after = {
     ...before,
     ...(before.terms === 'none' && sellsAsSeller && { terms: 'event', ...eventTerms }),
+    ...(change.byManager && {
+      managerSold: before.managerSold + sold,
+      managerCents: before.managerCents + revenueCents,
+    }),
     sold: before.sold + sold,
     revenueCents: before.revenueCents + revenueCents,
     cashCents: before.cashCents + (change.channel === 'generated' ? revenueCents : 0),

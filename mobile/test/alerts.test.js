@@ -60,6 +60,17 @@ test('what was sold meanwhile leaves out refunds, history and declined payments'
   await expectTray(['New sale: 2 × General — €80.00', 'While you were away: 3 tickets, €45.00']);
 });
 
+test('a sale that alerted and is withdrawn meanwhile does not come off what was sold since', async () => {
+  const { event, shop } = await openFollowing();
+  const { reference } = await event.sell({ quantity: 2 });
+  await expectTray(['New sale: 2 × General — €30.00']);
+  await setAppState('background');
+  await shop.post('/shop/withdrawals', { saleReference: reference });
+  await event.sell({ quantity: 3 });
+  await setAppState('active');
+  await expectTray(['New sale: 2 × General — €30.00', 'While you were away: 3 tickets, €45.00']);
+});
+
 test('a milestone alerts once, and on return only the highest share that was reached', async () => {
   const { event, refund } = await openFollowing(server, { alertStyle: 'milestones' });
   await event.sell({ quantity: 40 });

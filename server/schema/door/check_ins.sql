@@ -14,6 +14,7 @@ create table private.check_ins (
 );
 create unique index on private.check_ins (ticket_id) where undone_at is null;
 create index on private.check_ins (membership_id) where membership_id is not null;
+create index on private.check_ins (undone_by_membership_id) where undone_by_membership_id is not null;
 alter table private.check_ins enable row level security;
 
 create function private.require_door(event uuid) returns private.ticket_reader
@@ -81,10 +82,12 @@ begin
   end if;
   keeper := private.require_door(event);
   perform from app.tickets where id = any(ticket_ids) order by position for no key update;
-  update private.check_ins set undone_at = now(), undone_by_membership_id = keeper.id
-  where id = check_in_id and undone_at is null;
-  if found then
-    update app.tickets set status = 'valid' where id = any(ticket_ids) and status = 'used';
-  end if;
+  -- By now the admission may have passed to the tickets that replace these.
+  with undone as (
+    update private.check_ins set undone_at = now(), undone_by_membership_id = keeper.id
+    where id = check_in_id and undone_at is null returning ticket_id
+  )
+  update app.tickets set status = 'valid'
+  where id = any(array(select ticket_id from undone)) and status = 'used';
 end $$;
 grant execute on function app.undo_check_in to event_sales_member;

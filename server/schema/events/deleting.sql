@@ -8,16 +8,36 @@ begin
   return locked;
 end $$;
 
+-- Removes a ticket type whose sales, if any, were all withdrawn, and says whether it did.
+-- The caller holds the event's lock.
+create function private.discard_ticket_type(event uuid, type_id uuid) returns boolean
+language plpgsql as $$
+begin
+  if exists (
+    select from app.sales where event_id = event and ticket_type_id = type_id and withdrawn_at is null
+  ) then
+    return false;
+  end if;
+  delete from app.scheduled_price_changes where event_id = event and ticket_type_id = type_id;
+  begin
+    delete from app.ticket_types where event_id = event and id = type_id;
+  exception when foreign_key_violation then
+    update app.ticket_types set discarded = true, active = false, capacity = null where id = type_id;
+    delete from app.milestones where event_id = event and ticket_type_id = type_id;
+    delete from app.price_edits where event_id = event and ticket_type_id = type_id;
+  end;
+  return true;
+end $$;
+
 create function app.delete_ticket_type(event uuid, type_id uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
   perform private.lock_managed_event(event);
-  delete from app.scheduled_price_changes where event_id = event and ticket_type_id = type_id;
-  delete from app.ticket_types where event_id = event and id = type_id;
+  if not private.discard_ticket_type(event, type_id) then
+    perform app.refuse(409, 'has_sales',
+      'This ticket type has had sales, so it stays in the books. Switch off Active to stop selling it');
+  end if;
   perform private.announce_resync(event);
-exception when foreign_key_violation then
-  perform app.refuse(409, 'has_sales',
-    'This ticket type has had sales, so it stays in the books. Switch off Active to stop selling it');
 end $$;
 grant execute on function app.delete_ticket_type to event_sales_member;
 

@@ -17,7 +17,7 @@ begin
   end if;
   select name into namesake from app.ticket_types
   where new.name is distinct from old.name and event_id = new.event_id and id <> new.id
-    and app.type_name_key(name) = app.type_name_key(new.name);
+    and not discarded and app.type_name_key(name) = app.type_name_key(new.name);
   if found then
     perform app.refuse(409, 'name_taken',
       format('This event already has a ticket type named %s', namesake), 'name');

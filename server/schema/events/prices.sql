@@ -8,6 +8,8 @@ create table app.ticket_types (
   active boolean not null default true,
   sort int not null default 0,
   for_sellers boolean not null default true,
+  -- Deleted, but kept for the withdrawn sales that name it.
+  discarded boolean not null default false,
   unique (event_id, id, organization_id),
   foreign key (organization_id, event_id) references app.events (organization_id, id)
 );
@@ -19,6 +21,8 @@ create policy member_select on app.ticket_types for select to event_sales_member
 create policy member_all on app.ticket_types for all to event_sales_member
   using (organization_id = any(array(select app.organization_ids('organizer')))
     or event_id in (select app.assigned_event_ids('promoter')));
+create policy member_sees_no_discarded on app.ticket_types as restrictive to event_sales_member
+  using (not discarded);
 grant select on app.ticket_types to event_sales_member;
 grant insert (id, organization_id, event_id, name, price_cents, capacity, active, sort, for_sellers),
   update (name, price_cents, capacity, active, sort, for_sellers)
@@ -78,7 +82,7 @@ grant execute on function app.due_price to event_sales_member;
 create view app.priced_ticket_types with (security_invoker) as
 select id, organization_id, event_id, name, coalesce(app.due_price(id), price_cents) as price_cents,
   capacity, active, sort, for_sellers
-from app.ticket_types;
+from app.ticket_types where not discarded;
 grant select on app.priced_ticket_types to event_sales_member;
 
 -- Whoever sets the price, a person or the timed job, supersedes the changes that are due.

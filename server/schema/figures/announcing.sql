@@ -22,7 +22,7 @@ begin
   perform private.announce(row_to_json(message))
   from (
     select id, event_id, ticket_type_id, channel, seller_membership_id as seller, quantity,
-      amount_cents, created_at, withdrawn_at, ordinality as place,
+      amount_cents, created_at, withdrawn_at, recorded_at, by_manager, ordinality as place,
       row_number() over (partition by event_id order by ordinality desc) - 1 as later,
       row_number() over (partition by event_id, seller_membership_id order by ordinality desc)
         - 1 as later_of_seller
@@ -36,7 +36,7 @@ begin
       id as "saleId", ticket_type_id as "ticketTypeId",
       (select name from app.ticket_types t where t.id = ticket_type_id) as "ticketTypeName",
       channel::text, quantity, amount_cents as "amountCents",
-      private.is_news(kind, channel, created_at) as news,
+      kind = 'sale' and app.is_news(created_at, recorded_at) as news, by_manager as "byManager",
       case when later = 0 then milestones -> event_id::text end as milestones,
       withdrawn_at is not null as withdrawn, created_at as "createdAt"
   ) item, lateral (

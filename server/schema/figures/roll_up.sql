@@ -1,9 +1,8 @@
--- A recent sale is news, and its withdrawal takes the news back. A refund or a void is not about
--- what has just been sold.
-create function private.is_news(kind app.change_kind, channel app.channel, sold_at timestamptz)
-returns boolean language sql stable
-return sold_at >= now() - interval '15 minutes'
-  and (kind = 'sale' or (kind = 'void' and app.from_shop(channel)));
+-- A sale that is reported late is history, and is not worth an alert.
+create function app.is_news(sold_at timestamptz, recorded_at timestamptz) returns boolean
+language sql stable
+return sold_at >= recorded_at - interval '15 minutes';
+grant execute on function app.is_news to event_sales_member;
 
 -- Of the provinces and sources just added, those past an event's limit join the row with no name.
 create function private.fold_surplus_names(added app.sales_facets[]) returns void
@@ -53,7 +52,7 @@ begin
   with change as materialized (
     select organization_id, event_id, ticket_type_id, channel, seller_membership_id, fee_cents,
       device, buyer_province, source, created_at, booked_month, carried_from,
-      hour_start, day_start, hour_of_day, private.is_news(kind, channel, created_at) as news,
+      hour_start, day_start, hour_of_day, kind = 'sale' and app.is_news(created_at, recorded_at) as news,
       direction * c.quantity as sold, direction * c.amount_cents as revenue
     from unnest(changes) c,
       lateral (select timezone from app.events e where e.id = c.event_id offset 0) e,

@@ -112,6 +112,8 @@ begin
   elsif was = 'open' and wanted = 'invoiced' and not is_over then
     perform app.refuse(409, 'month_not_over',
       'This month is not over in the organization''s time zone, so it cannot be invoiced yet');
+  elsif was = 'open' and wanted = 'invoiced' then
+    perform private.require_no_import(organization_id, null) from app.statement_months where id = statement_id;
   end if;
 
   update app.statement_months set status = wanted where id = statement_id;

@@ -7,6 +7,7 @@ create table private.import_drafts (
   created_at timestamptz not null default now(),
   foreign key (organization_id, event_id) references app.events (organization_id, id) on delete cascade
 );
+create index on private.import_drafts (event_id);
 alter table private.import_drafts enable row level security;
 
 -- Its content, encrypted under that id. Unlogged, so no log, replica or backup ever has it.
@@ -22,8 +23,7 @@ create function app.add_import_draft(draft bytea, event uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
   most_waiting constant int := 10;
-  organizer constant app.memberships :=
-    app.require_role((select organization_id from app.events where id = event), 'organizer');
+  organizer constant app.memberships := private.lock_for_import(event);
 begin
   insert into private.import_drafts values (draft, organizer.organization_id, event, organizer.id);
   delete from private.import_drafts where id_hash in (
@@ -59,11 +59,14 @@ language sql security definer set search_path = '' as $$
 $$;
 grant execute on function private.drop_import_draft to event_sales_gateway;
 
--- Drafts that nobody confirmed, and steps whose import never began.
+-- Drafts that nobody confirmed, steps whose import never began, and notes that no import needs.
 create function private.drop_abandoned_imports() returns void
 language sql security definer set search_path = '' as $$
   delete from private.import_drafts where created_at < now() - interval '1 hour';
   delete from private.import_steps where staged_at < now() - interval '1 hour'
     and plan_id not in (select plan_id from app.imports where status = 'running');
+  delete from private.reported_meanwhile where event_id not in (
+    select event_id from private.import_drafts
+    union all select event_id from app.imports where status = 'running');
 $$;
 grant execute on function private.drop_abandoned_imports to event_sales_gateway;

@@ -21,6 +21,8 @@ create table app.imports (
   -- Which kind of export it was, and the rows that it had as cancelled and so did not add.
   layout text not null,
   cancelled_rows json not null,
+  new_type_ids uuid[] not null default '{}',
+  has_refunded boolean not null default false,
   foreign key (organization_id, event_id) references app.events (organization_id, id) on delete cascade,
   foreign key (organization_id, membership_id) references app.memberships (organization_id, id),
   foreign key (organization_id, undone_by_membership_id)
@@ -100,10 +102,11 @@ begin
   end if;
 
   insert into app.imports (id, organization_id, event_id, name, work, membership_id, mapping, preview,
-    plan_id, layout, cancelled_rows)
+    plan_id, layout, cancelled_rows, new_type_ids)
   values (import_id, organizer.organization_id, event, file_name,
     (select count(*) from private.import_steps where plan_id = staged_plan), organizer.id,
-    plan -> 'mapping', plan -> 'preview', staged_plan, plan ->> 'layout', cancelled);
+    plan -> 'mapping', plan -> 'preview', staged_plan, plan ->> 'layout', cancelled,
+    array(select (value ->> 'id')::uuid from json_array_elements(plan -> 'newTypes')));
 
   insert into app.ticket_types (id, organization_id, event_id, name, price_cents, active, sort)
   select (type ->> 'id')::uuid, organizer.organization_id, event, type ->> 'name',

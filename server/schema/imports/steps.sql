@@ -30,6 +30,13 @@ declare
   sales app.sales[];
   holders private.holder[];
 begin
+  if exists (
+    select from app.ticket_types
+    where discarded and id = any(array(select distinct "ticketTypeId" from unnest(asked)))
+  ) then
+    perform app.refuse(404, 'not_found', 'Ticket type not found');
+  end if;
+  asked := private.unreported(import.event_id, asked);
   foreach wanted in array asked loop
     sale := private.new_sale(import.organization_id, import.event_id, wanted."ticketTypeId",
       wanted.quantity, wanted.cents, wanted.trait);
@@ -60,6 +67,10 @@ begin
   perform private.reverse('refund', array(
     select private.reversal(id, "refundedTickets", "refundedCents", "soldAt")
     from unnest(asked) where "refundedTickets" + "refundedCents" > 0));
+  if exists (select from private.displaced_tickets where event_id = import.event_id) then
+    perform private.hand_over_tickets(sales[ordinality], array[coalesce("orderKey", key)], barcodes)
+    from unnest(asked) with ordinality;
+  end if;
 end $$;
 
 -- Takes the next step of a running import or undo, and says whether more are left.
@@ -88,34 +99,29 @@ begin
     perform private.add_imported_sales(import, array(
       select r from json_populate_recordset(null::private.imported_sale, step -> 'sales') r));
     perform private.reverse('refund', array(
-      select private.reversal(s.id, least(r.tickets, s.quantity), least(r.cents, s.amount_cents))
+      select distinct on (s.id)
+        private.reversal(s.id, least(r.tickets, s.quantity), least(r.cents, s.amount_cents))
       from json_to_recordset(step -> 'refunds') r ("saleId" uuid, tickets int, cents bigint), lateral (
-        select * from app.sales where id = "saleId" and withdrawn_at is null limit 1) s));
+        select * from app.sales where id = "saleId" and withdrawn_at is null limit 1) s
+      order by s.id, r.cents desc, r.tickets desc));
+    import.has_refunded := json_array_length(step -> 'refunds') > 0 is true;
     import.work_done := import.work_done + 1;
     is_last := import.work_done >= import.work;
   else
-    with gone as (
-      delete from private.imported_rows where sale_id = any(array(
-        select sale_id from private.imported_rows r where r.import_id = import.id
-        order by order_key limit undone_at_once))
-      returning sale_id
-    )
-    select coalesce(array_agg(sale_id), '{}') into taken from gone;
-    perform private.withdraw(taken);
+    taken := array(
+      select sale_id from private.imported_rows r where r.import_id = import.id
+      order by order_key limit undone_at_once);
+    perform private.withdraw_imported(taken, undoing => true);
     import.work_done := import.work_done + cardinality(taken);
     is_last := cardinality(taken) < undone_at_once;
   end if;
 
-  update app.imports set work_done = import.work_done, worked_at = now(),
+  update app.imports set work_done = import.work_done, has_refunded = import.has_refunded, worked_at = now(),
     status = case when is_last then goal else status end
   where id = import.id;
   if is_last then
-    -- The shop may have reported an order of the file after the import was worked out.
-    perform private.replace_imported(array(
-      select s from app.sales s
-      where event_id = import.event_id and channel in ('online', 'link') and reference is not null
-        and created_at > import.created_at - interval '5 minutes' and withdrawn_at is null
-        and import.goal = 'done'));
+    perform private.discard_ticket_type(import.event_id, type_id)
+    from unnest(import.new_type_ids) type_id where import.goal = 'failed';
     perform private.revise_milestones(import.event_id, import.goal <> 'done');
     perform set_config('app.quiet', '', true);
     perform private.announce_resync(import.event_id);
@@ -125,19 +131,25 @@ end $$;
 grant execute on function private.advance_import to event_sales_gateway;
 
 -- An import with a step that cannot be taken turns to withdraw what it has added. Says if it did.
+-- Refunds come last and cannot be taken back, so once one is stored, the step is tried again instead.
 create function private.fail_import(import uuid) returns boolean
 language plpgsql security definer set search_path = '' as $$
 begin
   perform from app.events where id = (select event_id from app.imports where id = import) for no key update;
+  if not exists (
+    select from app.imports where id = import and status = 'running' and goal = 'done' and not has_refunded
+  ) then
+    return false;
+  end if;
   delete from private.import_steps where plan_id = (select plan_id from app.imports where id = import);
-  perform private.turn_import_back(id, 'failed') from app.imports
-  where id = import and status = 'running' and goal = 'done';
-  return found;
+  perform private.turn_import_back(import, 'failed');
+  return true;
 end $$;
 grant execute on function private.fail_import to event_sales_gateway;
 
-create function private.stalled_imports(idle interval) returns table (id uuid, event_id uuid)
+create function private.stalled_imports(idle interval) returns table (id uuid, readers uuid[])
 language sql stable security definer set search_path = '' as $$
-  select id, event_id from app.imports where status = 'running' and worked_at <= now() - idle
+  select id, array(select user_id from app.memberships where organization_id = i.organization_id and active)
+  from app.imports i where status = 'running' and worked_at <= now() - idle
 $$;
 grant execute on function private.stalled_imports to event_sales_gateway;

@@ -109,6 +109,7 @@ end $$;
 grant execute on function private.refresh_session to event_sales_gateway;
 
 -- An expired token still ends its session: signing out must never need signing in first.
+-- A phone that was never told its session's key uses the first half of its refresh token's hash.
 create function private.sign_out(hashes bytea[], given_key uuid) returns boolean
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -118,7 +119,8 @@ begin
     delete from private.sessions where id in (
       select id from private.sessions where sign_out_key = given_key union
       select session_id from private.access_tokens where token_hash = any(hashes) and kind = 'member'
-      union select session_id from private.refresh_tokens where token_hash = any(hashes))
+      union select session_id from private.refresh_tokens where token_hash = any(hashes)
+        or token_hash between uuid_send(given_key) and uuid_send(given_key) || decode(repeat('ff', 16), 'hex'))
     returning user_id
   )
   select array_agg(user_id) into people from ended;

@@ -16,6 +16,7 @@ create table app.sale_reversals (
   fingerprint uuid,
   voided_by_membership_id uuid,
   carried_from date,
+  recorded_at timestamptz not null default clock_timestamp(),
   constraint figures check (quantity >= 0 and (amount_cents >= 0 or quantity = 0)),
   unique (reference, organization_id),
   foreign key (sale_id, organization_id) references app.sales (id, organization_id),
@@ -37,7 +38,7 @@ create function private.reversal(sale_id uuid, quantity int = null, amount_cents
   fingerprint uuid = null, voided_by uuid = null, month date = null)
 returns app.sale_reversals language sql stable as $$
   select row(null, null, sale_id, null, quantity, amount_cents, codes, reversed_at, month,
-    reference, fingerprint, voided_by, null)::app.sale_reversals
+    reference, fingerprint, voided_by, null, null)::app.sale_reversals
 $$;
 
 -- A reversal as `roll_up` takes it.

@@ -6,7 +6,7 @@ select t.id as ticket_type_id, t.event_id, t.organization_id, t.active,
     where event_id = e.id and audience = app.whole_event()), 0) as event_left,
   t.capacity - (select coalesce(sum(sold), 0)::bigint from app.sales_totals
     where event_id = e.id and audience = app.whole_event() and ticket_type_id = t.id) as type_left
-from app.ticket_types t join app.events e on e.id = t.event_id;
+from app.ticket_types t join app.events e on e.id = t.event_id where not t.discarded;
 
 create type private.refusal as (status int, code text, message text);
 
@@ -35,6 +35,7 @@ returns void language plpgsql as $$
 declare
   organization constant uuid := sales[1].organization_id;
   closed constant date[] := private.closed_months(organization);
+  recorded constant timestamptz := clock_timestamp();
   zone constant text := (select timezone from app.organizations where id = organization);
   dated constant date[] := array(
     select month from unnest(sales) with ordinality s, private.local_time(s.created_at, zone)
@@ -50,6 +51,11 @@ begin
     holder := holders[place];
     sale.booked_month := private.open_month(dated[place], closed);
     sale.carried_from := nullif(dated[place], sale.booked_month);
+    sale.recorded_at := recorded;
+    sale.by_manager := false;
+    if sale.channel = 'generated' then
+      select role <> 'seller' into sale.by_manager from app.memberships where id = sale.seller_membership_id;
+    end if;
     booked[place] := sale;
     orders[place] := (sale.id, organization, sale.event_id, sale.quantity,
       holder.name, holder.email, holder.barcodes, now())::private.owed_tickets;

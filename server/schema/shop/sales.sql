@@ -26,6 +26,7 @@ declare
   stock private.stock;
   most_issued constant int := 500;
   owing boolean;
+  displacing boolean;
   taken_of_event int[];
   taken_of_type int[];
   accepted_as int[];
@@ -127,8 +128,13 @@ begin
   end loop;
 
   if cardinality(accepted) > 0 then
-    perform private.replace_imported(accepted);
+    displacing := private.replace_imported(accepted, holders);
     perform private.store_sales(accepted, holders, owing);
+    if displacing then
+      perform private.hand_over_tickets(accepted[n], private.orders_named_by(accepted[n].reference),
+        holders[n].barcodes)
+      from generate_subscripts(accepted, 1) n;
+    end if;
     insert into app.shop_activity (organization_id, event_id, sold_at)
     select distinct organization, event_id, now() from unnest(accepted) order by event_id
     on conflict (organization_id, event_id) do update set sold_at = excluded.sold_at;

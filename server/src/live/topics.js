@@ -22,6 +22,7 @@ const messageOf = (eventId, change, seq, milestones) => ({
   sellerId: change.sellerId ?? null,
   sellerName: change.sellerName ?? null,
   ...(change.news && { news: true }),
+  ...(change.byManager && { byManager: true }),
   ...(change.withdrawn && { withdrawn: true }),
   ...(milestones && { milestones }),
 });

@@ -134,6 +134,7 @@ export const rights = {
   'get /events/{id}/sales': [TEAM],
   'get /events/{id}/sales/{saleId}': [TEAM],
   'get /events/{id}/timeline': [TEAM],
+  'get /events/{id}/withdrawn-news': [TEAM],
   'get /events/{id}/ranking': [MANAGERS],
   'get /events/{id}/comparison': [TEAM],
   'put /events/{id}/comparison': [TEAM, () => ({ with: null })],

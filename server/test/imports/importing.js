@@ -55,3 +55,20 @@ export async function openEvent(server, details) {
 }
 
 export const change = ({ preview }) => [preview.sold, preview.revenueCents, preview.skippedRows];
+
+/** Holds the next import after its first step while `meanwhile` runs, and resolves to its result. */
+export function betweenSteps(t, { database }, meanwhile) {
+  const { query } = database;
+  let steps = 0;
+  return new Promise((resolve) => {
+    const watching = t.mock.method(database, 'query', async (statement, ...rest) => {
+      if (/advance_import/.test(statement) && ++steps === 2) {
+        watching.mock.restore();
+        const result = meanwhile();
+        resolve(result);
+        await result;
+      }
+      return query(statement, ...rest);
+    });
+  });
+}

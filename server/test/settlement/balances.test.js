@@ -79,6 +79,20 @@ test('a change of role, a removal or a deactivation alters no balance', async ()
   }
 });
 
+test('the event’s terms cover what someone sold as a seller, and their own terms all of it', async () => {
+  const { organizer, event, ana, diego } = await anaHolds45();
+  const { tickets } = await event.generate(diego, { quantity: 20 });
+  await setTerms(organizer, event, 10, 50);
+  await organizer.ok.patch(`/memberships/${diego.membershipId}`, { role: 'seller' });
+  await organizer.ok.patch(`/memberships/${ana.membershipId}`, { role: 'promoter' });
+  for (const person of [diego, ana]) await event.generate(person);
+  await organizer.ok.post(`/tickets/${tickets[0].id}/void`);
+  assert.deepEqual(await figuresOf(organizer, event, diego), [30_000, 200, 0, 29_800]);
+  assert.deepEqual(await figuresOf(organizer, event, ana), [6000, 600, 0, 5400]);
+  await setTerms(organizer, event, 10, 0, diego);
+  assert.deepEqual(await figuresOf(diego, event, diego), [30_000, 3000, 0, 27_000]);
+});
+
 test('own terms stand in for the event’s until they are taken away, and each change is kept', async () => {
   const { organizer, event, ana, diego } = await anaHolds45();
   await setTerms(diego, event, 0, 200, ana);

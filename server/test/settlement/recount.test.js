@@ -25,8 +25,8 @@ const step = fc.record({
   hundredths: fc.nat(10_000),
 });
 
-/** What each kind of step does. `soldAsSeller` gathers those to whom the event's terms apply. */
-function actionsOn({ organizer, refund, shop }, event, soldAsSeller) {
+/** What each kind of step does. `madeAsManager` gathers the sales that the event's terms leave out. */
+function actionsOn({ organizer, refund, shop }, event, madeAsManager) {
   const [sales, tickets] = [[], []];
   const take = (list, which) => list.splice(which % list.length, 1)[0];
   const sell = async ({ quantity, cents }, sellerCode) =>
@@ -35,13 +35,13 @@ function actionsOn({ organizer, refund, shop }, event, soldAsSeller) {
       cents,
       ...(await event.sell({ quantity, amountCents: cents, sellerCode })),
     });
-  const noteRole = ({ role, membershipId }) => role === 'seller' && soldAsSeller.add(membershipId);
   return {
     online: (_person, details) => sell(details),
-    link: (person, details) => noteRole(person) && sell(details, person.sellerCode),
+    link: (person, details) => person.role === 'seller' && sell(details, person.sellerCode),
     async generate(person, { quantity }) {
-      noteRole(person);
-      tickets.push(...(await event.generate(person, { quantity })).tickets);
+      const order = await event.generate(person, { quantity });
+      if (person.role !== 'seller') madeAsManager.add(order.orderId);
+      tickets.push(...order.tickets);
     },
     guest: (person, { quantity }) => event.generate(person, { quantity, kind: 'invitation' }),
     async refund(_person, { which, quantity }) {
@@ -78,7 +78,7 @@ function actionsOn({ organizer, refund, shop }, event, soldAsSeller) {
 }
 
 /** One person's figures from the rows of sales, terms and payments, in exact arithmetic. */
-async function recount(event, { membershipId }, soldAsSeller) {
+async function recount(event, { membershipId }, madeAsManager) {
   const rows = (text) => server.sql(text, [event.id, membershipId]);
   const total = (list, column) => list.reduce((sum, row) => sum + BigInt(row[column]), 0n);
   const sales = await rows(`select * from app.sales
@@ -88,13 +88,14 @@ async function recount(event, { membershipId }, soldAsSeller) {
     order by position`);
   const own = changes.findLast((change) => change.membership_id);
   const shared = changes.findLast((change) => !change.membership_id);
-  const terms = own && own.rate !== null ? own : soldAsSeller.has(membershipId) && shared;
+  const terms = own && own.rate !== null ? own : shared;
+  const earning = terms === own ? sales : sales.filter(({ id }) => !madeAsManager.has(id));
 
   const generated = sales.filter(({ channel }) => channel === 'generated');
   const cash = total(generated, 'amount_cents');
   const commission = terms
-    ? (total(sales, 'amount_cents') * BigInt(terms.rate) + 5000n) / 10_000n +
-      total(sales, 'quantity') * BigInt(terms.per_ticket_cents)
+    ? (total(earning, 'amount_cents') * BigInt(terms.rate) + 5000n) / 10_000n +
+      total(earning, 'quantity') * BigInt(terms.per_ticket_cents)
     : 0n;
   const payments = await rows(
     'select * from app.payments where event_id = $1 and membership_id = $2',
@@ -124,8 +125,8 @@ test('whatever happens, fetched and live balances equal a recount from the rows'
     for (const { membershipId } of people) {
       await organizer.ok.put(`/memberships/${membershipId}/assignments/${event.id}`);
     }
-    const soldAsSeller = new Set();
-    const actions = actionsOn(organization, event, soldAsSeller);
+    const madeAsManager = new Set();
+    const actions = actionsOn(organization, event, madeAsManager);
     const live = await openSocket(server, organizer, [event]);
     let before = await settlementOf(organizer, event);
 
@@ -138,7 +139,7 @@ test('whatever happens, fetched and live balances equal a recount from the rows'
         views.push(catchUp(before, [change], mergeSettlement).figures);
       }
       for (const person of people) {
-        const expected = await recount(event, person, soldAsSeller);
+        const expected = await recount(event, person, madeAsManager);
         for (const view of views) assert.deepEqual(figuresIn(view, person), expected);
       }
       before = fetched;

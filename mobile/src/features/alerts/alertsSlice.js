@@ -1,7 +1,12 @@
 import { plus, totalEffect } from '@event-sales/core/figures';
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `heard` is the followed event's `news`, as far as this phone has been told of it. */
+const latest = (...instants) => instants.filter(Boolean).sort().at(-1);
+
+/**
+ * `heard` is the followed event's `news`, as far as this phone has been told of it. Its `unbroken`
+ * is the `seq` and the time up to which nothing was missed.
+ */
 const slice = createSlice({
   name: 'alerts',
   initialState: { permission: 'unasked', heard: null, seenMilestones: null },
@@ -17,9 +22,14 @@ const slice = createSlice({
       if (fresh.length === 0 || !heard.news) return;
       heard.seq = Math.max(...fresh.map(({ seq }) => seq));
       heard.news = plus(heard.news, totalEffect(fresh.filter(({ news }) => news)));
+      for (const { seq, createdAt } of fresh) {
+        if (seq - 1 !== heard.unbroken?.seq) break;
+        heard.unbroken = { seq, at: latest(heard.unbroken.at, createdAt) };
+      }
     },
-    caughtUp: (state, { payload: { id, ownSales, seq, news } }) => {
-      state.heard = { id, ownSales, seq, news };
+    caughtUp: (state, { payload: { id, ownSales, seq, news, updatedAt, latestSales } }) => {
+      const at = latest(updatedAt, latestSales[0]?.createdAt, state.heard?.unbroken?.at);
+      state.heard = { id, ownSales, seq, news, unbroken: { seq, at } };
     },
     milestonesSeen: (state, { payload }) => {
       state.seenMilestones = payload;

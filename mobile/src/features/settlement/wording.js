@@ -1,5 +1,5 @@
 import { formatMoney, formatRate, formatTickets } from '@event-sales/core/money';
-import { standingOf } from '@event-sales/core/settlement';
+import { earningOf, standingOf } from '@event-sales/core/settlement';
 import { formatDateTime } from '@event-sales/core/time';
 
 import { nameOf } from '../../utils/people';
@@ -50,9 +50,9 @@ export const describeRecord = ({ recordedBy, recordedAt }, { timezone }) =>
 const commissionWorking = (balance, money) =>
   [
     balance.percent &&
-      `${formatRate(balance.percent)} of ${formatMoney(balance.revenueCents, money)}`,
+      `${formatRate(balance.percent)} of ${formatMoney(earningOf(balance).revenueCents, money)}`,
     balance.perTicketCents &&
-      `${formatTickets(balance.sold)} × ${formatMoney(balance.perTicketCents, money)}`,
+      `${formatTickets(earningOf(balance).sold)} × ${formatMoney(balance.perTicketCents, money)}`,
   ]
     .filter(Boolean)
     .join(' + ');

@@ -9,7 +9,11 @@ const LEDGER_SUMS = `
 
 const holdsMoney = (row) => Object.keys(amounts).some((amount) => row[amount] !== 0);
 
+const requireWholeBooks = (query, organizationId) =>
+  query('select app.require_whole_books($1, null)', [organizationId]);
+
 export async function listStatements(query, organizationId) {
+  await requireWholeBooks(query, organizationId);
   const { rows } = await query(
     `select ${STATEMENT_COLUMNS} from app.described_statements s
      where organization_id = $1 order by s.month desc`,
@@ -27,6 +31,7 @@ async function statementWithParts(query, id) {
     ),
     'Statement',
   );
+  await requireWholeBooks(query, found.organizationId);
   const ofMonth = [found.organizationId, `${found.month}-01`];
   const { rows: events } = await query(
     `select e.id, e.name, ${LEDGER_SUMS}

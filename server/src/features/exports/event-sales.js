@@ -63,7 +63,7 @@ export function salesBook(request, event) {
   const summary = createSummary(reportColumns(event));
 
   async function* rows() {
-    for await (const sale of bookedSales(request, event.id)) {
+    for await (const sale of bookedSales(request, event.id, event.asOf)) {
       const row = Object.assign(sale, isFromShop(sale) ? shopFigures(sale) : appFigures(sale), {
         eventName: event.name,
         currency: event.currency,

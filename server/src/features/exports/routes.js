@@ -11,6 +11,24 @@ const reportBook = (report) => ({
   sheets: [{ name: 'Report', columns: reportColumns(report), rows: report.rows }],
 });
 
+// As text, since a Date would drop its microseconds.
+async function booksInstant(request, organizationId, eventId) {
+  const text = 'select app.books_instant($1, $2)::text as instant';
+  return (await request.sql(text, [organizationId, eventId])).rows[0].instant;
+}
+
+async function readSalesBook(request) {
+  const event = await withScope(request, readReport);
+  const asOf = await booksInstant(request, event.organizationId, event.id);
+  return salesBook(request, { ...event, asOf });
+}
+
+// The statement's events are listed after the instant, so that none is missing.
+async function readStatementBook(request) {
+  const asOf = await booksInstant(request, (await readStatement(request)).organizationId);
+  return statementBook(request, { ...(await readStatement(request)), asOf });
+}
+
 export default async function exportRoutes(app) {
   addExport(app, {
     url: '/events/:id/report',
@@ -21,12 +39,12 @@ export default async function exportRoutes(app) {
   addExport(app, {
     url: '/events/:id/sales',
     summary: 'Every sale as a spreadsheet, for organizers',
-    read: async (request) => salesBook(request, await withScope(request, readReport)),
+    read: readSalesBook,
   });
 
   addExport(app, {
     url: '/statements/:id/lines',
     summary: "Every line of a month's statement as a spreadsheet",
-    read: async (request) => statementBook(request, await readStatement(request)),
+    read: readStatementBook,
   });
 }

@@ -63,7 +63,7 @@ export function statementBook(request, statement) {
 
   async function* rows() {
     for (const event of statement.events) {
-      for await (const sale of bookedSales(request, event.id)) {
+      for await (const sale of bookedSales(request, event.id, statement.asOf)) {
         for (const line of linesIn(statement.month, sale)) {
           line.eventName = event.name;
           summary.add(event.id, line);

@@ -16,6 +16,7 @@ import { uploadRoute } from './upload.js';
 // A short import is answered when it is done. A long one is answered as running, and goes on.
 const REPLY_WITHIN_MS = 2000;
 const STALLED_SECONDS = 5;
+const WITHOUT_FIGURES = ['/profile', '/imports/:id'];
 
 const about = (summary, rest) => ({
   summary,
@@ -25,16 +26,19 @@ const about = (summary, rest) => ({
 });
 
 function keepImportsGoing(app, runner) {
-  let interrupted;
+  let interrupted = [];
   app.addHook('onListen', async () => {
-    interrupted = runner.resume(0).catch(() => undefined);
+    interrupted = runner.resume(0).catch(() => []);
   });
   app.repeat(STALLED_SECONDS * 1000, () => runner.resume(STALLED_SECONDS));
   app.repeat(MINUTE, () => app.database.query('select private.drop_abandoned_imports()'));
 
-  // After a crash, shops sell at once, but nobody reads an event until its import is whole.
-  app.addHook('preHandler', async ({ session, params }) => {
-    if (session) await (await interrupted)?.get(params.id);
+  // After a crash, shops sell at once, but an organization's people wait until its import is whole.
+  app.addHook('preHandler', async ({ session, routeOptions }) => {
+    if (!session || WITHOUT_FIGURES.includes(routeOptions.url)) return;
+    for (const { readers, end } of await interrupted) {
+      if (readers.includes(session.userId)) await end;
+    }
   });
 }
 

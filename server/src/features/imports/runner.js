@@ -38,12 +38,12 @@ export function createRunner({ database, log }) {
 
   return {
     finish,
-    /** Goes on with those that have made no step for so long. Gives each one's end, by event. */
+    /** Goes on with those that have made no step for so long. Gives each one's `readers` and `end`. */
     async resume(idleSeconds) {
       const { rows } = await database.query('select * from private.stalled_imports($1)', [
         idleSeconds,
       ]);
-      return new Map(rows.map((row) => [row.event_id, finish(row.id)]));
+      return rows.map(({ id, readers }) => ({ readers, end: finish(id) }));
     },
     async close() {
       closing = true;

@@ -9,7 +9,7 @@ export const REPORT_FIGURES = [
 
 export async function readReport(query, scope) {
   // Row security hides the ledger from everyone else, who would otherwise get a report of zeros.
-  await query(`select app.require_role($1, 'organizer')`, [scope.organizationId]);
+  await query('select app.require_whole_books($1, $2)', [scope.organizationId, scope.id]);
 
   const { rows } = await query(
     `select t.id as "ticketTypeId", t.name as "ticketTypeName", seats.*, money.*,

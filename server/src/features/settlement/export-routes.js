@@ -11,6 +11,7 @@ const nameOr = (name) => name ?? 'Former member';
 
 async function readBook(query, eventId) {
   const event = await findManagedEvent(query, eventId);
+  await query('select app.require_whole_event($1)', [event.id]);
   const { items } = await readSettlement(query, event);
   const balances = items.map((balance) => ({ ...balance, name: nameOr(balance.displayName) }));
   const people = new Map(balances.map((balance) => [balance.membershipId, balance]));

@@ -14,6 +14,7 @@ const BALANCES = `
     case when has_own_terms then 'own' when not sold_as_seller then 'none' else 'event' end as terms,
     coalesce(percent, $2) as percent, coalesce(per_ticket_cents, $3) as "perTicketCents",
     coalesce(sold, 0) as sold, coalesce(revenue_cents, 0) as "revenueCents",
+    coalesce(manager_sold, 0) as "managerSold", coalesce(manager_cents, 0) as "managerCents",
     coalesce(cash_cents, 0) as "cashCents", coalesce(commission_cents, 0) as "commissionCents",
     coalesce(paid_cents, 0) as "paidCents", coalesce(balance_cents, 0) as "balanceCents",
     was_settled is true as "wasSettled"

@@ -77,7 +77,9 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
     },
   });
   const typed = termsIn(useWatch({ control: form.control }));
-  const affected = balance ? [balance] : event.items.filter(({ terms }) => terms === 'event');
+  const affected = balance
+    ? [{ ...balance, terms: 'own' }]
+    : event.items.filter(({ terms }) => terms === 'event');
 
   return (
     <Sheet
