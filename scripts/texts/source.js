@@ -14,14 +14,14 @@ const SENTENCE =
   /^\W*\p{Lu}\p{Ll}+([\s.…?!:,'’]|$)|(^|\s)\p{L}{2,}[.,:]?\s+\S|\S\s+\p{L}{2,}(\W|$)/u;
 const PROPER_NAMES =
   /\b(Event Sales|Excel|Edge|Firefox|Chrome|Safari|Android|Windows|Mac|Linux|Bearer)\b/g;
-const WORD = /\p{Ll}{2}/u;
+const WORD = /\p{L}\p{Ll}/u;
 const SHOWN_KEY = /^(aria-label|label|title|subtitle|placeholder|hint|message|caption|detail)$/;
 const CODE_KEY =
   /^(name|tab|screen|key|type|font\w*|\w*Tags|\w*agTypes|tags?|initialRouteName|d|transform|boxShadow|preserveAspectRatio|textMode|Authorization)$/;
 const CODE_CALL =
   /^(navigate|push|replace|popTo|openInTab|invalidateTags|require|requireNative\w+|includes|getEnforcing|querySelector\w*|matchMedia|warn|error|info)$/;
 // Anywhere inside one of these, a lone word names a cache tag, a tab or a screen.
-const NAMES_CODE = /^(\w*Tags|opens|screen|inTab|openedByLink|useFirstBeside)$/;
+const NAMES_CODE = /^(\w*Tags|opens|screen|ofEvent|inTab|openedByLink|useFirstBeside)$/;
 const TRANSPARENT =
   /^(Conditional|Logical|Array|Chain)Expression$|^JSXExpressionContainer$|^SpreadElement$/;
 

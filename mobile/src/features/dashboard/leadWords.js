@@ -1,4 +1,6 @@
 import { leadOver } from '@event-sales/core/comparison';
+import { sum } from '@event-sales/core/figures';
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 import { formatChange } from '@event-sales/core/shares';
 import { formatLongDay } from '@event-sales/core/time';
@@ -13,21 +15,24 @@ const withChange = ({ difference, changePercent }, sentences) => {
 };
 
 const endingOf = (event, { earlier, sold, revenueCents }, { isFinal, now }) => {
-  if (!sold) return 'Where that one ended has not loaded yet';
+  if (!sold) return t('Where that one ended has not loaded yet');
   const [tickets, revenue] = [formatTickets(sold.final), formatMoney(revenueCents.final, event)];
-  if (Date.parse(earlier.endsAt) > now) return `That one now stands at ${tickets} and ${revenue}`;
+  if (Date.parse(earlier.endsAt) > now)
+    return t('That one now stands at {tickets} and {revenue}', { tickets, revenue });
   return isFinal
-    ? `That one sold ${tickets} for ${revenue}`
-    : `That one ended at ${tickets} and ${revenue}`;
+    ? t('That one sold {tickets} for {revenue}', { tickets, revenue })
+    : t('That one ended at {tickets} and {revenue}', { tickets, revenue });
 };
 
-/** An event against the `previous` figures of the earlier one, in sentences. */
-export const leadWords = (event, previous, comparison, { isFinal, now }) => {
+/** An event against the earlier one, in sentences. A cancelled event is compared with nothing. */
+export const leadWords = ({ event, comparison, previous: channels, isFinal, now }) => {
+  if (!channels || event.status === 'cancelled') return undefined;
+  const previous = sum(Object.values(channels));
   const { earlier } = comparison;
   const day = formatLongDay(earlier.startsAt, earlier.timezone, now);
   const tickets = leadOver(event.sold, previous.sold);
   const revenue = leadOver(event.revenueCents, previous.revenueCents);
-  const count = formatCount(Math.abs(tickets.difference));
+  const gap = formatCount(Math.abs(tickets.difference));
   const amount = formatMoney(Math.abs(revenue.difference), event);
   const ending = endingOf(event, comparison, { isFinal, now });
 
@@ -35,14 +40,14 @@ export const leadWords = (event, previous, comparison, { isFinal, now }) => {
     return {
       difference: tickets.difference,
       tickets: withChange(tickets, [
-        `${count} fewer than ${day}`,
-        `As many as ${day}`,
-        `${count} more than ${day}`,
+        t('{gap} fewer than {day}', { gap, day }),
+        t('As many as {day}', { day }),
+        t('{gap} more than {day}', { gap, day }),
       ]),
       revenue: withChange(revenue, [
-        `${amount} less revenue`,
-        'The same revenue',
-        `${amount} more revenue`,
+        t('{amount} less revenue', { amount }),
+        t('The same revenue'),
+        t('{amount} more revenue', { amount }),
       ]),
       ending,
     };
@@ -50,14 +55,14 @@ export const leadWords = (event, previous, comparison, { isFinal, now }) => {
   return {
     difference: tickets.difference,
     tickets: withChange(tickets, [
-      `${count} behind ${day} at this point`,
-      `Level with ${day} at this point`,
-      `${count} ahead of ${day} at this point`,
+      t('{gap} behind {day} at this point', { gap, day }),
+      t('Level with {day} at this point', { day }),
+      t('{gap} ahead of {day} at this point', { gap, day }),
     ]),
     revenue: withChange(revenue, [
-      `${amount} behind in revenue`,
-      'Level in revenue',
-      `${amount} ahead in revenue`,
+      t('{amount} behind in revenue', { amount }),
+      t('Level in revenue'),
+      t('{amount} ahead in revenue', { amount }),
     ]),
     ending,
   };

@@ -1,14 +1,23 @@
+import { t, worded } from '@event-sales/core/language';
 import { channelsIn } from '@event-sales/core/pace';
 import { formatRecent } from '@event-sales/core/time';
 
 const LOOKS = {
-  all: { label: 'All time', empty: 'No sales yet. Each one shows here as it happens.' },
-  today: { label: 'Today', empty: 'No sales today.' },
-  last24Hours: { label: 'Last 24 h', empty: 'No sales in the last 24 hours.' },
-  lastHour: { label: 'Last hour', empty: 'No sales in the last hour.' },
+  all: worded({
+    label: () => t('All time'),
+    empty: () => t('No sales yet. Each one shows here as it happens.'),
+  }),
+  today: worded({ label: () => t('Today'), empty: () => t('No sales today.') }),
+  last24Hours: worded({
+    label: () => t('Last 24 h'),
+    empty: () => t('No sales in the last 24 hours.'),
+  }),
+  lastHour: worded({ label: () => t('Last hour'), empty: () => t('No sales in the last hour.') }),
 };
 
-export const RANGES = Object.entries(LOOKS).map(([value, { label }]) => ({ value, label }));
+export const RANGES = Object.entries(LOOKS).map(([value, look]) =>
+  worded({ value, label: () => look.label }),
+);
 
 /** The range that a screen's address names. */
 export const rangeOf = ({ params }) => (Object.hasOwn(LOOKS, params.range) ? params.range : 'all');
@@ -23,5 +32,7 @@ export const knownChannels = ({ event, now, isCurrent }, range) =>
 
 export const whyUnknown = ({ event, now, knownUntil, isCurrent }) =>
   isCurrent
-    ? 'This period has not loaded yet.'
-    : `Not known: these figures reach until ${formatRecent(knownUntil, event.timezone, now)}.`;
+    ? t('This period has not loaded yet.')
+    : t('Not known: these figures reach until {time}.', {
+        time: formatRecent(knownUntil, event.timezone, now),
+      });

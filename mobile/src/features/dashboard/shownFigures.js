@@ -1,5 +1,5 @@
 import { availability } from '@event-sales/core/availability';
-import { sum } from '@event-sales/core/figures';
+import { t } from '@event-sales/core/language';
 import { formatCount } from '@event-sales/core/money';
 import { split } from '@event-sales/core/split';
 import { formatDateTime } from '@event-sales/core/time';
@@ -12,15 +12,14 @@ export const whenAndWhere = ({ startsAt, timezone, venue }) =>
   [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
 
 const badgeOf = ({ event, isFinal }) => {
-  if (isFinal && event.status !== 'cancelled') return { label: 'Final', tone: 'text' };
+  if (isFinal && event.status !== 'cancelled') return { label: t('Final'), tone: 'text' };
   const { left, label } = availability(event);
   return eventState(event) ?? (left === 0 ? { label, tone: 'accent' } : undefined);
 };
 
 const leadOf = (view) => {
-  if (!view.previous) return undefined;
-  const words = leadWords(view.event, sum(Object.values(view.previous)), view.comparison, view);
-  return { ...leadLook(words.difference), words: words.tickets };
+  const words = leadWords(view);
+  return words && { ...leadLook(words.difference), words: words.tickets };
 };
 
 /** What a picture or a wall says to other people. It holds neither money nor the target. */
@@ -33,7 +32,9 @@ export const shownFigures = (view) => {
   }));
   return {
     sold: formatCount(event.sold),
-    outOf: event.ownSales ? 'sold by me' : `of ${formatCount(event.capacity)} sold`,
+    outOf: event.ownSales
+      ? t('{sold, plural, other {sold by me}}', { sold: event.sold })
+      : t('of {capacity, number} sold', { capacity: event.capacity }),
     badge: badgeOf(view),
     lead: leadOf(view),
     channels,

@@ -1,42 +1,49 @@
+import { t, worded } from '@event-sales/core/language';
+
 import { attempt, confirm, toast } from '../../components';
 import { useOffline } from '../../sync';
 import { useDeleteDraft } from '../editor';
 import { useChangeEventStatusMutation } from './dashboardApi';
 
-const ALREADY_OVER = {
-  title: 'This event has already ended',
-  message: 'Its end is in the past, so its sales would close at once and could not be reopened.',
-  cancel: 'Keep draft',
-};
+const ALREADY_OVER = worded({
+  title: () => t('This event has already ended'),
+  message: () =>
+    t('Its end is in the past, so its sales would close at once and could not be reopened.'),
+  cancel: () => t('Keep draft'),
+});
 
 // By the status that the server reports: a draft whose end has passed closes as it goes on sale.
-const OUTCOMES = { on_sale: 'Now on sale', closed: 'Sales closed', cancelled: 'Event cancelled' };
+const OUTCOMES = worded({
+  on_sale: () => t('Now on sale'),
+  closed: () => t('Sales closed'),
+  cancelled: () => t('Event cancelled'),
+});
 
 const MOVES = [
-  { from: ['draft'], to: 'on_sale', icon: 'play', title: 'Put on sale' },
-  {
+  worded({ from: ['draft'], to: 'on_sale', icon: 'play', title: () => t('Put on sale') }),
+  worded({
     from: ['on_sale'],
     to: 'closed',
     icon: 'lock',
-    title: 'Close sales',
-    question: {
-      title: 'Close sales?',
-      message: 'No more tickets can be sold or generated, and sales cannot be reopened.',
-      cancel: 'Keep selling',
-    },
-  },
-  {
+    title: () => t('Close sales'),
+    question: worded({
+      title: () => t('Close sales?'),
+      message: () => t('No more tickets can be sold or generated, and sales cannot be reopened.'),
+      cancel: () => t('Keep selling'),
+    }),
+  }),
+  worded({
     from: ['draft', 'on_sale'],
     to: 'cancelled',
     icon: 'cancel',
     tone: 'error',
-    title: 'Cancel event',
-    question: {
-      title: 'Cancel this event?',
-      message: 'This cannot be undone. It refunds nothing: make any refunds in your shop.',
-      cancel: 'Keep event',
-    },
-  },
+    title: () => t('Cancel event'),
+    question: worded({
+      title: () => t('Cancel this event?'),
+      message: () => t('This cannot be undone. It refunds nothing: make any refunds in your shop.'),
+      cancel: () => t('Keep event'),
+    }),
+  }),
 ];
 
 /** The changes of status open to the reader, and a draft's deletion, each as a menu option. */

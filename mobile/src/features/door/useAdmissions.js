@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, Vibration } from 'react-native';
@@ -46,11 +47,11 @@ export const useAdmissions = (eventId) => {
 
   const undo = async ({ checkIn: { id }, order }) => {
     const confirmed = await confirm({
-      title: 'Undo this admission?',
+      title: t('Undo this admission?'),
       message: `${holderOf(order)} · ${order.ticketTypeName}`,
-      action: 'Undo',
+      action: t('Undo'),
     });
-    if (!confirmed || !(await attempt(undoCheckIn(id).unwrap(), 'Admission undone'))) return;
+    if (!confirmed || !(await attempt(undoCheckIn(id).unwrap(), t('Admission undone')))) return;
     const unlessUndone = (shown) => (shown?.checkIn?.id === id ? null : shown);
     setVerdict(unlessUndone);
     setLastAdmitted(unlessUndone);

@@ -4,8 +4,9 @@ import {
   quotaLeft,
   typeAvailability,
 } from '@event-sales/core/availability';
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 
+import { salesAreOver } from '../../components';
 import { joined } from './wording';
 
 export const typesOnOffer = (event, types) =>
@@ -18,24 +19,35 @@ const seatsOf = (event, typeId) => {
 
 /** The seats and quota that are left for `{ typeId, invitation }`. */
 export const describeAllowance = (event, { typeId, invitation }) => {
+  if (salesAreOver(event)) return '';
   const [left, guests] = [quotaLeft(event), invitation ? guestsLeft(event) : null];
   return joined(
     seatsOf(event, typeId).label,
-    left !== null && `${formatCount(left)} of your ${formatCount(event.quota)} left`,
+    left !== null &&
+      t('{count, number} of your {quota, number} left', { count: left, quota: event.quota }),
     guests !== null &&
-      `${formatCount(guests)} of your ${formatCount(event.guestQuota)} guests left`,
+      t('{count, number} of your {quota, number} guests left', {
+        count: guests,
+        quota: event.guestQuota,
+      }),
   );
 };
 
 /** Why not even one ticket can be made, in the order that the server checks. */
 export const obstacleOf = (event, { typeId, invitation }) => {
   if (event.status !== 'on_sale')
-    return 'Tickets can be generated only while the event is on sale.';
+    return t('Tickets can be generated only while the event is on sale.');
   if (quotaLeft(event) === 0) {
-    return `Quota reached (${formatCount(event.quotaUsed)} of ${formatCount(event.quota)})`;
+    return t('Quota reached ({used, number} of {quota, number})', {
+      used: event.quotaUsed,
+      quota: event.quota,
+    });
   }
   if (invitation && guestsLeft(event) === 0) {
-    return `Guest quota reached (${formatCount(event.channels.guest.sold)} of ${formatCount(event.guestQuota)})`;
+    return t('Guest quota reached ({used, number} of {quota, number})', {
+      used: event.channels.guest.sold,
+      quota: event.guestQuota,
+    });
   }
-  return seatsOf(event, typeId).left === 0 ? 'Not enough capacity' : null;
+  return seatsOf(event, typeId).left === 0 ? t('Not enough capacity') : null;
 };

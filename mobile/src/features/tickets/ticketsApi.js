@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { useDispatch } from 'react-redux';
 
 import { api } from '../../api/api';
@@ -88,7 +88,8 @@ export const headcountOf = (guests) => guests.reduce((sum, { quantity }) => sum 
 
 export const useAddGuests = repeatable('addGuests', {
   query: ({ eventId, ...data }) => ({ url: `/events/${eventId}/guests`, data }),
-  describe: ({ guests }) => `Add a guest list of ${formatCount(headcountOf(guests))}`,
+  describe: ({ guests }) =>
+    t('Add a guest list of {count, number}', { count: headcountOf(guests) }),
   ...handingOut,
 });
 
@@ -100,6 +101,10 @@ export const useGenerateTickets = repeatable('generateTickets', {
   // A repeat keeps its first price, so that the server answers with the same tickets.
   identify: ({ eventId, order }) => [eventId, order],
   describe: ({ order, typeName }) =>
-    `Generate ${formatCount(order.quantity)} × ${typeName} for ${order.holderName}`,
+    t('Generate {count, number} × {type} for {name}', {
+      count: order.quantity,
+      type: typeName,
+      name: order.holderName,
+    }),
   ...handingOut,
 });

@@ -1,20 +1,22 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { formatDateTime, formatRecent } from '@event-sales/core/time';
+
+import { shownName } from '../../utils/people';
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const typeLabel = ({ channel, ticketTypeName }) =>
-  channel === 'guest' ? `${ticketTypeName} invitation` : ticketTypeName;
+  channel === 'guest' ? t('{type} invitation', { type: ticketTypeName }) : ticketTypeName;
 
-export const holderOf = ({ holderName }) => holderName || 'No name';
+export const holderOf = ({ holderName }) => holderName || t('No name');
 
 export const describeTurnout = (admitted, expected) =>
-  `${formatCount(admitted)} of ${formatCount(expected)} in`;
+  t('{admitted, number} of {expected, number} in', { admitted, expected });
 
 export const describeCheckIn = ({ at, by }, timezone) =>
   by
-    ? `Let in at ${formatRecent(at, timezone)} by ${by}`
-    : `Let in at ${formatRecent(at, timezone)} by the shop's scanner`;
+    ? t('Let in at {time} by {name}', { time: formatRecent(at, timezone), name: shownName(by) })
+    : t("Let in at {time} by the shop's scanner", { time: formatRecent(at, timezone) });
 
 /** What the holder needs at the door, as text. */
 export const describeCodes = (event, order, codes) =>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { split } from '@event-sales/core/split';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -19,10 +20,10 @@ import { MEASURES } from '../../../utils/measures';
 import { RANGES, knownChannels, noSalesIn, whyUnknown } from '../ranges';
 
 const whyEmpty = (total, range, event) => {
-  if (total.sold > 0) return 'All of these tickets were free.';
+  if (total.sold > 0) return t('All of these tickets were free.');
   if (range !== 'all') return noSalesIn(range);
-  if (event.latestSales.length > 0) return 'Every ticket sold has been refunded or voided.';
-  return salesAreOver(event) ? 'Nothing was sold.' : noSalesIn(range);
+  if (event.latestSales.length > 0) return t('Every ticket sold has been refunded or voided.');
+  return salesAreOver(event) ? t('Nothing was sold.') : noSalesIn(range);
 };
 
 const ChannelSplit = ({ view }) => {
@@ -46,8 +47,8 @@ const ChannelSplit = ({ view }) => {
 
   return (
     <>
-      <SectionHead title="Channels" icon="chart-donut">
-        <Segment label="Split by" options={MEASURES} value={measure} onChange={setMeasure} />
+      <SectionHead title={t('Channels')} icon="chart-donut">
+        <Segment label={t('Split by')} options={MEASURES} value={measure} onChange={setMeasure} />
       </SectionHead>
       <Card style={styles.card}>
         <View style={styles.top}>
@@ -62,7 +63,7 @@ const ChannelSplit = ({ view }) => {
           )}
           {!isFinal && (
             <Chips
-              label="Period"
+              label={t('Period')}
               options={RANGES}
               value={range}
               onChange={setRange}

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatTickets } from '@event-sales/core/money';
 import { formatDay } from '@event-sales/core/time';
 
@@ -5,7 +6,7 @@ import { itemsOf } from '../../../api/paging';
 import { PickerSheet, attempt } from '../../../components';
 import { useCompareWithMutation, useComparisonOptionsInfiniteQuery } from '../dashboardApi';
 
-const NO_COMPARISON = { value: null, label: 'No comparison' };
+const NO_COMPARISON = worded({ value: null, label: () => t('No comparison') });
 
 const optionOf = ({ id, name, startsAt, timezone, sold }) => ({
   value: id,
@@ -14,8 +15,8 @@ const optionOf = ({ id, name, startsAt, timezone, sold }) => ({
 });
 
 const noteOn = ({ currentData, error }) => {
-  if (!currentData) return error?.message ?? 'Loading events…';
-  return itemsOf(currentData).length === 0 && 'There is no other event to compare with yet.';
+  if (!currentData) return error?.message ?? t('Loading events…');
+  return itemsOf(currentData).length === 0 && t('There is no other event to compare with yet.');
 };
 
 const ComparisonPicker = ({ eventId, comparedId = null, ...sheet }) => {
@@ -24,7 +25,7 @@ const ComparisonPicker = ({ eventId, comparedId = null, ...sheet }) => {
   const note = sheet.visible && noteOn(query);
   return (
     <PickerSheet
-      title="Compare with"
+      title={t('Compare with')}
       options={
         note
           ? [{ value: 'note', label: note, disabled: true }]

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatRecent } from '@event-sales/core/time';
 import { memo } from 'react';
 
@@ -41,7 +42,9 @@ const Cards = ({ eventQuery, sheet, ...view }) => {
             </Headline>
             {hasOlderDetails && !eventQuery.isFetching && (
               <Notice tone="muted" icon="history">
-                {`The details below are older than these totals: they reach until ${formatRecent(view.knownUntil, event.timezone)}.`}
+                {t('The details below are older than these totals: they reach until {time}.', {
+                  time: formatRecent(view.knownUntil, event.timezone),
+                })}
               </Notice>
             )}
             {isFinal && <Result view={view} />}

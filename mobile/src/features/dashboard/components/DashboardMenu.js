@@ -1,8 +1,10 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { OptionsMenu, eventState } from '../../../components';
 import { useOffline } from '../../../sync';
+import { withLanguage } from '../../../utils/language';
 import { useEventStatus } from '../useEventStatus';
 
 const DashboardMenu = ({ onSheet, ...event }) => {
@@ -16,7 +18,7 @@ const DashboardMenu = ({ onSheet, ...event }) => {
     onPress: () => navigation.navigate(screen, params),
   });
   const online = (option) =>
-    offline ? { ...option, disabled: true, subtitle: 'Needs a connection' } : option;
+    offline ? { ...option, disabled: true, subtitle: t('Needs a connection') } : option;
   const state = eventState(event);
   const whileOnSale = (option) =>
     state ? { ...option, disabled: true, subtitle: state.words } : option;
@@ -24,31 +26,31 @@ const DashboardMenu = ({ onSheet, ...event }) => {
   return (
     <OptionsMenu
       options={[
-        manages && online(opens('Edit', 'pencil', 'EventEditor')),
+        manages && online(opens(t('Edit'), 'pencil', 'EventEditor')),
         manages &&
-          online(opens('Duplicate', 'content-copy', 'EventEditor', { duplicateOf: event.id })),
-        manages && opens('Prices', 'tag', 'Prices'),
-        manages && opens('Settle up', 'hand-coin', 'Settlement'),
-        event.role === 'organizer' && opens('Import sales', 'file-import', 'Imports'),
-        event.role === 'organizer' && opens('Connect your shop', 'connection', 'ConnectShop'),
-        event.role === 'organizer' && opens('Financial report', 'file-chart', 'FinancialReport'),
-        online(whileOnSale(opens('Generate ticket', 'ticket-confirmation', 'GenerateTicket'))),
-        event.status === 'on_sale' && online(opens('Add guests', 'playlist-plus', 'GuestList')),
-        !manages && opens('Your tickets', 'format-list-bulleted', 'Tickets'),
-        opens('Statistics', 'chart-bar', 'Statistics'),
-        !manages && { title: 'Share', icon: 'share-variant', onPress: () => onSheet('share') },
-        opens('Wall view', 'fullscreen', 'Wall'),
+          online(opens(t('Duplicate'), 'content-copy', 'EventEditor', { duplicateOf: event.id })),
+        manages && opens(t('Prices'), 'tag', 'Prices'),
+        manages && opens(t('Settle up'), 'hand-coin', 'Settlement'),
+        event.role === 'organizer' && opens(t('Import sales'), 'file-import', 'Imports'),
+        event.role === 'organizer' && opens(t('Connect your shop'), 'connection', 'ConnectShop'),
+        event.role === 'organizer' && opens(t('Financial report'), 'file-chart', 'FinancialReport'),
+        online(whileOnSale(opens(t('Generate ticket'), 'ticket-confirmation', 'GenerateTicket'))),
+        event.status === 'on_sale' && online(opens(t('Add guests'), 'playlist-plus', 'GuestList')),
+        !manages && opens(t('Your tickets'), 'format-list-bulleted', 'Tickets'),
+        opens(t('Statistics'), 'chart-bar', 'Statistics'),
+        !manages && { title: t('Share'), icon: 'share-variant', onPress: () => onSheet('share') },
+        opens(t('Wall view'), 'fullscreen', 'Wall'),
         online({
-          title: 'Compare with…',
+          title: t('Compare with…'),
           icon: 'compare-horizontal',
           onPress: () => onSheet('comparison'),
         }),
         manages &&
-          online({ title: 'Target', icon: 'bullseye-arrow', onPress: () => onSheet('target') }),
+          online({ title: t('Target'), icon: 'bullseye-arrow', onPress: () => onSheet('target') }),
         ...statusOptions.map(online),
       ]}
     />
   );
 };
 
-export default memo(DashboardMenu);
+export default memo(withLanguage(DashboardMenu));

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { isRefusal } from '../../../api/errors';
@@ -11,10 +12,10 @@ const EventView = (props) => {
     <EmptyState
       icon="calendar-remove"
       tone="muted"
-      title="This event is no longer available"
-      message="It was deleted, or you are no longer on its team."
+      title={t('This event is no longer available')}
+      message={t('It was deleted, or you are no longer on its team.')}
       action={{
-        label: 'Back to Events',
+        label: t('Back to Events'),
         kind: 'secondary',
         onPress: () => navigation.popTo('Events'),
       }}

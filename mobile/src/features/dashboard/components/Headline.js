@@ -1,5 +1,6 @@
 import { availability } from '@event-sales/core/availability';
 import { CHANNELS } from '@event-sales/core/channels';
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,23 +20,26 @@ const Seats = ({ event: { channels, sold, capacity, target } }) => {
   if (parts?.reduce((total, { value }) => total + value, 0) !== sold) {
     return <ProgressBar height={10} max={capacity} value={sold} />;
   }
-  const byChannel = parts.map(({ tone, value }) => `${channelLooks[tone].label} ${value}`);
+  const byChannel = parts.map(
+    ({ tone, value }) => `${channelLooks[tone].label} ${formatCount(value)}`,
+  );
   return (
     <TargetBar
       height={10}
       max={Math.max(capacity, sold)}
       target={target?.measure === 'sold' ? target.amount : undefined}
       parts={parts}
-      label={`Seats by channel: ${byChannel.join(', ')}`}
+      label={t('Seats by channel: {channels}', { channels: byChannel.join(', ') })}
     />
   );
 };
 
 const Headline = ({ view: { event, isLive, isFinal }, children }) => {
   const { state, label } = availability(event);
-  const [sold, capacity] = [event.sold, event.capacity].map(formatCount);
-  const rest = event.ownSales ? `sold by you · capacity ${capacity}` : `/ ${capacity} sold`;
-  const { id, status, imagePaths, target, revenueCents } = event;
+  const { id, status, imagePaths, target, sold, capacity, revenueCents } = event;
+  const rest = event.ownSales
+    ? t('{sold, plural, other {sold by you}} · capacity {capacity, number}', { sold, capacity })
+    : t('/ {capacity, number} sold', { capacity });
 
   return (
     <RevenueCard
@@ -55,18 +59,25 @@ const Headline = ({ view: { event, isLive, isFinal }, children }) => {
           value={revenueCents}
           max={revenueCents}
           target={target.amount}
-          label={`${formatMoney(revenueCents, event)} of a target of ${formatMoney(target.amount, event)}`}
+          label={t('{amount} of a target of {target}', {
+            amount: formatMoney(revenueCents, event),
+            target: formatMoney(target.amount, event),
+          })}
         />
       )}
       <View style={styles.line}>
         <View
           accessible
           role="group"
-          aria-label={event.ownSales ? `${sold} ${rest}` : `${sold} of ${capacity} sold`}
+          aria-label={
+            event.ownSales
+              ? `${formatCount(sold)} ${rest}`
+              : t('{sold, number} of {capacity, number} sold', { sold, capacity })
+          }
           style={styles.sold}
         >
-          <Pulse value={event.sold}>
-            <Text variant="figure">{sold}</Text>
+          <Pulse value={sold}>
+            <Text variant="figure">{formatCount(sold)}</Text>
           </Pulse>
           <Text variant="detail" tone="muted">
             {rest}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { describeMilestone, feedOf } from '@event-sales/core/milestones';
 import { formatAgo } from '@event-sales/core/time';
 import { useNavigation } from '@react-navigation/native';
@@ -6,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, RowGroup, SectionHead } from '../../../components';
 import { space } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
 import { useThrottled } from '../../../utils/useThrottled';
 import SaleRow from './SaleRow';
 
@@ -16,7 +18,7 @@ const MILESTONES_SHOWN = 3;
 const READING_MS = 1000;
 
 // Keyed by place: a rush replaces all five at once, and new text is cheaper than new rows.
-const Rows = memo(({ event, now }) => {
+const Feed = ({ event, now }) => {
   const { latestSales, milestones = [] } = event;
   const sales = latestSales.slice(0, SALES_SHOWN);
   const shown = milestones.filter(
@@ -34,13 +36,15 @@ const Rows = memo(({ event, now }) => {
             icon="flag-checkered"
             tone="good"
             title={describeMilestone(milestone, event)}
-            subtitle={`Milestone · ${formatAgo(at, event.timezone, now)}`}
+            subtitle={t('Milestone · {time}', { time: formatAgo(at, event.timezone, now) })}
           />
         ),
       )}
     </RowGroup>
   );
-});
+};
+
+const Rows = memo(withLanguage(Feed));
 
 const LatestSales = ({ view: { event, now } }) => {
   const navigation = useNavigation();
@@ -48,13 +52,13 @@ const LatestSales = ({ view: { event, now } }) => {
   if (listed.latestSales.length === 0) return null;
   return (
     <>
-      <SectionHead title="Latest sales" icon="lightning-bolt" />
+      <SectionHead title={t('Latest sales')} icon="lightning-bolt" />
       <Card style={styles.card}>
         <Rows event={listed} now={now} />
       </Card>
       <Button
         kind="secondary"
-        label="See all sales"
+        label={t('See all sales')}
         onPress={() => navigation.navigate('Sales', { eventId: event.id })}
       />
     </>

@@ -1,4 +1,4 @@
-import { sum } from '@event-sales/core/figures';
+import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components';
@@ -8,13 +8,12 @@ import { leadWords } from '../leadWords';
 
 /** Ahead of or behind the earlier event. With nothing to compare, it takes no room. */
 const Lead = ({ view, onPress }) => {
-  const { event, comparison, previous } = view;
-  if (!previous || event.status === 'cancelled') return null;
-  const words = leadWords(event, sum(Object.values(previous)), comparison, view);
+  const words = leadWords(view);
+  if (!words) return null;
   return (
     <Touchable
       label={`${words.tickets}. ${words.revenue}. ${words.ending}.`}
-      accessibilityHint="Chooses another event to compare with"
+      accessibilityHint={t('Chooses another event to compare with')}
       onPress={onPress}
       style={styles.row}
     >

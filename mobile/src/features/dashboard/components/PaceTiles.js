@@ -1,4 +1,5 @@
 import { sum } from '@event-sales/core/figures';
+import { t } from '@event-sales/core/language';
 import { formatCount } from '@event-sales/core/money';
 import { pace } from '@event-sales/core/pace';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -21,7 +22,7 @@ const PaceTiles = ({ view }) => {
     <Tile
       caption={caption}
       value={spans[span] ? formatCount(spans[span].sold) : '—'}
-      label={`${caption}: ${spans[span] ? describe(spans[span], event) : 'not known'}`}
+      label={`${caption}: ${spans[span] ? describe(spans[span], event) : t('not known')}`}
       style={styles.tile}
     />
   );
@@ -29,7 +30,7 @@ const PaceTiles = ({ view }) => {
   return (
     <View style={styles.tiles}>
       <View style={pair}>
-        {tileOf('last15Minutes', 'Last 15 min')}
+        {tileOf('last15Minutes', t('Last 15 min'))}
         {tileOf('lastHour')}
       </View>
       <View style={pair}>

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -5,18 +6,29 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon, salesAreOver, Text, Touchable, useRoom } from '../../../components';
 import { useOffline } from '../../../sync';
 import { centered, colors, outline, radius, size, space } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
 
 // With less room, each button is as wide as its label needs, so that all stay on one line.
 const ROOM_FOR_EQUALS = 384;
 
 /** What a manager does every day. Each opens a sheet, or a screen that takes the `eventId`. */
 const ACTIONS = [
-  { label: 'Generate', icon: 'ticket-confirmation', screen: 'GenerateTicket', sells: true },
-  { label: 'Tickets', icon: 'format-list-bulleted', screen: 'Tickets' },
-  { label: 'Door', icon: 'qrcode-scan', screen: 'Door' },
-  { label: 'Team', icon: 'account-group', screen: 'EventTeam' },
-  { label: 'Settle up', icon: 'hand-coin', screen: 'Settlement', afterSales: true },
-  { label: 'Share', icon: 'share-variant', sheet: 'share' },
+  worded({
+    label: () => t('Generate'),
+    icon: 'ticket-confirmation',
+    screen: 'GenerateTicket',
+    sells: true,
+  }),
+  worded({ label: () => t('Tickets'), icon: 'format-list-bulleted', screen: 'Tickets' }),
+  worded({ label: () => t('Door'), icon: 'qrcode-scan', screen: 'Door' }),
+  worded({ label: () => t('Team'), icon: 'account-group', screen: 'EventTeam' }),
+  worded({
+    label: () => t('Settle up'),
+    icon: 'hand-coin',
+    screen: 'Settlement',
+    afterSales: true,
+  }),
+  worded({ label: () => t('Share'), icon: 'share-variant', sheet: 'share' }),
 ];
 
 const QuickActions = ({ eventId, status, soldOut, onSheet }) => {
@@ -60,4 +72,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(QuickActions);
+export default memo(withLanguage(QuickActions));

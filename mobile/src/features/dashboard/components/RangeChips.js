@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +10,7 @@ const RangeChips = ({ range }) => {
   const navigation = useNavigation();
   return (
     <Chips
-      label="Period"
+      label={t('Period')}
       options={RANGES}
       value={range}
       onChange={(chosen) => navigation.setParams({ range: chosen })}

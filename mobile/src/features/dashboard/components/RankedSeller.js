@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { TEAM_CHANNELS } from '@event-sales/core/ranking';
 import { formatAgo } from '@event-sales/core/time';
@@ -6,16 +7,20 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, ProgressBar, Text } from '../../../components';
 import { inline, space } from '../../../theme';
 import { describe } from '../../../utils/measures';
+import { shownName } from '../../../utils/people';
 
 const lastSale = ({ lastSoldAt }, { event, now }) =>
-  lastSoldAt ? `Last sale: ${formatAgo(lastSoldAt, event.timezone, now)}` : 'Nothing sold';
+  lastSoldAt
+    ? t('Last sale: {time}', { time: formatAgo(lastSoldAt, event.timezone, now) })
+    : t('Nothing sold');
 
 /** A person's place in the whole team, or with a `channel` in that one. `best` fills the bar. */
 const RankedSeller = ({ seller, view, channel, measure, best }) => {
-  const name = seller.rank ? `${seller.rank}. ${seller.name}` : seller.name;
+  const person = shownName(seller.name);
+  const name = seller.rank ? `${seller.rank}. ${person}` : person;
   const notes = [
     seller.email,
-    seller.active === false && 'Deactivated',
+    seller.active === false && t('Deactivated'),
     !channel && lastSale(seller, view),
   ].filter(Boolean);
   const [tickets, revenue] = [
@@ -33,7 +38,7 @@ const RankedSeller = ({ seller, view, channel, measure, best }) => {
       aria-label={[`${name}: ${describe(seller, view.event)}`, ...notes].join('. ')}
       style={styles.row}
     >
-      <Avatar name={seller.name} photoPath={seller.photoPath} size={32} />
+      <Avatar name={person} photoPath={seller.photoPath} size={32} />
       <View style={styles.body}>
         <View style={styles.line}>
           <Text variant="label" style={styles.wide}>

@@ -1,9 +1,11 @@
+import { t } from '@event-sales/core/language';
 import { rankSellers, split } from '@event-sales/core/split';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, RowGroup } from '../../../components';
 import { channelLooks, space } from '../../../theme';
 import { describe } from '../../../utils/measures';
+import { shownName } from '../../../utils/people';
 
 /** What did best at an event that is over. */
 const Result = ({ view: { event, ranking } }) => {
@@ -21,14 +23,14 @@ const Result = ({ view: { event, ranking } }) => {
               key={row.channel}
               icon={channelLooks[row.channel].icon}
               tone={row.channel}
-              title={`Best channel: ${channelLooks[row.channel].label}`}
+              title={t('Best channel: {name}', { name: channelLooks[row.channel].label })}
               subtitle={describe(row, event, ' · ')}
             />
           ))}
         {bestSeller?.sold > 0 && (
           <Row
             icon="trophy"
-            title={`Best seller: ${bestSeller.name}`}
+            title={t('Best seller: {name}', { name: shownName(bestSeller.name) })}
             subtitle={describe(bestSeller, event, ' · ')}
           />
         )}

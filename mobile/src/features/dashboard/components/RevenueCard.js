@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ const USUAL_WIDTH = 240;
 /** The top card of an event or a channel: its revenue, how fresh it is, and what follows. */
 const RevenueCard = ({ figures, isLive, isFinal, picture, children }) => {
   const [width, setWidth] = useState(USUAL_WIDTH);
-  const title = figures.ownSales ? 'Your sales' : 'Revenue';
+  const title = figures.ownSales ? t('Your sales') : t('Revenue');
   const revenue = formatMoney(figures.revenueCents, figures);
   return (
     <Card hero style={styles.card}>
@@ -30,7 +31,7 @@ const RevenueCard = ({ figures, isLive, isFinal, picture, children }) => {
             <View style={styles.fill}>
               <RecentChange figures={figures} />
             </View>
-            {isFinal ? <Pill label="Final" tone="text" /> : <LiveMark isLive={isLive} />}
+            {isFinal ? <Pill label={t('Final')} tone="text" /> : <LiveMark isLive={isLive} />}
           </View>
           <View accessible role="group" aria-label={`${title}: ${revenue}`} style={inline}>
             <Pulse value={figures.revenueCents}>

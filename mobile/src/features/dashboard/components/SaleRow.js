@@ -1,15 +1,18 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatAgo } from '@event-sales/core/time';
 
 import { Row, Text } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { channelLooks } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
+import { shownName } from '../../../utils/people';
 
 const reversalNote = ({ channel, quantity, reversedQuantity }) => {
-  const [reversed, sold] = [reversedQuantity, quantity + reversedQuantity].map(formatCount);
+  const counts = { count: reversedQuantity, sold: quantity + reversedQuantity };
   return channel === 'online' || channel === 'link'
-    ? `${reversed} of ${sold} refunded`
-    : `${reversed} of ${sold} voided`;
+    ? t('{count, number} of {sold, number} refunded', counts)
+    : t('{count, number} of {sold, number} voided', counts);
 };
 
 /** Shows what remains of a sale, so that the rows add up to the headline. */
@@ -17,7 +20,7 @@ const SaleRow = ({ sale, event, now }) => {
   const { channel, quantity, amountCents } = sale;
   const details = [
     channelLooks[channel].label,
-    !event.ownSales && sale.sellerName,
+    !event.ownSales && sale.sellerName && shownName(sale.sellerName),
     formatAgo(sale.createdAt, event.timezone, now),
     sale.reversedQuantity > 0 && reversalNote(sale),
   ];
@@ -38,4 +41,4 @@ const SaleRow = ({ sale, event, now }) => {
   );
 };
 
-export default SaleRow;
+export default withLanguage(SaleRow);

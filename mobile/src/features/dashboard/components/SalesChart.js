@@ -1,6 +1,6 @@
 import { CHANNELS } from '@event-sales/core/channels';
 import { marksOn } from '@event-sales/core/chart';
-import { formatMoney } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { formatDateTime, formatDay } from '@event-sales/core/time';
 import { axisLabel, pointLabel } from '@event-sales/core/trend';
 import { useState } from 'react';
@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { StackedBars, Text, TrendLine } from '../../../components';
 import { channelLooks, inline } from '../../../theme';
 import { describe, formatMeasure } from '../../../utils/measures';
+import { describePriceChange } from '../../events';
 import ChartKey from './ChartKey';
 import ChartReading from './ChartReading';
 
@@ -16,12 +17,13 @@ import ChartReading from './ChartReading';
 const FEWEST_FOR_MIDDLE_TICK = 12;
 const MARKS_NAMED = 3;
 
-const markLook = ({ kind, at, ticketTypeName, priceCents }, event) => {
-  const when = formatDateTime(at, event.timezone);
-  return kind === 'start'
-    ? { icon: 'flag-variant', words: `Start: ${when}` }
-    : { icon: 'tag', words: `${ticketTypeName} ${formatMoney(priceCents, event)} from ${when}` };
-};
+const markLook = (mark, event) =>
+  mark.kind === 'start'
+    ? {
+        icon: 'flag-variant',
+        words: t('Start: {date}', { date: formatDateTime(mark.at, event.timezone) }),
+      }
+    : { icon: 'tag', words: describePriceChange(mark, event) };
 
 const nearest = (marks, place) => {
   const byDistance = [...marks].sort(
@@ -45,13 +47,13 @@ const SalesChart = ({ chart, figures, earlier, measure, zoomed }) => {
   const readings = (separator) => [
     {
       when: pointLabel(at, clock),
-      figures: total ? describe(total, figures, separator) : 'Still to come',
+      figures: total ? describe(total, figures, separator) : t('Still to come'),
     },
     ...(earlierTotal
       ? [
           {
             quiet: true,
-            when: `${formatDay(earlier.startsAt, earlier.timezone)} at that point`,
+            when: t('{day} at that point', { day: formatDay(earlier.startsAt, earlier.timezone) }),
             figures: describe(earlierTotal, figures, separator),
           },
         ]
@@ -92,7 +94,7 @@ const SalesChart = ({ chart, figures, earlier, measure, zoomed }) => {
       {channels ? (
         <StackedBars
           {...plot}
-          label="Sales by channel"
+          label={t('Sales by channel')}
           bars={points.map((point) =>
             Object.fromEntries(CHANNELS.map((key) => [key, point.channels[key][measure]])),
           )}
@@ -100,12 +102,15 @@ const SalesChart = ({ chart, figures, earlier, measure, zoomed }) => {
       ) : (
         <TrendLine
           {...plot}
-          label="Sales so far"
+          label={t('Sales so far')}
           values={reached.map((point) => point.total[measure])}
           others={earlierTotal && points.map((point) => point.earlier[measure])}
           goal={
             target?.measure === measure
-              ? { value: target.amount, label: `Target ${formatValue(target.amount)}` }
+              ? {
+                  value: target.amount,
+                  label: t('Target {amount}', { amount: formatValue(target.amount) }),
+                }
               : undefined
           }
           zoomed={zoomed}

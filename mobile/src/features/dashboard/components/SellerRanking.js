@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { TEAM_CHANNELS } from '@event-sales/core/ranking';
 import { rankSellers } from '@event-sales/core/split';
 import { useMemo, useState } from 'react';
@@ -9,10 +10,9 @@ import ChartKey from './ChartKey';
 import RankedSeller from './RankedSeller';
 
 const SHOWN_AT_ONCE = 25;
-const KEY = TEAM_CHANNELS.map((tone) => {
-  const { icon, label } = channelLooks[tone];
-  return { icon, tone, words: label };
-});
+const KEY = TEAM_CHANNELS.map((tone) =>
+  worded({ icon: channelLooks[tone].icon, tone, words: () => channelLooks[tone].label }),
+);
 
 /** The whole team's ranking, or one `channel`'s. With `top` it stops there, and `children` follow. */
 const SellerRanking = ({ title, sellers, view, channel, top, children }) => {
@@ -24,7 +24,7 @@ const SellerRanking = ({ title, sellers, view, channel, top, children }) => {
     <>
       <SectionHead title={title} icon="podium">
         {channel !== 'guest' && sellers.length > 1 && (
-          <Segment label="Rank by" options={MEASURES} value={measure} onChange={setMeasure} />
+          <Segment label={t('Rank by')} options={MEASURES} value={measure} onChange={setMeasure} />
         )}
       </SectionHead>
       <Card>
@@ -40,12 +40,16 @@ const SellerRanking = ({ title, sellers, view, channel, top, children }) => {
         ))}
         {ranked.length === 0 && (
           <Text variant="detail" tone="muted">
-            This event has no sellers yet. Invite them from the Team tab.
+            {t('This event has no sellers yet. Invite them from the Team tab.')}
           </Text>
         )}
         {!channel && ranked.length > 0 && <ChartKey entries={KEY} />}
         {!top && ranked.length > shown && (
-          <Button kind="quiet" label="Show more" onPress={() => setShown(shown + SHOWN_AT_ONCE)} />
+          <Button
+            kind="quiet"
+            label={t('Show more')}
+            onPress={() => setShown(shown + SHOWN_AT_ONCE)}
+          />
         )}
         {children}
       </Card>

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { localDate } from '@event-sales/core/time';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,29 +18,29 @@ const ShareSheet = ({ view, ...sheet }) => {
     setBusy(true);
     const name = `sales-${localDate(view.knownUntil, view.event.timezone)}`;
     await sharePictures([{ name, view: picture.current }]).catch(() =>
-      toast('The picture could not be shared. Try again.', 'error'),
+      toast(t('The picture could not be shared. Try again.'), 'error'),
     );
     setBusy(false);
   };
 
   return (
-    <Sheet title="Share" {...sheet}>
+    <Sheet title={t('Share')} {...sheet}>
       <View style={styles.frame}>
         <SharedPicture ref={picture} view={view} withRevenue={withRevenue} />
       </View>
       <View>
         <Row
-          title="Include revenue"
+          title={t('Include revenue')}
           right={
             <Toggle
-              label="Include revenue"
+              label={t('Include revenue')}
               value={withRevenue}
               disabled={busy}
               onChange={setWithRevenue}
             />
           }
         />
-        <Button icon="share-variant" label="Share picture" busy={busy} onPress={share} />
+        <Button icon="share-variant" label={t('Share picture')} busy={busy} onPress={share} />
       </View>
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney, formatRate } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,13 @@ const SharedPicture = ({ view, withRevenue, ref }) => {
   const { sold, outOf, badge, lead, channels, seats } = shownFigures(view);
   const [poster] = event.imagePaths ?? [];
   return (
-    <View ref={ref} collapsable={false} role="group" aria-label="Picture" style={styles.picture}>
+    <View
+      ref={ref}
+      collapsable={false}
+      role="group"
+      aria-label={t('Picture')}
+      style={styles.picture}
+    >
       <View style={styles.line}>
         {poster && <EventCover id={event.id} path={poster} size={56} />}
         <View style={styles.fill}>
@@ -58,7 +65,7 @@ const SharedPicture = ({ view, withRevenue, ref }) => {
       </View>
       {withRevenue && (
         <View style={styles.ruled}>
-          <Words variant="detail">Revenue</Words>
+          <Words variant="detail">{t('Revenue')}</Words>
           <Words variant="figure" tone="accent">
             {formatMoney(event.revenueCents, event)}
           </Words>
@@ -66,7 +73,7 @@ const SharedPicture = ({ view, withRevenue, ref }) => {
       )}
       <View style={styles.ruled}>
         <Words variant="caption" tone="muted">
-          {`As of ${formatDateTime(knownUntil, event.timezone)}`}
+          {t('As of {time}', { time: formatDateTime(knownUntil, event.timezone) })}
         </Words>
         {badge && (
           <Words variant="overline" tone={badge.tone}>

@@ -1,4 +1,5 @@
 import { sum } from '@event-sales/core/figures';
+import { t } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
@@ -19,14 +20,15 @@ const SourceRows = ({ sources, event }) => {
   if (!sources.some(({ name }) => name)) {
     return (
       <Text variant="detail" tone="muted">
-        No sale has a source. Give each newsletter, post or poster its own tagged link to see what
-        it sells.
+        {t(
+          'No sale has a source. Give each newsletter, post or poster its own tagged link to see what it sells.',
+        )}
       </Text>
     );
   }
   const { sold } = sum(sources);
   return sources.map((source) => {
-    const name = source.name ?? 'Other or untagged';
+    const name = source.name ?? t('Other or untagged');
     return (
       <BarRow
         key={source.name}
@@ -48,7 +50,7 @@ const Sources = ({ event, children }) => {
   const query = useRefetchOnChange(useSourcesQuery(event.id), event.id, { everyMs: 1000 });
   return (
     <>
-      <SectionHead title="Sources" icon="bullhorn">
+      <SectionHead title={t('Sources')} icon="bullhorn">
         {children}
       </SectionHead>
       <QueryView query={query} skeleton={[120]}>
@@ -59,7 +61,7 @@ const Sources = ({ event, children }) => {
               <Button
                 kind="secondary"
                 icon="qrcode"
-                label="Make a tagged link"
+                label={t('Make a tagged link')}
                 onPress={() => navigation.navigate('TaggedLink', { eventId: event.id })}
               />
             )}

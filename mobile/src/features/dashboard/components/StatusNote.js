@@ -1,24 +1,25 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Card, EventStateNote, Notice, Text } from '../../../components';
 import { useEventStatus } from '../useEventStatus';
 
-const NOTHING_ACTIVE = 'No ticket type is active, so nothing can be sold.';
+const nothingActive = () => t('No ticket type is active, so nothing can be sold.');
 
 const NextStep = ({ event, ready }) => {
   const navigation = useNavigation();
   const [putOnSale] = useEventStatus(event);
   const draftWords = ready
-    ? 'This event is a draft. Put it on sale to start selling.'
-    : 'This event is a draft. It needs a ticket type before it can go on sale.';
+    ? t('This event is a draft. Put it on sale to start selling.')
+    : t('This event is a draft. It needs a ticket type before it can go on sale.');
   return (
     <Card stripe="warning">
-      <Text variant="detail">{event.status === 'draft' ? draftWords : NOTHING_ACTIVE}</Text>
+      <Text variant="detail">{event.status === 'draft' ? draftWords : nothingActive()}</Text>
       {ready ? (
         <Button label={putOnSale.title} disabled={putOnSale.disabled} onPress={putOnSale.onPress} />
       ) : (
         <Button
-          label="Set prices"
+          label={t('Set prices')}
           onPress={() => navigation.navigate('Prices', { eventId: event.id })}
         />
       )}
@@ -36,7 +37,7 @@ const StatusNote = ({ event, isFinal }) => {
     return <NextStep event={event} ready={ready} />;
   }
   return isStalled ? (
-    <Notice tone="warning">{NOTHING_ACTIVE}</Notice>
+    <Notice tone="warning">{nothingActive()}</Notice>
   ) : (
     <EventStateNote event={event} />
   );

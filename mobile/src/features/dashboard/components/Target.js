@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { targetProgress } from '@event-sales/core/target';
 import { StyleSheet } from 'react-native';
@@ -7,10 +8,14 @@ import { space } from '../../../theme';
 
 const progressWords = (event, now, format) => {
   const { missing, perDay } = targetProgress(event, now);
-  if (missing === 0) return 'Reached';
-  if (salesAreOver(event)) return `Missed by ${format(missing)}`;
-  if (perDay === null) return `${format(missing)} to go`;
-  return `${format(missing)} to go: ${format(perDay)} a day would reach it by the start`;
+  if (missing === 0) return t('Reached');
+  const amount = format(missing);
+  if (salesAreOver(event)) return t('Missed by {amount}', { amount });
+  if (perDay === null) return t('{amount} to go', { amount });
+  return t('{amount} to go: {rate} a day would reach it by the start', {
+    amount,
+    rate: format(perDay),
+  });
 };
 
 const Target = ({ view: { event, now }, onEdit }) => {
@@ -22,7 +27,7 @@ const Target = ({ view: { event, now }, onEdit }) => {
       <Row
         icon={event[measure] >= amount ? 'check-circle' : 'bullseye-arrow'}
         tone="good"
-        title={`Target: ${format(amount)}`}
+        title={t('Target: {amount}', { amount: format(amount) })}
         subtitle={progressWords(event, now, format)}
         onPress={onEdit}
       />

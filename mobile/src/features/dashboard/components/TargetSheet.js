@@ -1,4 +1,5 @@
-import { formatDecimal, parseAmount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatTyped, parseAmount } from '@event-sales/core/money';
 import { useState } from 'react';
 import { object } from 'yup';
 
@@ -17,13 +18,13 @@ import { countRule, readableBy } from '../../../utils/rules';
 import { useSetTargetMutation } from '../dashboardApi';
 
 const rulesOf = (event) => ({
-  sold: countRule({ min: 1, max: event.capacity }).required('Enter a number of tickets'),
+  sold: countRule({ min: 1, max: event.capacity }).required(t('Enter a number of tickets')),
   revenueCents: readableBy((text) => parseAmount(text, event)),
 });
 
 const fieldsOf = ({ target, ...event }) => ({
   sold: target?.measure === 'sold' ? String(target.amount) : '',
-  revenueCents: target?.measure === 'revenueCents' ? formatDecimal(target.amount, event) : '',
+  revenueCents: target?.measure === 'revenueCents' ? formatTyped(target.amount, event) : '',
 });
 
 const TargetSheet = ({ event, ...sheet }) => {
@@ -32,7 +33,7 @@ const TargetSheet = ({ event, ...sheet }) => {
   const save = async (target) => {
     await setTarget({ eventId: event.id, target }).unwrap();
     sheet.onClose();
-    toast(target ? 'Target saved' : 'Target removed');
+    toast(target ? t('Target saved') : t('Target removed'));
   };
   const form = useSubmitForm({
     schema: object({ [measure]: rulesOf(event)[measure] }),
@@ -42,21 +43,27 @@ const TargetSheet = ({ event, ...sheet }) => {
   });
 
   return (
-    <Sheet title="Target" dirty={form.dirty} {...sheet}>
+    <Sheet title={t('Target')} dirty={form.dirty} {...sheet}>
       <Text variant="detail" tone="muted">
-        A goal for this event, such as breaking even. Sellers do not see it.
+        {t('A goal for this event, such as breaking even. Sellers do not see it.')}
       </Text>
-      <Segment label="Target in" options={MEASURES} value={measure} onChange={setMeasure} />
+      <Segment label={t('Target in')} options={MEASURES} value={measure} onChange={setMeasure} />
       <TextField
         last
         key={measure}
         form={form}
         name={measure}
-        label={measure === 'sold' ? 'Tickets to sell' : `Revenue to reach (${event.currency})`}
+        label={
+          measure === 'sold'
+            ? t('Tickets to sell')
+            : t('Revenue to reach ({currency})', { currency: event.currency })
+        }
         kind={measure === 'sold' ? 'count' : 'price'}
       />
-      <SubmitButton form={form} label="Save" />
-      {!!event.target && <OnlineButton kind="quiet" label="Remove target" run={() => save(null)} />}
+      <SubmitButton form={form} label={t('Save')} />
+      {!!event.target && (
+        <OnlineButton kind="quiet" label={t('Remove target')} run={() => save(null)} />
+      )}
     </Sheet>
   );
 };

@@ -1,4 +1,5 @@
 import { typeAvailability } from '@event-sales/core/availability';
+import { t } from '@event-sales/core/language';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 
 import { BarRow, Card, SectionHead } from '../../../components';
@@ -7,15 +8,17 @@ import { describe } from '../../../utils/measures';
 /** Against the type's capacity, with the seats left. */
 const seatsView = (type, event) => {
   const { left, label } = typeAvailability(type, event);
-  const note = type.active ? label : 'Not on sale';
-  const counts = type.capacity === null ? [type.sold] : [type.sold, type.capacity];
+  const note = type.active ? label : t('Not on sale');
+  const { sold, capacity } = type;
+  const unlimited = capacity === null && t('{count, number} sold', { count: sold });
+  const spoken = unlimited || t('{sold, number} of {capacity, number} sold', { sold, capacity });
   return {
     note,
-    figure: `${counts.map(formatCount).join('/')} sold`,
-    max: type.capacity ?? type.sold + left,
-    label: [`${type.name}: ${counts.map(formatCount).join(' of ')} sold`, note]
-      .filter(Boolean)
-      .join(', '),
+    figure:
+      unlimited ||
+      t('{sold}/{capacity} sold', { sold: formatCount(sold), capacity: formatCount(capacity) }),
+    max: capacity ?? sold + left,
+    label: [`${type.name}: ${spoken}`, note].filter(Boolean).join(', '),
   };
 };
 
@@ -34,7 +37,7 @@ const TicketTypes = ({ figures, children }) => {
   const view = figures.channel || figures.ownSales ? partView : seatsView;
   return (
     <>
-      <SectionHead title="Ticket types" icon="ticket">
+      <SectionHead title={t('Ticket types')} icon="ticket">
         {children}
       </SectionHead>
       <Card>

@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../../components';
@@ -8,7 +8,13 @@ const TOP = 3;
 
 const idleNote = (sellers) => {
   const idle = sellers.filter(({ sold }) => sold === 0).length;
-  return idle > 0 && `With nothing sold: ${formatCount(idle)} of ${formatCount(sellers.length)}`;
+  return (
+    idle > 0 &&
+    t('With nothing sold: {count, number} of {total, number}', {
+      count: idle,
+      total: sellers.length,
+    })
+  );
 };
 
 const TopSellers = ({ view }) => {
@@ -16,9 +22,9 @@ const TopSellers = ({ view }) => {
   const { sellers = [] } = view.ranking ?? {};
   if (sellers.length === 0) return null;
   return (
-    <SellerRanking title="Ranking" sellers={sellers} view={view} top={TOP}>
+    <SellerRanking title={t('Ranking')} sellers={sellers} view={view} top={TOP}>
       <Row
-        title="See the whole ranking"
+        title={t('See the whole ranking')}
         subtitle={idleNote(sellers)}
         onPress={() => navigation.navigate('Ranking', { eventId: view.event.id })}
       />

@@ -1,26 +1,32 @@
 import { barsOf, lineOf } from '@event-sales/core/chart';
+import { t, worded } from '@event-sales/core/language';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Chips, IconButton, SectionHead, Segment, Text } from '../../../components';
 import { inline, space } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
 import { MEASURES } from '../../../utils/measures';
 import SalesChart from './SalesChart';
 
 const RANGES = [
-  { value: 'lastHour', label: '1 h', spoken: 'Chart the last hour' },
-  { value: 'last24Hours', label: '24 h', spoken: 'Chart the last 24 hours' },
-  { value: 'last7Days', label: '7 d', spoken: 'Chart the last 7 days' },
-  { value: 'all', label: 'All', spoken: 'Chart all time' },
+  worded({ value: 'lastHour', label: () => t('1 h'), spoken: () => t('Chart the last hour') }),
+  worded({
+    value: 'last24Hours',
+    label: () => t('24 h'),
+    spoken: () => t('Chart the last 24 hours'),
+  }),
+  worded({ value: 'last7Days', label: () => t('7 d'), spoken: () => t('Chart the last 7 days') }),
+  worded({ value: 'all', label: () => t('All'), spoken: () => t('Chart all time') }),
 ];
 
-const Drawn = memo(({ figures, comparison, now, range, asBars, measure }) => {
+const Chart = ({ figures, comparison, now, range, asBars, measure }) => {
   const chart = (asBars ? barsOf : lineOf)(figures, { range, now, comparison });
   if (!chart) {
     const isKnown = range === 'all' && (!asBars || figures.timeline);
     return (
       <Text variant="detail" tone="muted">
-        {isKnown ? 'The chart starts with the first sale.' : 'This chart has not loaded yet.'}
+        {isKnown ? t('The chart starts with the first sale.') : t('This chart has not loaded yet.')}
       </Text>
     );
   }
@@ -33,7 +39,9 @@ const Drawn = memo(({ figures, comparison, now, range, asBars, measure }) => {
       zoomed={range !== 'all'}
     />
   );
-});
+};
+
+const Drawn = memo(withLanguage(Chart));
 
 /** Sales over time, of an event or one channel. Without a `range` it offers a choice of them. */
 const Trend = ({ range: givenRange, ...view }) => {
@@ -45,9 +53,14 @@ const Trend = ({ range: givenRange, ...view }) => {
   const hasSales = view.figures.cumulative.length > 0 || !!view.comparison;
   return (
     <>
-      <SectionHead title="Over time" icon="chart-line">
+      <SectionHead title={t('Over time')} icon="chart-line">
         {hasSales && (
-          <Segment label="Chart shows" options={MEASURES} value={measure} onChange={setMeasure} />
+          <Segment
+            label={t('Chart shows')}
+            options={MEASURES}
+            value={measure}
+            onChange={setMeasure}
+          />
         )}
       </SectionHead>
       <Card style={[styles.card, hasSales && styles.underControls]}>
@@ -55,11 +68,11 @@ const Trend = ({ range: givenRange, ...view }) => {
           <View style={styles.controls}>
             {givenRange ? (
               <Text variant="label" tone="muted" style={styles.fill}>
-                {asBars ? 'Sold in each period' : 'Running total'}
+                {asBars ? t('Sold in each period') : t('Running total')}
               </Text>
             ) : (
               <Chips
-                label="Chart range"
+                label={t('Chart range')}
                 options={RANGES}
                 value={chosenRange}
                 onChange={setRange}
@@ -69,7 +82,7 @@ const Trend = ({ range: givenRange, ...view }) => {
             <IconButton
               kind="raised"
               icon={asBars ? 'chart-line' : 'chart-bar-stacked'}
-              label={asBars ? 'Show the running total' : 'Show bars by channel'}
+              label={asBars ? t('Show the running total') : t('Show bars by channel')}
               onPress={() => setAsBars(!asBars)}
             />
           </View>

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatTickets } from '@event-sales/core/money';
 import { useMemo } from 'react';
 
@@ -24,18 +25,18 @@ import { useLiveChannel } from '../dashboardApi';
 import { knownChannels, labelOf, rangeOf, whyUnknown } from '../ranges';
 import { useFigures, useRanking } from '../useFigures';
 
-const MEANINGS = {
-  online: 'Bought in the web shop, with no seller’s link',
-  link: 'Bought in the web shop through a seller’s link',
-  generated: 'Made in the app. Whoever made them took the money',
-  guest: 'Free invitations made in the app',
-};
+const MEANINGS = worded({
+  online: () => t('Bought in the web shop, with no seller’s link'),
+  link: () => t('Bought in the web shop through a seller’s link'),
+  generated: () => t('Made in the app. Whoever made them took the money'),
+  guest: () => t('Free invitations made in the app'),
+});
 
 const RecentSellers = ({ view, channel, range }) => (
   <QueryView query={useRanking(view, range).query} skeleton={[44, 120]}>
     {({ sellers }) => (
       <SellerRanking
-        title="Sellers"
+        title={t('Sellers')}
         sellers={sellers.map((seller) => ({ ...seller, ...seller.channels[channel] }))}
         view={view}
         channel={channel}
@@ -51,7 +52,7 @@ const Breakdown = ({ view, detail, range }) => {
   const allTime = range !== 'all' && <Pill label={labelOf('all')} tone="muted" />;
   const people =
     range === 'all' ? (
-      <SellerRanking title="Sellers" sellers={detail.sellers} view={view} channel={channel} />
+      <SellerRanking title={t('Sellers')} sellers={detail.sellers} view={view} channel={channel} />
     ) : (
       view.isCurrent && <RecentSellers view={view} channel={channel} range={range} />
     );
@@ -101,7 +102,7 @@ const Channel = ({ navigation, eventQuery, channel, range }) => {
       )}
       {lags && (
         <Notice tone="muted" icon="history">
-          The details below are older than these totals.
+          {t('The details below are older than these totals.')}
         </Notice>
       )}
       <QueryView query={detailQuery} skeleton={[44, 240, 120]}>
@@ -109,7 +110,7 @@ const Channel = ({ navigation, eventQuery, channel, range }) => {
       </QueryView>
       <Button
         kind="secondary"
-        label={range === 'all' ? 'See these sales' : 'See all of this channel’s sales'}
+        label={range === 'all' ? t('See these sales') : t('See all of this channel’s sales')}
         onPress={() => navigation.navigate('Sales', { eventId: event.id, channel })}
       />
     </>
@@ -121,7 +122,7 @@ const ChannelScreen = ({ navigation, route, eventQuery }) => {
   return (
     <Screen
       broad
-      title={channelLooks[channel]?.label ?? 'Channel'}
+      title={channelLooks[channel]?.label ?? t('Channel')}
       subtitle={eventQuery.currentData?.name}
       onRefresh={eventQuery.refetch}
     >

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EventStateNote, IconButton, Screen, useSheet } from '../../../components';
 import { useWide } from '../../../services/panes';
 import { withLiveDashboard } from '../../../sync';
@@ -21,7 +23,7 @@ const DashboardScreen = ({ route, navigation, eventQuery }) => {
   return (
     <Screen
       broad
-      title={event?.name ?? 'Event'}
+      title={event?.name ?? t('Event')}
       subtitle={event && whenAndWhere(event)}
       onRefresh={eventQuery.refetch}
       actions={
@@ -30,7 +32,7 @@ const DashboardScreen = ({ route, navigation, eventQuery }) => {
             {wide && (
               <IconButton
                 icon="fullscreen"
-                label="Wall view"
+                label={t('Wall view')}
                 onPress={() => navigation.navigate('Wall', { eventId })}
               />
             )}

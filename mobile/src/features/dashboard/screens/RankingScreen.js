@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EventStateNote, Notice, QueryView, Screen } from '../../../components';
 import { useServerTime, withLiveDashboard } from '../../../sync';
 import EventView from '../components/EventView';
@@ -12,14 +14,14 @@ const Ranking = ({ eventQuery, range }) => {
   const view = { event: eventQuery.currentData, ...useServerTime(eventQuery) };
   const { query } = useRanking(view, range);
   if (view.event.ownSales)
-    return <Notice tone="muted">Only organizers and promoters see the ranking.</Notice>;
+    return <Notice tone="muted">{t('Only organizers and promoters see the ranking.')}</Notice>;
   return (
     <>
       <EventStateNote event={view.event} />
       <RangeChips range={range} />
       {range === 'all' || view.isCurrent ? (
         <QueryView query={query} skeleton={SKELETON}>
-          {({ sellers }) => <SellerRanking title="Sellers" sellers={sellers} view={view} />}
+          {({ sellers }) => <SellerRanking title={t('Sellers')} sellers={sellers} view={view} />}
         </QueryView>
       ) : (
         <Notice tone="muted">{whyUnknown(view)}</Notice>
@@ -29,7 +31,7 @@ const Ranking = ({ eventQuery, range }) => {
 };
 
 const RankingScreen = ({ route, eventQuery }) => (
-  <Screen title="Ranking" subtitle={eventQuery.currentData?.name}>
+  <Screen title={t('Ranking')} subtitle={eventQuery.currentData?.name}>
     <EventView query={eventQuery} skeleton={SKELETON}>
       {() => <Ranking eventQuery={eventQuery} range={rangeOf(route)} />}
     </EventView>

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
 
@@ -15,12 +16,13 @@ import {
 } from '../../../components';
 import { useLiveDashboard, useRefetchOnChange } from '../../../sync';
 import { channelLooks } from '../../../theme';
+import { shownName } from '../../../utils/people';
 import { useSaleQuery } from '../dashboardApi';
 
 const STATES = {
-  valid: { label: 'Valid', tone: 'good' },
-  used: { label: 'Used', tone: 'muted' },
-  void: { label: 'Void', tone: 'error' },
+  valid: worded({ label: () => t('Valid'), tone: 'good' }),
+  used: worded({ label: () => t('Used'), tone: 'muted' }),
+  void: worded({ label: () => t('Void|a ticket’s state'), tone: 'error' }),
 };
 
 const TicketState = ({ status, event }) =>
@@ -31,10 +33,10 @@ const TicketState = ({ status, event }) =>
   );
 
 const reversalTitle = ({ kind, quantity }) => {
-  if (quantity === 0) return 'Money refunded';
+  if (quantity === 0) return t('Money refunded');
   return kind === 'refund'
-    ? `${formatTickets(quantity)} refunded`
-    : `${formatTickets(quantity)} voided`;
+    ? t('{count, plural, one {# ticket} other {# tickets}} refunded', { count: quantity })
+    : t('{count, plural, one {# ticket} other {# tickets}} voided', { count: quantity });
 };
 
 const Summary = ({ sale }) => {
@@ -48,14 +50,14 @@ const Summary = ({ sale }) => {
         title={`${formatCount(sold)} × ${sale.ticketTypeName}`}
         right={<Text variant="figure">{formatMoney(sale.originalAmountCents, sale)}</Text>}
       />
-      <AmountLine label="Time" value={formatDateTime(sale.createdAt, sale.timezone)} />
-      <AmountLine label="Channel" value={label} />
-      {!!sale.sellerName && <AmountLine label="Seller" value={sale.sellerName} />}
-      {!!sale.reference && <AmountLine label="Reference" value={sale.reference} />}
+      <AmountLine label={t('Time')} value={formatDateTime(sale.createdAt, sale.timezone)} />
+      <AmountLine label={t('Channel')} value={label} />
+      {!!sale.sellerName && <AmountLine label={t('Seller')} value={shownName(sale.sellerName)} />}
+      {!!sale.reference && <AmountLine label={t('Reference')} value={sale.reference} />}
       {sale.reversals.length > 0 && (
         <AmountLine
           total
-          label="Remains"
+          label={t('Remains')}
           value={`${formatTickets(sale.quantity)} · ${formatMoney(sale.amountCents, sale)}`}
         />
       )}
@@ -68,19 +70,22 @@ const SaleScreen = ({ route }) => {
   const query = useRefetchOnChange(useSaleQuery({ eventId, saleId }), eventId);
   const event = useLiveDashboard(eventId).currentData;
   return (
-    <Screen title="Sale" subtitle={query.currentData?.name} onRefresh={query.refetch}>
+    <Screen title={t('Sale')} subtitle={query.currentData?.name} onRefresh={query.refetch}>
       <EventStateNote event={event} />
       <QueryView query={query} skeleton={[220, 56, 56]}>
         {(sale) => (
           <>
             <Summary sale={sale} />
             {sale.reversals.length > 0 && (
-              <RowGroup title={sale.reversals[0].kind === 'refund' ? 'Refunds' : 'Voids'}>
+              <RowGroup title={sale.reversals[0].kind === 'refund' ? t('Refunds') : t('Voids')}>
                 {sale.reversals.map((reversal, place) => (
                   <Row
                     key={place}
                     title={reversalTitle(reversal)}
-                    subtitle={[formatDateTime(reversal.at, sale.timezone), reversal.byName]
+                    subtitle={[
+                      formatDateTime(reversal.at, sale.timezone),
+                      reversal.byName && shownName(reversal.byName),
+                    ]
                       .filter(Boolean)
                       .join(' · ')}
                     right={<Text variant="label">{formatMoney(-reversal.amountCents, sale)}</Text>}
@@ -88,11 +93,11 @@ const SaleScreen = ({ route }) => {
                 ))}
               </RowGroup>
             )}
-            <RowGroup title="Tickets">
+            <RowGroup title={t('Tickets')}>
               {sale.tickets.map(({ code, holderName, status }, place) => (
                 <Row
                   key={place}
-                  title={code ?? `Ticket ${formatCount(place + 1)}`}
+                  title={code ?? t('Ticket {place, number}', { place: place + 1 })}
                   subtitle={holderName}
                   right={<TicketState status={status} event={event} />}
                 />

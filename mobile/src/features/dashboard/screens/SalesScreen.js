@@ -1,18 +1,19 @@
 import { CHANNELS } from '@event-sales/core/channels';
-import { formatCount } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Chips, EmptyState, EventStateNote, PagedList, Screen } from '../../../components';
 import { usePaced, useServerTime, withLiveDashboard } from '../../../sync';
 import { channelLooks, radius, space } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
 import EventView from '../components/EventView';
 import SaleRow from '../components/SaleRow';
 import { useSalesList } from '../useSalesList';
 
 const FILTERS = [
-  { value: undefined, label: 'All' },
-  ...CHANNELS.map((value) => ({ value, label: channelLooks[value].label })),
+  worded({ value: undefined, label: () => t('All') }),
+  ...CHANNELS.map((value) => worded({ value, label: () => channelLooks[value].label })),
 ];
 const SKELETON = [56, 56, 56, 56, 56];
 const NEAR_TOP = 8;
@@ -20,7 +21,7 @@ const NEAR_TOP = 8;
 // A reload in a rush replaces every sale, and rows that keep their place are far cheaper to redraw.
 const placeOf = (_sale, index) => String(index);
 
-const SalesList = memo(({ navigation, channel, now, list, query, itemsIn, onTop, ...event }) => {
+const List = ({ navigation, channel, now, list, query, itemsIn, onTop, ...event }) => {
   const { id, currency, currencyDigits, timezone, ownSales } = event;
   const renderSale = useCallback(
     ({ item }) => (
@@ -42,7 +43,7 @@ const SalesList = memo(({ navigation, channel, now, list, query, itemsIn, onTop,
         <>
           <EventStateNote event={event} />
           <Chips
-            label="Channel"
+            label={t('Channel')}
             options={FILTERS}
             value={channel}
             onChange={(chosen) => navigation.setParams({ channel: chosen })}
@@ -53,13 +54,15 @@ const SalesList = memo(({ navigation, channel, now, list, query, itemsIn, onTop,
       empty={
         <EmptyState
           icon="ticket"
-          title={channel ? 'No sales in this channel' : 'No sales yet'}
-          message="Each sale shows here as it happens."
+          title={channel ? t('No sales in this channel') : t('No sales yet')}
+          message={t('Each sale shows here as it happens.')}
         />
       }
     />
   );
-});
+};
+
+const SalesList = memo(withLanguage(List));
 
 /** Hands the list only what does not change with each sale. */
 const Sales = ({ navigation, eventQuery, channel }) => {
@@ -91,7 +94,7 @@ const Sales = ({ navigation, eventQuery, channel }) => {
         <Button
           compact
           icon="arrow-up"
-          label={newSales === 1 ? '1 new sale' : `${formatCount(newSales)} new sales`}
+          label={t('{count, plural, one {# new sale} other {# new sales}}', { count: newSales })}
           onPress={() => list.current.scrollToOffset({ offset: 0, animated: false })}
           style={styles.news}
         />
@@ -104,7 +107,11 @@ const SalesScreen = ({ navigation, route, eventQuery }) => {
   const event = eventQuery.currentData;
   const { channel } = route.params;
   return (
-    <Screen title={event?.ownSales ? 'Your sales' : 'Sales'} subtitle={event?.name} scroll={!event}>
+    <Screen
+      title={event?.ownSales ? t('Your sales') : t('Sales')}
+      subtitle={event?.name}
+      scroll={!event}
+    >
       <EventView query={eventQuery} skeleton={SKELETON}>
         {() => (
           <Sales key={channel} navigation={navigation} eventQuery={eventQuery} channel={channel} />

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { useState } from 'react';
 
@@ -21,9 +22,12 @@ const LinkMaker = ({ shopUrl }) => {
   const link = source && shopLink(shopUrl, 'source', source);
   return (
     <>
-      <Field label="Source" hint="Where you will put the link, such as Instagram or Newsletter">
+      <Field
+        label={t('Source')}
+        hint={t('Where you will put the link, such as Instagram or Newsletter')}
+      >
         <Input
-          aria-label="Source"
+          aria-label={t('Source')}
           maxLength={limits.nameLength}
           autoCorrect={false}
           returnKeyType="done"
@@ -31,9 +35,11 @@ const LinkMaker = ({ shopUrl }) => {
           onChangeText={setTyped}
         />
       </Field>
-      {!!link && <SharedLink link={link} codeLabel={`QR code of the link for ${source}`} />}
+      {!!link && (
+        <SharedLink link={link} codeLabel={t('QR code of the link for {source}', { source })} />
+      )}
       <Text variant="caption" tone="muted">
-        Your shop must report the link’s source with each sale. No visitor is tracked.
+        {t('Your shop must report the link’s source with each sale. No visitor is tracked.')}
       </Text>
     </>
   );
@@ -50,18 +56,18 @@ const TaggedLinkScreen = ({ navigation, route }) => {
     return (
       <EmptyState
         icon="link-variant-off"
-        title="This event has no shop address"
-        message="A tagged link leads to the event’s page in your shop."
+        title={t('This event has no shop address')}
+        message={t('A tagged link leads to the event’s page in your shop.')}
         action={
           event.ownSales
             ? undefined
-            : { label: 'Add the address', disabled: offline, onPress: edit }
+            : { label: t('Add the address'), disabled: offline, onPress: edit }
         }
       />
     );
   };
   return (
-    <FormScreen title="Tagged link" subtitle={query.currentData?.name}>
+    <FormScreen title={t('Tagged link')} subtitle={query.currentData?.name}>
       <EventStateNote event={query.currentData} />
       <EventView query={query} skeleton={[76, 240]}>
         {content}

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +31,7 @@ const WallScreen = ({ route, navigation, eventQuery }) => {
     <IconButton
       kind="raised"
       icon="close"
-      label="Leave the wall view"
+      label={t('Leave the wall view')}
       onPress={() => navigation.goBack()}
     />
   );
@@ -39,7 +40,7 @@ const WallScreen = ({ route, navigation, eventQuery }) => {
       <IconButton
         kind="raised"
         icon={showsMoney ? 'cash-off' : 'cash'}
-        label={showsMoney ? 'Hide money' : 'Show money'}
+        label={showsMoney ? t('Hide money') : t('Show money')}
         onPress={() => navigation.setParams({ money: showsMoney ? undefined : 'shown' })}
       />
       {leave}

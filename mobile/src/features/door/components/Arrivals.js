@@ -1,8 +1,10 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { memo, useState } from 'react';
 
 import { BarRow, Button, Card, ProgressBar, SectionHead, Text } from '../../../components';
 import { channelLooks } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
+import { shownName } from '../../../utils/people';
 import { describeTurnout } from '../../tickets';
 import { useArrivals } from '../doorApi';
 
@@ -12,7 +14,10 @@ const Turnout = ({ name, admitted, sold, guests, tone }) => {
   const figure = describeTurnout(admitted, sold);
   const note =
     guests?.sold > 0
-      ? `Guests: ${formatCount(guests.admitted)} of ${formatCount(guests.sold)}`
+      ? t('Guests: {admitted, number} of {sold, number}', {
+          admitted: guests.admitted,
+          sold: guests.sold,
+        })
       : null;
   return (
     <BarRow
@@ -35,7 +40,7 @@ const Arrivals = ({ eventId, ownSales }) => {
   const shown = showsAll ? sellers : sellers.slice(0, FIRST_SELLERS);
   return (
     <>
-      <SectionHead icon="door-open" title={ownSales ? 'Your arrivals' : 'Arrivals'} />
+      <SectionHead icon="door-open" title={ownSales ? t('Your arrivals') : t('Arrivals')} />
       <Card>
         <Text variant="title">{describeTurnout(admitted, sold)}</Text>
         <ProgressBar value={admitted} max={sold} tone="good" />
@@ -44,15 +49,15 @@ const Arrivals = ({ eventId, ownSales }) => {
           .map(({ channel, ...turnout }) => (
             <Turnout key={channel} name={channelLooks[channel].label} tone={channel} {...turnout} />
           ))}
-        {sellers.length > 0 && <SectionHead title="Arrivals by seller" />}
+        {sellers.length > 0 && <SectionHead title={t('Arrivals by seller')} />}
         {shown.map((seller) => (
-          <Turnout key={seller.id} tone="good" {...seller} />
+          <Turnout key={seller.id} tone="good" {...seller} name={shownName(seller.name)} />
         ))}
         {shown.length < sellers.length && (
           <Button
             compact
             kind="quiet"
-            label="Show every seller"
+            label={t('Show every seller')}
             onPress={() => setShowsAll(true)}
           />
         )}
@@ -61,4 +66,4 @@ const Arrivals = ({ eventId, ownSales }) => {
   );
 };
 
-export default memo(Arrivals);
+export default memo(withLanguage(Arrivals));

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
@@ -56,12 +57,12 @@ const DoorDesk = ({ event, door, typed, onType, isChoosing, onParty }) => {
         <EventStateNote event={event} />
         {offline && (
           <Notice tone="error" icon="wifi-off">
-            The door needs a connection. Nobody can be admitted until it is back.
+            {t('The door needs a connection. Nobody can be admitted until it is back.')}
           </Notice>
         )}
         <SearchBox
           ref={field}
-          label="Name or code"
+          label={t('Name or code')}
           maxLength={limits.codeLength}
           enterKeyHint="go"
           submitBehavior="submit"
@@ -79,13 +80,13 @@ const DoorDesk = ({ event, door, typed, onType, isChoosing, onParty }) => {
             icon="check"
             tone="good"
             title={holderOf(lastAdmitted.order)}
-            subtitle="Last admitted here"
+            subtitle={t('Last admitted here')}
             right={
               <Button
                 compact
                 kind="secondary"
-                label="Undo"
-                aria-label="Undo the last admission"
+                label={t('Undo')}
+                aria-label={t('Undo the last admission')}
                 disabled={offline}
                 onPress={() => door.undo(lastAdmitted)}
               />

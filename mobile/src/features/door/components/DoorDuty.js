@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../../components';
@@ -10,7 +11,7 @@ const DoorDuty = ({ event }) => {
     <Button
       kind="secondary"
       icon="qrcode-scan"
-      label="Door"
+      label={t('Door')}
       onPress={() => navigation.navigate('Door', { eventId: event.id })}
     />
   );

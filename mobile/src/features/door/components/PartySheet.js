@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatCount } from '@event-sales/core/money';
 import { useState } from 'react';
 
@@ -30,35 +31,37 @@ const PartySheet = ({ event, opened, onAdmit, onUndo, ...sheet }) => {
           key={checkIn.id}
           icon="check"
           tone="good"
-          title={`${formatCount(people)} admitted`}
+          title={t('{count, number} admitted', { count: people })}
           subtitle={describeCheckIn(checkIn, event.timezone)}
           right={
             <Button
               compact
               kind="secondary"
-              label="Undo"
+              label={t('Undo')}
               disabled={offline}
               onPress={() => onUndo({ checkIn, order })}
             />
           }
         />
       ))}
-      {order.quantity === 0 && <Notice tone="error">This order was voided or refunded.</Notice>}
+      {order.quantity === 0 && (
+        <Notice tone="error">{t('This order was voided or refunded.')}</Notice>
+      )}
       {waiting > 1 && (
         <Row
-          title="People here now"
+          title={t('People here now')}
           right={
             <>
               <IconButton
                 icon="minus"
-                label="One fewer"
+                label={t('One fewer')}
                 disabled={quantity === 1}
                 onPress={() => setChosen(quantity - 1)}
               />
               <Text variant="figure">{formatCount(quantity)}</Text>
               <IconButton
                 icon="plus"
-                label="One more"
+                label={t('One more')}
                 disabled={quantity === waiting}
                 onPress={() => setChosen(quantity + 1)}
               />
@@ -68,7 +71,7 @@ const PartySheet = ({ event, opened, onAdmit, onUndo, ...sheet }) => {
       )}
       {waiting > 0 && (
         <Button
-          label={`Admit ${formatCount(quantity)}`}
+          label={t('Admit {count, number}', { count: quantity })}
           disabled={offline || !sheet.visible}
           onPress={() => onAdmit({ orderId: order.id, quantity })}
         />

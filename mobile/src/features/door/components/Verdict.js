@@ -1,4 +1,4 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,9 @@ const Verdict = ({ verdict, timezone, door, onParty }) => {
       <View accessible role="alert" style={styles.words}>
         <Icon name={verdict.icon} size={96} tone="onAccent" />
         <Line variant="hero">{verdict.title}</Line>
-        {admits > 1 && <Line variant="title">{`${formatCount(admits)} people`}</Line>}
+        {admits > 1 && (
+          <Line variant="title">{t('{count, number} people', { count: admits })}</Line>
+        )}
         {order && <Line variant="title">{holderOf(order)}</Line>}
         {order && <Line>{order.ticketTypeName}</Line>}
         {order?.quantity > 1 && <Line>{describeTurnout(order.admitted, order.quantity)}</Line>}
@@ -39,17 +41,24 @@ const Verdict = ({ verdict, timezone, door, onParty }) => {
         {!!verdict.advice && <Line>{verdict.advice}</Line>}
       </View>
       <View style={styles.buttons}>
-        {retry && <Button kind="secondary" label="Try again" onPress={() => door.admit(retry)} />}
-        {!verdict.isPending && <Button kind="secondary" label="Next" onPress={door.dismiss} />}
+        {retry && (
+          <Button kind="secondary" label={t('Try again')} onPress={() => door.admit(retry)} />
+        )}
+        {!verdict.isPending && <Button kind="secondary" label={t('Next')} onPress={door.dismiss} />}
         {othersWait && (
           <Button
             kind="secondary"
-            label="Admit more of this party"
+            label={t('Admit more of this party')}
             onPress={() => onParty(order)}
           />
         )}
         {admits && (
-          <Button kind="secondary" icon="undo" label="Undo" onPress={() => door.undo(verdict)} />
+          <Button
+            kind="secondary"
+            icon="undo"
+            label={t('Undo')}
+            onPress={() => door.undo(verdict)}
+          />
         )}
       </View>
     </ScrollView>

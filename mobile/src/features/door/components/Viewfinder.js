@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +8,19 @@ import { CodeCamera, openCameraSettings } from '../../../services/camera';
 import { centered, colors, radius, space } from '../../../theme';
 import { createHeldCodes } from '../heldCodes';
 
-const PROBLEMS = {
-  denied: openCameraSettings
-    ? 'The camera is not allowed. Allow it for Event Sales in Settings. You can still search or type a code.'
-    : "The camera is not allowed. Allow it in this site's settings, beside the browser's address. You can still search or type a code.",
-  insecure: 'A browser opens its camera only over HTTPS. You can still search or type a code.',
-  unavailable: 'The camera could not be started. You can still search or type a code.',
-};
+const PROBLEMS = worded({
+  denied: () =>
+    openCameraSettings
+      ? t(
+          'The camera is not allowed. Allow it for Event Sales in Settings. You can still search or type a code.',
+        )
+      : t(
+          "The camera is not allowed. Allow it in this site's settings, beside the browser's address. You can still search or type a code.",
+        ),
+  insecure: () =>
+    t('A browser opens its camera only over HTTPS. You can still search or type a code.'),
+  unavailable: () => t('The camera could not be started. You can still search or type a code.'),
+});
 
 /** Calls `onCode` once for each code held up, as soon as `isReady()`. Folded, it keeps running. */
 const Viewfinder = ({ folded, isReady, onCode }) => {
@@ -36,10 +43,14 @@ const Viewfinder = ({ folded, isReady, onCode }) => {
             {PROBLEMS[problem]}
           </Notice>
           {problem === 'denied' && openCameraSettings && (
-            <Button kind="secondary" label="Open Settings" onPress={openCameraSettings} />
+            <Button kind="secondary" label={t('Open Settings')} onPress={openCameraSettings} />
           )}
           {problem !== 'insecure' && (
-            <Button kind="quiet" label="Try the camera again" onPress={() => setProblem(null)} />
+            <Button
+              kind="quiet"
+              label={t('Try the camera again')}
+              onPress={() => setProblem(null)}
+            />
           )}
         </View>
       )
@@ -54,7 +65,7 @@ const Viewfinder = ({ folded, isReady, onCode }) => {
         <View
           accessible
           role="img"
-          aria-label="Camera. Hold a ticket's code up to it"
+          aria-label={t("Camera. Hold a ticket's code up to it")}
           style={styles.frame}
         />
       )}

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -10,17 +11,17 @@ import Verdict from '../components/Verdict';
 import { useArrivals } from '../doorApi';
 import { useAdmissions } from '../useAdmissions';
 
-const CANCELLED = {
+const CANCELLED = worded({
   icon: 'cancel',
   tone: 'error',
-  title: 'This event is cancelled.',
-  message: 'Its tickets admit nobody.',
-};
-const OFF_DUTY = {
+  title: () => t('This event is cancelled.'),
+  message: () => t('Its tickets admit nobody.'),
+});
+const OFF_DUTY = worded({
   icon: 'door-closed',
-  title: 'You are not on door duty',
-  message: "An organizer or promoter can switch it on in the event's Team.",
-};
+  title: () => t('You are not on door duty'),
+  message: () => t("An organizer or promoter can switch it on in the event's Team."),
+});
 
 const Headcount = ({ eventId }) => {
   const arrivals = useArrivals(eventId);
@@ -63,7 +64,7 @@ const DoorScreen = ({ route, eventQuery }) => {
   return (
     <View style={styles.page}>
       <Screen
-        title="Door"
+        title={t('Door')}
         subtitle={event?.name}
         scroll={false}
         actions={event && !event.ownSales && <Headcount eventId={eventId} />}

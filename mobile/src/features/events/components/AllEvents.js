@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useCallback, useMemo } from 'react';
 
 import { itemsOf } from '../../../api/paging';
@@ -7,19 +8,23 @@ import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 import EventList from './EventList';
 import Totals from './Totals';
 
-const NO_PAST_EVENTS = (
-  <EmptyState icon="history" title="No past events" message="Events move here once they end." />
+const NoPastEvents = () => (
+  <EmptyState
+    icon="history"
+    title={t('No past events')}
+    message={t('Events move here once they end.')}
+  />
 );
 
 const NoUpcomingEvents = ({ create }) => {
   const hasPast = useHasPastEvents();
-  const advice = hasPast ? 'Create your next event.' : 'Create your first event.';
+  const advice = hasPast ? t('Create your next event.') : t('Create your first event.');
   return (
     <EmptyState
       icon="calendar-star"
-      title={hasPast ? 'No upcoming events' : 'No events yet'}
-      message={create ? advice : 'Ask your organizer to assign you to one.'}
-      action={create && { ...create, label: 'Create event' }}
+      title={hasPast ? t('No upcoming events') : t('No events yet')}
+      message={create ? advice : t('Ask your organizer to assign you to one.')}
+      action={create && { ...create, label: t('Create event') }}
     />
   );
 };
@@ -48,7 +53,7 @@ const AllEvents = ({ when, header, create, createdId }) => {
           {header}
         </>
       ),
-      empty: when === 'past' ? NO_PAST_EVENTS : <NoUpcomingEvents create={create} />,
+      empty: when === 'past' ? <NoPastEvents /> : <NoUpcomingEvents create={create} />,
     }),
     [hasRows, header, when, create],
   );

@@ -1,6 +1,7 @@
 import { availability } from '@event-sales/core/availability';
 import { earlierChannels } from '@event-sales/core/comparison';
 import { sum } from '@event-sales/core/figures';
+import { t, worded } from '@event-sales/core/language';
 import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
 import { formatDateTime, formatDay } from '@event-sales/core/time';
 import { useNavigation } from '@react-navigation/native';
@@ -19,14 +20,16 @@ import {
   useRoom,
 } from '../../../components';
 import { inline, space } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
 import { bySign } from '../../../utils/leads';
+import { describePriceChange } from '../wording';
 import EventCover from './EventCover';
 
 const NARROW_WIDTH = 370;
 // With less room than this, the status goes under the name.
 const NAME_WIDTH = 110;
 
-const ON_SALE = { label: 'On sale', tone: 'good' };
+const ON_SALE = worded({ label: () => t('On sale'), tone: 'good' });
 const FULL_TONES = { soldOut: 'accent', oversold: 'warning' };
 
 const badgeOf = (event) => {
@@ -39,15 +42,15 @@ const leadOf = ({ earlier, ...event }, now) => {
   const channels = earlier && earlierChannels(earlier, event, now);
   if (!channels || ['draft', 'cancelled'].includes(event.status)) return null;
   const difference = event.sold - sum(Object.values(channels)).sold;
-  const count = formatCount(Math.abs(difference));
+  const gap = formatCount(Math.abs(difference));
   const day = formatDay(earlier.startsAt, earlier.timezone, now);
-  const sentences = [`${count} behind ${day}`, `Level with ${day}`, `${count} ahead of ${day}`];
+  const sentences = [
+    t('{gap} behind {day}', { gap, day }),
+    t('Level with {day}', { day }),
+    t('{gap} ahead of {day}', { gap, day }),
+  ];
   return { difference, words: bySign(difference, sentences) };
 };
-
-const priceNews = ({ nextPriceChange: change, ...event }, now) =>
-  change &&
-  `${change.ticketTypeName} ${formatMoney(change.priceCents, event)} from ${formatDateTime(change.at, event.timezone, now)}`;
 
 const EventRow = ({ event, now, followed, showOrganization }) => {
   const navigation = useNavigation();
@@ -59,10 +62,14 @@ const EventRow = ({ event, now, followed, showOrganization }) => {
   const when = [formatDateTime(event.startsAt, event.timezone), place].filter(Boolean).join(' · ');
   const revenue = formatMoney(event.revenueCents, event);
   const sold = event.ownSales
-    ? `Your sales: ${formatTickets(event.sold)}`
-    : `${formatCount(event.sold)} of ${formatCount(event.capacity)} sold`;
-  const [lead, nextPrice] = [leadOf(event, now), priceNews(event, now)];
-  const spoken = [event.name, followed && 'followed', badge.label, when, sold, revenue];
+    ? t('Your sales: {figures}', { figures: formatTickets(event.sold) })
+    : t('{sold, number} of {capacity, number} sold', {
+        sold: event.sold,
+        capacity: event.capacity,
+      });
+  const lead = leadOf(event, now);
+  const nextPrice = event.nextPriceChange && describePriceChange(event.nextPriceChange, event, now);
+  const spoken = [event.name, followed && t('followed'), badge.label, when, sold, revenue];
   return (
     <Card
       stripe={badge.tone}
@@ -125,4 +132,4 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
 });
 
-export default memo(EventRow);
+export default memo(withLanguage(EventRow));

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { plainName } from '@event-sales/core/people';
 import { useCallback } from 'react';
 
@@ -8,8 +9,16 @@ import { useFoundEvents, useLiveEvents } from '../eventsApi';
 import EventList from './EventList';
 
 const ELSEWHERE = {
-  upcoming: { when: 'past', title: 'No upcoming event matches', label: 'Search past events' },
-  past: { when: 'upcoming', title: 'No past event matches', label: 'Search upcoming events' },
+  upcoming: worded({
+    when: 'past',
+    title: () => t('No upcoming event matches'),
+    label: () => t('Search past events'),
+  }),
+  past: worded({
+    when: 'upcoming',
+    title: () => t('No past event matches'),
+    label: () => t('Search upcoming events'),
+  }),
 };
 
 const FromServer = ({ search, ...list }) => (

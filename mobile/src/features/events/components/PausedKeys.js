@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { membershipsAs, useProfile } from '../../../api/profileApi';
 import { Card, Row } from '../../../components';
 import { openInTab } from '../../../services/navigation';
@@ -11,8 +13,10 @@ const PausedKeys = () =>
         <Row
           icon="key-variant"
           tone="warning"
-          title="Shop sales are on hold"
-          subtitle={`A shop key of ${organizationName} is paused until you resume it.`}
+          title={t('Shop sales are on hold')}
+          subtitle={t('A shop key of {name} is paused until you resume it.', {
+            name: organizationName,
+          })}
           onPress={() => openInTab('Profile', 'Organization', { membershipId: id })}
         />
       </Card>

@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { deviceZone, formatRecent } from '@event-sales/core/time';
 import { memo, useState } from 'react';
@@ -6,13 +7,14 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card, FittedText, Text } from '../../../components';
 import { useFreshness, useOffline } from '../../../sync';
 import { space } from '../../../theme';
+import { withLanguage } from '../../../utils/language';
 import { describe } from '../../../utils/measures';
 import { useLiveTotals } from '../eventsApi';
 
-const RANGES = Object.entries({
-  today: 'Today',
-  last24Hours: 'Last 24 h',
-  last7Days: 'Last 7 days',
+const CAPTIONS = worded({
+  today: () => t('Today'),
+  last24Hours: () => t('Last 24 h'),
+  last7Days: () => t('Last 7 days'),
 });
 const NARROWEST_CELL = 76;
 // Until it has been measured.
@@ -37,7 +39,7 @@ const Totals = () => {
   return (
     <Card style={styles.card}>
       <View style={styles.cells}>
-        {RANGES.map(([range, caption], place) => (
+        {Object.entries(CAPTIONS).map(([range, caption], place) => (
           <View
             key={range}
             style={[styles.cell, { minWidth: NARROWEST_CELL * fontScale }]}
@@ -51,7 +53,10 @@ const Totals = () => {
                 key={line.currency + line.currencyDigits}
                 accessible
                 role="group"
-                aria-label={`${caption}, all events: ${describe(line[range], line)}`}
+                aria-label={t('{period}, all events: {figures}', {
+                  period: caption,
+                  figures: describe(line[range], line),
+                })}
               >
                 <FittedText variant="heading" width={width * shareOfLongest(line, range)}>
                   {formatMoney(line[range].revenueCents, line)}
@@ -66,7 +71,7 @@ const Totals = () => {
       </View>
       {isStale && (
         <Text variant="caption" tone="warning">
-          {`As of ${formatRecent(fulfilledTimeStamp, deviceZone())}`}
+          {t('As of {time}', { time: formatRecent(fulfilledTimeStamp, deviceZone()) })}
         </Text>
       )}
     </Card>
@@ -79,4 +84,4 @@ const styles = StyleSheet.create({
   cell: { flex: 1, gap: space.xs },
 });
 
-export default memo(Totals);
+export default memo(withLanguage(Totals));

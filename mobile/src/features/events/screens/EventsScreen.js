@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +11,8 @@ import AllEvents from '../components/AllEvents';
 import FoundEvents from '../components/FoundEvents';
 
 const PERIODS = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
+  worded({ value: 'upcoming', label: () => t('Upcoming') }),
+  worded({ value: 'past', label: () => t('Past') }),
 ];
 const BETWEEN_SEARCHES_MS = 300;
 
@@ -34,26 +35,32 @@ const EventsScreen = ({ navigation, route }) => {
     membershipsAs(profile, 'organizer', 'promoter').length > 0
       ? { icon: 'plus', disabled: offline, onPress: () => navigation.navigate('EventEditor') }
       : undefined;
-  const periods = <Segment label="Events to show" options={PERIODS} value={when} onChange={show} />;
+  const periods = (
+    <Segment label={t('Events to show')} options={PERIODS} value={when} onChange={show} />
+  );
 
   return (
     <Screen
-      title="Events"
+      title={t('Events')}
       scroll={false}
       actions={
         <>
           {typed === null ? (
-            <IconButton icon="magnify" label="Search" onPress={() => show(when, '')} />
+            <IconButton icon="magnify" label={t('Search')} onPress={() => show(when, '')} />
           ) : (
-            <IconButton icon="close" label="Close the search" onPress={() => show(when, null)} />
+            <IconButton
+              icon="close"
+              label={t('Close the search')}
+              onPress={() => show(when, null)}
+            />
           )}
-          {create && <IconButton {...create} kind="accent" label="New event" />}
+          {create && <IconButton {...create} kind="accent" label={t('New event')} />}
         </>
       }
     >
       {typed !== null && (
         <View style={styles.search}>
-          <SearchBox autoFocus label="Search events" value={typed} onChange={setSearch} />
+          <SearchBox autoFocus label={t('Search events')} value={typed} onChange={setSearch} />
         </View>
       )}
       {search ? (

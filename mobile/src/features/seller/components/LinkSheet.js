@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { CopyableCode, EventStateNote, SharedLink, Sheet, Text } from '../../../components';
 import { shopLink } from '../../../utils/shopLink';
 
@@ -8,20 +10,23 @@ const LinkSheet = ({ event, ...sheet }) => (
       <SharedLink
         link={shopLink(event.shopUrl, 'sellerCode', event.sellerCode)}
         size={232}
-        codeLabel="QR code of your link"
-        shareLabel="Share your link"
+        codeLabel={t('QR code of your link')}
+        shareLabel={t('Share your link')}
       >
         <Text variant="detail" align="center">
-          Whatever is bought through this link counts as your sale, and uses none of your quota.
+          {t(
+            'Whatever is bought through this link counts as your sale, and uses none of your quota.',
+          )}
         </Text>
       </SharedLink>
     ) : (
       <>
         <Text variant="detail" tone="muted">
-          For a link to share, ask the organizer to add the shop address. Until then, this is the
-          code that credits a sale to you.
+          {t(
+            'For a link to share, ask the organizer to add the shop address. Until then, this is the code that credits a sale to you.',
+          )}
         </Text>
-        <CopyableCode name="seller code" code={event.sellerCode} />
+        <CopyableCode name={t('seller code')} code={event.sellerCode} />
       </>
     )}
   </Sheet>

@@ -1,4 +1,5 @@
 import { guestsLeft, quotaLeft } from '@event-sales/core/availability';
+import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,8 +25,8 @@ const Action = ({ channel, icon = channelLooks[channel].icon, label, ...press })
 );
 
 const whyNoMore = (event) => {
-  if (event.soldOut) return 'This event is sold out.';
-  return quotaLeft(event) === 0 && 'You have no quota left. Your link still sells.';
+  if (event.soldOut) return t('This event is sold out.');
+  return quotaLeft(event) === 0 && t('You have no quota left. Your link still sells.');
 };
 
 /** A seller's three ways to sell, each in its channel's colour. */
@@ -43,11 +44,16 @@ const SellerActions = ({ event }) => {
   return (
     <>
       <View style={styles.actions}>
-        <Action channel="link" icon="qrcode" label="Show my link" onPress={() => link.open()} />
-        <Action channel="generated" label="Generate ticket" {...generates()} />
+        <Action
+          channel="link"
+          icon="qrcode"
+          label={t('Show my link')}
+          onPress={() => link.open()}
+        />
+        <Action channel="generated" label={t('Generate ticket')} {...generates()} />
         <Action
           channel="guest"
-          label="Add a guest"
+          label={t('Add a guest')}
           {...generates({ kind: 'invitation' }, guestsLeft(event) === 0)}
         />
       </View>

@@ -1,5 +1,6 @@
 import { guestsLeft, quotaLeft } from '@event-sales/core/availability';
-import { formatCount, formatMoney, formatTickets } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatMoney } from '@event-sales/core/money';
 import { isReopened } from '@event-sales/core/settlement';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -11,21 +12,30 @@ import { describeBalance, describeTerms, useSettlement } from '../../settlement'
 
 const Quota = ({ event }) => {
   const left = quotaLeft(event);
-  const used = formatCount(event.quotaUsed);
+  const { quotaUsed: used, quota } = event;
   return (
     <Card style={styles.card}>
       <View style={styles.spread}>
         <Text variant="strong">
-          {left === null ? 'No quota limit' : `${formatTickets(left)} left to generate`}
+          {left === null
+            ? t('No quota limit')
+            : t('{count, plural, one {# ticket} other {# tickets}} left to generate', {
+                count: left,
+              })}
         </Text>
         <Text variant="caption" tone="muted">
-          {left === null ? `${used} generated` : `${used} of ${formatCount(event.quota)} used`}
+          {left === null
+            ? t('{count, number} generated', { count: used })
+            : t('{used, number} of {quota, number} used', { used, quota })}
         </Text>
       </View>
       {left !== null && <ProgressBar value={event.quotaUsed} max={event.quota} tone="generated" />}
       {guestsLeft(event) !== null && (
         <Text variant="caption" tone="muted">
-          {`Guest quota: ${formatCount(event.channels.guest.sold)} of ${formatCount(event.guestQuota)} used`}
+          {t('Guest quota: {used, number} of {quota, number} used', {
+            used: event.channels.guest.sold,
+            quota: event.guestQuota,
+          })}
         </Text>
       )}
     </Card>
@@ -55,20 +65,20 @@ const Money = ({ eventId }) => {
   return (
     <Card
       style={styles.card}
-      label={`You have earned ${earned}. ${standing.sentence}`}
+      label={`${t('You have earned {amount}.', { amount: earned })} ${standing.sentence}`}
       onPress={() =>
         navigation.navigate('Balance', { eventId, membershipId: balance.membershipId })
       }
     >
       <View style={styles.spread}>
-        <Amount title="You have earned" amount={earned} />
+        <Amount title={t('You have earned')} amount={earned} />
         <Amount {...standing} />
       </View>
       <View style={styles.foot}>
         <Text variant="caption" tone="muted" style={styles.terms}>
           {describeTerms(balance, event)}
         </Text>
-        {isReopened(balance) && <Pill label="Reopened" tone="error" />}
+        {isReopened(balance) && <Pill label={t('Reopened')} tone="error" />}
         <Icon name="chevron-right" size={20} tone="muted" />
       </View>
     </Card>

@@ -1,6 +1,6 @@
 import { parseGuests } from '@event-sales/core/guests';
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
-import { formatCount } from '@event-sales/core/money';
 import { plainName } from '@event-sales/core/people';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -27,10 +27,13 @@ const PROBLEMS_SHOWN = 5;
 const checkList = (list) => {
   const { guests, problems } = parseGuests(list);
   const lines = guests.length + problems.length;
-  if (lines === 0) return { error: 'Enter one name on each line' };
+  if (lines === 0) return { error: t('Enter one name on each line') };
   if (lines > limits.guestsAtOnce) {
     return {
-      error: `This list has ${formatCount(lines)} lines. Add at most ${formatCount(limits.guestsAtOnce)} at a time`,
+      error: t('This list has {lines, number} lines. Add at most {most, number} at a time', {
+        lines,
+        most: limits.guestsAtOnce,
+      }),
     };
   }
   const quoted = ({ text, message }) => `“${text.slice(0, limits.nameLength)}”: ${message}`;
@@ -38,7 +41,7 @@ const checkList = (list) => {
 };
 
 const schema = object({
-  ticketTypeId: string().required('Choose a ticket type'),
+  ticketTypeId: string().required(() => t('Choose a ticket type')),
   list: readableBy(checkList),
 });
 
@@ -76,7 +79,7 @@ const GuestListForm = ({ event, types, onAdded }) => {
         ticketTypeId: values.ticketTypeId,
         guests: chosenOf(values),
       });
-      toast(`Guests added: ${formatCount(invitations)}`);
+      toast(t('Guests added: {count, number}', { count: invitations }));
       release();
       onAdded();
     },
@@ -91,7 +94,7 @@ const GuestListForm = ({ event, types, onAdded }) => {
   // A try whose reply was lost may itself have taken the last seats, and can still be repeated.
   const obstacle = form.message ? null : obstacleOf(event, wanted);
   const people = preview && headcountOf(chosenOf({ addsMarked }));
-  const addLabel = people === 1 ? 'Add 1 guest' : `Add ${formatCount(people ?? 0)} guests`;
+  const addLabel = t('Add {count, plural, one {# guest} other {# guests}}', { count: people ?? 0 });
 
   const edit = () => {
     form.clearMessage();
@@ -103,7 +106,7 @@ const GuestListForm = ({ event, types, onAdded }) => {
       <ChoiceField
         form={form}
         name="ticketTypeId"
-        label="Ticket type"
+        label={t('Ticket type')}
         hint={describeAllowance(event, wanted) || undefined}
         options={onOffer.map(({ id, name }) => ({ value: id, label: name }))}
       />
@@ -113,27 +116,29 @@ const GuestListForm = ({ event, types, onAdded }) => {
           numberOfLines={8}
           form={form}
           name="list"
-          label="Names"
+          label={t('Names')}
           kind="name"
-          hint="One name on each line, as it comes from a chat. “Carla +2” is three people."
+          hint={t('One name on each line, as it comes from a chat. “Carla +2” is three people.')}
         />
       )}
       {preview && !preview.every(isNew) && (
         <SwitchField
           form={form}
           name="addsMarked"
-          label="Add the marked names too"
-          hint="For different people who have the same name"
+          label={t('Add the marked names too')}
+          hint={t('For different people who have the same name')}
         />
       )}
       {obstacle && <Notice tone="warning">{obstacle}</Notice>}
       <SubmitButton
         key={preview ? 'add' : 'preview'}
         form={form}
-        label={preview ? addLabel : 'Preview'}
+        label={preview ? addLabel : t('Preview')}
         disabled={!!obstacle || people === 0}
       />
-      {preview && <Button kind="quiet" label="Edit the list" disabled={form.busy} onPress={edit} />}
+      {preview && (
+        <Button kind="quiet" label={t('Edit the list')} disabled={form.busy} onPress={edit} />
+      )}
       {preview && <GuestPreview lines={preview} />}
     </>
   );

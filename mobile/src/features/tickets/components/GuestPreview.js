@@ -1,22 +1,25 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
 import { memo } from 'react';
 
 import { Pill, Row, RowGroup } from '../../../components';
+import { withLanguage } from '../../../utils/language';
 
 const markOf = ({ isListed, isRepeated }) =>
-  (isListed && 'Already on the list') || (isRepeated && 'Twice in this list');
+  (isListed && t('Already on the list')) || (isRepeated && t('Twice in this list'));
 
 const GuestPreview = ({ lines }) => (
-  <RowGroup title="As it was read">
+  <RowGroup title={t('As it was read')}>
     {lines.map((line, place) => (
       <Row
         key={place}
         title={line.guest.name}
-        subtitle={line.guest.quantity > 1 && `${formatCount(line.guest.quantity)} people`}
+        subtitle={
+          line.guest.quantity > 1 && t('{count, number} people', { count: line.guest.quantity })
+        }
         right={markOf(line) && <Pill tone="warning" label={markOf(line)} />}
       />
     ))}
   </RowGroup>
 );
 
-export default memo(GuestPreview);
+export default memo(withLanguage(GuestPreview));

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +14,14 @@ const MailButton = ({ eventId, order }) => {
   const [mailOrder] = useMailOrderMutation();
   const send = async () => {
     const { mailed } = await mailOrder({ eventId, orderId: order.id }).unwrap();
-    if (mailed === false) toast('The mail server refused it. Share the tickets instead.', 'error');
-    else toast(mailed ? `Sent to ${order.holderEmail}` : 'The mail is still on its way');
+    if (mailed === false)
+      toast(t('The mail server refused it. Share the tickets instead.'), 'error');
+    else
+      toast(
+        mailed
+          ? t('Sent to {email}', { email: order.holderEmail })
+          : t('The mail is still on its way'),
+      );
   };
   return (
     !!useMailOptionQuery().data?.mail && (
@@ -22,7 +29,7 @@ const MailButton = ({ eventId, order }) => {
         compact
         kind="secondary"
         icon="email"
-        label="Send by email"
+        label={t('Send by email')}
         style={styles.button}
         run={send}
       />
@@ -46,15 +53,15 @@ const Handover = ({ event, order }) => {
 
   return (
     <>
-      <Button icon="share-variant" label="Share" busy={drawing} onPress={share} />
+      <Button icon="share-variant" label={t('Share')} busy={drawing} onPress={share} />
       <View style={styles.buttons}>
         <Button
           compact
           kind="secondary"
           icon="content-copy"
-          label="Copy as text"
+          label={t('Copy as text')}
           style={styles.button}
-          onPress={() => attempt(copyText(describeCodes(event, order, codes)), 'Copied')}
+          onPress={() => attempt(copyText(describeCodes(event, order, codes)), t('Copied'))}
         />
         {!!order.holderEmail && <MailButton eventId={event.id} order={order} />}
       </View>

@@ -1,18 +1,17 @@
-import { formatCount } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+
 import { Button, EventStateNote, Notice } from '../../../components';
 import { useOrder } from '../ticketsApi';
 import Handover from './Handover';
 
 const describeMade = ({ channel, tickets, ticketTypeName: type, holderName }) => {
-  const count = formatCount(tickets.length);
-  if (channel === 'guest') {
-    return tickets.length === 1
-      ? `1 ${type} invitation for ${holderName}`
-      : `${count} ${type} invitations for ${holderName}`;
-  }
-  return tickets.length === 1
-    ? `1 ${type} ticket for ${holderName}`
-    : `${count} ${type} tickets for ${holderName}`;
+  const values = { count: tickets.length, type, name: holderName };
+  return channel === 'guest'
+    ? t(
+        '{count, plural, one {# {type} invitation} other {# {type} invitations}} for {name}',
+        values,
+      )
+    : t('{count, plural, one {# {type} ticket} other {# {type} tickets}} for {name}', values);
 };
 
 const NewTickets = ({ event, made, onMore }) => {
@@ -21,13 +20,13 @@ const NewTickets = ({ event, made, onMore }) => {
     <>
       <EventStateNote event={event} />
       {order.quantity === 0 ? (
-        <Notice tone="warning">This order has been voided.</Notice>
+        <Notice tone="warning">{t('This order has been voided.')}</Notice>
       ) : (
         <Notice tone="good" icon="check-circle-outline">
           {describeMade(made)}
         </Notice>
       )}
-      <Button compact kind="quiet" icon="plus" label="Generate more" onPress={onMore} />
+      <Button compact kind="quiet" icon="plus" label={t('Generate more')} onPress={onMore} />
       <Handover event={event} order={order} />
     </>
   );

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EventStateNote, Notice, QueryView } from '../../../components';
 import { useTicketTypes } from '../../prices';
 import { typesOnOffer } from '../allowance';
@@ -15,8 +17,10 @@ const OnOffer = ({ event, children }) => (
         ) : (
           <Notice tone="warning">
             {items.some(({ active }) => active)
-              ? 'No ticket type is open to sellers. An organizer or promoter can open one in Prices.'
-              : 'No ticket type is active. An organizer or promoter can add one in Prices.'}
+              ? t(
+                  'No ticket type is open to sellers. An organizer or promoter can open one in Prices.',
+                )
+              : t('No ticket type is active. An organizer or promoter can add one in Prices.')}
           </Notice>
         )
       }

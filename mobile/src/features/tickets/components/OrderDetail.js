@@ -1,8 +1,9 @@
-import { formatCount } from '@event-sales/core/money';
+import { t, worded } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 
 import { Card, OnlineButton, Row, RowGroup, Text } from '../../../components';
 import { channelLooks } from '../../../theme';
+import { shownName } from '../../../utils/people';
 import { useEraseHolderMutation, useVoidOrderMutation } from '../ticketsApi';
 import { describeCheckIn, holderOf, joined, typeLabel } from '../wording';
 import Handover from './Handover';
@@ -10,24 +11,25 @@ import OrderState from './OrderState';
 import { Standing } from './TicketRow';
 import VoidButton from './VoidButton';
 
-const VOID_ORDER = {
-  title: 'Void this order?',
-  message:
-    'Its unused tickets will admit nobody, and their seats are freed. This cannot be undone.',
-  action: 'Void',
-};
-const ERASE = {
-  title: "Erase this holder's name and email?",
-  message: 'The tickets still admit by their codes, and the figures stay. This cannot be undone.',
-  action: 'Erase',
-};
+const VOID_ORDER = worded({
+  title: () => t('Void this order?'),
+  message: () =>
+    t('Its unused tickets will admit nobody, and their seats are freed. This cannot be undone.'),
+  action: () => t('Void'),
+});
+const ERASE = worded({
+  title: () => t("Erase this holder's name and email?"),
+  message: () =>
+    t('The tickets still admit by their codes, and the figures stay. This cannot be undone.'),
+  action: () => t('Erase'),
+});
 
 const Origin = ({ order, timezone }) => (
   <Text selectable variant="detail" tone="muted">
     {[
       joined(channelLooks[order.channel].label, formatDateTime(order.createdAt, timezone)),
-      order.sellerName && `Seller: ${order.sellerName}`,
-      order.reference && `Reference: ${order.reference}`,
+      order.sellerName && t('Seller: {name}', { name: shownName(order.sellerName) }),
+      order.reference && t('Reference: {reference}', { reference: order.reference }),
       order.holderEmail,
     ]
       .filter(Boolean)
@@ -56,7 +58,7 @@ const OrderDetail = ({ event, order }) => {
         {order.tickets.map((ticket, place) => (
           <Row
             key={ticket.id}
-            title={ticket.code ?? `Ticket ${formatCount(place + 1)}`}
+            title={ticket.code ?? t('Ticket {place, number}', { place: place + 1 })}
             subtitle={ticket.checkIn && describeCheckIn(ticket.checkIn, event.timezone)}
             right={<Standing ticket={ticket} actions={mayVoid && <VoidButton ticket={ticket} />} />}
           />
@@ -66,20 +68,20 @@ const OrderDetail = ({ event, order }) => {
       {mayVoid && order.quantity - order.admitted > 1 && (
         <OnlineButton
           compact
-          label="Void the order"
+          label={t('Void the order')}
           question={VOID_ORDER}
           run={() => voidOrder(ids).unwrap()}
-          done="Order voided"
+          done={t('Order voided')}
         />
       )}
       {event.role === 'organizer' && !!(order.holderName || order.holderEmail) && (
         <OnlineButton
           compact
           icon="eraser"
-          label="Erase name and email"
+          label={t('Erase name and email')}
           question={ERASE}
           run={() => eraseHolder(ids).unwrap()}
-          done="Name and email erased"
+          done={t('Name and email erased')}
         />
       )}
     </>

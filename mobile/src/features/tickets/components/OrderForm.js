@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { formatMoney } from '@event-sales/core/money';
 import { useController, useWatch } from 'react-hook-form';
@@ -20,19 +21,19 @@ import { useGenerateTickets } from '../ticketsApi';
 import { joined } from '../wording';
 
 const KINDS = [
-  { value: 'ticket', label: 'Ticket' },
-  { value: 'invitation', label: 'Invitation' },
+  worded({ value: 'ticket', label: () => t('Ticket') }),
+  worded({ value: 'invitation', label: () => t('Invitation') }),
 ];
 
-const quantityRule = countRule({ min: 1, max: limits.generatedAtOnce }).required(
-  'Enter a quantity',
+const quantityRule = countRule({ min: 1, max: limits.generatedAtOnce }).required(() =>
+  t('Enter a quantity'),
 );
 
 const schema = object({
   kind: string(),
-  ticketTypeId: string().required('Choose a ticket type'),
+  ticketTypeId: string().required(() => t('Choose a ticket type')),
   quantity: quantityRule,
-  holderName: requiredText("Enter the holder's name"),
+  holderName: requiredText(() => t("Enter the holder's name")),
   holderEmail: emailRule()
     .optional()
     .transform((email) => email || undefined),
@@ -84,12 +85,12 @@ const OrderForm = ({ event, types, forGuest, forLists, onMade }) => {
 
   return (
     <>
-      <Segment label="Kind" options={KINDS} value={kind.value} onChange={kind.onChange} />
+      <Segment label={t('Kind')} options={KINDS} value={kind.value} onChange={kind.onChange} />
       {wanted.invitation && forLists}
       <ChoiceField
         form={form}
         name="ticketTypeId"
-        label="Ticket type"
+        label={t('Ticket type')}
         options={onOffer.map((type) => ({
           value: type.id,
           label: type.name,
@@ -99,20 +100,35 @@ const OrderForm = ({ event, types, forGuest, forLists, onMade }) => {
       <TextField
         form={form}
         name="quantity"
-        label="Quantity"
+        label={t('Quantity')}
         kind="count"
         next="holderName"
         hint={
           salesAreOver(event)
             ? undefined
-            : joined(`1 to ${limits.generatedAtOnce}`, describeAllowance(event, wanted))
+            : joined(
+                t('1 to {most, number}', { most: limits.generatedAtOnce }),
+                describeAllowance(event, wanted),
+              )
         }
       />
-      <TextField form={form} name="holderName" label="Holder name" kind="name" next="holderEmail" />
-      <TextField form={form} name="holderEmail" label="Holder email" kind="email" hint="Optional" />
+      <TextField
+        form={form}
+        name="holderName"
+        label={t('Holder name')}
+        kind="name"
+        next="holderEmail"
+      />
+      <TextField
+        form={form}
+        name="holderEmail"
+        label={t('Holder email')}
+        kind="email"
+        hint={t('Optional')}
+      />
       {chosen && quantity && (
         <Row
-          title="Total"
+          title={t('Total')}
           subtitle={`${quantity} × ${formatMoney(priceOf(chosen), event)}`}
           right={
             <Text variant="figure" tone="accent">
@@ -122,7 +138,7 @@ const OrderForm = ({ event, types, forGuest, forLists, onMade }) => {
         />
       )}
       {obstacle && <Notice tone="warning">{obstacle}</Notice>}
-      <SubmitButton form={form} label="Generate" disabled={!!obstacle} />
+      <SubmitButton form={form} label={t('Generate')} disabled={!!obstacle} />
     </>
   );
 };

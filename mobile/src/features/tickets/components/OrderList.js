@@ -1,26 +1,30 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatCount } from '@event-sales/core/money';
 
 import { EmptyState, PagedList, Row } from '../../../components';
 import { channelLooks } from '../../../theme';
+import { shownName } from '../../../utils/people';
 import { useOrders } from '../ticketsApi';
 import { holderOf, joined } from '../wording';
 import OrderState from './OrderState';
 
-const NO_MATCH = {
+const NO_MATCH = worded({
   icon: 'account-search',
-  title: 'Nobody matches',
-  message: 'Try the first letters of a name. A code, barcode or reference must be whole.',
-};
-const NO_TICKETS = {
+  title: () => t('Nobody matches'),
+  message: () => t('Try the first letters of a name. A code, barcode or reference must be whole.'),
+});
+const NO_TICKETS = worded({
   icon: 'ticket-confirmation-outline',
-  title: 'No tickets yet',
-  message: 'Sales, generated tickets and guests show here as they come.',
-};
+  title: () => t('No tickets yet'),
+  message: () => t('Sales, generated tickets and guests show here as they come.'),
+});
 
 const describeTickets = ({ quantity, tickets, ticketTypeName }) =>
   joined(
     `${formatCount(quantity || tickets.length)} × ${ticketTypeName}`,
-    quantity > 0 && quantity < tickets.length && `${formatCount(tickets.length - quantity)} voided`,
+    quantity > 0 &&
+      quantity < tickets.length &&
+      t('{count, number} voided', { count: tickets.length - quantity }),
   );
 
 /** An event's orders, kept fresh. At the door, a row does not say who sold it. */
@@ -34,7 +38,7 @@ const OrderList = ({ event, search, atDoor, onOpen, ...list }) => {
         title={order.holderName || order.holderEmail || order.reference || holderOf(order)}
         subtitle={joined(
           describeTickets(order),
-          channel && joined(channel.label, order.sellerName),
+          channel && joined(channel.label, order.sellerName && shownName(order.sellerName)),
         )}
         right={<OrderState order={order} event={event} />}
         onPress={() => onOpen(order)}

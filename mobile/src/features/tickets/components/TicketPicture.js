@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,7 @@ const TicketPicture = ({ ref, event, order, code, place }) => (
         {!!event.venue && <Text tone="onAccent">{event.venue}</Text>}
       </View>
       <View style={styles.body}>
-        <QrCode value={code} label={`QR code of ticket ${code}`} />
+        <QrCode value={code} label={t('QR code of ticket {code}', { code })} />
         <Text selectable variant="title" align="center" style={styles.code}>
           {code}
         </Text>

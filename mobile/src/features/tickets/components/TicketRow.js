@@ -1,10 +1,14 @@
+import { t, worded } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 import { EventStatePill, Pill, Row } from '../../../components';
 import { channelLooks, space } from '../../../theme';
 import { joined, typeLabel } from '../wording';
 
-const SPENT = { used: { label: 'Used', tone: 'good' }, void: { label: 'Voided', tone: 'muted' } };
+const SPENT = {
+  used: worded({ label: () => t('Used'), tone: 'good' }),
+  void: worded({ label: () => t('Voided'), tone: 'muted' }),
+};
 
 export const Standing = ({ ticket: { status, eventStatus }, actions }) => {
   if (status !== 'valid') return <Pill {...SPENT[status]} />;

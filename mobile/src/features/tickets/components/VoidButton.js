@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { attempt, Button, confirm } from '../../../components';
 import { useOffline } from '../../../sync';
 import { useVoidTicketMutation } from '../ticketsApi';
@@ -8,20 +10,20 @@ const VoidButton = ({ ticket: { id, code } }) => {
 
   const askToVoid = async () => {
     const confirmed = await confirm({
-      title: `Void ticket ${code}?`,
-      message: 'It will admit nobody, and its seat is freed. This cannot be undone.',
-      action: 'Void',
+      title: t('Void ticket {code}?', { code }),
+      message: t('It will admit nobody, and its seat is freed. This cannot be undone.'),
+      action: t('Void'),
       danger: true,
     });
-    if (confirmed) await attempt(voidTicket(id).unwrap(), 'Ticket voided');
+    if (confirmed) await attempt(voidTicket(id).unwrap(), t('Ticket voided'));
   };
 
   return (
     <Button
       compact
       kind="danger"
-      label="Void"
-      aria-label={`Void ticket ${code}`}
+      label={t('Void')}
+      aria-label={t('Void ticket {code}', { code })}
       disabled={offline}
       onPress={askToVoid}
     />

@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { Button, FormScreen, IconButton, QueryView } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
@@ -22,7 +23,7 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
               compact
               kind="secondary"
               icon="playlist-plus"
-              label="Paste a guest list"
+              label={t('Paste a guest list')}
               onPress={() => navigation.navigate('GuestList', { eventId })}
             />
           }
@@ -35,12 +36,12 @@ const GenerateTicketScreen = ({ navigation, route, eventQuery }) => {
     <FormScreen
       // The codes open at the top, wherever the form was scrolled to.
       key={made ? 'codes' : 'form'}
-      title="Generate ticket"
+      title={t('Generate ticket')}
       subtitle={eventQuery.currentData?.name}
       actions={
         <IconButton
           icon="format-list-bulleted"
-          label="Tickets"
+          label={t('Tickets')}
           onPress={() => navigation.navigate('Tickets', { eventId }, { pop: true })}
         />
       }

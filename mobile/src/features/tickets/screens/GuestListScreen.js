@@ -1,10 +1,12 @@
+import { t } from '@event-sales/core/language';
+
 import { FormScreen, QueryView } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import GuestListForm from '../components/GuestListForm';
 import OnOffer, { FORM_SKELETON } from '../components/OnOffer';
 
 const GuestListScreen = ({ navigation, eventQuery }) => (
-  <FormScreen title="Add guests" subtitle={eventQuery.currentData?.name}>
+  <FormScreen title={t('Add guests')} subtitle={eventQuery.currentData?.name}>
     <QueryView query={eventQuery} skeleton={FORM_SKELETON}>
       {(event) => (
         <OnOffer event={event}>

@@ -1,3 +1,5 @@
+import { t } from '@event-sales/core/language';
+
 import { EventStateNote, QueryView, Screen } from '../../../components';
 import { withLiveDashboard } from '../../../sync';
 import OrderDetail from '../components/OrderDetail';
@@ -8,7 +10,7 @@ const SKELETON = [140, 56, 56];
 const OrderScreen = ({ route, eventQuery }) => {
   const query = useOrder(route.params.eventId, route.params.orderId);
   return (
-    <Screen title="Order" subtitle={eventQuery.currentData?.name} onRefresh={query.refetch}>
+    <Screen title={t('Order')} subtitle={eventQuery.currentData?.name} onRefresh={query.refetch}>
       <EventStateNote event={eventQuery.currentData} />
       <QueryView query={eventQuery} skeleton={SKELETON}>
         {(event) => (

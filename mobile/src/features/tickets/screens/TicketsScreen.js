@@ -1,3 +1,4 @@
+import { t, worded } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { useState } from 'react';
 
@@ -16,42 +17,44 @@ import { useAfterPause } from '../../../utils/useAfterPause';
 import OrderList from '../components/OrderList';
 import { useEraseHoldersMutation } from '../ticketsApi';
 
-const ERASE_ALL = {
-  title: 'Erase every name and email?',
-  message:
-    'Nobody will be able to tell whose tickets these were. The figures stay. This cannot be undone.',
-  action: 'Erase all',
+const ERASE_ALL = worded({
+  title: () => t('Erase every name and email?'),
+  message: () =>
+    t(
+      'Nobody will be able to tell whose tickets these were. The figures stay. This cannot be undone.',
+    ),
+  action: () => t('Erase all'),
   danger: true,
-};
+});
 
-const TicketsMenu = ({ event, open }) => {
+const TicketsMenu = ({ event, navigate }) => {
   const [eraseHolders] = useEraseHoldersMutation();
   const offline = useOffline();
   const hasEnded = Date.parse(event.endsAt) <= Date.parse(event.updatedAt);
   const cannotSell = offline || event.status !== 'on_sale';
   const eraseAll = async () => {
     if (await confirm(ERASE_ALL))
-      await attempt(eraseHolders(event.id).unwrap(), 'Names and emails erased');
+      await attempt(eraseHolders(event.id).unwrap(), t('Names and emails erased'));
   };
   return (
     <OptionsMenu
       options={[
         {
-          title: 'Add guests',
+          title: t('Add guests'),
           icon: 'playlist-plus',
           disabled: cannotSell,
-          onPress: () => open('GuestList'),
+          onPress: () => navigate('GuestList'),
         },
         {
-          title: 'Generate ticket',
+          title: t('Generate ticket'),
           icon: 'ticket-confirmation',
           disabled: cannotSell,
-          onPress: () => open('GenerateTicket'),
+          onPress: () => navigate('GenerateTicket'),
         },
-        event.door && { title: 'Door', icon: 'qrcode-scan', onPress: () => open('Door') },
+        event.door && { title: t('Door'), icon: 'qrcode-scan', onPress: () => navigate('Door') },
         event.role === 'organizer' && {
-          title: 'Erase all names and emails',
-          subtitle: !hasEnded && 'Once the event has ended',
+          title: t('Erase all names and emails'),
+          subtitle: !hasEnded && t('Once the event has ended'),
           icon: 'eraser',
           tone: 'error',
           disabled: offline || !hasEnded,
@@ -67,25 +70,25 @@ const TicketsScreen = ({ navigation, route, eventQuery }) => {
   const event = eventQuery.currentData;
   const [typed, setTyped] = useState('');
   const search = useAfterPause(typed.trim());
-  const open = (screen, params) => navigation.navigate(screen, { eventId, ...params });
+  const navigate = (screen, params) => navigation.navigate(screen, { eventId, ...params });
 
   const list = () => (
     <OrderList
       event={event}
       search={search}
       onRefresh={eventQuery.refetch}
-      onOpen={({ id }) => open('Order', { orderId: id })}
+      onOpen={({ id }) => navigate('Order', { orderId: id })}
       header={
         <>
           <EventStateNote event={event} />
           <SearchBox
-            label="Name, email, code or reference"
+            label={t('Name, email, code or reference')}
             maxLength={limits.emailLength}
             value={typed}
             onChange={setTyped}
           />
           {!event.ownSales && !typed && event.sold > 0 && (
-            <ExportRow title="List by name" path={`/events/${eventId}/door-list`} />
+            <ExportRow title={t('List by name')} path={`/events/${eventId}/door-list`} />
           )}
         </>
       }
@@ -94,10 +97,10 @@ const TicketsScreen = ({ navigation, route, eventQuery }) => {
 
   return (
     <Screen
-      title={event?.ownSales ? 'Your tickets' : 'Tickets'}
+      title={event?.ownSales ? t('Your tickets') : t('Tickets')}
       subtitle={event?.name}
       scroll={false}
-      actions={event && <TicketsMenu event={event} open={open} />}
+      actions={event && <TicketsMenu event={event} navigate={navigate} />}
     >
       <QueryView query={eventQuery} skeleton={[52, 64, 64]}>
         {list}

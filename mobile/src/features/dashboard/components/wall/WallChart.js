@@ -1,4 +1,5 @@
 import { lineOf } from '@event-sales/core/chart';
+import { t } from '@event-sales/core/language';
 import { formatCount, formatTickets } from '@event-sales/core/money';
 import { formatDay } from '@event-sales/core/time';
 import { axisLabel, pointLabel } from '@event-sales/core/trend';
@@ -32,7 +33,7 @@ const WallChart = ({ view: { event, comparison, minute } }) => {
         </WallText>
         {earlier && (
           <WallText tone="muted" units={1.4}>
-            {`${formatDay(comparison.earlier.startsAt, comparison.earlier.timezone)} at that point: ${formatTickets(earlier.sold)}`}
+            {`${t('{day} at that point', { day: formatDay(comparison.earlier.startsAt, comparison.earlier.timezone) })}: ${formatTickets(earlier.sold)}`}
           </WallText>
         )}
       </View>
@@ -42,7 +43,7 @@ const WallChart = ({ view: { event, comparison, minute } }) => {
       >
         <View style={StyleSheet.absoluteFill}>
           <TrendLine
-            label="Sales so far"
+            label={t('Sales so far')}
             tone="accent"
             height={height}
             count={points.length}

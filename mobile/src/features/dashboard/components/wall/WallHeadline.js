@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +33,7 @@ const WallHeadline = ({ event, figures: { sold, outOf, seats, lead }, showsMoney
         </WallText>
       )}
       {showsMoney && (
-        <View accessible role="group" aria-label={`Revenue: ${revenue}`}>
+        <View accessible role="group" aria-label={t('Revenue: {amount}', { amount: revenue })}>
           <WallText variant="hero" tone="accent" units={fitted(revenue, 5)}>
             {revenue}
           </WallText>
