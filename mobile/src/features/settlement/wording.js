@@ -1,56 +1,66 @@
+import { t } from '@event-sales/core/language';
 import { formatMoney, formatRate, formatTickets } from '@event-sales/core/money';
 import { earningOf, standingOf } from '@event-sales/core/settlement';
 import { formatDateTime } from '@event-sales/core/time';
 
 import { nameOf } from '../../utils/people';
 
-const STANDINGS = {
+const standingsAt = (amount) => ({
   owes: {
     tone: 'warning',
-    theirs: { title: 'Owes', sentence: (amount) => `Owes ${amount}` },
-    own: { title: 'You must hand in', sentence: (amount) => `You must hand in ${amount}` },
+    theirs: { title: t('Owes'), sentence: t('Owes {amount}', { amount }) },
+    own: { title: t('You must hand in'), sentence: t('You must hand in {amount}', { amount }) },
   },
   isOwed: {
     tone: 'link',
-    theirs: { title: 'Is owed', sentence: (amount) => `Is owed ${amount}` },
-    own: { title: 'You are owed', sentence: (amount) => `You are owed ${amount}` },
+    theirs: { title: t('Is owed'), sentence: t('Is owed {amount}', { amount }) },
+    own: { title: t('You are owed'), sentence: t('You are owed {amount}', { amount }) },
   },
-  settled: { tone: 'good', theirs: { title: 'Settled' } },
-  nothing: { tone: 'muted', theirs: { title: 'Nothing to settle' } },
-};
+  settled: { tone: 'good', theirs: { title: t('Settled') } },
+  nothing: { tone: 'muted', theirs: { title: t('Nothing to settle') } },
+});
 
 /** `{ tone, title, amount, sentence }`. The words give the direction, so the amount has no sign. */
 export const describeBalance = (balance, money, isOwn) => {
-  const { tone, theirs, own = theirs } = STANDINGS[standingOf(balance)];
-  const { title, sentence } = isOwn ? own : theirs;
   const amount = formatMoney(Math.abs(balance.balanceCents), money);
-  return { tone, title, amount, sentence: sentence?.(amount) ?? title };
+  const { tone, theirs, own = theirs } = standingsAt(amount)[standingOf(balance)];
+  const { title, sentence = title } = isOwn ? own : theirs;
+  return { tone, title, amount, sentence };
 };
 
 export const describeTerms = ({ percent, perTicketCents }, money) => {
   const [share, each] = [formatRate(percent), formatMoney(perTicketCents, money)];
-  if (percent && perTicketCents) return `${share} of revenue plus ${each} a ticket`;
-  if (percent) return `${share} of revenue`;
-  return perTicketCents ? `${each} a ticket` : 'No commission';
+  if (percent && perTicketCents)
+    return t('{share} of revenue plus {each} a ticket', { share, each });
+  if (percent) return t('{share} of revenue', { share });
+  return perTicketCents ? t('{each} a ticket', { each }) : t('No commission');
 };
 
 export const describePayment = ({ amountCents }, money) => {
   const amount = formatMoney(Math.abs(amountCents), money);
-  return amountCents > 0 ? `Handed in ${amount}` : `Was paid ${amount}`;
+  return amountCents > 0 ? t('Handed in {amount}', { amount }) : t('Was paid {amount}', { amount });
 };
 
 export const describeNewPayment = (person, amountCents, money) => {
   const [name, amount] = [nameOf(person), formatMoney(Math.abs(amountCents), money)];
-  return amountCents > 0 ? `${name} handed in ${amount}` : `${name} was paid ${amount}`;
+  return amountCents > 0
+    ? t('{name} handed in {amount}', { name, amount })
+    : t('{name} was paid {amount}', { name, amount });
 };
 
 export const describeRecord = ({ recordedBy, recordedAt }, { timezone }) =>
-  `${formatDateTime(recordedAt, timezone)} · Recorded by ${nameOf({ displayName: recordedBy })}`;
+  t('{date} · Recorded by {name}', {
+    date: formatDateTime(recordedAt, timezone),
+    name: nameOf({ displayName: recordedBy }),
+  });
 
 const commissionWorking = (balance, money) =>
   [
     balance.percent &&
-      `${formatRate(balance.percent)} of ${formatMoney(earningOf(balance).revenueCents, money)}`,
+      t('{part} of {whole}', {
+        part: formatRate(balance.percent),
+        whole: formatMoney(earningOf(balance).revenueCents, money),
+      }),
     balance.perTicketCents &&
       `${formatTickets(earningOf(balance).sold)} × ${formatMoney(balance.perTicketCents, money)}`,
   ]
@@ -59,15 +69,15 @@ const commissionWorking = (balance, money) =>
 
 const paymentsWorking = ({ paidCents }) => {
   if (paidCents === 0) return '';
-  return paidCents > 0 ? 'Handed in so far' : 'Paid out so far';
+  return paidCents > 0 ? t('Handed in so far') : t('Paid out so far');
 };
 
 /** The lines that add up to a balance. */
 export const workingOf = (balance, money) =>
   [
-    ['Cash', balance.cashCents, 'From generated tickets'],
-    ['Commission', -balance.commissionCents, commissionWorking(balance, money)],
-    ['Payments', -balance.paidCents, paymentsWorking(balance)],
+    [t('Cash'), balance.cashCents, t('From generated tickets')],
+    [t('Commission'), -balance.commissionCents, commissionWorking(balance, money)],
+    [t('Payments'), -balance.paidCents, paymentsWorking(balance)],
   ].map(([label, cents, detail], place) => ({
     label,
     value: `${place > 0 && cents > 0 ? '+' : ''}${formatMoney(cents, money)}`,

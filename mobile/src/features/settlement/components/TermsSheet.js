@@ -1,4 +1,5 @@
-import { formatDecimal, formatMoney, parsePrice } from '@event-sales/core/money';
+import { t } from '@event-sales/core/language';
+import { formatCount, formatMoney, formatTyped, parsePrice } from '@event-sales/core/money';
 import { commissionOf, parsePercent } from '@event-sales/core/settlement';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,11 +20,6 @@ import { nameOf } from '../../../utils/people';
 import { readableBy } from '../../../utils/rules';
 import { useReadTermsMutation, useSetTermsMutation } from '../settlementApi';
 
-const FOR_EVENT =
-  'Sellers earn this on their Link and Generated sales, unless they have terms of their own. Guests earn nothing.';
-const FOR_PERSON =
-  "They earn this on their Link and Generated sales for this event, in place of the event's terms.";
-
 const Recalculation = ({ balances, terms, money }) => {
   const total = (amountOf) => balances.reduce((sum, balance) => sum + amountOf(balance), 0);
   const before = total(({ commissionCents }) => commissionCents);
@@ -31,7 +27,10 @@ const Recalculation = ({ balances, terms, money }) => {
   if (Number.isNaN(after) || after === before) return null;
   return (
     <Notice icon="calculator">
-      {`Commission on the sales so far changes from ${formatMoney(before, money)} to ${formatMoney(after, money)}.`}
+      {t('Commission on the sales so far changes from {before} to {after}.', {
+        before: formatMoney(before, money),
+        after: formatMoney(after, money),
+      })}
     </Notice>
   );
 };
@@ -43,8 +42,8 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
   const [opened] = useState(balance ?? event.terms);
   const whose = { eventId: event.id, membershipId: balance?.membershipId };
   const toFields = ({ percent, perTicketCents }) => ({
-    percent: percent ? String(percent) : '',
-    perTicketCents: perTicketCents ? formatDecimal(perTicketCents, event) : '',
+    percent: percent ? formatCount(percent) : '',
+    perTicketCents: perTicketCents ? formatTyped(perTicketCents, event) : '',
   });
   const readPerTicket = (text) => parsePrice(text.trim() || '0', event);
   const termsIn = (values) => ({
@@ -62,7 +61,7 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
   const closeAfter = async (saving) => {
     await saving;
     sheet.onClose();
-    toast('Terms saved');
+    toast(t('Terms saved'));
   };
   const form = useSubmitForm({
     schema: object({
@@ -83,17 +82,23 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
 
   return (
     <Sheet
-      title={balance ? `Terms for ${nameOf(balance)}` : 'Commission'}
+      title={balance ? t('Terms for {name}', { name: nameOf(balance) }) : t('Commission')}
       dirty={form.dirty}
       {...sheet}
     >
       <Text variant="detail" tone="muted">
-        {balance ? FOR_PERSON : FOR_EVENT}
+        {balance
+          ? t(
+              "They earn this on their Link and Generated sales for this event, in place of the event's terms.",
+            )
+          : t(
+              'Sellers earn this on their Link and Generated sales, unless they have terms of their own. Guests earn nothing.',
+            )}
       </Text>
       <TextField
         form={form}
         name="percent"
-        label="Share of revenue (%)"
+        label={t('Share of revenue (%)')}
         kind="price"
         placeholder="0"
         next="perTicketCents"
@@ -102,16 +107,16 @@ const TermsSheet = ({ event, balance, ...sheet }) => {
         last
         form={form}
         name="perTicketCents"
-        label={`Per ticket (${event.currency})`}
+        label={t('Per ticket ({currency})', { currency: event.currency })}
         kind="price"
         placeholder="0"
       />
       <Recalculation balances={affected} terms={typed} money={event} />
-      <SubmitButton form={form} label="Save" />
+      <SubmitButton form={form} label={t('Save')} />
       {balance?.terms === 'own' && (
         <OnlineButton
           kind="quiet"
-          label="Remove their own terms"
+          label={t('Remove their own terms')}
           run={() => closeAfter(store(null))}
         />
       )}
