@@ -20,7 +20,7 @@ const ImportScreen = ({ navigation, route, eventQuery }) => {
       onRefresh={query.refetch}
     >
       <EventStateNote event={eventQuery.currentData} />
-      {query.error?.status === 404 ? (
+      {query.error?.status === 404 && eventQuery.currentData?.role === 'organizer' ? (
         <EmptyState
           icon="file-clock"
           title={t('This preview is gone')}
