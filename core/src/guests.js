@@ -36,6 +36,8 @@ function problemOf(name, quantity) {
 }
 
 function readGuest(text) {
+  // On a whole page with no line break, the patterns below could take seconds.
+  if (text.length > 10 * limits.nameLength) return { problem: problemOf(text) };
   const companions = COMPANIONS.exec(text);
   const party = !companions && PARTY.exec(text);
   const quantity = companions ? Number(companions[1]) + 1 : Number(party?.[1] ?? 1);

@@ -2,13 +2,16 @@
 // some of its replies about that data. None is ever made again: later code must read them as they are.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { brotliDecompressSync } from 'node:zlib';
+import { appliedMigrations } from '../../src/database/migrate.js';
 import { signInAgain } from '../accounts/support.js';
+import { withOwner } from '../support/database.js';
 import { scratchDeployment } from '../support/deployment.js';
-import { runCommand } from '../support/process.js';
+import { runCommand, spawnCommand } from '../support/process.js';
+import { until } from '../support/until.js';
 
 const RELEASES = ['0.1.0', '0.2.0'];
 const SHOP_KEY = 'sample-shop-key';
@@ -41,10 +44,32 @@ async function fromFolder(t, release) {
   return deployment;
 }
 
+// A new table's file shows that the migrations have begun.
+async function afterKilledUpgrade(t, release) {
+  const deployment = await fromFolder(t, release);
+  const { env } = deployment;
+  const tableFiles = () =>
+    readdirSync(`${env.DATA_DIR}/database/base`, { recursive: true }).filter((name) =>
+      /\/\d+$/.test(name),
+    );
+  const before = tableFiles().length;
+
+  const upgrading = spawnCommand(['serve'], env);
+  await until(() => tableFiles().length > before + 5).finally(() => upgrading.stop('SIGKILL'));
+  assert.equal((await withOwner(env, appliedMigrations)).at(-1), '0074_rights_version');
+  return deployment;
+}
+
 const samples = RELEASES.flatMap((release) => [
   { release, kind: 'backup', open: fromBackup },
   { release, kind: 'data folder', open: fromFolder },
-]).filter(({ open }) => open === fromBackup || !process.env.TEST_DATABASE_URL);
+])
+  .concat({
+    release: '0.2.0',
+    kind: 'data folder, killed in its upgrade,',
+    open: afterKilledUpgrade,
+  })
+  .filter(({ open }) => open === fromBackup || !process.env.TEST_DATABASE_URL);
 
 for (const { release, kind, open } of samples) {
   test(`a ${kind} made by release ${release} opens whole`, async (t) => {
