@@ -484,13 +484,13 @@ begin
   select json_agg(json_build_array(s.id, r.key, r.order_key, r.layout, s.fingerprint,
       original_quantity, original_amount_cents, quantity, amount_cents,
       (extract(epoch from created_at) * 1000)::bigint, private.orders_named_by(reference),
-      array(select barcode from app.tickets where sale_id = s.id)))
-      filter (where withdrawn_at is null),
+      array(select barcode from app.tickets where sale_id = s.id))),
     max(created_at), (array_agg(s.id))[count(*)]
   into sales, last_at, last_id
   from (
     select * from app.sales
     where event_id = event and channel = in_channel and (created_at, id) > (after_at, after_id)
+      and withdrawn_at is null
     order by created_at, id limit 1000
   ) s
   left join lateral (
@@ -1134,10 +1134,11 @@ begin
     seller.display_name, seller.seller_code, source, buyer_province, device,
     ticket.holder_name, ticket.holder_email, reversed.list
   from (
-    select s.* from unnest('{online,link,generated,guest}'::app.channel[]) wanted (channel), lateral (
+    select s.* from unnest('{online,link,generated,guest}'::app.channel[]) wanted (channel),
+      unnest(array[true, false]) stands, lateral (
       select * from app.sales
       where event_id = event and channel = wanted.channel and (created_at, id) > (after_at, after_id)
-        and recorded_at <= as_of
+        and (withdrawn_at is null) = stands and recorded_at <= as_of
       order by created_at, id limit most) s
     order by created_at, id limit most
   ) s

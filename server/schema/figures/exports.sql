@@ -35,10 +35,11 @@ begin
     seller.display_name, seller.seller_code, source, buyer_province, device,
     ticket.holder_name, ticket.holder_email, reversed.list
   from (
-    select s.* from unnest('{online,link,generated,guest}'::app.channel[]) wanted (channel), lateral (
+    select s.* from unnest('{online,link,generated,guest}'::app.channel[]) wanted (channel),
+      unnest(array[true, false]) stands, lateral (
       select * from app.sales
       where event_id = event and channel = wanted.channel and (created_at, id) > (after_at, after_id)
-        and recorded_at <= as_of
+        and (withdrawn_at is null) = stands and recorded_at <= as_of
       order by created_at, id limit most) s
     order by created_at, id limit most
   ) s

@@ -45,13 +45,13 @@ begin
   select json_agg(json_build_array(s.id, r.key, r.order_key, r.layout, s.fingerprint,
       original_quantity, original_amount_cents, quantity, amount_cents,
       (extract(epoch from created_at) * 1000)::bigint, private.orders_named_by(reference),
-      array(select barcode from app.tickets where sale_id = s.id)))
-      filter (where withdrawn_at is null),
+      array(select barcode from app.tickets where sale_id = s.id))),
     max(created_at), (array_agg(s.id))[count(*)]
   into sales, last_at, last_id
   from (
     select * from app.sales
     where event_id = event and channel = in_channel and (created_at, id) > (after_at, after_id)
+      and withdrawn_at is null
     order by created_at, id limit 1000
   ) s
   left join lateral (

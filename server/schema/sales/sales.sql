@@ -52,7 +52,8 @@ create table app.sales (
 );
 create unique index on app.sales (reference, organization_id) where reference is not null;
 create unique index on app.sales (request_key, seller_membership_id) where request_key is not null;
-create index on app.sales (event_id, channel, created_at, id);
+-- Withdrawn sales stand apart, so that no list steps over all those of an undone import.
+create index sales_event_in_order on app.sales (event_id, channel, (withdrawn_at is null), created_at, id);
 create index on app.sales (seller_membership_id, event_id, channel, created_at, id)
   where seller_membership_id is not null;
 -- A member's tickets across events. A shop's sales never enter this index.

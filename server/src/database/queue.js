@@ -26,9 +26,13 @@ export function createQueue({ places, patienceMs }) {
     return running - lanes.checkout.running < places - keptForCheckout;
   }
 
+  const nextLane = () =>
+    Object.values(lanes)
+      .filter((lane) => lane.waiting.size > 0 && hasRoom(lane))
+      .sort((a, b) => a.clock - b.clock)[0];
+
   function admitNext() {
-    const ready = Object.values(lanes).filter((lane) => lane.waiting.size > 0 && hasRoom(lane));
-    const [next] = ready.sort((a, b) => a.clock - b.clock)[0]?.waiting ?? [];
+    const [next] = nextLane()?.waiting ?? [];
     next?.();
   }
 
@@ -42,7 +46,9 @@ export function createQueue({ places, patienceMs }) {
       lane.clock += Math.min(lane.usedAt - startedAt, MOST_CHARGED_MS) / lane.share;
       running -= 1;
       lane.running -= 1;
-      admitNext();
+      // A request's next statement is a moment away, and should not wait for a second long step.
+      if (nextLane() === lanes.bulk) setImmediate(admitNext);
+      else admitNext();
     };
   }
 
@@ -58,16 +64,16 @@ export function createQueue({ places, patienceMs }) {
         resolve(occupy(lane));
       }
       lane.waiting.add(admit);
+      admitNext();
     });
 
   return {
     /** Resolves, once there is a place, to the function that gives it back. */
-    async enter(name) {
+    enter(name) {
       const lane = lanes[name];
       // A lane saves nothing up while it is empty.
       if (lane.waiting.size === 0) lane.clock = Math.max(lane.clock, clock);
-      if (lane.waiting.size > 0 || !hasRoom(lane)) return wait(lane);
-      return occupy(lane);
+      return wait(lane);
     },
     unusedForMs: (name) =>
       lanes[name].waiting.size > 0 ? 0 : performance.now() - lanes[name].usedAt,

@@ -1,6 +1,5 @@
 import { socketRules } from '#core/socket';
 import { formats } from '../http/formats.js';
-import { spreadFor } from './spread.js';
 
 const notFound = (eventId) => ({
   type: 'error',
@@ -67,7 +66,7 @@ export class Follows {
         type: 'following',
         eventId: id,
         seq,
-        spreadMs: spreadFor('resync', this.#hub.topics.followersOf(id)),
+        spreadMs: this.#hub.spreadFor('resync', this.#hub.topics.followersOf(id)),
       })),
     );
   }

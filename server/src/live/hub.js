@@ -1,16 +1,16 @@
 import { Connection } from './connection.js';
-import { spreadFor } from './spread.js';
+import { spreadOn } from './spread.js';
 import { Topics } from './topics.js';
 
 /** This process's sockets, fed by the database's notifications. */
 export class Hub {
-  topics = new Topics();
   /** Every open connection → whose it is, once known. */
   #userIds = new Map();
   #stopListening;
 
-  constructor({ database, log }) {
-    Object.assign(this, { database, log });
+  constructor({ database, log, settings }) {
+    Object.assign(this, { database, log, spreadFor: spreadOn(settings) });
+    this.topics = new Topics(this.spreadFor);
     this.#stopListening = database.listen({
       onMessage: (notification) => this.#hear(notification),
       onLost: () => this.#userIds.forEach((_userId, connection) => connection.warnUnavailable()),
@@ -20,7 +20,7 @@ export class Hub {
 
   /** Over how long the sockets should come back, should all of them be cut off at once. */
   get spreadMs() {
-    return spreadFor('reconnect', this.#userIds.size);
+    return this.spreadFor('reconnect', this.#userIds.size);
   }
 
   accept(socket, stream, locale) {

@@ -29,17 +29,21 @@ export class Outlet {
     if (messages.length > 0) this.write(framed(messages.map(worded)));
   }
 
-  /** Writes `{topic, bytes}` parcels in one go, less any of a topic that the reader has left. */
-  deliver(parcels) {
-    if (this.#held) {
-      this.#held.push(...parcels);
-      for (const { bytes } of parcels) this.#heldBytes += bytes.length;
-      if (this.#heldBytes > MOST_UNREAD_BYTES) this.#socket.terminate();
-      return;
+  /** Writes, in one go, all that its topics have for it. A rush calls this 100,000 times a second. */
+  catchUp() {
+    if (this.topics.size > 1) this.#stream.cork();
+    for (const topic of this.topics) {
+      const parcel = topic.take(this);
+      if (parcel) this.#deliver(parcel);
     }
-    this.#stream.cork();
-    for (const { topic, bytes } of parcels) if (topic.outlets.has(this)) this.write(bytes);
     this.#stream.uncork();
+  }
+
+  #deliver(parcel) {
+    if (!this.#held) return this.write(parcel.bytes);
+    this.#held.push(parcel);
+    this.#heldBytes += parcel.bytes.length;
+    if (this.#heldBytes > MOST_UNREAD_BYTES) this.#socket.terminate();
   }
 
   /** Keeps sales back while the reader's rights are in doubt. */
@@ -48,9 +52,10 @@ export class Outlet {
     this.#heldBytes = 0;
   }
 
+  /** Writes what was kept back, less any of a topic that the reader has left. */
   release() {
-    const held = this.#held;
+    const held = this.#held.filter(({ topic }) => this.topics.has(topic));
     this.#held = null;
-    this.deliver(held);
+    if (held.length > 0) this.write(Buffer.concat(held.map(({ bytes }) => bytes)));
   }
 }

@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import { spreadFor } from './spread.js';
 import { Topic } from './topic.js';
 
 /** The audience of organizers and promoters. A seller's audience is their membership. */
@@ -35,6 +34,11 @@ export class Topics {
   #byEvent = new Map();
   #waiting = new Set();
   #isTicking = false;
+  #spreadFor;
+
+  constructor(spreadFor) {
+    this.#spreadFor = spreadFor;
+  }
 
   join(eventId, audience, outlet) {
     if (!this.#byEvent.has(eventId)) this.#byEvent.set(eventId, new Map());
@@ -97,7 +101,7 @@ export class Topics {
 
   #resync(topics) {
     const readers = new Set(topics.flatMap(({ outlets }) => [...outlets.keys()]));
-    const spreadMs = spreadFor('resync', readers.size);
+    const spreadMs = this.#spreadFor('resync', readers.size);
     for (const topic of topics)
       this.#queue(topic, { type: 'resync', eventId: topic.eventId, spreadMs });
   }
@@ -125,7 +129,7 @@ export class Topics {
       for (const outlet of topic.outlets.keys()) {
         // It has had this round's messages, together with those of an earlier topic.
         if (topic.outlets.get(outlet) >= counts.get(topic)) continue;
-        outlet.deliver([...outlet.topics].flatMap((each) => each.take(outlet) ?? []));
+        outlet.catchUp();
         writes += 1;
         if (writes % WRITES_A_TURN === 0) await nextTurn();
       }

@@ -24,6 +24,15 @@ test('a checkout waits only for the work under way', async (t) => {
   assert.equal(served.indexOf('checkout'), 1);
 });
 
+test('a checkout of several statements waits for one long step, not one each', async (t) => {
+  const { served, ask, askMany } = onePlace(t);
+  const steps = askMany(3, 'bulk', 100);
+  await ask('checkout');
+  await ask('checkout');
+  await Promise.all(steps);
+  assert.deepEqual(served, ['bulk', 'checkout', 'checkout', 'bulk', 'bulk']);
+});
+
 test('a rush of checkouts starves no other lane', async (t) => {
   const { served, askMany } = onePlace(t);
   await Promise.all(['checkout', 'write', 'read', 'bulk'].flatMap((lane) => askMany(200, lane)));

@@ -4,6 +4,8 @@ import { useTestServer } from '../support/server.js';
 import { openSocket } from '../support/socket.js';
 import { createOrganization } from '../support/world.js';
 
+const MS_A_PHONE = process.env.TEST_DATABASE_URL ? 20 : 40;
+
 const server = useTestServer();
 
 test('an edit is fetched at once by a small audience, and in turns by a large one', async () => {
@@ -23,9 +25,9 @@ test('an edit is fetched at once by a small audience, and in turns by a large on
   await gather(19, organizer);
   assert.equal(await spreadOfEdit(busy, 'Twenty'), undefined);
   await gather(10, seller);
-  assert.equal(await spreadOfEdit(busy, 'Thirty'), 400);
+  assert.equal(await spreadOfEdit(busy, 'Thirty'), 10 * MS_A_PHONE);
   await gather(10, organizer);
-  assert.equal(await spreadOfEdit(busy, 'Forty'), 800);
+  assert.equal(await spreadOfEdit(busy, 'Forty'), 20 * MS_A_PHONE);
   assert.equal(await spreadOfEdit(quiet, 'One'), undefined);
-  assert.equal((await live.follow(busy)).spreadMs, 800);
+  assert.equal((await live.follow(busy)).spreadMs, 20 * MS_A_PHONE);
 });

@@ -1,8 +1,11 @@
-/** How many rows `work()` takes, in `query`'s transaction, from the matching tables and indexes. */
-export async function countRowsRead(query, relations, work) {
+/**
+ * How many rows `work()` takes, in `query`'s transaction, from the matching tables and indexes.
+ * The counter 'fetched' leaves out dead rows that no vacuum has removed yet.
+ */
+export async function countRowsRead(query, relations, work, counter = 'returned') {
   async function counted() {
     const { rows } = await query(
-      'select sum(pg_stat_get_xact_tuples_returned(oid)) as count from pg_class where relname ~ $1',
+      `select sum(pg_stat_get_xact_tuples_${counter}(oid)) as count from pg_class where relname ~ $1`,
       [relations],
     );
     return rows[0].count;
