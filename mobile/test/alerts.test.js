@@ -61,7 +61,7 @@ test('what was sold meanwhile leaves out refunds, history and declined payments'
 });
 
 test('a sale that alerted and is withdrawn meanwhile does not come off what was sold since', async () => {
-  const { event, shop } = await openFollowing();
+  const { event, shop } = await openFollowing(server);
   const { reference } = await event.sell({ quantity: 2 });
   await expectTray(['New sale: 2 × General — €30.00']);
   await setAppState('background');

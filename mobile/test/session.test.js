@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 
 import { createOrganization, PASSWORD } from '../../server/test/support/world';
+import { sessionSecret } from '../src/services/sessionSecret';
 import { launch, quit, signIn, storedText, tap, type } from './support/app';
 import { files } from './support/mocks/fs';
 import { entries } from './support/mocks/keychain';
@@ -73,6 +75,32 @@ test('a sign-out with no network ends the session once it is back, after a resta
   screen.unmount();
   await launch();
   network.mockRestore();
+  expect(await devices()).toHaveLength(2);
+  await setConnected(true);
+  await waitFor(async () => expect(await devices()).toHaveLength(1));
+});
+
+test('so does one on a phone that has not reached the server since an upgrade from 0.2.0', async () => {
+  const { organizer } = await server.createOrganization();
+  const { email, password } = organizer;
+  const { refreshToken } = await server.anonymous.ok.post('/auth/login', { email, password });
+  const storage = require('./released/storage-0.2.0.json').organizer;
+  const session = storage['persist:session'].replaceAll(/https?:[^\\"]+/g, server.url);
+  await AsyncStorage.setMany({ ...storage, 'persist:session': session });
+  await sessionSecret.save(refreshToken);
+  const network = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new TypeError('Network request failed'));
+  await setConnected(false);
+  await launch();
+  await tap('Profile', 'tab');
+  await tap(/Sign out/);
+  await tap('Sign out');
+  await waitFor(() => expect([...entries.keys()]).toEqual([]));
+
+  network.mockRestore();
+  const devices = async () =>
+    (await server.client(organizer.token).ok.get('/profile/devices')).items;
   expect(await devices()).toHaveLength(2);
   await setConnected(true);
   await waitFor(async () => expect(await devices()).toHaveLength(1));

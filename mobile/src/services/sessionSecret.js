@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as Keychain from 'react-native-keychain';
 
 const ENTRY = { service: 'app.eventsales.session' };
@@ -14,5 +16,11 @@ export const sessionSecret = {
       ...ENTRY,
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     }),
+  /** The server takes the first half of the token's hash as a sign-out key too. */
+  signOutKey: async () => {
+    const { refreshToken } = await sessionSecret.read();
+    const hash = bytesToHex(sha256(utf8ToBytes(refreshToken)));
+    return hash.replace(/(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  },
   clear: () => Keychain.resetGenericPassword(ENTRY),
 };

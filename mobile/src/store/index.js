@@ -17,6 +17,13 @@ const featureReducers = ({ reducers = {}, keptSlices = [] }) =>
     return [key, keptSlices.includes(key) ? stored(key, wipeable) : wipeable];
   });
 
+// A session stored by 0.2.0 or earlier has no key, and may be signed out before it is given one.
+const withSignOutKey = async (state) => {
+  if (!state?.signedIn || state.owner.signOutKey) return state;
+  const signOutKey = await sessionSecret.signOutKey().catch(() => undefined);
+  return { ...state, owner: { ...state.owner, signOutKey } };
+};
+
 export const createAppStore = (features) => {
   const extraArgument = {
     client: createClient({
@@ -35,7 +42,13 @@ export const createAppStore = (features) => {
       ...Object.fromEntries(features.flatMap(featureReducers)),
       ...Object.assign({}, ...features.map((feature) => feature.createReducers?.())),
       session: persistReducer(
-        { key: 'session', storage: AsyncStorage, blacklist: ['notice'], timeout: 0 },
+        {
+          key: 'session',
+          storage: AsyncStorage,
+          blacklist: ['notice'],
+          timeout: 0,
+          migrate: withSignOutKey,
+        },
         session,
       ),
       connection: stored('connection', connection, { whitelist: ['syncedAt'] }),
