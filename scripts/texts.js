@@ -28,7 +28,7 @@ const core = filesIn('core/src')
   .map(readTexts);
 // The operator's commands and logs, and the API's own description, are in English alone.
 const IN_ENGLISH = /operator|openapi|broken-requests|schemas|synonyms|statuses/;
-const server = ['features', 'http', 'live', 'spreadsheets']
+const server = ['features', 'http', 'images', 'live', 'spreadsheets']
   .flatMap((folder) => filesIn(`server/src/${folder}`))
   .filter((file) => !IN_ENGLISH.test(file));
 const sides = {

@@ -5,7 +5,7 @@ const FOR_PROGRAMMERS =
   /^(summary|described|description|about|\w+Route|query|sql|error|warn|debug|close|Error|map)$/;
 const ALWAYS_SHOWN = /^(ApiError|invalidField|tooManyRequests|atMost|decorateRequest|fileName)$/;
 const MADE_ELSEWHERE = /^(\$\{\} not found|1 second|General)$/;
-const REFUSAL_IN_SQL = /'([A-Z][a-z]* (?:[^']|'')*|%s [a-z]+ (?:[^']|'')*)'/g;
+const REFUSAL_IN_SQL = /'([A-Z][a-z]*(?:''s|,)? (?:[^']|'')*|%s [a-z]+ (?:[^']|'')*)'/g;
 
 /** What is left of a text without its values, by which the server's English finds its entry. */
 export const shapeOf = (text) =>

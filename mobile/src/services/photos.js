@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { NativeModules, Platform } from 'react-native';
 import ImageCropper from 'react-native-image-crop-picker';
@@ -11,6 +12,8 @@ const opaque = ({ uri, type }) =>
 
 const crop = (path) =>
   ImageCropper.openCropper({
+    cropperCancelText: t('Cancel'),
+    cropperChooseText: t('Choose'),
     path,
     mediaType: 'photo',
     width: limits.imageEdge,

@@ -21,21 +21,21 @@ async function readBook(query, eventId) {
     recordedBy: nameOr(payment.recordedBy),
   }));
 
-  const money = (key, title) => column.money(key, `${title} (${event.currency})`);
+  const { currency } = event;
   const who = [column.text('name', 'Name'), column.text('email', 'Email')];
   const balanceColumns = [
     ...who,
     column.count('sold', 'Link and Generated tickets'),
-    money('revenueCents', 'Revenue'),
-    money('cashCents', 'Cash'),
-    money('commissionCents', 'Commission'),
-    money('paidCents', 'Payments'),
-    money('balanceCents', 'Balance'),
+    column.money('revenueCents', `Revenue (${currency})`),
+    column.money('cashCents', `Cash (${currency})`),
+    column.money('commissionCents', `Commission (${currency})`),
+    column.money('paidCents', `Payments (${currency})`),
+    column.money('balanceCents', `Balance (${currency})`),
   ];
   const paymentColumns = [
     column.time('recordedAt', `Time (${event.timezone})`),
     ...who,
-    money('amountCents', 'Amount'),
+    column.money('amountCents', `Amount (${currency})`),
     column.text('recordedBy', 'Recorded by'),
     column.text('note', 'Note'),
   ];

@@ -140,4 +140,6 @@ export default {
   'Its amount is too large': 'Su importe es demasiado alto',
   'More was refunded than was paid': 'Se reembolsó más de lo que se pagó',
   'More tickets were refunded than sold': 'Se reembolsaron más entradas de las que se vendieron',
+  'An import is changing these figures. Try again when it has finished':
+    'Una importación está cambiando estas cifras. Inténtalo de nuevo cuando termine',
 };
