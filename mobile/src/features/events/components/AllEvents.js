@@ -6,6 +6,7 @@ import { EmptyState, useFirstBeside } from '../../../components';
 import { useLiveDashboard } from '../../../sync';
 import { useHasPastEvents, useLiveEvents } from '../eventsApi';
 import EventList from './EventList';
+import PausedKeys from './PausedKeys';
 import Totals from './Totals';
 
 const NoPastEvents = () => (
@@ -49,6 +50,7 @@ const AllEvents = ({ when, header, create, createdId }) => {
     () => ({
       header: (
         <>
+          <PausedKeys />
           {hasRows && <Totals />}
           {header}
         </>
