@@ -55,7 +55,7 @@ const newestFirst = (a, b) =>
   Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1);
 
 /** A list of sales, newest first. A reversed sale stays in it with what remains, unless withdrawn. */
-export function mergeSales(sales, changes) {
+function mergeSales(sales, changes) {
   const merged = new Map(sales.map((sale) => [sale.id, sale]));
   for (const change of changes) {
     const { saleId: id, quantity, amountCents } = change;

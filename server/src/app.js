@@ -8,6 +8,7 @@ import { handleError, handleNotFound } from './http/errors.js';
 import { readInput } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
+import { writeOutput } from './http/output.js';
 import { limitRates } from './http/rate-limit.js';
 import { announceRelease } from './http/release.js';
 import { takeTurns } from './http/turns.js';
@@ -41,6 +42,7 @@ export async function buildApp({ settings, database }) {
 
   announceRelease(app);
   readInput(app);
+  writeOutput(app);
   allowJobs(app);
   takeTurns(app);
   guardRoutes(app);

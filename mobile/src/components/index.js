@@ -6,7 +6,6 @@ export { default as Chips } from './Chips';
 export { default as CopyableCode } from './CopyableCode';
 export { default as DateTimeField } from './DateTimeField';
 export { default as EmptyState } from './EmptyState';
-export { default as ErrorState } from './ErrorState';
 export { default as StoredImage } from './StoredImage';
 export { default as EventPicker } from './EventPicker';
 export { default as FigureLine } from './FigureLine';

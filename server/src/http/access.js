@@ -6,7 +6,7 @@ import { bearerToken, hashToken } from './tokens.js';
 /** Who may call a route: its `config.access`, one or a list of these. Unset, it is `member`. */
 export const accessOf = (config) => [config?.access ?? 'member'].flat();
 
-export const noProfessionalAccess = () =>
+const noProfessionalAccess = () =>
   new ApiError(403, 'no_professional_access', 'This account has no professional access');
 
 /** `{id, userId, kind, expiresAt, hasAccess, followedEventId}`, or undefined for a dead token. */

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { until } from './until.js';
 
 export const FAULT_SEED = Number(process.env.FAULT_SEED ?? 1);
-export const FAULT_ROUNDS = Number(process.env.FAULT_ROUNDS ?? 2);
+const FAULT_ROUNDS = Number(process.env.FAULT_ROUNDS ?? 2);
 const BUYERS = 16;
 
 const purchase = fc.record({

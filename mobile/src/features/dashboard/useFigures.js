@@ -43,7 +43,7 @@ export const useRanking = ({ event, now }, range) => {
 };
 
 /** The `comparison`, if there is an event to compare with, and its channels at this point. */
-export const useComparison = ({ event, minute, now }) => {
+const useComparison = ({ event, minute, now }) => {
   // The start is in the argument because a new one makes it another comparison.
   const { id: eventId, startsAt, timezone } = event;
   const query = useComparisonQuery({ eventId, startsAt, timezone });

@@ -28,7 +28,7 @@ export const eventFields = {
   imagePaths: listOf(string),
 };
 
-export const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 export const eventColumns = Object.keys(eventFields)
   .map((field) => `${columnOf(field)} as "${field}"`)

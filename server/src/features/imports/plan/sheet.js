@@ -5,7 +5,7 @@ import { tableOf } from '../file/table.js';
 import { unreadable } from '../refusal.js';
 
 /** A question with an id like "column.date" is answered with a header, or with this. */
-export const NO_COLUMN = '';
+const NO_COLUMN = '';
 const IDENTIFYING = 'order line barcode date ticketType quantity amount unitPrice'.split(' ');
 
 function rank({ mapping }) {

@@ -1,0 +1,30 @@
+// Where the lint step's search for unused files, exports and packages starts.
+export default {
+  ignoreBinaries: ['unshare'],
+  workspaces: {
+    '.': {
+      entry: [
+        '{server,e2e,scripts}/**/*.test.js',
+        'server/src/commands/*.js',
+        'server/src/features/*/*routes.js',
+      ],
+      project: ['{bench,e2e,scripts,server}/**/*.{js,cjs}'],
+      // .ci/run calls the first, and the second is read as files.
+      ignoreDependencies: ['concurrently', 'tree-sitter-wasms'],
+    },
+    core: { entry: ['test/*.test.js'], includeEntryExports: true },
+    mobile: {
+      entry: [
+        'src/**/*.web.js',
+        'web/{main,later,standIns}.js',
+        'web/public/*.js',
+        'vite.config.mjs',
+        'native-checks/*.test.js',
+        'assets/*.mjs',
+      ],
+      vite: false,
+      // The first is read as files, and Jest brings the second.
+      ignoreDependencies: ['@fontsource-variable/outfit', 'babel-jest'],
+    },
+  },
+};
