@@ -18,13 +18,17 @@ export default {
         'src/**/*.web.js',
         'web/{main,later,standIns}.js',
         'web/public/*.js',
-        'vite.config.mjs',
         'native-checks/*.test.js',
         'assets/*.mjs',
       ],
       vite: false,
-      // The first is read as files, and Jest brings the second.
-      ignoreDependencies: ['@fontsource-variable/outfit', 'babel-jest'],
+      // The font is read as files, Jest brings babel-jest, and core imports the other two.
+      ignoreDependencies: [
+        '@fontsource-variable/outfit',
+        'babel-jest',
+        'intl-messageformat',
+        'moment',
+      ],
     },
   },
 };
