@@ -56,3 +56,15 @@ test('a sale’s detail has its reference, tickets and reversals, and is the sel
   const other = await createEvent();
   assert.equal((await organizer.get(`/events/${other.id}/sales/${online.id}`)).status, 404);
 });
+
+test('a sale’s detail tells two sellers of one name apart', async () => {
+  const { organizer, createEvent, invite } = await createOrganization(server);
+  const event = await createEvent();
+  const ana = await invite('seller', { events: [event], displayName: 'Ana Díaz' });
+  const { id } = await event.sell({ sellerCode: ana.sellerCode });
+  const emailOnSale = async () =>
+    (await organizer.ok.get(`/events/${event.id}/sales/${id}`)).sellerEmail;
+  assert.equal(await emailOnSale(), null);
+  await invite('seller', { events: [event], displayName: 'ana diaz' });
+  assert.equal(await emailOnSale(), ana.email);
+});

@@ -5,6 +5,7 @@ import { useWide } from '../../services/panes';
 import { colors, tint } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
+import { spreadMarks } from './spreadMarks';
 import { stepKeys } from './stepKeys';
 
 const HEIGHTS = { narrow: 168, wide: 260 };
@@ -48,14 +49,18 @@ const Plot = ({
   const [width, setWidth] = useState(0);
   const usualHeight = HEIGHTS[useWide() ? 'wide' : 'narrow'];
   const span = count - 1 + 2 * margin;
+  const fieldWidth = width - PLOT_INSET.left - PLOT_INSET.right;
   const select = (index) => onScrub(Math.max(0, Math.min(count - 1, Math.round(index))));
-  const selectAt = (x) =>
-    select(((x - PLOT_INSET.left) / (width - 2 * PLOT_INSET.left)) * span - margin);
+  const selectAt = (x) => select(((x - PLOT_INSET.left) / fieldWidth) * span - margin);
   const follow = ({ nativeEvent }) => selectAt(nativeEvent.locationX);
   const hover = ({ nativeEvent }) =>
     nativeEvent.pointerType !== 'touch' && selectAt(nativeEvent.offsetX);
   const across = (place) => ({ left: `${((place + margin) / span) * 100}%` });
   const up = (value) => ({ bottom: `${((value - lowest) / (highest - lowest)) * 100}%` });
+  const shifts = spreadMarks(
+    marks.map(({ place, icon }) => ({ icon, x: (place / (span || 1)) * fieldWidth })),
+    MARK_SIZE,
+  );
   const levels = levelsBetween(lowest, highest);
   const isClearOfGoal = (level) =>
     !goal || level >= goal.value || (goal.value - level) / (highest - lowest) > LABEL_SHARE;
@@ -92,9 +97,11 @@ const Plot = ({
           ))}
           {marks.map(({ place, icon }, index) => (
             <View key={index} style={[styles.upright, styles.mark, across(place)]}>
-              <View style={styles.markIcon}>
-                <Icon name={icon} size={MARK_SIZE} tone="muted" />
-              </View>
+              {shifts[index] !== null && (
+                <View style={[styles.markIcon, { marginLeft: shifts[index] }]}>
+                  <Icon name={icon} size={MARK_SIZE} tone="muted" />
+                </View>
+              )}
             </View>
           ))}
           <View style={[styles.upright, styles.cursor, across(selected)]} />

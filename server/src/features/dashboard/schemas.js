@@ -52,6 +52,7 @@ export const sale = object(saleFields);
 export const saleDetail = object({
   ...heading,
   ...saleFields,
+  sellerEmail: described(nullable(string), 'Only if another member has the same name'),
   originalAmountCents: integer,
   reference: described(nullable(string), "The shop's"),
   tickets: listOf(

@@ -53,6 +53,11 @@ const Summary = ({ sale }) => {
       <AmountLine label={t('Time')} value={formatDateTime(sale.createdAt, sale.timezone)} />
       <AmountLine label={t('Channel')} value={label} />
       {!!sale.sellerName && <AmountLine label={t('Seller')} value={shownName(sale.sellerName)} />}
+      {!!sale.sellerEmail && (
+        <Text variant="caption" tone="muted" align="right">
+          {sale.sellerEmail}
+        </Text>
+      )}
       {!!sale.reference && <AmountLine label={t('Reference')} value={sale.reference} />}
       {sale.reversals.length > 0 && (
         <AmountLine
