@@ -1,3 +1,4 @@
+import { t } from '@event-sales/core/language';
 import { formatRate } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-svg-charts';
@@ -23,8 +24,8 @@ const Donut = ({ rows, total, measure, money, onOpen }) => {
       svg: { fill: channelLooks[channel].color, onPress: () => onOpen(channel) },
     }));
   const figure = formatMeasure(total[measure], measure, money);
-  const tickets = total.sold === 1 ? 'ticket' : 'tickets';
-  const unit = measure === 'sold' ? tickets : 'revenue';
+  const tickets = t('{count, plural, one {ticket} other {tickets}}', { count: total.sold });
+  const unit = measure === 'sold' ? tickets : t('revenue');
   const shares = rows.map(
     ({ channel, share }) => `${channelLooks[channel].label} ${formatRate(share)}`,
   );

@@ -94,4 +94,7 @@ export default {
   'This screen stopped working': 'Esta pantalla dejó de funcionar',
   'Sales and everything already saved are safe.': 'Las ventas y todo lo guardado están a salvo.',
   'Something went wrong': 'Algo salió mal',
+  '{count, plural, one {ticket} other {tickets}}':
+    '{count, plural, one {entrada} other {entradas}}',
+  revenue: 'ingresos',
 };
