@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { KeyboardProvider } from './src/components/keyboard';
 import OverlayHost from './src/components/overlays/OverlayHost';
+import { PaperTheme } from './src/components/paper';
 import { features } from './src/features';
 import { AppBoundary } from './src/navigation/boundaries';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -15,7 +15,6 @@ import { useChosenLanguage } from './src/navigation/useChosenLanguage';
 import { createAppStore } from './src/store';
 import { watchConnection } from './src/sync';
 import { colors } from './src/theme';
-import { paperTheme } from './src/theme/libraryThemes';
 
 const Screens = () =>
   useChosenLanguage() && (
@@ -35,11 +34,11 @@ const App = () => {
         <PersistGate persistor={app.persistor}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <ThemeProvider theme={paperTheme}>
+              <PaperTheme>
                 <AppBoundary>
                   <Screens />
                 </AppBoundary>
-              </ThemeProvider>
+              </PaperTheme>
             </KeyboardProvider>
           </SafeAreaProvider>
         </PersistGate>

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { centered, colors, outline, radius, size, space, tint } from '../theme';
 import Icon from './Icon';
+import { Spinner } from './paper';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -16,7 +16,7 @@ const Button = ({ label, icon, kind = 'primary', compact, busy = false, style, .
     {...props}
     onPress={busy ? undefined : props.onPress}
   >
-    {busy && <ActivityIndicator aria-hidden size={18} color={colors[TONES[kind]]} />}
+    {busy && <Spinner aria-hidden size={18} color={colors[TONES[kind]]} />}
     {!busy && icon && <Icon name={icon} size={20} tone={TONES[kind]} />}
     <Text
       variant={compact ? 'label' : 'strong'}

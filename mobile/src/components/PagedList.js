@@ -2,7 +2,6 @@ import { t } from '@event-sales/core/language';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { itemsOf } from '../api/paging';
 import { scrollPacing, useFreshness } from '../sync';
@@ -10,6 +9,7 @@ import { colors, size, space } from '../theme';
 import { useLanguage } from '../utils/language';
 import Button from './Button';
 import { useCentered } from './layout/room';
+import { Spinner } from './paper';
 import QueryView from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -21,7 +21,7 @@ const FOLLOW_TOP = { disabled: true };
 
 const More = ({ query }) => {
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('Loading more')} style={styles.more} />;
+    return <Spinner aria-label={t('Loading more')} style={styles.more} />;
   }
   if (!query.hasNextPage) return null;
   return <Button kind="quiet" label={t('Show more')} onPress={() => query.fetchNextPage()} />;

@@ -1,20 +1,6 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
 
 import { colors } from '.';
-
-export const paperTheme = {
-  ...MD3DarkTheme,
-  colors: {
-    ...MD3DarkTheme.colors,
-    primary: colors.accent,
-    onPrimary: colors.onAccent,
-    background: colors.page,
-    surface: colors.card,
-    outlineVariant: colors.border,
-    error: colors.error,
-  },
-};
 
 export const navigationTheme = {
   ...DarkTheme,

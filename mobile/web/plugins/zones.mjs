@@ -9,15 +9,18 @@ export const recentZoneRules = {
   name: 'recent-zone-rules',
   enforce: 'pre',
   load(id) {
-    if (!id.endsWith('moment-timezone/data/packed/latest.json')) return null;
+    const [file, part] = id.split('?');
+    if (!file.endsWith('moment-timezone/data/packed/latest.json')) return null;
     const { filterLinkPack, unpack } = moment.tz;
-    const data = JSON.parse(readFileSync(id));
+    const data = JSON.parse(readFileSync(file));
+    if (part === 'countries') {
+      return `export default ${JSON.stringify({ ...data, zones: [], links: [] })}`;
+    }
     const zones = new Map(data.zones.map(unpack).map((zone) => [zone.name, zone]));
     for (const [target, name] of data.links.map((link) => link.split('|'))) {
       zones.set(name, { ...zones.get(target), name, population: 0 });
     }
     const all = { ...data, zones: [...zones.values()], links: [], countries: [] };
-    const { countries } = data;
-    return JSON.stringify({ ...filterLinkPack(all, FIRST_YEAR, LAST_YEAR), countries });
+    return JSON.stringify(filterLinkPack(all, FIRST_YEAR, LAST_YEAR));
   },
 };
