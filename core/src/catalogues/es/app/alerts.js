@@ -71,7 +71,8 @@ export default {
   'The widget and alerts follow one event at a time':
     'El widget y los avisos siguen un solo evento a la vez',
   'Follow my next event': 'Seguir mi próximo evento',
-  'Moves on by itself when the followed one ends': 'Cambia solo cuando termina el que sigues',
+  'Moves on by itself when the followed one ends':
+    'Cambia automáticamente cuando termina el que sigues',
   'Open its dashboard': 'Abrir su panel',
   'Stop following': 'Dejar de seguir',
   'Event to follow': 'Evento que seguir',

@@ -61,7 +61,7 @@ export default {
   'Last day': 'Último día',
   Show: 'Mostrar',
   'Sellers on this event: {count, number} of {total, number}':
-    'RR. PP. en este evento: {count, number} de {total, number}',
+    'Equipo: {count, number} de {total, number} RR. PP.',
   'No open balance': 'Sin saldos pendientes',
   'Add all sellers': 'Añadir a todos',
   'Quota for all': 'Cupo para todos',
@@ -69,7 +69,7 @@ export default {
   'Settle up': 'Liquidar',
   '{count, number} of {total, number}': '{count, number} de {total, number}',
   Sold: 'Vendidas',
-  'Generated + guests': 'Generadas + invitaciones',
+  'Generated + guests': 'Generadas + invit.',
   'It works once. Give it only to {email}.': 'Sirve una sola vez. Dáselo solo a {email}.',
   'QR code of the invitation link': 'Código QR del enlace de invitación',
   '{name} (quota {quota, number})': '{name} (cupo de {quota, number})',

@@ -1,6 +1,13 @@
 import { t } from '@event-sales/core/language';
-import { useState } from 'react';
-import { Button, EmptyState, EventStateNote, Notice, OfflineNote } from '../../../components';
+
+import {
+  Button,
+  EmptyState,
+  EventStateNote,
+  Notice,
+  OfflineNote,
+  useSheet,
+} from '../../../components';
 import { useOffline } from '../../../sync';
 import ScheduledChangesSheet from './ScheduledChangesSheet';
 import TicketTypeCard from './TicketTypeCard';
@@ -9,14 +16,8 @@ import TicketTypeSheet from './TicketTypeSheet';
 
 const TicketTypeList = ({ event, types }) => {
   const offline = useOffline();
-  // Each opening has its own key, so its form starts afresh while a closing sheet can slide away.
-  const [sheet, setSheet] = useState({ key: 0 });
-  const open = (kind, type) => setSheet({ key: sheet.key + 1, kind, type, visible: true });
-  const shared = {
-    event,
-    visible: sheet.visible,
-    onClose: () => setSheet((current) => ({ ...current, visible: false })),
-  };
+  const editing = useSheet();
+  const scheduling = useSheet();
   const active = types.filter((type) => type.active);
   const isLastOnSale = (type) =>
     event.status === 'on_sale' && active.length === 1 && active[0].id === type?.id;
@@ -24,7 +25,7 @@ const TicketTypeList = ({ event, types }) => {
     icon: 'plus',
     label: t('Add ticket type'),
     disabled: offline,
-    onPress: () => open('type'),
+    onPress: () => editing.open(),
   };
 
   return (
@@ -46,8 +47,8 @@ const TicketTypeList = ({ event, types }) => {
               isLastOnSale={isLastOnSale(type)}
             />
           }
-          onEdit={() => open('type', type)}
-          onSchedule={() => open('changes', type)}
+          onEdit={() => editing.open(type)}
+          onSchedule={() => scheduling.open(type)}
         />
       ))}
       {types.length ? (
@@ -61,19 +62,21 @@ const TicketTypeList = ({ event, types }) => {
         />
       )}
       <OfflineNote />
-      {sheet.kind === 'type' && (
+      {editing.key > 0 && (
         <TicketTypeSheet
-          key={sheet.key}
-          type={sheet.type}
-          isLastOnSale={isLastOnSale(sheet.type)}
-          {...shared}
+          key={`type-${editing.key}`}
+          event={event}
+          type={editing.subject}
+          isLastOnSale={isLastOnSale(editing.subject)}
+          {...editing.props}
         />
       )}
-      {sheet.kind === 'changes' && (
+      {scheduling.subject && (
         <ScheduledChangesSheet
-          key={sheet.key}
-          type={types.find(({ id }) => id === sheet.type.id) ?? sheet.type}
-          {...shared}
+          key={`changes-${scheduling.key}`}
+          event={event}
+          type={types.find(({ id }) => id === scheduling.subject.id) ?? scheduling.subject}
+          {...scheduling.props}
         />
       )}
     </>

@@ -22,7 +22,7 @@ const schema = object({
 
 const detailsOf = ({ organizationName, timezone }) => ({ name: organizationName, timezone });
 
-const OrganizationForm = ({ membership, ...sheet }) => {
+const OrganizationSheet = ({ membership, ...sheet }) => {
   const [update] = useUpdateOrganizationMutation();
   const [fetchProfile] = profileApi.useLazyProfileQuery();
   const [opened] = useState(detailsOf(membership));
@@ -54,14 +54,6 @@ const OrganizationForm = ({ membership, ...sheet }) => {
       <SubmitButton form={form} label={t('Save')} />
     </Sheet>
   );
-};
-
-/** Each opening starts a new form, from the organization as it is then. */
-const OrganizationSheet = (props) => {
-  const { visible } = props;
-  const [opening, setOpening] = useState({ visible, count: 0 });
-  if (visible !== opening.visible) setOpening({ visible, count: opening.count + Number(visible) });
-  return <OrganizationForm key={opening.count} {...props} />;
 };
 
 export default OrganizationSheet;

@@ -1,5 +1,4 @@
 import { t } from '@event-sales/core/language';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -13,6 +12,7 @@ import {
   Row,
   Screen,
   Text,
+  useSheet,
 } from '../../../components';
 import { space } from '../../../theme';
 import { roleRights } from '../../../utils/roles';
@@ -28,7 +28,7 @@ const OrganizationScreen = ({ route, navigation }) => {
   const memberships = useProfile()?.memberships ?? [];
   const membership = memberships.find(({ id }) => id === route.params.membershipId);
   const [leave] = useLeaveOrganizationMutation();
-  const [editing, setEditing] = useState(false);
+  const editing = useSheet();
   if (!membership) {
     return (
       <Screen title={t('Organization')}>
@@ -55,11 +55,7 @@ const OrganizationScreen = ({ route, navigation }) => {
       onRefresh={() => dispatch(profileApi.util.invalidateTags(['Profile', 'ShopKeys']))}
       actions={
         isOrganizer && (
-          <IconButton
-            icon="pencil"
-            label={t('Edit organization')}
-            onPress={() => setEditing(true)}
-          />
+          <IconButton icon="pencil" label={t('Edit organization')} onPress={() => editing.open()} />
         )
       }
     >
@@ -98,11 +94,7 @@ const OrganizationScreen = ({ route, navigation }) => {
         )}
       </View>
       {isOrganizer && (
-        <OrganizationSheet
-          membership={membership}
-          visible={editing}
-          onClose={() => setEditing(false)}
-        />
+        <OrganizationSheet key={editing.key} membership={membership} {...editing.props} />
       )}
     </Screen>
   );
