@@ -3,6 +3,7 @@ import { addExport, column, eventInFileName } from '../../spreadsheets/index.js'
 import { findEvent } from '../events/index.js';
 import { readOrders } from '../tickets/index.js';
 import { CHANNEL_NAMES } from './booked-sales.js';
+import { ordersByName } from './orders-by-name.js';
 
 // No email or money, since the printed list lies at the door.
 const COLUMNS = [
@@ -27,10 +28,10 @@ const rowOf = (order) => ({
 
 async function readDoorList(request) {
   const event = await request.asMember(({ query }) => findEvent(query, request.params.id));
-  const sorted = await request.sql('select app.orders_by_name($1) as ids', [event.id]);
+  const sorted = await ordersByName(request, event.id);
 
   async function* rows() {
-    for await (const ids of inChunks(sorted.rows[0].ids)) {
+    for await (const ids of inChunks(sorted)) {
       const read = ({ query }) => readOrders(query, event.id, ids);
       yield* (await request.asMember(read, { lane: 'bulk' })).map(rowOf);
     }
