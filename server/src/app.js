@@ -30,6 +30,8 @@ export async function buildApp({ settings, database }) {
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_MS,
+    // On a busy machine, loading the routes can take more than the usual 10 seconds.
+    pluginTimeout: 0,
     routerOptions: { maxParamLength: PATH_PART_LENGTH },
     frameworkErrors: handleError,
     clientErrorHandler: handleBrokenRequest,
