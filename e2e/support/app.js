@@ -19,10 +19,35 @@ const PLAIN_HOST = 'sales.test';
 /** The same loopback address, under a name that browsers do not trust as they do localhost. */
 export const overPlainHttp = (url) => `http://${PLAIN_HOST}:${new URL(url).port}`;
 
+const UNUSED_FEATURES = [
+  // Chromium would draw its address bar's pop-ups for each phone, at more cost than the app.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // This list replaces Playwright's own, so it repeats what tests need of that.
+  ...[
+    'AimEnabled',
+    'DestroyProfileOnBrowserClose',
+    'HttpsFirstBalancedModeAutoEnable',
+    'HttpsUpgrades',
+  ],
+  ...[
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+    'SuppressFullscreenFromUnfocusedView',
+  ],
+];
+
 export const launchBrowser = () =>
   chromium.launch({
     executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: [`--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`, '--no-proxy-server'],
+    args: [
+      `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`,
+      '--no-proxy-server',
+      '--disable-gpu',
+      `--disable-features=${UNUSED_FEATURES}`,
+    ],
   });
 
 /** A phone-sized page with storage of its own. Its uncaught errors gather in `errors`. */
