@@ -68,15 +68,18 @@ group by 1, 2, 3;
 create view app.pending_invitations with (security_barrier) as
 select i.id, i.organization_id, i.email, i.name, coalesce(m.role, i.role) as role, i.created_at,
   i.expires_at, (i.sender_id = any(array(select app.own_membership_ids()))) is true as is_own, (
-    select coalesce(json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', case
-        when coalesce(m.role, i.role) <> 'seller' then null
-        when held.event_id is null then offered.quota else held.quota end)
+    select coalesce(json_agg(json_build_object('eventId', e.id, 'eventName', e.name,
+        'quota', place.quota, 'guestQuota', place.guest_quota, 'door', place.door is true)
       order by e.starts_at), '[]')
     from private.invited_assignments a
     join app.events e on e.id = a.event_id
     left join private.invited_quotas offered on offered.event_id = e.id
       and (offered.organization_id, offered.account_email) = (i.organization_id, i.account_email)
     left join app.event_assignments held on held.event_id = e.id and held.membership_id = m.id
+    left join lateral (
+      select held.quota, held.guest_quota, held.door where held.event_id is not null
+      union all select offered.quota, offered.guest_quota, offered.door where held.event_id is null
+    ) place on coalesce(m.role, i.role) = 'seller'
     where a.invitation_id = i.id
   ) as assignments
 from private.valid_invitations i

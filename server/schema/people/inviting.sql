@@ -18,17 +18,25 @@ begin
 
   select bool_or(held.event_id is null),
     json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', kept.quota,
+      'guestQuota', place.guest_quota, 'door', place.door is true,
       'isOnEvent', held.event_id is not null) order by e.starts_at)
-      filter (where held.event_id is not null or kept.quota is distinct from asked.quota)
+      filter (where held.event_id is not null or (kept.quota, place.guest_quota, place.door is true)
+        is distinct from (asked.quota, asked."guestQuota", asked.door is true))
   into adds_events, kept_quotas
-  from jsonb_to_recordset(assignments) asked ("eventId" uuid, quota int)
+  from jsonb_to_recordset(assignments) asked ("eventId" uuid, quota int, "guestQuota" int, door boolean)
   join app.events e on e.id = asked."eventId" and e.organization_id = organization
   left join app.event_assignments held on held.event_id = e.id and held.membership_id = member.id
   left join private.invited_quotas earlier on earlier.event_id = e.id
     and (earlier.organization_id, earlier.account_email) = (organization, address)
   cross join lateral (
-    select coalesce(
-      case when held.event_id is null then coalesce(asked.quota, earlier.quota) else held.quota end,
+    select held.quota, held.guest_quota, held.door where held.event_id is not null
+    union all
+    select coalesce(asked.quota, earlier.quota), coalesce(asked."guestQuota", earlier.guest_quota),
+      coalesce(asked.door, earlier.door)
+    where held.event_id is null
+  ) place
+  cross join lateral (
+    select coalesce(place.quota,
       case when sender.role = 'organizer' then member.generation_quota end) as quota
   ) kept
   where private.sees_event(sender.user_id, asked."eventId");

@@ -169,7 +169,9 @@ test('a pending invitation is listed until it is revoked or seven days old', asy
   const revoked = await invite(organizer, organization, on(a, 4));
 
   const [listed] = await pending(organizer, organization);
-  assert.deepEqual(listed.assignments, [{ eventId: a.id, eventName: 'A', quota: 4 }]);
+  assert.deepEqual(listed.assignments, [
+    { eventId: a.id, eventName: 'A', quota: 4, guestQuota: null, door: false },
+  ]);
   assert.equal(Math.round((new Date(listed.expiresAt) - new Date(listed.createdAt)) / 3600e3), 168);
   assert.deepEqual(await pending(promoter, organization), []);
   assertRefused(await promoter.delete(`/invitations/${revoked.id}`), 404);

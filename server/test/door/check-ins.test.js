@@ -118,13 +118,34 @@ test('arrivals follow admissions, undoing and refunds, and no sales figure moves
     admitted: 3,
     sold: 4,
     sellers: [
-      { id: ana.membershipId, name: 'Ana', admitted: 3, sold: 4, guests: { admitted: 2, sold: 3 } },
+      {
+        id: ana.membershipId,
+        name: 'Ana',
+        email: null,
+        admitted: 3,
+        sold: 4,
+        guests: { admitted: 2, sold: 3 },
+      },
     ],
   });
   await server.database.asOwner(async (connection) => {
     for await (const { differences } of verifyRollups(connection))
       assert.deepEqual(differences, []);
   });
+});
+
+test('arrivals tell two sellers of one name apart', async () => {
+  const { event, organizer, invite, ana, dani, admit, path } = await createNight(server);
+  const namesake = await invite('seller', { events: [event], displayName: 'ANA' });
+  const { orderId } = await event.generate(ana, { quantity: 3 });
+  await event.generate(namesake, { quantity: 2 });
+  await event.generate(dani, { quantity: 1 });
+  await admit(dani, { orderId });
+  const { sellers } = await organizer.ok.get(`${path}/arrivals`);
+  assert.deepEqual(
+    sellers.map(({ email }) => email),
+    [ana.email, namesake.email, null],
+  );
 });
 
 test('an arrival is told to managers and to the ticket’s seller alone', async () => {

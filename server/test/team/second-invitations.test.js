@@ -66,6 +66,34 @@ test('an invitation to a member shows the role and quota that they will keep', a
   assert.deepEqual([listed.role, listed.assignments[0].quota], ['seller', 3]);
 });
 
+test('the preview and the pending list give the guest quota and door duty that will hold', async () => {
+  const { organization, organizer, a } = await twoEvents(server);
+  const email = uniqueEmail();
+  const placeOf = ({ quota, guestQuota, door }) => ({ quota, guestQuota, door });
+  const place = { quota: null, guestQuota: 2, door: true };
+  const sent = await invite(organizer, organization, {
+    email,
+    assignments: [{ eventId: a.id, ...place }],
+  });
+  assert.deepEqual((await pending(organization))[0].assignments.map(placeOf), [place]);
+
+  const keptDespite = async (asked) => {
+    const { items } = await organizer.ok.post(
+      `/organizations/${organization.id}/invitations/preview`,
+      {
+        people: [{ email }],
+        role: 'seller',
+        assignments: [{ eventId: a.id, ...asked }],
+      },
+    );
+    return items[0].keptQuotas.map(placeOf);
+  };
+  assert.deepEqual(await keptDespite({}), [place]);
+  assert.deepEqual(await keptDespite({ guestQuota: 5, door: false }), []);
+  await tryAccept(server, sent);
+  assert.deepEqual(await keptDespite({ guestQuota: 5, door: false }), [place]);
+});
+
 test('an invitation that is sent again stays one, and both links open it', async () => {
   const organization = await createOrganization(server);
   const body = { email: uniqueEmail(), role: 'seller' };

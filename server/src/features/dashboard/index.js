@@ -1,5 +1,12 @@
 export { isoText, readerOf, withScope } from './parts.js';
-export { CHANNEL_TOTALS, DAYS, MEMBER_NAME, RANKED_MEMBER, SUMS, bucketsWhere } from './queries.js';
+export {
+  CHANNEL_TOTALS,
+  DAYS,
+  LISTED_MEMBER,
+  RANKED_MEMBER,
+  SUMS,
+  bucketsWhere,
+} from './queries.js';
 export { bucketsOfRange, rangeEdges } from './ranges.js';
 export {
   channelBuckets,

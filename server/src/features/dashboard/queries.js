@@ -4,10 +4,11 @@ import { isoText } from './parts.js';
 export const SUMS = `coalesce(sum(sold), 0) as sold, coalesce(sum(revenue_cents), 0) as "revenueCents"`;
 export const MEMBER_NAME = `coalesce(display_name, 'Former member')`;
 
-/** A member `m` in a ranking. Their email is given only if another in it has the same name. */
-export const RANKED_MEMBER = `m.id, ${MEMBER_NAME} as name, m.photo_path as "photoPath", m.active,
+/** A member `m` in a list. Their email is given only if another in it has the same name. */
+export const LISTED_MEMBER = `m.id, ${MEMBER_NAME} as name,
   case when count(*) over (partition by app.plain_name(display_name) collate "C") > 1
     then m.email end as email`;
+export const RANKED_MEMBER = `${LISTED_MEMBER}, m.photo_path as "photoPath", m.active`;
 
 // As text, the channels filter rows. Otherwise an index might be searched once for each.
 const IN_CHANNELS = 'channel::text = any($3::text[])';

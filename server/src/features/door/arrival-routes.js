@@ -1,12 +1,13 @@
 import * as is from '../../http/schemas.js';
-import { MEMBER_NAME, readerOf, withScope } from '../dashboard/index.js';
+import { LISTED_MEMBER, rankedMember, readerOf, withScope } from '../dashboard/index.js';
 
+const { id, name, email } = rankedMember;
 const turnout = { admitted: is.integer, sold: is.integer };
 const arrivals = is.object({
   ...turnout,
   channels: is.listOf(is.object({ channel: is.string, ...turnout })),
   sellers: is.described(
-    is.listOf(is.object({ id: is.uuid, name: is.string, ...turnout, guests: is.object(turnout) })),
+    is.listOf(is.object({ id, name, email, ...turnout, guests: is.object(turnout) })),
     'Most arrivals first. None for a seller, or until the first person is in',
   ),
 });
@@ -23,7 +24,7 @@ const readParts = readerOf('door-arrivals', {
     select wanted as channel, ${turnoutOf('audience = $2 and channel = wanted')} from unnest($3) wanted`,
   sellers: `
     select * from (
-      select m.id, ${MEMBER_NAME} as name, ${turnoutOf('audience = m.id')},
+      select ${LISTED_MEMBER}, ${turnoutOf('audience = m.id')},
         (select to_json(g) from (select ${turnoutOf(`audience = m.id and channel = 'guest'`)}) g) as guests
       from app.tallies t, lateral (select * from app.members where id = t.audience offset 0) m
       where t.event_id = $1 and $2 = app.whole_event() and ${admittedOf('audience = $2')} > 0

@@ -1,13 +1,13 @@
 import { limits } from '#core/limits';
 import * as is from '../../http/schemas.js';
 import { role, sentInvitation } from '../auth/index.js';
-import { place, quota } from './schemas.js';
+import { place } from './schemas.js';
 
 const { described, email, instant, listOf, nullable, object, string, uuid } = is;
 
 const assignments = (maxItems) =>
   listOf(object({ eventId: uuid }, place), { maxItems, default: [] });
-const eventQuota = object({ eventId: uuid, eventName: string, quota });
+const eventQuota = object({ eventId: uuid, eventName: string, ...place });
 
 export const oneInvitation = object({ email, role }, { assignments: assignments(1000) });
 
