@@ -38,8 +38,11 @@ test('a demotion takes the fees off the screen and out of storage, for good', as
   await phone.sees('Only an organizer can do this');
   await forgets(phone, 'feeCents');
 
+  await phone.lacks('Try again');
+
   await phone.setOffline(true);
-  await phone.tap('Try again');
+  await phone.tab('Profile');
+  await phone.tab('Events');
   await phone.sees('Could not load this');
   assert.equal(await fees.count(), 0);
 });

@@ -18,6 +18,16 @@ test.each([
   expect(screen.getByText(shown)).toBeVisible();
 });
 
+test.each([
+  [{ status: 403, code: 'forbidden' }, 0],
+  [{ status: 404, code: 'not_found' }, 0],
+  [{ status: 404, code: 'unexpected' }, 1],
+  [unreachable, 1],
+])('Try again is offered only where it can work: %j', async (error, buttons) => {
+  await renderScreen(() => <QueryView query={{ error, isError: true }} />);
+  expect(screen.queryAllByRole('button', { name: 'Try again' })).toHaveLength(buttons);
+});
+
 test('a query shows a skeleton until its first reply', async () => {
   await renderScreen(() => <QueryView query={{}}>{() => null}</QueryView>);
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();

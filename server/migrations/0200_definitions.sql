@@ -2554,15 +2554,18 @@ group by 1, 2, 3;
 create view app.pending_invitations with (security_barrier) as
 select i.id, i.organization_id, i.email, i.name, coalesce(m.role, i.role) as role, i.created_at,
   i.expires_at, (i.sender_id = any(array(select app.own_membership_ids()))) is true as is_own, (
-    select coalesce(json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', case
-        when coalesce(m.role, i.role) <> 'seller' then null
-        when held.event_id is null then offered.quota else held.quota end)
+    select coalesce(json_agg(json_build_object('eventId', e.id, 'eventName', e.name,
+        'quota', place.quota, 'guestQuota', place.guest_quota, 'door', place.door is true)
       order by e.starts_at), '[]')
     from private.invited_assignments a
     join app.events e on e.id = a.event_id
     left join private.invited_quotas offered on offered.event_id = e.id
       and (offered.organization_id, offered.account_email) = (i.organization_id, i.account_email)
     left join app.event_assignments held on held.event_id = e.id and held.membership_id = m.id
+    left join lateral (
+      select held.quota, held.guest_quota, held.door where held.event_id is not null
+      union all select offered.quota, offered.guest_quota, offered.door where held.event_id is null
+    ) place on coalesce(m.role, i.role) = 'seller'
     where a.invitation_id = i.id
   ) as assignments
 from private.valid_invitations i
@@ -2597,17 +2600,25 @@ begin
 
   select bool_or(held.event_id is null),
     json_agg(json_build_object('eventId', e.id, 'eventName', e.name, 'quota', kept.quota,
+      'guestQuota', place.guest_quota, 'door', place.door is true,
       'isOnEvent', held.event_id is not null) order by e.starts_at)
-      filter (where held.event_id is not null or kept.quota is distinct from asked.quota)
+      filter (where held.event_id is not null or (kept.quota, place.guest_quota, place.door is true)
+        is distinct from (asked.quota, asked."guestQuota", asked.door is true))
   into adds_events, kept_quotas
-  from jsonb_to_recordset(assignments) asked ("eventId" uuid, quota int)
+  from jsonb_to_recordset(assignments) asked ("eventId" uuid, quota int, "guestQuota" int, door boolean)
   join app.events e on e.id = asked."eventId" and e.organization_id = organization
   left join app.event_assignments held on held.event_id = e.id and held.membership_id = member.id
   left join private.invited_quotas earlier on earlier.event_id = e.id
     and (earlier.organization_id, earlier.account_email) = (organization, address)
   cross join lateral (
-    select coalesce(
-      case when held.event_id is null then coalesce(asked.quota, earlier.quota) else held.quota end,
+    select held.quota, held.guest_quota, held.door where held.event_id is not null
+    union all
+    select coalesce(asked.quota, earlier.quota), coalesce(asked."guestQuota", earlier.guest_quota),
+      coalesce(asked.door, earlier.door)
+    where held.event_id is null
+  ) place
+  cross join lateral (
+    select coalesce(place.quota,
       case when sender.role = 'organizer' then member.generation_quota end) as quota
   ) kept
   where private.sees_event(sender.user_id, asked."eventId");

@@ -14,6 +14,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as LeadMark } from './LeadMark';
 export { default as LiveMark } from './LiveMark';
+export { default as NobodyMatches } from './NobodyMatches';
 export { default as Notice } from './Notice';
 export { default as OnlineButton } from './OnlineButton';
 export { default as PagedList } from './PagedList';

@@ -6,6 +6,7 @@ import { useEffect, useMemo } from 'react';
 import { useEventChoicesInfiniteQuery } from '../api/eventChoices';
 import { itemsOf } from '../api/paging';
 import { useLanguage } from '../utils/language';
+import { joined } from '../utils/lists';
 import { eventState } from './EventState';
 
 const markOf = (event, hasEnded) =>
@@ -16,13 +17,11 @@ const optionOf = weakMapMemoize((event, hasEnded, _locale) => ({
   value: event.id,
   organizationId: event.organizationId,
   label: event.name,
-  detail: [
+  detail: joined(
     markOf(event, hasEnded),
     formatDateTime(event.startsAt, event.timezone),
     event.organizationName,
-  ]
-    .filter(Boolean)
-    .join(' · '),
+  ),
 }));
 
 /** The person's events as the options of a `PickerSheet`. */

@@ -6,10 +6,11 @@ import { formatDateTime } from '@event-sales/core/time';
 
 import { eventState } from '../../components';
 import { leadLook } from '../../utils/leads';
+import { joined } from '../../utils/lists';
 import { leadWords } from './leadWords';
 
 export const whenAndWhere = ({ startsAt, timezone, venue }) =>
-  [formatDateTime(startsAt, timezone), venue].filter(Boolean).join(' · ');
+  joined(formatDateTime(startsAt, timezone), venue);
 
 const badgeOf = ({ event, isFinal }) => {
   if (isFinal && event.status !== 'cancelled') return { label: t('Final'), tone: 'text' };

@@ -3,6 +3,7 @@ import { formatMoney, formatRate, formatTickets } from '@event-sales/core/money'
 import { earningOf, standingOf } from '@event-sales/core/settlement';
 import { formatDateTime } from '@event-sales/core/time';
 
+import { joined } from '../../utils/lists';
 import { nameOf } from '../../utils/people';
 
 const standingsAt = (amount) => ({
@@ -93,9 +94,7 @@ export const balanceAsText = (event, balance, payments) =>
     ),
     [describeBalance(balance, event).sentence],
     payments.map((payment) =>
-      [describePayment(payment, event), describeRecord(payment, event), payment.note]
-        .filter(Boolean)
-        .join(' · '),
+      joined(describePayment(payment, event), describeRecord(payment, event), payment.note),
     ),
   ]
     .map((lines) => lines.join('\n'))

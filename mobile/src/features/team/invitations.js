@@ -16,16 +16,33 @@ const OUTCOMES = worded({
   unread: () => t('This is not an email address.'),
 });
 
-const describeKept = ({ eventName, quota, isOnEvent }) => {
-  if (quota === null) return t('Is on {eventName} already, with no limit.', { eventName });
+const describeKeptQuota = ({ eventName, quota, isOnEvent }) => {
+  if (quota === null)
+    return isOnEvent && t('Is on {eventName} already, with no limit.', { eventName });
   return isOnEvent
     ? t('Is on {eventName} already, with a quota of {quota, number}.', { eventName, quota })
     : t('Keeps their quota of {quota, number} for {eventName}.', { quota, eventName });
 };
 
+const describeKept = ({ guestQuota, door, ...kept }) => {
+  const { eventName } = kept;
+  return [
+    describeKeptQuota(kept),
+    Number.isInteger(guestQuota) &&
+      t('Keeps their guest quota of {quota, number} for {eventName}.', {
+        quota: guestQuota,
+        eventName,
+      }),
+    door && t('Has door duty for {eventName}.', { eventName }),
+  ];
+};
+
 /** How an invitation differs from what the form offers. Empty if it does not. */
 export const describeOutcome = ({ outcome, role, keptQuotas = [] }) =>
-  [outcome === 'other_role' ? OTHER_ROLE[role] : OUTCOMES[outcome], ...keptQuotas.map(describeKept)]
+  [
+    outcome === 'other_role' ? OTHER_ROLE[role] : OUTCOMES[outcome],
+    ...keptQuotas.flatMap(describeKept),
+  ]
     .filter(Boolean)
     .join(' ');
 

@@ -29,6 +29,13 @@ export const quotaHint = ({ generationQuota }) =>
         quota: generationQuota,
       });
 
+/** What a seller's place in an event has beside its quota. */
+export const extrasOf = ({ guestQuota, door }) =>
+  [
+    Number.isInteger(guestQuota) && t('Guest quota {quota, number}', { quota: guestQuota }),
+    door && t('Door duty'),
+  ].filter(Boolean);
+
 export const standingOf = ({ active, left }) => {
   if (active) return { label: t('Active|a member'), tone: 'good' };
   return left

@@ -6,9 +6,12 @@ import { useInvitationOutcomesQuery } from './teamApi';
 import { useAfterPause } from '../../utils/useAfterPause';
 
 const quotaRule = countRule();
-const withQuotaRead = ({ eventId, quota }) => ({
+const readQuota = (typed) => (quotaRule.isValidSync(typed) ? quotaRule.cast(typed) : null);
+const readPlace = ({ eventId, quota, guestQuota, door }) => ({
   eventId,
-  quota: quotaRule.isValidSync(quota) ? quotaRule.cast(quota) : null,
+  quota: readQuota(quota),
+  guestQuota: readQuota(guestQuota),
+  door,
 });
 
 /** What the form as it stands would do for each entry. Until the server has said, all count as new. */
@@ -18,7 +21,7 @@ export const useInvitationPreview = (organizationId, { email, role, assignments 
     organizationId,
     people: people.slice(0, limits.invitedAtOnce),
     role,
-    assignments: assignmentsFor({ role, assignments: assignments.map(withQuotaRead) }),
+    assignments: assignmentsFor({ role, assignments: assignments.map(readPlace) }),
   });
   const asked = JSON.parse(useAfterPause(offer));
   const { data, currentData } = useInvitationOutcomesQuery(asked, {

@@ -7,7 +7,7 @@ import {
 import { t } from '@event-sales/core/language';
 
 import { salesAreOver } from '../../components';
-import { joined } from './wording';
+import { joined } from '../../utils/lists';
 
 export const typesOnOffer = (event, types) =>
   types.filter(({ active, forSellers = true }) => active && (forSellers || !event.ownSales));
@@ -31,6 +31,12 @@ export const describeAllowance = (event, { typeId, invitation }) => {
         quota: event.guestQuota,
       }),
   );
+};
+
+/** Why the ways to Generate are off, whatever the ticket type. Nothing while they are on. */
+export const whyNoMore = (event) => {
+  if (event.soldOut) return t('This event is sold out.');
+  return quotaLeft(event) === 0 && t('You have no quota left. Your link still sells.');
 };
 
 /** Why not even one ticket can be made, in the order that the server checks. */

@@ -3,6 +3,7 @@ import GuestListScreen from './screens/GuestListScreen';
 import OrderScreen from './screens/OrderScreen';
 import TicketsScreen from './screens/TicketsScreen';
 
+export { whyNoMore } from './allowance';
 export { default as OrderList } from './components/OrderList';
 export { default as OrderState } from './components/OrderState';
 export { default as TicketRow } from './components/TicketRow';

@@ -1,9 +1,8 @@
 import { t } from '@event-sales/core/language';
 import { formatDateTime, formatRecent } from '@event-sales/core/time';
 
+import { joined } from '../../utils/lists';
 import { shownName } from '../../utils/people';
-
-export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const typeLabel = ({ channel, ticketTypeName }) =>
   channel === 'guest' ? t('{type} invitation', { type: ticketTypeName }) : ticketTypeName;

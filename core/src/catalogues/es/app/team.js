@@ -18,6 +18,9 @@ export default {
     'Ya está en {eventName}, con un cupo de {quota, number}.',
   'Keeps their quota of {quota, number} for {eventName}.':
     'Mantiene su cupo de {quota, number} para {eventName}.',
+  'Keeps their guest quota of {quota, number} for {eventName}.':
+    'Mantiene su cupo de invitaciones de {quota, number} para {eventName}.',
+  'Has door duty for {eventName}.': 'Tiene el control de puerta de {eventName}.',
   'Is a seller already. An invitation changes no role: do that on their page.':
     'Ya tiene el rol de RR. PP. Una invitación no cambia el rol: hazlo en su ficha.',
   'Is a promoter already. An invitation changes no role: do that on their page.':

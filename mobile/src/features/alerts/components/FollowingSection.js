@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useProfile } from '../../../api/profileApi';
 import { EventStatePill, Row, RowGroup } from '../../../components';
 import { useLiveDashboard } from '../../../sync';
+import { joined } from '../../../utils/lists';
 import { settingsOf } from '../useSettings';
 import SaleAlertsRow from './SaleAlertsRow';
 
@@ -26,13 +27,11 @@ const describeSettings = ({ alertStyle, summaryMinutes, quietHours, hideAmounts 
     summary: t('Every {minutes, number} min', { minutes: summaryMinutes }),
     milestones: t('Milestones only'),
   };
-  return [
+  return joined(
     styles[alertStyle],
     quietHours && t('Quiet {from}–{until}', { from: quietHours.from, until: quietHours.until }),
     hideAmounts && t('No amounts'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 };
 
 const FollowingSection = () => {

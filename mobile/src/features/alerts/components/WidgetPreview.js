@@ -3,6 +3,7 @@ import { formatCount, formatMoney } from '@event-sales/core/money';
 import { formatClock, formatDate } from '@event-sales/core/time';
 
 import { Card, eventState, Text } from '../../../components';
+import { joined } from '../../../utils/lists';
 
 /** The lines of the home-screen widget. */
 const WidgetPreview = ({ event, hideAmounts }) => {
@@ -22,9 +23,7 @@ const WidgetPreview = ({ event, hideAmounts }) => {
         {event.name}
       </Text>
       <Text variant="caption" tone="muted">
-        {[event.ownSales ? t('Your sales') : figureName, eventState(event)?.label]
-          .filter(Boolean)
-          .join(' · ')}
+        {joined(event.ownSales ? t('Your sales') : figureName, eventState(event)?.label)}
       </Text>
       <Text variant="title" tone="accent">
         {hideAmounts ? sold : formatMoney(event.revenueCents, event)}

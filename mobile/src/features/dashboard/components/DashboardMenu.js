@@ -7,7 +7,7 @@ import { useOffline } from '../../../sync';
 import { withLanguage } from '../../../utils/language';
 import { useEventStatus } from '../useEventStatus';
 
-const DashboardMenu = ({ onSheet, ...event }) => {
+const DashboardMenu = ({ onSheet, noMore, ...event }) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const statusOptions = useEventStatus(event);
@@ -19,9 +19,9 @@ const DashboardMenu = ({ onSheet, ...event }) => {
   });
   const online = (option) =>
     offline ? { ...option, disabled: true, subtitle: t('Needs a connection') } : option;
-  const state = eventState(event);
-  const whileOnSale = (option) =>
-    state ? { ...option, disabled: true, subtitle: state.words } : option;
+  const obstacle = eventState(event)?.words ?? noMore;
+  const selling = (option) =>
+    online(obstacle ? { ...option, disabled: true, subtitle: obstacle } : option);
 
   return (
     <OptionsMenu
@@ -34,8 +34,8 @@ const DashboardMenu = ({ onSheet, ...event }) => {
         event.role === 'organizer' && opens(t('Import sales'), 'file-import', 'Imports'),
         event.role === 'organizer' && opens(t('Connect your shop'), 'connection', 'ConnectShop'),
         event.role === 'organizer' && opens(t('Financial report'), 'file-chart', 'FinancialReport'),
-        online(whileOnSale(opens(t('Generate ticket'), 'ticket-confirmation', 'GenerateTicket'))),
-        event.status === 'on_sale' && online(opens(t('Add guests'), 'playlist-plus', 'GuestList')),
+        selling(opens(t('Generate ticket'), 'ticket-confirmation', 'GenerateTicket')),
+        event.status === 'on_sale' && selling(opens(t('Add guests'), 'playlist-plus', 'GuestList')),
         !manages && opens(t('Your tickets'), 'format-list-bulleted', 'Tickets'),
         opens(t('Statistics'), 'chart-bar', 'Statistics'),
         !manages && { title: t('Share'), icon: 'share-variant', onPress: () => onSheet('share') },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, RowGroup } from '../../../components';
 import { channelLooks, space } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { describe } from '../../../utils/measures';
 import { shownName } from '../../../utils/people';
 
@@ -31,7 +32,7 @@ const Result = ({ view: { event, ranking } }) => {
           <Row
             icon="trophy"
             title={t('Best seller: {name}', { name: shownName(bestSeller.name) })}
-            subtitle={describe(bestSeller, event, ' · ')}
+            subtitle={joined(bestSeller.email, describe(bestSeller, event, ' · '))}
           />
         )}
       </RowGroup>

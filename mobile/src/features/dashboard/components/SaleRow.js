@@ -6,6 +6,7 @@ import { Row, Text } from '../../../components';
 import { openInTab } from '../../../services/navigation';
 import { channelLooks } from '../../../theme';
 import { withLanguage } from '../../../utils/language';
+import { joined } from '../../../utils/lists';
 import { shownName } from '../../../utils/people';
 
 const reversalNote = ({ channel, quantity, reversedQuantity }) => {
@@ -29,7 +30,7 @@ const SaleRow = ({ sale, event, now }) => {
       icon={channelLooks[channel].icon}
       tone={channel}
       title={`${formatCount(quantity)} × ${sale.ticketTypeName}`}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joined(...details)}
       right={
         <Text variant="label" tone={quantity > 0 || amountCents > 0 ? 'text' : 'muted'}>
           {formatMoney(amountCents, event)}

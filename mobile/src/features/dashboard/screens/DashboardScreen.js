@@ -4,6 +4,7 @@ import { EventStateNote, IconButton, Screen, useSheet } from '../../../component
 import { useWide } from '../../../services/panes';
 import { withLiveDashboard } from '../../../sync';
 import { FollowButton } from '../../alerts';
+import { whyNoMore } from '../../tickets';
 import DashboardCards from '../components/DashboardCards';
 import DashboardMenu from '../components/DashboardMenu';
 import EventView from '../components/EventView';
@@ -42,6 +43,7 @@ const DashboardScreen = ({ route, navigation, eventQuery }) => {
               role={event.role}
               status={event.status}
               endsAt={event.endsAt}
+              noMore={whyNoMore(event)}
               onSheet={sheet.open}
             />
           </>

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { useLiveDashboard, useRefetchOnChange } from '../../../sync';
 import { channelLooks } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { shownName } from '../../../utils/people';
 import { useSaleQuery } from '../dashboardApi';
 
@@ -87,12 +88,10 @@ const SaleScreen = ({ route }) => {
                   <Row
                     key={place}
                     title={reversalTitle(reversal)}
-                    subtitle={[
+                    subtitle={joined(
                       formatDateTime(reversal.at, sale.timezone),
                       reversal.byName && shownName(reversal.byName),
-                    ]
-                      .filter(Boolean)
-                      .join(' · ')}
+                    )}
                     right={<Text variant="label">{formatMoney(-reversal.amountCents, sale)}</Text>}
                   />
                 ))}

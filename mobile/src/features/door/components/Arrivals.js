@@ -4,21 +4,23 @@ import { memo, useState } from 'react';
 import { BarRow, Button, Card, ProgressBar, SectionHead, Text } from '../../../components';
 import { channelLooks } from '../../../theme';
 import { withLanguage } from '../../../utils/language';
+import { joined } from '../../../utils/lists';
 import { shownName } from '../../../utils/people';
 import { describeTurnout } from '../../tickets';
 import { useArrivals } from '../doorApi';
 
 const FIRST_SELLERS = 3;
 
-const Turnout = ({ name, admitted, sold, guests, tone }) => {
+const Turnout = ({ name, email, admitted, sold, guests, tone }) => {
   const figure = describeTurnout(admitted, sold);
-  const note =
-    guests?.sold > 0
-      ? t('Guests: {admitted, number} of {sold, number}', {
-          admitted: guests.admitted,
-          sold: guests.sold,
-        })
-      : null;
+  const note = joined(
+    email,
+    guests?.sold > 0 &&
+      t('Guests: {admitted, number} of {sold, number}', {
+        admitted: guests.admitted,
+        sold: guests.sold,
+      }),
+  );
   return (
     <BarRow
       name={name}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Text } from '../../../components';
+import { useOffline } from '../../../sync';
 import { centered, colors, size, space } from '../../../theme';
 import { useLatest } from '../../../utils/useLatest';
 import { describeCheckIn, describeTurnout, holderOf } from '../../tickets';
@@ -15,6 +16,7 @@ const Line = (props) => <Text tone="onAccent" align="center" variant="heading" {
 const Verdict = ({ verdict, timezone, door, onParty }) => {
   const { order, checkIn, admits, retry } = verdict;
   const othersWait = !!order && order.admitted < order.quantity;
+  const offline = useOffline();
   const dismiss = useLatest(door.dismiss);
   useEffect(() => {
     if (!verdict.admits || othersWait) return undefined;
@@ -57,6 +59,7 @@ const Verdict = ({ verdict, timezone, door, onParty }) => {
             kind="secondary"
             icon="undo"
             label={t('Undo')}
+            disabled={offline}
             onPress={() => door.undo(verdict)}
           />
         )}

@@ -22,6 +22,7 @@ import {
 import { inline, space } from '../../../theme';
 import { withLanguage } from '../../../utils/language';
 import { bySign } from '../../../utils/leads';
+import { joined } from '../../../utils/lists';
 import { describePriceChange } from '../wording';
 import EventCover from './EventCover';
 
@@ -59,7 +60,7 @@ const EventRow = ({ event, now, followed, showOrganization }) => {
   const { fontScale } = useWindowDimensions();
   const badge = badgeOf(event);
   const place = showOrganization ? event.organizationName : event.venue;
-  const when = [formatDateTime(event.startsAt, event.timezone), place].filter(Boolean).join(' · ');
+  const when = joined(formatDateTime(event.startsAt, event.timezone), place);
   const revenue = formatMoney(event.revenueCents, event);
   const sold = event.ownSales
     ? t('Your sales: {figures}', { figures: formatTickets(event.sold) })

@@ -1,4 +1,4 @@
-import { guestsLeft, quotaLeft } from '@event-sales/core/availability';
+import { guestsLeft } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, salesAreOver, Text, Touchable, useSheet } from '../../../components';
 import { useOffline } from '../../../sync';
 import { centered, channelLooks, radius, space, tint } from '../../../theme';
+import { whyNoMore } from '../../tickets';
 import LinkSheet from './LinkSheet';
 
 const Action = ({ channel, icon = channelLooks[channel].icon, label, ...press }) => (
@@ -23,11 +24,6 @@ const Action = ({ channel, icon = channelLooks[channel].icon, label, ...press })
     </Text>
   </Touchable>
 );
-
-const whyNoMore = (event) => {
-  if (event.soldOut) return t('This event is sold out.');
-  return quotaLeft(event) === 0 && t('You have no quota left. Your link still sells.');
-};
 
 /** A seller's three ways to sell, each in its channel's colour. */
 const SellerActions = ({ event }) => {

@@ -6,6 +6,7 @@ import { useCallback, useMemo, useState } from 'react';
 import {
   EmptyState,
   EventStateNote,
+  NobodyMatches,
   PagedList,
   Screen,
   SearchBox,
@@ -82,11 +83,7 @@ const SettlementScreen = ({ navigation, route }) => {
         }
         empty={
           search ? (
-            <EmptyState
-              icon="account-search"
-              title={t('Nobody matches')}
-              message={t('Try fewer letters.')}
-            />
+            <NobodyMatches />
           ) : (
             <EmptyState
               icon="hand-coin"

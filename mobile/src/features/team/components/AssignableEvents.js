@@ -1,6 +1,7 @@
 import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { eventState, PickerSheet, QueryView, Sheet } from '../../../components';
+import { joined } from '../../../utils/lists';
 import { useAssignableEventsQuery } from '../teamApi';
 
 /** Offers the organization's upcoming events, less those `taken`. `onChoose` gets the event. */
@@ -21,9 +22,7 @@ const AssignableEvents = ({ organizationId, taken, onChoose, ...sheet }) => {
       options={events.map((event) => ({
         value: event.id,
         label: event.name,
-        detail: [formatDateTime(event.startsAt, event.timezone), eventState(event)?.label]
-          .filter(Boolean)
-          .join(' · '),
+        detail: joined(formatDateTime(event.startsAt, event.timezone), eventState(event)?.label),
       }))}
       onChange={(chosen) => onChoose(events.find(({ id }) => id === chosen))}
       {...sheet}

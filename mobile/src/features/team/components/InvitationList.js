@@ -11,7 +11,8 @@ import {
   useSheet,
 } from '../../../components';
 import { useOffline } from '../../../sync';
-import { roleOf } from '../members';
+import { joined } from '../../../utils/lists';
+import { extrasOf, roleOf } from '../members';
 import {
   useAddInvitationLinkMutation,
   useRevokeInvitationMutation,
@@ -19,11 +20,15 @@ import {
 } from '../teamApi';
 import InvitationLink from './InvitationLink';
 
+const describePlace = ({ eventName: name, quota, ...place }) =>
+  [
+    quota === null ? name : t('{name} (quota {quota, number})', { name, quota }),
+    ...extrasOf(place),
+  ].join(', ');
+
 const describe = (invitation, zone) => {
-  const events = invitation.assignments.map(({ eventName, quota }) =>
-    quota === null ? eventName : t('{name} (quota {quota, number})', { name: eventName, quota }),
-  );
-  const offer = [invitation.name, roleOf(invitation).label, ...events].filter(Boolean).join(' · ');
+  const events = invitation.assignments.map(describePlace);
+  const offer = joined(invitation.name, roleOf(invitation).label, ...events);
   return [offer, t('Expires {date}', { date: formatDateTime(invitation.expiresAt, zone) })].join(
     '\n',
   );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Icon, Pill, Row, Text, useIsOpenBeside } from '../../../components';
 import { inline, space } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { markOf, nameOf } from '../../../utils/people';
 import { describeBalance } from '../../settlement';
 import { roleOf, standingOf, useManager } from '../members';
@@ -26,9 +27,7 @@ export const MemberSummary = ({ member, withRole, withMark = true }) => {
       <Row
         left={<Avatar name={nameOf(member)} photoPath={member.photoPath} />}
         title={nameOf(member)}
-        subtitle={[withRole && roleOf(member).label, withMark && markOf(member, zone)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joined(withRole && roleOf(member).label, withMark && markOf(member, zone))}
         right={<Pill {...standingOf(member)} />}
       />
       <Figures of={member} currency={member} />

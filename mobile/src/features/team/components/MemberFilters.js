@@ -10,6 +10,7 @@ import {
   useEventOptions,
 } from '../../../components';
 import { inline, space } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { describeDates, monthDates, SCOPES, SORTS } from '../memberFilters';
 import DatesSheet from './DatesSheet';
 
@@ -38,7 +39,7 @@ const MemberFilters = ({ manager, search, onSearch, scope, onScope, sort, onSort
     else setChoosing(kind);
   };
   const sortName = SORTS.find(({ value }) => value === sort).label;
-  const summary = [scope.words, sort !== 'name' && sortName].filter(Boolean).join(' · ');
+  const summary = joined(scope.words, sort !== 'name' && sortName);
 
   return (
     <View>

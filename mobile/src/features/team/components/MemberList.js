@@ -2,7 +2,7 @@ import { t } from '@event-sales/core/language';
 import { namesakesAmong } from '@event-sales/core/people';
 import { useMemo, useState } from 'react';
 import { itemsOf } from '../../../api/paging';
-import { EmptyState, PagedList, Text } from '../../../components';
+import { EmptyState, NobodyMatches, PagedList, Text } from '../../../components';
 import { usePolling } from '../../../sync';
 import { OpenBalancesCard } from '../../settlement';
 import { useTeamMembersInfiniteQuery } from '../teamApi';
@@ -14,14 +14,7 @@ import MemberFilters from './MemberFilters';
 const eachOnce = (data) => [...new Map(itemsOf(data).map((one) => [one.id, one])).values()];
 
 const Nobody = ({ search, scope, invite }) => {
-  if (search)
-    return (
-      <EmptyState
-        icon="account-search"
-        title={t('Nobody matches')}
-        message={t('Try fewer letters.')}
-      />
-    );
+  if (search) return <NobodyMatches />;
   return scope.kind === 'event' ? (
     <EmptyState
       icon="account-group"

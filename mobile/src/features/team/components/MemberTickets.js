@@ -1,11 +1,15 @@
 import { t } from '@event-sales/core/language';
 
+import { itemsOf } from '../../../api/paging';
 import { EmptyState, PagedList } from '../../../components';
+import { useRefetchOnChange } from '../../../sync';
 import { TicketRow, VoidButton } from '../../tickets';
 import { useTeamMemberTicketsInfiniteQuery } from '../teamApi';
 
 const MemberTickets = ({ member, header, onRefresh }) => {
   const query = useTeamMemberTicketsInfiniteQuery(member.id);
+  const eventIds = new Set(itemsOf(query.currentData).map(({ eventId }) => eventId));
+  useRefetchOnChange(query, [...eventIds], { arrivals: true });
   return (
     <PagedList
       ruled

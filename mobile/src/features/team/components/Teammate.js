@@ -2,8 +2,9 @@ import { t } from '@event-sales/core/language';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row } from '../../../components';
 import { inline, space } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { nameOf } from '../../../utils/people';
-import { roleOf } from '../members';
+import { extrasOf, roleOf } from '../members';
 
 const describePlace = (person) => {
   if (person.role !== 'seller') return roleOf(person).label;
@@ -28,15 +29,7 @@ const Teammate = ({ person, mark, disabled, onToggle, onEditPlace }) => {
             />
           }
           title={nameOf(person)}
-          subtitle={[
-            describePlace(person),
-            Number.isInteger(person.guestQuota) &&
-              t('Guest quota {quota, number}', { quota: person.guestQuota }),
-            person.door && t('Door duty'),
-            mark,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joined(describePlace(person), ...extrasOf(person), mark)}
           chevron={false}
           disabled={disabled}
           onPress={onToggle}

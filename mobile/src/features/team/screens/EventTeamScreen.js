@@ -6,6 +6,7 @@ import {
   EmptyState,
   EventStateNote,
   IconButton,
+  NobodyMatches,
   PagedList,
   salesAreOver,
   Screen,
@@ -116,11 +117,7 @@ const EventTeamScreen = ({ navigation, route }) => {
         }
         empty={
           search ? (
-            <EmptyState
-              icon="account-search"
-              title={t('Nobody matches')}
-              message={t('Try fewer letters.')}
-            />
+            <NobodyMatches />
           ) : (
             <EmptyState
               icon="account-group"

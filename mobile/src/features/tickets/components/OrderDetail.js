@@ -3,9 +3,10 @@ import { formatDateTime } from '@event-sales/core/time';
 
 import { Card, OnlineButton, Row, RowGroup, Text } from '../../../components';
 import { channelLooks } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { shownName } from '../../../utils/people';
 import { useEraseHolderMutation, useVoidOrderMutation } from '../ticketsApi';
-import { describeCheckIn, holderOf, joined, typeLabel } from '../wording';
+import { describeCheckIn, holderOf, typeLabel } from '../wording';
 import Handover from './Handover';
 import OrderState from './OrderState';
 import { Standing } from './TicketRow';

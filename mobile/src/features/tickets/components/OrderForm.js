@@ -15,10 +15,10 @@ import {
   useLeaveGuard,
   useSubmitForm,
 } from '../../../components';
+import { joined } from '../../../utils/lists';
 import { countRule, emailRule, requiredText } from '../../../utils/rules';
 import { describeAllowance, obstacleOf, typesOnOffer } from '../allowance';
 import { useGenerateTickets } from '../ticketsApi';
-import { joined } from '../wording';
 
 const KINDS = [
   worded({ value: 'ticket', label: () => t('Ticket') }),

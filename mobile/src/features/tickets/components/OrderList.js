@@ -1,23 +1,26 @@
-import { t, worded } from '@event-sales/core/language';
+import { t } from '@event-sales/core/language';
 import { formatCount } from '@event-sales/core/money';
 
-import { EmptyState, PagedList, Row } from '../../../components';
+import { EmptyState, NobodyMatches, PagedList, Row } from '../../../components';
 import { channelLooks } from '../../../theme';
+import { joined } from '../../../utils/lists';
 import { shownName } from '../../../utils/people';
 import { useOrders } from '../ticketsApi';
-import { holderOf, joined } from '../wording';
+import { holderOf } from '../wording';
 import OrderState from './OrderState';
 
-const NO_MATCH = worded({
-  icon: 'account-search',
-  title: () => t('Nobody matches'),
-  message: () => t('Try the first letters of a name. A code, barcode or reference must be whole.'),
-});
-const NO_TICKETS = worded({
-  icon: 'ticket-confirmation-outline',
-  title: () => t('No tickets yet'),
-  message: () => t('Sales, generated tickets and guests show here as they come.'),
-});
+const NoOrders = ({ search }) =>
+  search ? (
+    <NobodyMatches
+      advice={t('Try the first letters of a name. A code, barcode or reference must be whole.')}
+    />
+  ) : (
+    <EmptyState
+      icon="ticket-confirmation-outline"
+      title={t('No tickets yet')}
+      message={t('Sales, generated tickets and guests show here as they come.')}
+    />
+  );
 
 const describeTickets = ({ quantity, tickets, ticketTypeName }) =>
   joined(
@@ -51,7 +54,7 @@ const OrderList = ({ event, search, atDoor, onOpen, ...list }) => {
       query={useOrders(event.id, search)}
       skeleton={[64, 64, 64]}
       renderItem={renderOrder}
-      empty={<EmptyState {...(search ? NO_MATCH : NO_TICKETS)} />}
+      empty={<NoOrders search={search} />}
       {...list}
     />
   );

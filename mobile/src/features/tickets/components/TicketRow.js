@@ -3,7 +3,8 @@ import { formatDateTime } from '@event-sales/core/time';
 import { StyleSheet, View } from 'react-native';
 import { EventStatePill, Pill, Row } from '../../../components';
 import { channelLooks, space } from '../../../theme';
-import { joined, typeLabel } from '../wording';
+import { joined } from '../../../utils/lists';
+import { typeLabel } from '../wording';
 
 const SPENT = {
   used: worded({ label: () => t('Used'), tone: 'good' }),

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import {
   attempt,
   confirm,
+  eventState,
   EventStateNote,
   ExportRow,
   OptionsMenu,
@@ -14,6 +15,7 @@ import {
 } from '../../../components';
 import { useOffline, withLiveDashboard } from '../../../sync';
 import { useAfterPause } from '../../../utils/useAfterPause';
+import { whyNoMore } from '../allowance';
 import OrderList from '../components/OrderList';
 import { useEraseHoldersMutation } from '../ticketsApi';
 
@@ -31,7 +33,8 @@ const TicketsMenu = ({ event, navigate }) => {
   const [eraseHolders] = useEraseHoldersMutation();
   const offline = useOffline();
   const hasEnded = Date.parse(event.endsAt) <= Date.parse(event.updatedAt);
-  const cannotSell = offline || event.status !== 'on_sale';
+  const obstacle = eventState(event)?.words ?? whyNoMore(event);
+  const selling = { disabled: offline || !!obstacle, subtitle: obstacle };
   const eraseAll = async () => {
     if (await confirm(ERASE_ALL))
       await attempt(eraseHolders(event.id).unwrap(), t('Names and emails erased'));
@@ -42,13 +45,13 @@ const TicketsMenu = ({ event, navigate }) => {
         {
           title: t('Add guests'),
           icon: 'playlist-plus',
-          disabled: cannotSell,
+          ...selling,
           onPress: () => navigate('GuestList'),
         },
         {
           title: t('Generate ticket'),
           icon: 'ticket-confirmation',
-          disabled: cannotSell,
+          ...selling,
           onPress: () => navigate('GenerateTicket'),
         },
         event.door && { title: t('Door'), icon: 'qrcode-scan', onPress: () => navigate('Door') },
