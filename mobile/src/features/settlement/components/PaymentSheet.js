@@ -20,6 +20,7 @@ import { nameOf } from '../../../utils/people';
 import { optionalText, readableBy } from '../../../utils/rules';
 import { useRecordPayment } from '../settlementApi';
 import { describeBalance, describeNewPayment } from '../wording';
+import WhichNamesake from './WhichNamesake';
 
 const DIRECTIONS = [
   worded({ value: 1, label: () => t('Hands in') }),
@@ -72,6 +73,7 @@ const PaymentSheet = ({ event, balance, ...sheet }) => {
 
   return (
     <Sheet title={nameOf(balance)} dirty={form.dirty && !overtaken} {...sheet}>
+      <WhichNamesake event={event} balance={balance} />
       <Text variant="figure" tone={tone}>
         {sentence}
       </Text>

@@ -17,6 +17,7 @@ import BalanceHero from '../components/BalanceHero';
 import History from '../components/History';
 import PaymentSheet from '../components/PaymentSheet';
 import TermsRow from '../components/TermsRow';
+import WhichNamesake from '../components/WhichNamesake';
 import { useRightsOver } from '../rights';
 import { useBalanceHistoryQuery, useSettlement } from '../settlementApi';
 import { balanceAsText } from '../wording';
@@ -28,6 +29,7 @@ const Standing = ({ event, balance, isLive }) => {
   return (
     <>
       <EventStateNote event={event} />
+      <WhichNamesake event={event} balance={balance} />
       <BalanceHero event={event} balance={balance} isOwn={isOwn} isLive={isLive} />
       {isReopened(balance) && (
         <Notice tone="warning" icon="lock-open-variant">

@@ -48,6 +48,19 @@ test.each(['Dashboard', 'Tickets'])(
   },
 );
 
+test('a balance and its payment say which of two namesakes they are for', async () => {
+  const { organizer, createEvent, invite } = await createOrganization(server);
+  const event = await createEvent();
+  const join = () => invite('seller', { events: [event], displayName: 'Ana' });
+  await join();
+  const { membershipId, email } = await join();
+  await openAs(organizer, 'Events', 'Balance', { eventId: event.id, membershipId });
+  await screen.findByText(email);
+  await tap('Record a payment');
+  await screen.findByLabelText('Note');
+  expect(screen.getAllByText(email, { includeHiddenElements: true })).toHaveLength(2);
+});
+
 test('the invitation form says which guest quota and door duty will hold', () => {
   const kept = { eventName: 'A', quota: null, guestQuota: 2, door: true, isOnEvent: false };
   expect(describeOutcome({ outcome: 'invited', keptQuotas: [kept] })).toBe(
