@@ -119,6 +119,16 @@ test('a target says what is missing and the daily rate, and joins the feed when 
   await phone.lacks('Target: €2,000,000.00');
 });
 
+test('a past draft that was filled with sales reads as a result', async () => {
+  const norte = await createOrganization(server);
+  const dates = { startsAt: '2026-10-23T21:00:00Z', endsAt: '2026-10-24T04:00:00Z' };
+  const past = await norte.createEvent({ status: 'draft', ...dates });
+  await past.sell({ alreadyPaid: true, createdAt: dates.startsAt });
+  const phone = await openPhone(norte.organizer, { path: `events/${past.id}` });
+  await phone.sees('Final');
+  assert.equal(await phone.text(/is a draft|\d left/).count(), 0);
+});
+
 test('a finished event reads as a result', async () => {
   const norte = await createOrganization(server);
   const { next } = await sellTwoFridays(norte);

@@ -30,7 +30,10 @@ export const useFigures = (eventQuery) => {
     event: useMemo(() => ({ ...dashboard, timeline }), [dashboard, timeline]),
     minute: thisMinute(clock.knownUntil),
     isLive: eventQuery.isLive,
-    isFinal: dashboard.status !== 'draft' && clock.knownUntil >= Date.parse(dashboard.endsAt),
+    // A past event that was filled from a file has never left its draft.
+    isFinal:
+      (dashboard.status !== 'draft' || dashboard.sold > 0) &&
+      clock.knownUntil >= Date.parse(dashboard.endsAt),
   };
 };
 

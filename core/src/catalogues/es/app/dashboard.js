@@ -173,8 +173,8 @@ export default {
   'Target removed': 'Objetivo eliminado',
   'This event is a draft. Put it on sale to start selling.':
     'Este evento es un borrador. Ponlo a la venta para empezar a vender.',
-  'This event is a draft. It needs a ticket type before it can go on sale.':
-    'Este evento es un borrador. Necesita un tipo de entrada para salir a la venta.',
+  'This event is a draft. It needs an active ticket type before it can go on sale.':
+    'Este evento es un borrador. Necesita un tipo de entrada activo para salir a la venta.',
   'Set prices': 'Fijar precios',
   'Put on sale': 'Poner a la venta',
   'Now on sale': 'Ya está a la venta',

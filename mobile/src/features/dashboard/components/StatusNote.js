@@ -11,7 +11,7 @@ const NextStep = ({ event, ready }) => {
   const [putOnSale] = useEventStatus(event);
   const draftWords = ready
     ? t('This event is a draft. Put it on sale to start selling.')
-    : t('This event is a draft. It needs a ticket type before it can go on sale.');
+    : t('This event is a draft. It needs an active ticket type before it can go on sale.');
   return (
     <Card stripe="warning">
       <Text variant="detail">{event.status === 'draft' ? draftWords : nothingActive()}</Text>
