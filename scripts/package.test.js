@@ -13,7 +13,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
+import { signInAgain } from '../server/test/accounts/support.js';
+import { unpackFolder } from '../server/test/released/folders.js';
 import { spawnCommand } from '../server/test/support/process.js';
+import { serverAt } from '../server/test/support/server.js';
 import { npm, root } from './run.js';
 
 function tarball(scratch) {
@@ -76,11 +79,18 @@ async function assertServes(url) {
   assert.ok((await reply.text()).includes('Sign in'));
 }
 
+async function assertUpgraded(url) {
+  await assertServes(url);
+  const ana = await signInAgain(serverAt(url), { email: 'ana@example.com' });
+  const { sold, revenueCents } = await ana.ok.get('/events/0fc20fc0-10d7-43da-ae3d-9389bd4db1a6');
+  assert.deepEqual([sold, revenueCents], [8, 9000]);
+}
+
 for (const [name, source] of [
   ['npm pack', tarball],
   ['a git URL', gitUrl],
 ]) {
-  test(`installed from ${name}, serve and demo serve the API and the web app`, async (t) => {
+  test(`installed from ${name}, it serves the demo and a data folder of 0.2.0`, async (t) => {
     const scratch = mkdtempSync(path.join(tmpdir(), 'event-sales-package-'));
     t.after(() => rmSync(scratch, { recursive: true }));
     const spec = source(scratch);
@@ -89,13 +99,13 @@ for (const [name, source] of [
     npm(['install', '--prefix', HOME, '--no-audit', '--no-fund', '--prefer-offline', spec]);
     if (source === tarball) assertLockedVersions(path.join(HOME, 'node_modules/event-sales'));
     const bin = path.join(HOME, 'node_modules/.bin/event-sales');
+    unpackFolder('0.2.0', path.join(HOME, '.event-sales'));
 
-    for (const command of ['serve', 'demo']) {
+    for (const [command, check] of Object.entries({ serve: assertUpgraded, demo: assertServes })) {
       const running = spawnCommand([command], { HOME }, { bin });
       const [url] = await running.printed(/http:\/\/127\.0\.0\.1:\d+/);
-      await assertServes(url).finally(running.stop);
+      await check(url).finally(running.stop);
       assert.equal((await running.ended).code, 0, running.output());
     }
-    assert.ok(existsSync(path.join(HOME, '.event-sales/database')), 'data outlives the package');
   });
 }

@@ -1,17 +1,16 @@
 // Each release leaves a backup and a data folder of sample data that it made, and a .json file with
 // some of its replies about that data. None is ever made again: later code must read them as they are.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { brotliDecompressSync } from 'node:zlib';
 import { appliedMigrations } from '../../src/database/migrate.js';
 import { signInAgain } from '../accounts/support.js';
 import { withOwner } from '../support/database.js';
 import { scratchDeployment } from '../support/deployment.js';
 import { runCommand, spawnCommand } from '../support/process.js';
 import { until } from '../support/until.js';
+import { unpackFolder } from './folders.js';
 
 const RELEASES = ['0.1.0', '0.2.0'];
 const SHOP_KEY = 'sample-shop-key';
@@ -37,10 +36,7 @@ async function fromBackup(t, release) {
 
 async function fromFolder(t, release) {
   const deployment = await scratchDeployment(t, { serverUrl: null });
-  const cwd = deployment.env.DATA_DIR;
-  rmSync(`${cwd}/database`, { recursive: true });
-  const input = brotliDecompressSync(readFileSync(beside(`${release}.folder.tar.br`)));
-  execFileSync('tar', ['xpf', '-'], { cwd, input });
+  unpackFolder(release, deployment.env.DATA_DIR);
   return deployment;
 }
 
