@@ -91,7 +91,7 @@ test('a statement says what was carried into it, and exports its lines in the re
   const path = `billing/${(await statements())[0].id}`;
   const phone = await openPhone(organizer, { path, locale: 'en-DE' });
   await phone.sees(
-    'This payout includes €28.50 carried from January 2026, which was already invoiced.',
+    'This payout includes €28,50 carried from January 2026, which was already invoiced.',
   );
   await phone.assertAccessible();
   await phone.screenshot('statement-carried');

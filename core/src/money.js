@@ -7,7 +7,9 @@ const frames = new Map();
 function frameOf(style, currency, tag = currentLocale().numberTag) {
   const key = `${tag}:${currency ?? style}`;
   if (!frames.has(key)) {
-    const zero = new Intl.NumberFormat(tag, { style, ...(currency && { currency }) }).format(0);
+    // In English only the yen is "¥", though some regions would write "JP¥" or "JPY".
+    const written = currency === 'JPY' && tag.startsWith('en-') ? 'en' : tag;
+    const zero = new Intl.NumberFormat(written, { style, ...(currency && { currency }) }).format(0);
     frames.set(key, zero.split(/0(?:\D0+)?/));
   }
   return frames.get(key);

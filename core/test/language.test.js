@@ -29,6 +29,13 @@ test('money follows the region, whatever the language, and is never rounded', ()
   assert.equal(formatChange(20), '+20,0\u00a0%');
 });
 
+test('1500 in JPY is ¥1,500 on any English phone', () => {
+  for (const region of ['en', 'en-US', 'en-GB', 'en-AU', 'en-CA']) {
+    speak('en', region);
+    assert.equal(formatMoney(1500, { currency: 'JPY', currencyDigits: 0 }), '¥1,500', region);
+  }
+});
+
 test('an amount that the app wrote reads back the same in every region', () => {
   for (const region of ['es-ES', 'es-MX', 'es-AR', 'es-PE', 'es-419', 'fr-FR', 'de-CH', 'en-US']) {
     speak('es', region);
