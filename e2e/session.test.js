@@ -84,6 +84,8 @@ test('a sign-out in one tab signs out the other', async () => {
   const { organizer } = await createOrganization(server);
   const phone = await openPhone(organizer);
   const other = await phone.page.context().newPage();
+  // A browser holds a hidden tab's timers, so that tab still has its cache to store.
+  await other.addInitScript(() => (window.setInterval = () => 1));
   await other.goto(`${server.url}/app/profile`);
   await other.getByText('Marta Ruiz').waitFor();
   await signOut(phone);

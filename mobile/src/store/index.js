@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
@@ -8,7 +7,7 @@ import { sessionSecret } from '../services/sessionSecret';
 import connection, { serverAnswered, serverUnreachable } from './connectionSlice';
 import { endSession } from './sessionActions';
 import session, { cacheWiped, selectServerUrl, selectSignedIn } from './sessionSlice';
-import { stored } from './stored';
+import { storage, stored } from './stored';
 
 const featureReducers = ({ reducers = {}, keptSlices = [] }) =>
   Object.entries(reducers).map(([key, reducer]) => {
@@ -44,7 +43,7 @@ export const createAppStore = (features) => {
       session: persistReducer(
         {
           key: 'session',
-          storage: AsyncStorage,
+          storage,
           blacklist: ['notice'],
           timeout: 0,
           migrate: withSignOutKey,
