@@ -60,7 +60,8 @@ test('an order that the app was closed on is settled and told at the next start'
   assert.equal(made.length, 2);
   assert.ok(!(await phone.stored()).includes(made[0]));
   await phone.tap('View');
-  await phone.page.getByText(made[0]).waitFor();
+  await phone.tapRow('Inés Soto');
+  for (const code of made) await phone.sees(code);
   await phone.lacks(WENT_THROUGH);
 });
 
