@@ -129,14 +129,21 @@ test('on plain HTTP, screens never opened open offline, and a new release is off
   await acceptOffer(phone);
 });
 
-test('screens that failed to download come with another try', async (t) => {
-  const proxy = await upgradable(t, server);
-  proxy.failing = /later-/;
+test('screens that failed to download come with another try', async () => {
   const { organizer } = await createOrganization(server);
-  const phone = await openPhone(organizer, { url: proxy.url });
+  const phone = await openPhone();
+  // The app also tries by itself, so the download fails until the very tap.
+  await phone.page.route('**/later-*.js', async (route) =>
+    (await phone.page.evaluate(() => window.tapped))
+      ? route.fallback()
+      : route.fulfill({ status: 502 }),
+  );
+  await phone.signIn(organizer);
   await phone.tab('Profile');
   await phone.sees('This screen has not been downloaded yet');
-  proxy.failing = null;
+  await phone.page.evaluate(() =>
+    window.addEventListener('click', () => (window.tapped = true), { capture: true }),
+  );
   await phone.tap('Try again');
   await phone.sees('Marta Ruiz');
 });

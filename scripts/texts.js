@@ -32,7 +32,7 @@ const server = ['features', 'http', 'images', 'live', 'spreadsheets']
   .flatMap((folder) => filesIn(`server/src/${folder}`))
   .filter((file) => !IN_ENGLISH.test(file));
 const sides = {
-  app: [...core, ...filesIn('mobile/src').map(readTexts)],
+  app: [...core, ...[...filesIn('mobile/src'), 'mobile/web/standIns.js'].map(readTexts)],
   server: [
     ...core,
     readTexts('server/src/mail/messages.js'),

@@ -31,8 +31,7 @@ export function phoneOn(page, serverUrl) {
     sees: (words) => text(words).first().waitFor(),
     lacks: (words) => text(words).first().waitFor({ state: 'detached' }),
     /** The app fetches most of its screens just after the first one shows. */
-    hasAllScreens: () =>
-      page.waitForFunction(() => performance.getEntriesByName('all-screens-loaded').length > 0),
+    hasAllScreens: () => page.locator('html[data-screens=all]').waitFor({ state: 'attached' }),
     stored: () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])),
 
     async setOffline(offline) {

@@ -21,9 +21,13 @@ const untilInstalled = async (worker) => {
   while (worker && !['activated', 'redundant'].includes(worker.state)) {
     await new Promise((resolve) => worker.addEventListener('statechange', resolve, { once: true }));
   }
-  // Not translated: the notice has its own words for a failure.
-  if (worker?.state === 'redundant') throw new Error('The new release was not stored whole');
 };
+
+const textAt = async (url) => (await fetch(url, { cache: 'no-store' })).text();
+
+/** The worker answers only for the exact address, so the one with a query reaches the server. */
+const storesServersRelease = async () =>
+  (await textAt('/app/index.html')) === (await textAt('/app/index.html?from=server'));
 
 export const appFiles = {
   /** Loads the remaining screens, and has the server's release stored for a start with no network. */
@@ -38,6 +42,9 @@ export const appFiles = {
     const stored = await workers?.getRegistration('/app/');
     await stored?.update();
     await untilInstalled(stored?.installing ?? stored?.waiting);
+    // An update that was already under way may have failed and left no worker to watch.
+    // Not translated: the notice has its own words for a failure.
+    if (!(await storesServersRelease())) throw new Error('The new release was not stored whole');
     location.reload();
   },
 

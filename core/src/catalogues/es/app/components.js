@@ -87,6 +87,8 @@ export default {
     'No se pudo cargar la nueva versión. Inténtalo de nuevo.',
   'A new version is available.': 'Hay una nueva versión.',
   Reload: 'Recargar',
+  'This screen has not been downloaded yet': 'Esta pantalla aún no se ha descargado',
+  'Check your connection and try again.': 'Comprueba tu conexión e inténtalo de nuevo.',
   'This app is too old for the server, so some things will not work. Update the app.':
     'Esta app es demasiado antigua para el servidor y algunas cosas no funcionarán. Actualízala.',
   'The server is too old for this app, so some things will not work. Ask whoever runs it to upgrade to {version} or later.':
