@@ -14,7 +14,7 @@ import { withServer } from './support/server';
 const server = withServer();
 
 const query = ({ eventId, data }) => ({ url: `/events/${eventId}/tickets`, data });
-const useOrder = repeatable('order', { query });
+const useOrder = repeatable('plainOrder', { query });
 const useSecretOrder = repeatable('secretOrder', { query, secret: true });
 
 const start = async (useWrite) => {
