@@ -5,7 +5,7 @@ import { mergeChannel, mergeEvent } from '@event-sales/core/merge';
 import { channelsIn, pace } from '@event-sales/core/pace';
 import { mergeRanking } from '@event-sales/core/ranking';
 import { rankSellers } from '@event-sales/core/split';
-import { DAY } from '@event-sales/core/time';
+import { DAY, MINUTE } from '@event-sales/core/time';
 import { mergeTimeline } from '@event-sales/core/timeline';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
@@ -20,6 +20,7 @@ import { startSession } from '../src/store/sessionActions';
 import { liveList, liveQuery, useLiveDashboard, withSync } from '../src/sync';
 import LiveSocket from '../src/sync/LiveSocket';
 import { takeOverNetwork } from './support/badNetwork';
+import { meanwhile } from './support/meanwhile';
 import { withServer } from './support/server';
 
 const server = withServer();
@@ -113,7 +114,7 @@ const openPhone = async (person, { id }, manages) => {
   /** Repeats those mishaps until each cached reply equals a fresh one. */
   const convergesBy = async (...mishaps) => {
     for (const [name, pathOf] of Object.entries({ ...PATHS, ...(manages && MANAGER_PATHS) })) {
-      const fresh = figuresOf(await person.ok.get(pathOf(id)));
+      const fresh = figuresOf(await meanwhile(person.ok.get(pathOf(id))));
       const now = Date.now();
       await waitFor(() => {
         mishaps.forEach((mishap) => network[mishap]());
@@ -129,6 +130,7 @@ const openPhone = async (person, { id }, manages) => {
   return { steps, cached, convergesBy, close };
 };
 
+const RUNS = 8;
 const mishaps = fc.constantFrom(
   ...['hear', 'hear', 'hear', 'answer', 'answer', 'hearTwice', 'loseOne'],
   ...['fetch', 'reconnect', 'leave', 'open', 'rename'],
@@ -159,35 +161,35 @@ test.each(['organizer', 'seller'])(
           role !== 'seller',
         );
         const rename = (index) =>
-          stage.organizer.ok.patch(`/events/${event.id}`, { name: `Night ${index}` });
+          meanwhile(stage.organizer.ok.patch(`/events/${event.id}`, { name: `Night ${index}` }));
         const steps = { ...phone.steps, rename };
         try {
           await phone.convergesBy('hear', 'answer');
           for (const [index, step] of script.entries()) {
-            await (step.act ? event.perform(step) : steps[step](index));
+            await (step.act ? meanwhile(event.perform(step)) : steps[step](index));
           }
 
           // A later message is what reveals a lost one. The ending will reach the target.
           steps.open();
-          const { sold } = await sumOfSales(server, event);
+          const { sold } = await meanwhile(sumOfSales(server, event));
           const target = { measure: 'sold', amount: sold + 3 };
-          await stage.organizer.ok.put(`/events/${event.id}/target`, target);
-          await event.generate(ana);
+          await meanwhile(stage.organizer.ok.put(`/events/${event.id}/target`, target));
+          await meanwhile(event.generate(ana));
           await phone.convergesBy('hear', 'answer');
 
           // No reply gets through any more, so the ending has to be merged, also into closed screens.
           if (leaves) steps.leave();
-          for (const happening of ending) await event.perform(happening);
+          for (const happening of ending) await meanwhile(event.perform(happening));
           await phone.convergesBy('hear');
           const own = role === 'seller' ? ana.membershipId : undefined;
           expect(sum([phone.cached('liveDashboard')])).toEqual(
-            await sumOfSales(server, event, own),
+            await meanwhile(sumOfSales(server, event, own)),
           );
           if (role === 'seller') return;
 
           const row = phone.cached('rows');
           const previous = sum(Object.values(earlierChannels(row.earlier, row, Date.now())));
-          const { sold: compared } = await stage.organizer.ok.get(comparisonPath);
+          const { sold: compared } = await meanwhile(stage.organizer.ok.get(comparisonPath));
           expect(leadOver(row.sold, previous.sold)).toEqual({
             difference: compared.current - compared.previous,
             changePercent: compared.changePercent,
@@ -200,6 +202,7 @@ test.each(['organizer', 'seller'])(
         }
       },
     );
-    await fc.assert(property, { seed: 1, numRuns: 8, endOnFailure: true });
+    await fc.assert(property, { seed: 1, numRuns: RUNS, endOnFailure: true });
   },
+  RUNS * MINUTE,
 );

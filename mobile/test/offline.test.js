@@ -26,7 +26,13 @@ const expectOffline = (offline) =>
     else expect(newEvent()).toBeEnabled();
   });
 
+const { now } = Date;
+const skipSeconds = (seconds) => {
+  Date.now = () => now() + seconds * 1000;
+};
+
 afterEach(() => {
+  Date.now = now;
   global.WebSocket = PhoneWebSocket;
 });
 
@@ -43,6 +49,7 @@ test('a reply ends Offline, even if the phone never says that its network is bac
   await setConnected(false);
   await expectOffline(true);
   await setConnected(true, { reported: false });
+  skipSeconds(10);
   await expectOffline(false);
 });
 

@@ -67,16 +67,13 @@ describe.each(['0.1.0', '0.2.0'])('with no network, the cache of %s', (release) 
     await launch();
     await screen.findByRole('tab', { name: 'Profile' });
 
-    const missing = [];
     for (const [tab, name, control, phrases] of TOURS[role]) {
       await act(async () => openInTab(tab, name, paramsOf(storage, name)));
       if (control) await tap(...control);
       for (const words of phrases) {
-        await screen
-          .findAllByText(words, { exact: false }, { timeout: 2000 })
-          .catch(() => missing.push(`${name}: ${words}`));
+        const onTimeout = () => new Error(`${name} does not show "${words}"`);
+        expect(await screen.findAllByText(words, { exact: false }, { onTimeout })).not.toEqual([]);
       }
     }
-    expect(missing).toEqual([]);
   });
 });

@@ -13,6 +13,11 @@ import { withServer } from './support/server';
 
 const server = withServer();
 
+const { fetch } = global;
+afterEach(() => {
+  global.fetch = fetch;
+});
+
 const openProfile = async () => {
   const { organizer } = await server.createOrganization();
   await launch();
@@ -181,7 +186,6 @@ test('a release sends no password over plain HTTP, and remembers the server it s
   await type('Password', organizer.password);
   const fetched = jest
     .spyOn(globalThis, 'fetch')
-    .mockClear()
     .mockRejectedValue(new TypeError('Network request failed'));
   const release = jest.replaceProperty(globalThis, '__DEV__', false);
   await tap('Sign in');
