@@ -114,18 +114,21 @@ test('a large team can be searched, on a narrow phone too', async () => {
 test('a seller’s totals follow sales while they show, in Team and in their Profile', async () => {
   const { organizer, a, ana, path } = await teamWithAna();
   await a.sell({ sellerCode: ana.sellerCode });
-  const phones = [
+  const inTeam = [
     await openPhone(organizer, { path: 'team' }),
     await openPhone(organizer, { path }),
-    await openPhone(ana, { path: 'profile' }),
   ];
-  await phones[2].tapRow('Norte Live');
-  for (const phone of phones) await phone.sees('€15.00');
+  const own = await openPhone(ana, { path: 'profile' });
+  await own.tapRow('Norte Live');
+  for (const phone of inTeam) await phone.sees('€15.00');
+  await own.sees('1 sold · €15.00');
   await a.sell({ quantity: 2, sellerCode: ana.sellerCode });
-  for (const phone of phones) {
+  for (const phone of inTeam) {
     await phone.sees('€45.00');
     await phone.lacks('€15.00');
   }
+  await own.sees('3 sold · €45.00');
+  await own.lacks(/€15\.00/);
 });
 
 test('who sold most this month takes two taps, and Team narrows to an event or to dates', async () => {
