@@ -39,7 +39,9 @@ test('a crash leaves Back and the tabs working, and the screen can be tried agai
   mockDevices.isBroken = false;
   await tap('Try again');
   await screen.findByRole('heading', { name: 'Devices' });
+  const reports = logged.mock.calls.map((parts) => parts.join(' '));
   logged.mockRestore();
+  expect(reports.filter((report) => !report.includes('A planted crash'))).toEqual([]);
 });
 
 describe('with a server of another release', () => {
