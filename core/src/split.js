@@ -25,6 +25,7 @@ export function rankSellers(sellers, measure) {
   let rank;
   return sorted.map((seller, index) => {
     if (seller[measure] !== sorted[index - 1]?.[measure]) rank = index + 1;
-    return { ...seller, rank: seller[measure] > 0 ? rank : null };
+    // A spread that adds a field is several times slower, which shows at 500 sellers.
+    return Object.assign({}, seller, { rank: seller[measure] > 0 ? rank : null });
   });
 }

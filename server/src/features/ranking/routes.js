@@ -1,11 +1,10 @@
-import { byChannel, sum } from '#core/figures';
+import { sum } from '#core/figures';
 import { TEAM_CHANNELS } from '#core/ranking';
 import { rankSellers } from '#core/split';
 import { RANGES } from '#core/timeline';
 import * as is from '../../http/schemas.js';
 import {
   RANKED_MEMBER,
-  SUMS,
   bucketsOfRange,
   figures,
   isoText,
@@ -15,11 +14,17 @@ import {
 } from '../dashboard/index.js';
 import { findManagedEvent } from '../events/index.js';
 
+// One pass over each person's rows, where grouping them by channel would sort them first.
+const CHANNEL_SUMS = TEAM_CHANNELS.flatMap((channel) =>
+  ['sold', 'revenue_cents'].map(
+    (column) => `coalesce(sum(${column}) filter (where channel = '${channel}'), 0)`,
+  ),
+);
+
 /** Everyone in organization $4 who has sold for the event, and its active sellers. */
 const teamWith = (rollup) => `
   select ${RANKED_MEMBER},
-    (select json_agg(total) from (
-      select channel, ${SUMS} from (${rollup}) figures group by channel) total) as totals,
+    (select array[${CHANNEL_SUMS}] from (${rollup}) figures) as sums,
     (select ${isoText('starts_at')} from app.sales_buckets
       where event_id = $1 and audience = m.id and grain = 'minute'
       order by starts_at desc limit 1) as "lastSoldAt"
@@ -36,17 +41,20 @@ const readRange = readerOf('ranking-range', {
   team: teamWith(bucketsOfRange('$1', 'm.id', ['$5', '$6', '$7'])),
 });
 
+function withFigures(member) {
+  const channels = {};
+  TEAM_CHANNELS.forEach((channel, place) => {
+    channels[channel] = { sold: member.sums[2 * place], revenueCents: member.sums[2 * place + 1] };
+  });
+  return Object.assign(member, sum(Object.values(channels)), { channels });
+}
+
 async function readRanking(query, id, range = 'all') {
   const event = await findManagedEvent(query, id);
   const edges = range === 'all' ? [] : rangeEdges(range, event.updatedAt, event.timezone);
   const read = range === 'all' ? readAllTime : readRange;
   const { team } = await read(query, event, { values: [event.organizationId, ...edges] });
-  const sellers = team.map(({ totals, ...seller }) => ({
-    ...seller,
-    ...sum(totals ?? []),
-    channels: byChannel(totals ?? []),
-  }));
-  return { ...event, since: edges[0] ?? null, sellers: rankSellers(sellers, 'sold') };
+  return { ...event, since: edges[0] ?? null, sellers: rankSellers(team.map(withFigures), 'sold') };
 }
 
 const seller = is.object({
