@@ -9,8 +9,9 @@ export default {
         'server/src/features/*/*routes.js',
       ],
       project: ['{bench,e2e,scripts,server}/**/*.{js,cjs}'],
-      // .ci/run calls the first, and the second is read as files.
-      ignoreDependencies: ['concurrently', 'tree-sitter-wasms'],
+      // .ci/run calls the first, and the second is read as files. Fastify uses the third, which is
+      // listed to hold it at its last release for Node 20.
+      ignoreDependencies: ['concurrently', 'tree-sitter-wasms', 'light-my-request'],
     },
     core: { entry: ['test/*.test.js'], includeEntryExports: true },
     mobile: {
