@@ -73,7 +73,7 @@ export function createQueue({ places, patienceMs }) {
       const lane = lanes[name];
       // A lane saves nothing up while it is empty.
       if (lane.waiting.size === 0) lane.clock = Math.max(lane.clock, clock);
-      return wait(lane);
+      return hasRoom(lane) && !nextLane() ? Promise.resolve(occupy(lane)) : wait(lane);
     },
     unusedForMs: (name) =>
       lanes[name].waiting.size > 0 ? 0 : performance.now() - lanes[name].usedAt,
