@@ -61,6 +61,10 @@ export const createAppStore = (features) => {
       }).concat(...features.flatMap((feature) => feature.middleware ?? []), api.middleware),
     devTools: __DEV__,
   });
-  const persistor = persistStore(store);
+  // The token travels while the first screen is drawn. A failure is left to that screen's requests.
+  const askForToken = () => {
+    if (selectSignedIn(store.getState())) extraArgument.client.tokens.current().catch(() => null);
+  };
+  const persistor = persistStore(store, null, askForToken);
   return { store, persistor };
 };
