@@ -28,6 +28,7 @@ const rowOf = (order) => ({
 
 async function readDoorList(request) {
   const event = await request.asMember(({ query }) => findEvent(query, request.params.id));
+  await request.sql('select app.require_whole_event($1)', [event.id]);
   const sorted = await ordersByName(request, event.id);
 
   async function* rows() {
