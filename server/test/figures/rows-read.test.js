@@ -76,7 +76,7 @@ test('a page of sales reads no more than a page from each channel', () =>
 test('a page of tickets reads the sales of that page only', async () => {
   await assertReadsUnder(MADE_IN_APP, SALES, (query) => listEventTickets(query, event.id, {}));
   await assertReadsUnder(MADE_IN_APP, SALES, (query) =>
-    listMemberTickets(query, people.seller.membershipId),
+    listMemberTickets(query, people.seller.membershipId, {}),
   );
 });
 
