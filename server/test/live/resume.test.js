@@ -15,7 +15,9 @@ test('after missing notifications, readers fetch again and revoked ones are clos
     listener = subscriber;
     return () => {};
   };
-  const app = Fastify().decorate('database', { ...server.database, listen });
+  const app = Fastify()
+    .decorate('settings', server.app.settings)
+    .decorate('database', { ...server.database, listen });
   t.after(() => app.close());
   const deaf = { url: await app.register(liveRoutes).listen({ host: '127.0.0.1', port: 0 }) };
 
