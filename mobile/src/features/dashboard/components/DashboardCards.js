@@ -81,7 +81,7 @@ const Cards = ({ eventQuery, sheet, ...view }) => {
         left={
           <>
             <TopSellers view={view} />
-            <TicketTypes figures={event} />
+            <TicketTypes figures={event} isFinal={isFinal} />
           </>
         }
         right={<LatestSales view={view} />}

@@ -6,9 +6,10 @@ import { BarRow, Card, SectionHead } from '../../../components';
 import { describe } from '../../../utils/measures';
 
 /** Against the type's capacity, with the seats left. */
-const seatsView = (type, event) => {
+const seatsView = (type, event, isFinal) => {
   const { left, label } = typeAvailability(type, event);
-  const note = type.active ? label : t('Not on sale');
+  const isOnOffer = type.active && !(isFinal && event.status === 'draft');
+  const note = isOnOffer ? label : t('Not on sale');
   const { sold, capacity } = type;
   const unlimited = capacity === null && t('{count, number} sold', { count: sold });
   const spoken = unlimited || t('{sold, number} of {capacity, number} sold', { sold, capacity });
@@ -32,7 +33,7 @@ const partView = (type, figures) => ({
 });
 
 /** `children` go beside the heading. */
-const TicketTypes = ({ figures, children }) => {
+const TicketTypes = ({ figures, isFinal, children }) => {
   if (figures.ticketTypes.length === 0) return null;
   const view = figures.channel || figures.ownSales ? partView : seatsView;
   return (
@@ -42,7 +43,12 @@ const TicketTypes = ({ figures, children }) => {
       </SectionHead>
       <Card>
         {figures.ticketTypes.map((type) => (
-          <BarRow key={type.id} name={type.name} value={type.sold} {...view(type, figures)} />
+          <BarRow
+            key={type.id}
+            name={type.name}
+            value={type.sold}
+            {...view(type, figures, isFinal)}
+          />
         ))}
       </Card>
     </>
