@@ -1,5 +1,6 @@
 // The database tells sockets of each change in a group up to this size.
 const LARGEST_GROUP = 200;
+const SMALLEST_EARLY_GROUP = 8;
 
 /** The longest run from the front in which no two requests share a key. */
 function takeGroup(waiting, keysOf) {
@@ -20,26 +21,36 @@ function takeGroup(waiting, keysOf) {
  * commit a group, and a lone request no delay. Those that share one of `keysOf` go one by one.
  */
 export function inGroups(answerAll, keysOf = () => []) {
-  const waitingByShop = new Map();
+  const lines = new Map();
 
-  async function drain(shop, waiting) {
-    waitingByShop.set(shop, waiting);
-    while (waiting.length > 0) {
-      const group = takeGroup(waiting, keysOf);
-      const requests = group.map(({ request }) => request);
-      const answers = answerAll(shop, requests);
-      await Promise.allSettled([answers]);
-      // The next group sets off first, so that the database works while these replies are written.
-      setImmediate(() => {
-        group.forEach(({ resolve }, index) => resolve(answers.then((all) => all[index])));
-      });
-    }
-    waitingByShop.delete(shop);
+  // A second group waits for the lock inside the database, which so never idles between two.
+  // It must be as large as the first, or groups would shrink.
+  const isDue = ({ waiting, underWay }) =>
+    underWay.length === 0
+      ? waiting.length > 0
+      : underWay.length === 1 &&
+        waiting.length >= Math.max(underWay[0].length, SMALLEST_EARLY_GROUP);
+
+  async function sendIfDue(shop, line) {
+    if (!isDue(line)) return;
+    const group = takeGroup(line.waiting, keysOf);
+    line.underWay.push(group);
+    const requests = group.map(({ request }) => request);
+    const answers = answerAll(shop, requests);
+    await Promise.allSettled([answers]);
+    line.underWay.splice(line.underWay.indexOf(group), 1);
+    sendIfDue(shop, line);
+    if (line.underWay.length === 0) lines.delete(shop);
+    // The next group has set off first, so that the database works while these replies are written.
+    setImmediate(() => {
+      group.forEach(({ resolve }, index) => resolve(answers.then((all) => all[index])));
+    });
   }
 
   return (shop, request) =>
     new Promise((resolve) => {
-      if (waitingByShop.has(shop)) waitingByShop.get(shop).push({ request, resolve });
-      else drain(shop, [{ request, resolve }]);
+      if (!lines.has(shop)) lines.set(shop, { waiting: [], underWay: [] });
+      lines.get(shop).waiting.push({ request, resolve });
+      sendIfDue(shop, lines.get(shop));
     });
 }
