@@ -51,12 +51,12 @@ create function private.announce(message json) returns void language sql
 return case when current_setting('app.quiet', true) is distinct from 'on'
   then pg_notify('event_sales', message::text) end;
 
--- 50 random bits in Crockford's alphabet. The overlay drops the UUID's fixed version bits.
+-- 50 random bits in Crockford's alphabet, which is one half of Base64's and stands in for the other.
+-- The overlay drops the UUID's fixed version bits.
 create function private.random_code() returns text language sql volatile
 return translate(
   left(overlay(encode(uuid_send(gen_random_uuid()), 'base64') placing '' from 9 for 4), 10),
-  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/',
-  '0123456789ABCDEFGHJKMNPQRSTVWXYZ0123456789ABCDEFGHJKMNPQRSTVWXYZ');
+  'ILOUabcdefghijklmnopqrstuvwxyz+/', '0123456789ABCDEFGHJKMNPQRSTVWXYZ');
 
 create function app.check_timezone() returns trigger
 language plpgsql security definer set search_path = '' as $$

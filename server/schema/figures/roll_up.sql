@@ -50,19 +50,23 @@ declare
   milestones jsonb := '{}';
 begin
   with change as materialized (
-    select organization_id, event_id, ticket_type_id, channel, seller_membership_id, fee_cents,
-      device, buyer_province, source, created_at, booked_month, carried_from,
-      hour_start, day_start, hour_of_day, kind = 'sale' and app.is_news(created_at, recorded_at) as news,
-      direction * c.quantity as sold, direction * c.amount_cents as revenue
-    from unnest(changes) c,
+    -- Changes that no rollup tells apart are added up first. A rush has many.
+    select c.*, hour_start, day_start, hour_of_day
+    from (
+      select organization_id, event_id, ticket_type_id, channel, seller_membership_id, device,
+        buyer_province, source, booked_month, carried_from, date_trunc('minute', created_at) as minute,
+        kind = 'sale' and app.is_news(created_at, recorded_at) as news, count(*)::int as steps,
+        direction * sum(quantity) as sold, direction * sum(amount_cents)::bigint as revenue,
+        direction * sum(fee_cents)::bigint as fees
+      from unnest(changes) group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12) c,
       lateral (select timezone from app.events e where e.id = c.event_id offset 0) e,
-      private.local_time(c.created_at, e.timezone) l
+      private.local_time(minute, e.timezone) l
   ), seen as materialized (
     select *, app.whole_event() as audience from change
     union all select *, seller_membership_id from change where seller_membership_id is not null
   ), tallies as (
     insert into app.tallies as t
-    select organization_id, event_id, audience, count(*), sum(sold), sum(revenue),
+    select organization_id, event_id, audience, sum(steps), sum(sold), sum(revenue),
       coalesce(sum(sold) filter (where not app.from_shop(channel)), 0),
       coalesce(sum(sold) filter (where news), 0), coalesce(sum(revenue) filter (where news), 0)
     from seen group by 1, 2, 3
@@ -79,7 +83,7 @@ begin
   ), buckets as (
     insert into app.sales_buckets as t
     select organization_id, event_id, audience, grain, starts_at, channel, sum(sold), sum(revenue)
-    from seen, private.buckets_of(created_at, hour_start, day_start) group by 1, 2, 3, 4, 5, 6
+    from seen, private.buckets_of(minute, hour_start, day_start) group by 1, 2, 3, 4, 5, 6
     on conflict (event_id, audience, grain, starts_at, channel) do update
     set sold = t.sold + excluded.sold, revenue_cents = t.revenue_cents + excluded.revenue_cents
   ), facets as (
@@ -103,7 +107,7 @@ begin
     insert into app.ledger as t
     select organization_id, event_id, ticket_type_id, booked_month,
       coalesce(sum(revenue) filter (where kind <> 'refund' and app.from_shop(channel)), 0),
-      coalesce(sum(direction * fee_cents) filter (where kind <> 'refund'), 0),
+      coalesce(sum(fees) filter (where kind <> 'refund'), 0),
       coalesce(-sum(revenue) filter (where kind = 'refund'), 0),
       coalesce(sum(revenue) filter (where not app.from_shop(channel)), 0),
       coalesce(carried_from, booked_month) as dated_month

@@ -89,6 +89,9 @@ begin
   select * into import from app.imports where id = import_id and status = 'running';
   if not found then
     return false;
+  -- A large batch's orders are known as reported only once its tickets are made.
+  elsif private.issue_overdue('0', import.event_id) then
+    return true;
   end if;
   -- Open screens hear of an import once, when it is whole.
   perform set_config('app.quiet', 'on', true);

@@ -31,6 +31,9 @@ begin
   if cardinality(owed) > 0 then
     delete from private.owed_tickets where sale_id = any(sale_ids);
     perform private.add_tickets(owed);
+    perform private.note_reported(array_agg(sale),
+      array_agg((holder_name, holder_email, barcodes)::private.holder))
+    from unnest(owed), lateral (select s as sale from app.sales s where id = sale_id limit 1) s;
   end if;
 end $$;
 
@@ -48,14 +51,15 @@ begin
   from unnest(sale_ids) sale;
 end $$;
 
--- Takes one step through what a crash left owed, and says whether there was any.
-create function private.issue_overdue(idle interval) returns boolean
+-- Takes one step through what has been owed for so long, and says whether there was any.
+create function private.issue_overdue(idle interval, only_event uuid = null) returns boolean
 language plpgsql security definer set search_path = '' as $$
 declare
   step constant uuid[] := array(
     select sale_id from (
       select sale_id, sum(quantity) over (order by sale_id) - quantity as before
-      from private.owed_tickets where owed_since <= now() - idle) overdue
+      from private.owed_tickets
+      where owed_since <= clock_timestamp() - idle and event_id = coalesce(only_event, event_id)) overdue
     where before < 500);
 begin
   perform private.issue_owed(step);

@@ -130,7 +130,7 @@ begin
   end loop;
 
   if cardinality(accepted) > 0 then
-    displacing := private.replace_imported(accepted, holders);
+    displacing := private.replace_imported(accepted, holders, owing);
     perform private.store_sales(accepted, holders, owing);
     if displacing then
       perform private.hand_over_tickets(accepted[n], private.orders_named_by(accepted[n].reference),

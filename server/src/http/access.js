@@ -4,7 +4,7 @@ import { ApiError, notFound, unauthorized } from './errors.js';
 import { bearerToken, hashToken } from './tokens.js';
 
 /** Who may call a route: its `config.access`, one or a list of these. Unset, it is `member`. */
-export const accessOf = (config) => [config?.access ?? 'member'].flat();
+export const accessOf = (config) => [].concat(config?.access ?? 'member');
 
 const noProfessionalAccess = () =>
   new ApiError(403, 'no_professional_access', 'This account has no professional access');

@@ -94,10 +94,12 @@ function refusalOf(errors, part) {
 }
 
 /** `null` in an optional field means that it is not given, unless the field can be cleared. */
-function dropNulls(input, { properties = {}, required = [], items }) {
+function dropNulls(input, schema) {
   if (!input || typeof input !== 'object') return;
+  const { properties = {}, required = [], items } = schema;
   if (items && Array.isArray(input)) input.forEach((item) => dropNulls(item, items));
-  for (const [name, field] of Object.entries(properties)) {
+  for (const name in properties) {
+    const field = properties[name];
     if (input[name] !== null) dropNulls(input[name], field);
     else if (!required.includes(name) && ![field.type].flat().includes('null')) delete input[name];
   }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { assertSoundBooks } from '../support/books.js';
+import { assertSoundBooks, storeWithoutTickets } from '../support/books.js';
 import { useTestServer } from '../support/server.js';
 import { HEADER, lines, manyOrders } from './files.js';
 import { betweenSteps, openEvent, undo } from './importing.js';
@@ -40,6 +40,18 @@ test('orders that the shop reports in mid-import count once, whatever their date
   });
   await bring(manyOrders(400));
   assert.deepEqual(await headline(), [400, 600_000]);
+});
+
+test('so do those of a large batch that still lacks its tickets', async (t) => {
+  const { event, shop, bring, headline } = await setUp();
+  const sales = [
+    event.sale({ reference: 'B399', createdAt: LONG_AGO }),
+    event.sale({ quantity: 600, amountCents: 0 }),
+  ];
+  betweenSteps(t, server, () => storeWithoutTickets(server, shop, sales));
+  await bring(manyOrders(400));
+  assert.deepEqual(await headline(), [1000, 600_000]);
+  await assertSoundBooks(server);
 });
 
 test('an order that the shop takes over keeps its admissions, barcodes and holder', async () => {

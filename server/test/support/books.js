@@ -31,3 +31,18 @@ export const assertSoundBooks = (server) =>
       assert.deepEqual(differences, []);
     }
   });
+
+/** Leaves a batch as a crash would: stored, with none of its tickets made. */
+export async function storeWithoutTickets(server, shop, sales) {
+  const filled = sales.map((sale) => ({
+    ...sale,
+    feeCents: 0,
+    device: 'other',
+    alreadyPaid: false,
+  }));
+  const { rows } = await server.database.query(
+    'select id from private.record_shop_sales($1, $2, true)',
+    [shop.keyId, JSON.stringify(filled)],
+  );
+  return rows;
+}

@@ -24,12 +24,12 @@ export function inGroups(answerAll, keysOf = () => []) {
   const lines = new Map();
 
   // A second group waits for the lock inside the database, which so never idles between two.
-  // It must be as large as the first, or groups would shrink.
+  // It must be larger than the first, so that groups grow until two hold all of a rush.
   const isDue = ({ waiting, underWay }) =>
     underWay.length === 0
       ? waiting.length > 0
       : underWay.length === 1 &&
-        waiting.length >= Math.max(underWay[0].length, SMALLEST_EARLY_GROUP);
+        waiting.length >= Math.max(underWay[0].length + 1, SMALLEST_EARLY_GROUP);
 
   async function sendIfDue(shop, line) {
     if (!isDue(line)) return;

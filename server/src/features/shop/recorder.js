@@ -6,7 +6,8 @@ import { issueCodes } from './issuing.js';
 // A shop sends the lines of one buyer's order as a batch too.
 const CART_LINES = 10;
 
-function unlessRefused({ refusal, field, ...answer }) {
+function unlessRefused(answer) {
+  const { refusal, field } = answer;
   if (!refusal) return answer;
   const { status, code, message } = refusal;
   throw new ApiError(status, code, message, field ? { [field]: message } : undefined);
@@ -33,10 +34,12 @@ export function createRecorder(database) {
       lane,
     });
     await issueCodes(database, shopKeyId, rows);
-    return rows.map((row) => ({
-      ...row,
-      tickets: row.codes?.map((code) => ({ code })),
-      withdrawn: row.withdrawn || undefined,
+    return rows.map(({ id, repeated, refusal, codes, withdrawn }) => ({
+      id,
+      repeated,
+      refusal,
+      tickets: codes?.map((code) => ({ code })),
+      withdrawn: withdrawn || undefined,
     }));
   }
 

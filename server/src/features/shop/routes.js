@@ -12,7 +12,7 @@ const BATCH_BYTES = 2 * 1024 * 1024;
 const config = { access: 'shop' };
 
 function refuseFuture(instant, field) {
-  if (Date.parse(instant) > Date.now() + MINUTE) {
+  if (instant && Date.parse(instant) > Date.now() + MINUTE) {
     throw invalidField(field, `${field} cannot be more than a minute ahead`);
   }
 }
@@ -23,7 +23,8 @@ function checkedSale(sale, fieldPrefix = '') {
     const field = `${fieldPrefix}barcodes`;
     throw invalidField(field, `${field} must hold one for each ticket`);
   }
-  return Object.fromEntries(Object.entries(sale).filter(([, value]) => value !== ''));
+  for (const field in sale) if (sale[field] === '') delete sale[field];
+  return sale;
 }
 
 function checkedRefund(refund) {
