@@ -118,7 +118,15 @@ test('an expired token is renewed with no outage, and a second refusal backs off
   latest().drop(4401);
   await expectRetryAfter(1000);
   latest().accept();
-  expect(latest().sent).toEqual([{ type: 'auth', accessToken: 'renewed' }]);
+  expect(latest().sent).toEqual([{ type: 'auth', accessToken: 'renewed', batches: true }]);
+});
+
+test('it asks for batches, and hands on their messages in order', () => {
+  const messages = [1, 2].map((seq) => ({ type: 'sale', eventId: 'a', seq }));
+  latest().accept();
+  expect(latest().sent[0].batches).toBe(true);
+  latest().emit({ type: 'batch', messages });
+  expect(calls.onMessage.mock.calls.flat()).toEqual(messages);
 });
 
 test('closing it stops the retries', async () => {

@@ -39,7 +39,7 @@ export const openLiveSocket = ({
 
   const authenticate = (accessToken) => {
     sentToken = accessToken;
-    send({ type: 'auth', accessToken });
+    send({ type: 'auth', accessToken, batches: true });
   };
 
   const discard = () => {
@@ -67,6 +67,7 @@ export const openLiveSocket = ({
   const receive = ({ data }) => {
     heardAt = performance.now();
     const message = JSON.parse(data);
+    if (message.type === 'batch') return message.messages.forEach((each) => onMessage(each));
     if (message.code === 'unavailable') return retryLater();
     // Renewed in time, the token never costs the connection, nor the sales made meanwhile.
     if (message.type === 'expiring') return tokens.renew(sentToken).catch(() => null);

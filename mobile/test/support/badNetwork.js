@@ -17,9 +17,11 @@ export const takeOverNetwork = () => {
   };
   global.WebSocket = class extends PhoneWebSocket {
     emit(name, ...details) {
-      const { eventId, saleId } = name === 'message' ? JSON.parse(details[0]) : {};
+      const heard = name === 'message' ? JSON.parse(details[0]) : {};
+      const parts = heard.messages ?? [heard];
       const deliver = () => super.emit(name, ...details);
-      return eventId ? messages.push({ saleId, deliver }) : deliver();
+      const onlySales = parts.every(({ saleId }) => saleId);
+      return parts[0].eventId ? messages.push({ onlySales, deliver }) : deliver();
     }
   };
 
@@ -28,7 +30,7 @@ export const takeOverNetwork = () => {
     hear: () => deliver(messages.splice(0)),
     hearTwice: () => deliver(messages.splice(0).flatMap((message) => [message, message])),
     loseOne: () => {
-      const lost = messages.find(({ saleId }) => saleId);
+      const lost = messages.find(({ onlySales }) => onlySales);
       deliver(messages.splice(0).filter((message) => message !== lost));
     },
     answer: () => replies.splice(0).forEach((release) => release()),

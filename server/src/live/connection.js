@@ -2,6 +2,7 @@ import { CLOSE_UNAUTHORIZED, socketRules } from '#core/socket';
 import { isUnavailable } from '../database/index.js';
 import { findSession } from '../http/access.js';
 import { Follows } from './follows.js';
+import { framedAsBatch } from './frames.js';
 import { Outlet } from './outlet.js';
 
 const CLOSE_TOO_MANY_MESSAGES = 1008;
@@ -37,11 +38,11 @@ export class Connection {
   #outlet;
   #follows;
   #token;
-  #session;
+  #sessionId;
   #deadline;
   #heartbeat;
   /** The types of message to send once the token has been checked. Any at all call for a check. */
-  #afterCheck = new Set();
+  #afterCheck = [];
   #isWorking = false;
   #isOver = false;
   #heardAt = performance.now();
@@ -74,22 +75,23 @@ export class Connection {
     this.#messagesThisBeat = 0;
     if (performance.now() - this.#heardAt > socketRules.silenceMs) return this.#socket.terminate();
     this.#socket.ping();
-    if (this.#session) this.#outlet.send([{ type: 'heartbeat', spreadMs: this.#hub.spreadMs }]);
+    if (this.#sessionId) this.#outlet.send([{ type: 'heartbeat', spreadMs: this.#hub.spreadMs }]);
   }
 
   #receive(data) {
     if (this.#isOver) return;
     this.#messagesThisBeat += 1;
     if (this.#messagesThisBeat > MOST_MESSAGES_A_BEAT) {
-      return this.#close(CLOSE_TOO_MANY_MESSAGES, 'Too many messages');
+      return this.close(CLOSE_TOO_MANY_MESSAGES, 'Too many messages');
     }
 
-    const { type, accessToken, eventId } = parse(data);
+    const { type, accessToken, batches, eventId } = parse(data);
     if (type === 'auth' && typeof accessToken === 'string') {
       this.#token = accessToken;
+      if (batches === true) this.#outlet.frame = framedAsBatch;
       this.#checkThenSend('ready');
     } else if (type === 'auth' || this.#token === undefined) {
-      this.#close(CLOSE_UNAUTHORIZED, 'Send auth with an accessToken first');
+      this.close(CLOSE_UNAUTHORIZED, 'Send auth with an accessToken first');
     } else if (type === 'follow' && typeof eventId === 'string') {
       this.#follows.add(eventId);
       this.#work();
@@ -101,7 +103,7 @@ export class Connection {
   }
 
   #checkThenSend(type) {
-    this.#afterCheck.add(type);
+    if (!this.#afterCheck.includes(type)) this.#afterCheck.push(type);
     this.#work();
   }
 
@@ -111,29 +113,28 @@ export class Connection {
     this.#isWorking = true;
     this.#outlet.hold();
     try {
-      while (!this.#isOver && (this.#afterCheck.size > 0 || this.#follows.hasUnanswered)) {
-        await (this.#afterCheck.size > 0 ? this.#check() : this.#follows.answer(this.#session.id));
+      while (!this.#isOver && (this.#afterCheck.length > 0 || this.#follows.hasUnanswered)) {
+        await (this.#afterCheck.length > 0 ? this.#check() : this.#follows.answer(this.#sessionId));
       }
     } catch (err) {
       if (!isUnavailable(err)) this.#hub.log.error({ err }, 'A live connection failed');
-      this.#close(isUnavailable(err) ? CLOSE_TRY_LATER : CLOSE_SERVER_ERROR, 'Try again soon');
+      this.close(isUnavailable(err) ? CLOSE_TRY_LATER : CLOSE_SERVER_ERROR, 'Try again soon');
     }
     this.#isWorking = false;
     this.#outlet.release();
   }
 
   async #check() {
-    const messages = [...this.#afterCheck].map((type) => ({ type }));
-    this.#afterCheck.clear();
+    const messages = this.#afterCheck.splice(0).map((type) => ({ type }));
     this.#hub.database.assertListening();
     const session = await findSession(this.#hub.database, this.#token, 'read');
     if (this.#isOver) return;
     if (session?.kind !== 'member' || !session.hasAccess) {
-      return this.#close(CLOSE_UNAUTHORIZED, 'The session has ended');
+      return this.close(CLOSE_UNAUTHORIZED, 'The session has ended');
     }
 
     this.#hub.identify(this, session.userId);
-    this.#session = session;
+    this.#sessionId = session.id;
     this.#warnThenExpire(session.expiresAt);
     await this.#follows.recheck(session.id);
     this.#outlet.send(messages);
@@ -149,7 +150,7 @@ export class Connection {
   }
 
   #expireIn(ms) {
-    this.#setDeadline(ms, () => this.#close(CLOSE_UNAUTHORIZED, 'No valid token'));
+    this.#setDeadline(ms, () => this.close(CLOSE_UNAUTHORIZED, 'No valid token'));
   }
 
   #setDeadline(ms, action) {
@@ -157,7 +158,7 @@ export class Connection {
     this.#deadline = setTimeout(action, Math.min(ms, LONGEST_TIMER_MS));
   }
 
-  #close(code, reason) {
+  close(code, reason) {
     this.#end();
     this.#socket.close(code, reason);
   }

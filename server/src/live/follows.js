@@ -24,7 +24,7 @@ export class Follows {
   #outlet;
   /** Event id → its topic, or null until the database has been asked. */
   #topics = new Map();
-  #unanswered = new Set();
+  #unanswered = [];
 
   constructor(hub, outlet) {
     this.#hub = hub;
@@ -32,7 +32,7 @@ export class Follows {
   }
 
   get hasUnanswered() {
-    return this.#unanswered.size > 0;
+    return this.#unanswered.length > 0;
   }
 
   add(written) {
@@ -42,13 +42,13 @@ export class Follows {
       if (this.#topics.size >= socketRules.follows) return this.#outlet.send([tooMany(eventId)]);
       this.#topics.set(eventId, null);
     }
-    this.#unanswered.add(eventId);
+    if (!this.#unanswered.includes(eventId)) this.#unanswered.push(eventId);
   }
 
   remove(eventId) {
     this.#leave(eventId);
     this.#topics.delete(eventId);
-    this.#unanswered.delete(eventId);
+    this.#unanswered = this.#unanswered.filter((id) => id !== eventId);
   }
 
   clear() {
@@ -56,11 +56,11 @@ export class Follows {
   }
 
   async answer(sessionId) {
-    const eventIds = [...this.#unanswered];
-    this.#unanswered.clear();
-    // Join first and read seq afterwards, or a sale between the two would never be sent.
-    await this.#place(sessionId, eventIds);
-    const events = await this.#place(sessionId, eventIds);
+    const eventIds = this.#unanswered.splice(0);
+    const { heard } = this.#hub;
+    let events = await this.#place(sessionId, eventIds);
+    // A sale announced between reading seq and joining will never be sent, so seq must count it.
+    if (this.#hub.heard !== heard) events = await this.#place(sessionId, eventIds);
     this.#outlet.send(
       events.map(({ id, seq }) => ({
         type: 'following',

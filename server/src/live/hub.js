@@ -7,6 +7,8 @@ export class Hub {
   /** Every open connection → whose it is, once known. */
   #userIds = new Map();
   #stopListening;
+  /** Rises with everything that the database announces, or may have. */
+  heard = 0;
 
   constructor({ database, log, settings }) {
     Object.assign(this, { database, log, spreadFor: spreadOn(settings) });
@@ -37,9 +39,11 @@ export class Hub {
 
   close() {
     this.#stopListening();
+    for (const connection of this.#userIds.keys()) connection.close();
   }
 
   #hear(notification) {
+    this.heard += 1;
     if (notification.kind === 'changes') this.topics.announceChanges(notification);
     if (notification.kind === 'resync') this.topics.announceResync(notification);
     if (notification.kind === 'arrivals') this.topics.announceArrivals(notification);
@@ -51,6 +55,7 @@ export class Hub {
   }
 
   #assumeAnythingChanged() {
+    this.heard += 1;
     for (const connection of this.#userIds.keys()) connection.recheck();
     this.topics.resyncAll();
   }

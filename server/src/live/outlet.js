@@ -6,6 +6,8 @@ const MOST_UNREAD_BYTES = 1024 * 1024;
 /** The writing end of one socket. */
 export class Outlet {
   topics = new Set();
+  /** How its topics' messages are framed. */
+  frame = framed;
   #socket;
   #stream;
   #locale;
@@ -25,8 +27,9 @@ export class Outlet {
   }
 
   send(messages) {
-    const worded = (one) => (one.type === 'error' ? translateRefusal(this.#locale, one) : one);
-    if (messages.length > 0) this.write(framed(messages.map(worded)));
+    const textOf = (one) =>
+      JSON.stringify(one.type === 'error' ? translateRefusal(this.#locale, one) : one);
+    if (messages.length > 0) this.write(framed(messages.map(textOf)));
   }
 
   /** Writes, in one go, all that its topics have for it. A rush calls this 100,000 times a second. */

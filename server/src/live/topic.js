@@ -1,5 +1,3 @@
-import { framed } from './frames.js';
-
 /**
  * One audience of one event. Writing to thousands of sockets takes a while, so each has its own
  * place in the messages, and the last to be written to gets all that has come up to that moment.
@@ -7,9 +5,10 @@ import { framed } from './frames.js';
 export class Topic {
   /** Outlet → how many of this topic's messages it has taken. */
   outlets = new Map();
-  #frames = [];
+  #texts = [];
   #count = 0;
-  #lastTaken = {};
+  /** A way of framing → the parcel that was last made in it. */
+  #parcels = new Map();
 
   constructor(eventId, audience) {
     Object.assign(this, { eventId, audience });
@@ -20,7 +19,7 @@ export class Topic {
   }
 
   add(message) {
-    this.#frames.push(framed([message]));
+    this.#texts.push(JSON.stringify(message));
     this.#count += 1;
   }
 
@@ -30,16 +29,17 @@ export class Topic {
     if (from === this.#count) return undefined;
     this.outlets.set(outlet, this.#count);
     // Neighbouring outlets are at the same place, and share one buffer.
-    if (this.#lastTaken.from !== from || this.#lastTaken.to !== this.#count) {
-      const bytes = Buffer.concat(this.#frames.slice(from - this.#count));
-      this.#lastTaken = { from, to: this.#count, parcel: { topic: this, bytes } };
-    }
-    return this.#lastTaken.parcel;
+    const last = this.#parcels.get(outlet.frame);
+    if (last?.from === from && last.to === this.#count) return last;
+    const bytes = outlet.frame(this.#texts.slice(from - this.#count));
+    const parcel = { topic: this, from, to: this.#count, bytes };
+    this.#parcels.set(outlet.frame, parcel);
+    return parcel;
   }
 
   /** Drops the first `count` messages ever added, once every outlet has had them. */
   forget(count) {
-    this.#frames.splice(0, this.#frames.length - (this.#count - count));
-    this.#lastTaken = {};
+    this.#texts.splice(0, this.#texts.length - (this.#count - count));
+    this.#parcels.clear();
   }
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { socketRules } from '#core/socket';
 import { hashToken } from '../../src/http/tokens.js';
 import { useTestServer } from '../support/server.js';
@@ -10,7 +10,9 @@ import { connectSocket, openSocket } from '../support/socket.js';
 import { until } from '../support/until.js';
 import { createOrganization } from '../support/world.js';
 
+const usualRules = { ...socketRules };
 socketRules.heartbeatMs = 500;
+after(() => Object.assign(socketRules, usualRules));
 
 let norte, event;
 const server = useTestServer({
@@ -48,6 +50,38 @@ test('follows may come straight after auth, in any letter case', async () => {
   live.send({ type: 'auth', accessToken: norte.organizer.token });
   assert.deepEqual(await live.follow({ id: event.id.toUpperCase() }), { type: 'ready' });
   assert.equal((await live.nextOf('following')).eventId, event.id);
+});
+
+test('a sale made just before a socket joins its event is counted in `following`', async (t) => {
+  const quiet = await norte.createEvent();
+  const witness = await openSocket(server, norte.organizer, [quiet]);
+  const live = await openSocket(server, norte.organizer);
+  const { asMember } = server.database;
+  async function readThenSell(...asked) {
+    const result = await asMember(...asked);
+    await quiet.sell();
+    await witness.nextOf('sale');
+    return result;
+  }
+  t.mock.method(server.database, 'asMember', readThenSell, { times: 1 });
+  assert.equal((await live.follow(quiet)).seq, 1);
+});
+
+test('a socket that asks for batches hears the same sales, several to a message', async () => {
+  const busy = await norte.createEvent();
+  const plain = await openSocket(server, norte.organizer, [busy]);
+  const batched = await openSocket(server, norte.organizer, [busy]);
+  batched.send({ type: 'auth', accessToken: norte.organizer.token, batches: true });
+  await batched.nextOf('ready');
+
+  await busy.sell();
+  assert.deepEqual(await batched.next(), await plain.next());
+  const sales = Array.from({ length: 30 }, () => busy.sale());
+  await norte.shop.ok.post('/shop/sales/batch', { sales });
+  const unpacked = () => batched.unread.flatMap((message) => message.messages ?? message);
+  await until(() => plain.unread.length === 30 && unpacked().length === 30);
+  assert.deepEqual(unpacked(), plain.unread);
+  assert.ok(batched.unread.some(({ type }) => type === 'batch'));
 });
 
 test('a socket ends with its token, unless it is given a newer one', async () => {

@@ -11,6 +11,7 @@ export default async function liveRoutes(app) {
   const sockets = new WebSocketServer({
     noServer: true,
     path: '/live',
+    clientTracking: false,
     maxPayload: socketRules.messageBytes,
     closeTimeout: CLOSE_WITHIN_MS,
   });
@@ -28,6 +29,5 @@ export default async function liveRoutes(app) {
   app.addHook('preClose', async () => {
     hub.close();
     sockets.close();
-    for (const socket of sockets.clients) socket.close();
   });
 }
