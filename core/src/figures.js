@@ -12,7 +12,14 @@ export const plus = (target, figures) => ({
 export const minus = (target, figures) =>
   plus(target, { sold: 0 - figures.sold, revenueCents: 0 - figures.revenueCents });
 
-export const sum = (rows) => rows.reduce(plus, NOTHING);
+export function sum(rows) {
+  const total = { sold: 0, revenueCents: 0 };
+  for (const { sold, revenueCents } of rows) {
+    total.sold += sold;
+    total.revenueCents += revenueCents;
+  }
+  return total;
+}
 
 /** All four channels, each with the sum of its rows. */
 export const byChannel = (rows) =>

@@ -51,8 +51,9 @@ function mergeDays({ days, updatedAt, timezone }, added) {
   ).filter((row) => row.date >= firstDay);
 }
 
+// The server writes every instant in UTC to the millisecond, so they sort as text.
 const newestFirst = (a, b) =>
-  Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1);
+  (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? 1 : -1;
 
 /** A list of sales, newest first. A reversed sale stays in it with what remains, unless withdrawn. */
 function mergeSales(sales, changes) {
@@ -62,8 +63,16 @@ function mergeSales(sales, changes) {
     const sale = merged.get(id);
     if (change.type === 'sale') {
       const { channel, ticketTypeName, sellerName, createdAt } = change;
-      const described = { id, channel, ticketTypeName, sellerName, createdAt };
-      merged.set(id, { ...described, quantity, amountCents, reversedQuantity: 0 });
+      merged.set(id, {
+        id,
+        channel,
+        ticketTypeName,
+        sellerName,
+        createdAt,
+        quantity,
+        amountCents,
+        reversedQuantity: 0,
+      });
     } else if (change.withdrawn) {
       merged.delete(id);
     } else if (sale) {

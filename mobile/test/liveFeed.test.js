@@ -30,14 +30,14 @@ test('the first sale is handed out at once, and 200 a second five times a second
   expect(delivered()).toEqual(Array.from({ length: 201 }, (_, index) => index + 1));
 });
 
-test('a rush comes once a second while the screen scrolls, and faster again once it rests', () => {
-  for (let seq = 1; seq <= 501; seq += 1) {
-    if (seq < 300) feed.noteScroll();
+test('a rush comes every two seconds while the screen scrolls, and as soon as it rests', () => {
+  for (let seq = 1; seq <= 701; seq += 1) {
+    if (seq < 500) feed.noteScroll();
     feed.receive(sale(seq));
     jest.advanceTimersByTime(5);
   }
   jest.runAllTimers();
-  expect(batches.map(({ changes }) => changes.length)).toEqual([1, 19, 200, 200, 40, 40, 1]);
+  expect(batches.map(({ changes }) => changes.length)).toEqual([1, 419, 160, 40, 40, 40, 1]);
 });
 
 test('nothing is handed out while a screen is drawing, and nothing is lost', () => {

@@ -72,6 +72,9 @@ const withKeptEntries = (before, after, endpoints) => {
 /** The replies to `requestIds`, with what has been merged into them, are as good as if read `at`. */
 export const stillCurrent = createAction('cache/stillCurrent');
 
+/** Cache key → its reply with the latest sales in it. One action, since every screen hears each. */
+export const repliesMerged = createAction('cache/repliesMerged');
+
 /** The reply under this cache key may no longer be shown or stored. */
 export const withdrawn = createAction('cache/withdrawn');
 
@@ -81,6 +84,12 @@ const withoutReply = (state, key) =>
     delete queries[key]?.fulfilledTimeStamp;
   });
 
+const withReplies = (state, replies) => {
+  const queries = { ...state.queries };
+  for (const [key, data] of Object.entries(replies)) queries[key] = { ...queries[key], data };
+  return { ...state, queries };
+};
+
 const restamped = (state, { requestIds, at }) =>
   createNextState(state, ({ queries }) => {
     for (const entry of Object.values(queries)) {
@@ -89,6 +98,7 @@ const restamped = (state, { requestIds, at }) =>
   });
 
 const reducerKeeping = (endpoints) => (state, action) => {
+  if (repliesMerged.match(action)) return withReplies(state, action.payload);
   if (stillCurrent.match(action)) return restamped(state, action.payload);
   if (withdrawn.match(action)) return withoutReply(state, action.payload);
   const next = api.reducer(state, action);

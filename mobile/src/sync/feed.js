@@ -3,7 +3,7 @@ import { socketRules } from '@event-sales/core/socket';
 
 const AFTER_ONE_MS = 100;
 const AFTER_SEVERAL_MS = 200;
-const WHILE_SCROLLING_MS = 1000;
+const WHILE_SCROLLING_MS = 2000;
 // Scroll events that come closer together than this are one movement.
 const STILL_AFTER_MS = 400;
 
@@ -42,6 +42,7 @@ export const createFeed = () => {
   let pause = null;
   let holds = 0;
   let scrolledAt = -Infinity;
+  let deliveredAt = -Infinity;
 
   const setBacklog = (changes) => {
     backlog = changes;
@@ -111,17 +112,18 @@ export const createFeed = () => {
     deliver();
   };
 
-  const pauseAfter = (batch) => {
-    if (batch.length === 1) return AFTER_ONE_MS;
-    const isScrolling = performance.now() - scrolledAt < STILL_AFTER_MS;
-    return isScrolling ? WHILE_SCROLLING_MS : AFTER_SEVERAL_MS;
-  };
+  const waitsForRest = (now) =>
+    waiting.length > 1 &&
+    now - scrolledAt < STILL_AFTER_MS &&
+    now - deliveredAt < WHILE_SCROLLING_MS;
 
   function deliver() {
     if (pause || holds > 0 || waiting.length === 0) return;
+    pause = setTimeout(endPause, waiting.length === 1 ? AFTER_ONE_MS : AFTER_SEVERAL_MS);
+    if (waitsForRest(performance.now())) return;
+    deliveredAt = performance.now();
     const batch = waiting;
     waiting = [];
-    pause = setTimeout(endPause, pauseAfter(batch));
     addToBacklog(batch);
     // A batch longer than the backlog can push all of a quiet event's changes out of it.
     const isStale = (message) => !isChange(message) || !backlogs.has(message.eventId);
@@ -229,5 +231,5 @@ export const createFeed = () => {
 
 export const feed = createFeed();
 
-/** Props for whatever scrolls. Moving figures cannot be read, so a rush then comes once a second. */
+/** Props for whatever scrolls. Moving figures cannot be read, so a rush then waits up to 2 s. */
 export const scrollPacing = { onScroll: feed.noteScroll, scrollEventThrottle: 200 };

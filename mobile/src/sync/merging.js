@@ -1,6 +1,6 @@
 import { catchUp } from '@event-sales/core/sequence';
 
-import { api } from '../api/api';
+import { repliesMerged } from './cache';
 import { feed } from './feed';
 import { figuresIn, selectLiveEntries, sourceNamed } from './sources';
 
@@ -9,10 +9,12 @@ const merged = ({ shape, merge }, reply) =>
 
 /** Merges the latest sales into every cached reply, shown or not, so that they agree offline too. */
 export const mergeBacklog = () => (dispatch, getState) => {
-  for (const { source, endpointName, originalArgs, data } of selectLiveEntries(getState())) {
+  const replies = {};
+  for (const { source, cacheKey, data } of selectLiveEntries(getState())) {
     const next = merged(source, data);
-    if (next !== data) dispatch(api.util.updateQueryData(endpointName, originalArgs, () => next));
+    if (next !== data) replies[cacheKey] = next;
   }
+  if (Object.keys(replies).length > 0) dispatch(repliesMerged(replies));
 };
 
 /** Whether merging stopped short of the latest change, because one before it is missing. */

@@ -34,6 +34,6 @@ export const figuresIn = ({ shape }, reply) => {
 
 /** The cache's entries that hold live figures, whether a screen shows them or not. */
 export const selectLiveEntries = (state) =>
-  Object.values(selectEntries(state))
-    .filter(({ endpointName, data }) => data && sources.has(endpointName))
-    .map((entry) => ({ ...entry, source: sources.get(entry.endpointName) }));
+  Object.entries(selectEntries(state))
+    .filter(([, { endpointName, data }]) => data && sources.has(endpointName))
+    .map(([cacheKey, entry]) => ({ ...entry, cacheKey, source: sources.get(entry.endpointName) }));

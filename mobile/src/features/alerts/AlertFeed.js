@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
@@ -17,6 +18,12 @@ import { settingsOf } from './useSettings';
 
 const show = (alert) =>
   notifications.show(alert).catch((error) => console.warn(`Alert: ${error.message}`));
+
+// A rush reads these for every sale.
+const selectSettings = createSelector(
+  [selectProfile, (_state, inPublic) => inPublic],
+  (profile, inPublic) => ({ ...settingsOf(profile), ...(inPublic && { hideAmounts: true }) }),
+);
 
 const openDashboard = (eventId) => openInTab('Events', 'Dashboard', { eventId });
 
@@ -38,10 +45,7 @@ const usePushGateway = (on) => {
 const EventAlerts = ({ eventId, gateway, on }) => {
   const { dispatch, getState } = useStore();
   const [announcer] = useState(() =>
-    createAnnouncer(show, () => ({
-      ...settingsOf(selectProfile(getState())),
-      ...(hidesMoney.get() && { hideAmounts: true }),
-    })),
+    createAnnouncer(show, () => selectSettings(getState(), hidesMoney.get())),
   );
   const query = useLiveDashboard(eventId);
   const event = query.currentData;

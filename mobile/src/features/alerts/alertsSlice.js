@@ -1,5 +1,5 @@
 import { plus, totalEffect } from '@event-sales/core/figures';
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 const latest = (...instants) => instants.filter(Boolean).sort().at(-1);
 
@@ -17,8 +17,9 @@ const slice = createSlice({
       state.permission = refused ? 'denied' : payload;
     },
     changesHeard: (state, { payload: changes }) => {
-      const { heard } = state;
-      const fresh = changes.filter(({ eventId, seq }) => eventId === heard?.id && seq > heard.seq);
+      // A plain copy, since a rush would read and write the draft hundreds of times.
+      const heard = { ...original(state).heard };
+      const fresh = changes.filter(({ eventId, seq }) => eventId === heard.id && seq > heard.seq);
       if (fresh.length === 0 || !heard.news) return;
       heard.seq = Math.max(...fresh.map(({ seq }) => seq));
       heard.news = plus(heard.news, totalEffect(fresh.filter(({ news }) => news)));
@@ -26,6 +27,7 @@ const slice = createSlice({
         if (seq - 1 !== heard.unbroken?.seq) break;
         heard.unbroken = { seq, at: latest(heard.unbroken.at, createdAt) };
       }
+      state.heard = heard;
     },
     caughtUp: (state, { payload: { id, ownSales, seq, news, updatedAt, latestSales } }) => {
       const at = latest(updatedAt, latestSales[0]?.createdAt, state.heard?.unbroken?.at);

@@ -4,7 +4,7 @@ import { Animated } from 'react-native';
 import { useReducedMotion } from '../../../services/motion';
 
 // Longer than the pause between the batches of a rush, even while scrolling.
-const QUIET_MS = 1500;
+const QUIET_MS = 2500;
 
 /**
  * Swells for a moment when `value` changes after a quiet spell, so it keeps still in a rush. The
