@@ -20,7 +20,7 @@ export const createClient = ({
   onReply,
   onSilence,
 }) => {
-  const http = axios.create({ timeout: TIMEOUT_MS, headers: secret.headers });
+  const http = axios.create({ timeout: TIMEOUT_MS, headers: secret.headers, withXSRFToken: false });
 
   const send = (config, accessToken) => {
     const askedAt = Date.now();

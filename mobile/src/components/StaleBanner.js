@@ -7,8 +7,6 @@ import { centered, space, tint } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
-const ZONE = deviceZone();
-
 const offline = (time) => (time ? t('Offline — showing data from {time}', { time }) : t('Offline'));
 const WORDS = {
   offline,
@@ -20,7 +18,7 @@ const WORDS = {
 const StaleBanner = ({ shown }) => {
   const stale = useStaleness(shown);
   if (!stale) return null;
-  const words = WORDS[stale.cause](stale.readAt && formatRecent(stale.readAt, ZONE));
+  const words = WORDS[stale.cause](stale.readAt && formatRecent(stale.readAt, deviceZone()));
   return (
     <View accessible role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} tone="warning" />
