@@ -3,9 +3,16 @@ import { t } from './language.js';
 const UNKNOWN = { state: 'unknown', left: null, label: null };
 const soldOut = () => ({ state: 'soldOut', left: 0, label: t('Sold out') });
 
-function ofSeats(left, { status }) {
-  if (left > 0 && ['closed', 'cancelled'].includes(status))
-    return { state: 'over', left, label: null };
+/** A past event that was filled from a file has never left its draft, and never will. */
+export const isPastDraft = ({ status, sold, endsAt, clockOffsetMs = 0 }) =>
+  status === 'draft' && sold !== 0 && Date.parse(endsAt) <= Date.now() + clockOffsetMs;
+
+/** Nothing more will be sold, so no seats, quota or link should be offered. */
+export const salesAreOver = (event) =>
+  !!event && (['closed', 'cancelled'].includes(event.status) || isPastDraft(event));
+
+function ofSeats(left, event) {
+  if (left > 0 && salesAreOver(event)) return { state: 'over', left, label: null };
   if (left > 0)
     return { state: 'available', left, label: t('{count, number} left', { count: left }) };
   if (left === 0) return soldOut();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { availability, quotaLeft, typeAvailability } from '../src/availability.js';
+import { availability, quotaLeft, salesAreOver, typeAvailability } from '../src/availability.js';
 import { rankSellers, split } from '../src/split.js';
 
 const figures = (sold, revenueCents) => ({ sold, revenueCents });
@@ -39,6 +39,15 @@ test('a type has no more left than its event', () => {
     [label(30, 50), label(30, 95), label(null, 50), label(30, 103), label(8, 50)],
     ['20 left', '5 left', '50 left', 'Sold out', 'Oversold by 2'],
   );
+});
+
+test('a draft with sales is over once it has ended by the server’s clock', () => {
+  const endsAt = new Date(Date.now() + 60_000).toISOString();
+  const draft = { status: 'draft', capacity: 100, sold: 4, endsAt };
+  const ended = { ...draft, clockOffsetMs: 120_000 };
+  assert.deepEqual([draft, ended, { ...ended, sold: 0 }].map(salesAreOver), [false, true, false]);
+  assert.equal(availability(draft).label, '96 left');
+  assert.equal(typeAvailability({ capacity: 10, sold: 4 }, ended).label, null);
 });
 
 test('a seller learns only of a sell-out, and what is left of their quota', () => {

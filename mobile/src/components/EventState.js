@@ -1,3 +1,4 @@
+import { isPastDraft } from '@event-sales/core/availability';
 import { t, worded } from '@event-sales/core/language';
 
 import Notice from './Notice';
@@ -24,8 +25,7 @@ const STATES = {
   }),
 };
 
-// A past event that was filled from a file will never go on sale.
-const ENDED_DRAFT = worded({
+const PAST_DRAFT = worded({
   label: () => t('Draft'),
   tone: 'muted',
   icon: 'history',
@@ -34,12 +34,7 @@ const ENDED_DRAFT = worded({
 
 /** `{ label, tone, icon, words }` for an event that is not on sale, and nothing for any other. */
 export const eventState = (event) =>
-  event?.status === 'draft' && Date.parse(event.endsAt) <= Date.now()
-    ? ENDED_DRAFT
-    : STATES[event?.status];
-
-/** Closed or cancelled: nothing more will be sold, so no seats, quota or link should be offered. */
-export const salesAreOver = (event) => ['closed', 'cancelled'].includes(event?.status);
+  event && isPastDraft(event) ? PAST_DRAFT : STATES[event?.status];
 
 /** For the top of a screen about one event. It draws nothing while the event is on sale. */
 export const EventStateNote = ({ event }) => {

@@ -4,6 +4,8 @@ import IconButton from '../IconButton';
 import Input from './Input';
 
 const MOST_CHARACTERS = 100;
+/** From this many rows on, a list offers a search. */
+export const SEARCH_FROM = 9;
 
 const SearchBox = ({ label, value, onChange, ...input }) => (
   <Input

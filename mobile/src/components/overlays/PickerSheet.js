@@ -4,12 +4,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
 import Input from '../forms/Input';
+import { SEARCH_FROM } from '../forms/SearchBox';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
 import Sheet from './Sheet';
-
-const SEARCH_FROM = 9;
 
 const plain = (words) =>
   words

@@ -1,3 +1,4 @@
+import { isPastDraft } from '@event-sales/core/availability';
 import { earlierChannels } from '@event-sales/core/comparison';
 import { MINUTE } from '@event-sales/core/time';
 import { useMemo } from 'react';
@@ -30,9 +31,8 @@ export const useFigures = (eventQuery) => {
     event: useMemo(() => ({ ...dashboard, timeline }), [dashboard, timeline]),
     minute: thisMinute(clock.knownUntil),
     isLive: eventQuery.isLive,
-    // A past event that was filled from a file has never left its draft.
     isFinal:
-      (dashboard.status !== 'draft' || dashboard.sold > 0) &&
+      (dashboard.status !== 'draft' || isPastDraft(dashboard)) &&
       clock.knownUntil >= Date.parse(dashboard.endsAt),
   };
 };

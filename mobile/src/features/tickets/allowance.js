@@ -2,11 +2,11 @@ import {
   availability,
   guestsLeft,
   quotaLeft,
+  salesAreOver,
   typeAvailability,
 } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 
-import { salesAreOver } from '../../components';
 import { joined } from '../../utils/lists';
 
 export const typesOnOffer = (event, types) =>

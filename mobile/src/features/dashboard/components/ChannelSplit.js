@@ -1,19 +1,11 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { split } from '@event-sales/core/split';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  ChannelRows,
-  Chips,
-  Donut,
-  SectionHead,
-  Segment,
-  Text,
-  salesAreOver,
-} from '../../../components';
+import { Card, ChannelRows, Chips, Donut, SectionHead, Segment, Text } from '../../../components';
 import { centered, inline, space } from '../../../theme';
 import { leadBetween } from '../../../utils/leads';
 import { MEASURES } from '../../../utils/measures';

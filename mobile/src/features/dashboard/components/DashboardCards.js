@@ -1,3 +1,4 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatRecent } from '@event-sales/core/time';
 import { memo } from 'react';
@@ -54,6 +55,7 @@ const Cards = ({ eventQuery, sheet, ...view }) => {
               <QuickActions
                 eventId={event.id}
                 status={event.status}
+                isOver={salesAreOver(event)}
                 soldOut={event.soldOut}
                 onSheet={sheet.open}
               />
@@ -81,7 +83,7 @@ const Cards = ({ eventQuery, sheet, ...view }) => {
         left={
           <>
             <TopSellers view={view} />
-            <TicketTypes figures={event} isFinal={isFinal} />
+            <TicketTypes figures={event} />
           </>
         }
         right={<LatestSales view={view} />}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { Icon, salesAreOver, Text, Touchable, useRoom } from '../../../components';
+import { Icon, Text, Touchable, useRoom } from '../../../components';
 import { useOffline } from '../../../sync';
 import { centered, colors, outline, radius, size, space } from '../../../theme';
 import { withLanguage } from '../../../utils/language';
@@ -31,13 +31,13 @@ const ACTIONS = [
   worded({ label: () => t('Share'), icon: 'share-variant', sheet: 'share' }),
 ];
 
-const QuickActions = ({ eventId, status, soldOut, onSheet }) => {
+const QuickActions = ({ eventId, status, isOver, soldOut, onSheet }) => {
   const navigation = useNavigation();
   const offline = useOffline();
   const { fontScale } = useWindowDimensions();
   const flexBasis = useRoom() >= ROOM_FOR_EQUALS * fontScale ? 0 : 'auto';
   const isOffered = ({ sells, afterSales }) =>
-    sells ? status === 'on_sale' : !afterSales || salesAreOver({ status });
+    sells ? status === 'on_sale' : !afterSales || isOver;
   return (
     <View style={styles.actions}>
       {ACTIONS.filter(isOffered).map((action) => (

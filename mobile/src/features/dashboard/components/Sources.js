@@ -1,17 +1,10 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { sum } from '@event-sales/core/figures';
 import { t } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  BarRow,
-  Button,
-  Card,
-  QueryView,
-  SectionHead,
-  Text,
-  salesAreOver,
-} from '../../../components';
+import { BarRow, Button, Card, QueryView, SectionHead, Text } from '../../../components';
 import { useRefetchOnChange } from '../../../sync';
 import { describe } from '../../../utils/measures';
 import { useSourcesQuery } from '../dashboardApi';

@@ -1,9 +1,10 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatMoney, formatTickets } from '@event-sales/core/money';
 import { targetProgress } from '@event-sales/core/target';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, salesAreOver } from '../../../components';
+import { Card, Row } from '../../../components';
 import { space } from '../../../theme';
 
 const progressWords = (event, now, format) => {

@@ -6,10 +6,9 @@ import { BarRow, Card, SectionHead } from '../../../components';
 import { describe } from '../../../utils/measures';
 
 /** Against the type's capacity, with the seats left. */
-const seatsView = (type, event, isFinal) => {
+const seatsView = (type, event) => {
   const { left, label } = typeAvailability(type, event);
-  const isOnOffer = type.active && !(isFinal && event.status === 'draft');
-  const note = isOnOffer ? label : t('Not on sale');
+  const note = type.active ? label : t('Not on sale');
   const { sold, capacity } = type;
   const unlimited = capacity === null && t('{count, number} sold', { count: sold });
   const spoken = unlimited || t('{sold, number} of {capacity, number} sold', { sold, capacity });
@@ -33,7 +32,7 @@ const partView = (type, figures) => ({
 });
 
 /** `children` go beside the heading. */
-const TicketTypes = ({ figures, isFinal, children }) => {
+const TicketTypes = ({ figures, children }) => {
   if (figures.ticketTypes.length === 0) return null;
   const view = figures.channel || figures.ownSales ? partView : seatsView;
   return (
@@ -43,12 +42,7 @@ const TicketTypes = ({ figures, isFinal, children }) => {
       </SectionHead>
       <Card>
         {figures.ticketTypes.map((type) => (
-          <BarRow
-            key={type.id}
-            name={type.name}
-            value={type.sold}
-            {...view(type, figures, isFinal)}
-          />
+          <BarRow key={type.id} name={type.name} value={type.sold} {...view(type, figures)} />
         ))}
       </Card>
     </>

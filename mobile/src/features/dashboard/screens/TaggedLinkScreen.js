@@ -1,3 +1,4 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { useState } from 'react';
@@ -10,7 +11,6 @@ import {
   Input,
   SharedLink,
   Text,
-  salesAreOver,
 } from '../../../components';
 import { useLiveDashboard, useOffline } from '../../../sync';
 import { shopLink } from '../../../utils/shopLink';

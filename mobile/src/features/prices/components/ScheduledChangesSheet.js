@@ -1,3 +1,4 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatMoney, parsePrice } from '@event-sales/core/money';
 import { fromWallClock } from '@event-sales/core/time';
@@ -6,7 +7,6 @@ import {
   EventStateNote,
   QueryView,
   RowGroup,
-  salesAreOver,
   Sheet,
   SubmitButton,
   Text,

@@ -1,7 +1,8 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Pill, Row, salesAreOver, Text } from '../../../components';
+import { Button, Card, Pill, Row, Text } from '../../../components';
 import { useOffline } from '../../../sync';
 import { inline, space } from '../../../theme';
 

@@ -1,3 +1,4 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { formatDateTime } from '@event-sales/core/time';
@@ -12,7 +13,6 @@ import {
   EventStatePill,
   ProgressBar,
   QueryView,
-  salesAreOver,
   SectionHead,
   Text,
 } from '../../../components';

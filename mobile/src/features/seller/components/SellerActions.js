@@ -1,9 +1,9 @@
-import { guestsLeft } from '@event-sales/core/availability';
+import { guestsLeft, salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, salesAreOver, Text, Touchable, useSheet } from '../../../components';
+import { Icon, Text, Touchable, useSheet } from '../../../components';
 import { useOffline } from '../../../sync';
 import { centered, channelLooks, radius, space, tint } from '../../../theme';
 import { whyNoMore } from '../../tickets';

@@ -1,11 +1,11 @@
-import { guestsLeft, quotaLeft } from '@event-sales/core/availability';
+import { guestsLeft, quotaLeft, salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatMoney } from '@event-sales/core/money';
 import { isReopened } from '@event-sales/core/settlement';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Pill, ProgressBar, salesAreOver, Skeleton, Text } from '../../../components';
+import { Card, Icon, Pill, ProgressBar, Skeleton, Text } from '../../../components';
 import { useFreshness } from '../../../sync';
 import { inline, space } from '../../../theme';
 import { describeBalance, describeTerms, useSettlement } from '../../settlement';

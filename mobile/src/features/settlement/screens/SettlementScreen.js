@@ -1,18 +1,15 @@
 import { t } from '@event-sales/core/language';
-import { namesakesAmong } from '@event-sales/core/people';
 import { unsettledFirst } from '@event-sales/core/settlement';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback } from 'react';
 
 import {
   EmptyState,
   EventStateNote,
-  NobodyMatches,
   PagedList,
   Screen,
-  SearchBox,
+  usePeopleSearch,
   useSheet,
 } from '../../../components';
-import { peopleMatching, SEARCH_FROM } from '../../../utils/people';
 import BalanceCard from '../components/BalanceCard';
 import ExportSheet from '../components/ExportSheet';
 import PaymentSheet from '../components/PaymentSheet';
@@ -30,12 +27,8 @@ const SettlementScreen = ({ navigation, route }) => {
   const event = query.currentData;
   const rightsOver = useRightsOver(event);
   const payment = useSheet();
-  const [search, setSearch] = useState('');
-  const itemsIn = useCallback(
-    (data) => unsettledFirst(peopleMatching(data?.items ?? [], search)),
-    [search],
-  );
-  const isNamesake = useMemo(() => namesakesAmong(event?.items ?? []), [event?.items]);
+  const { isNamesake, matchesIn, searchBox, noMatch } = usePeopleSearch(event);
+  const itemsIn = useCallback((data) => unsettledFirst(matchesIn(data)), [matchesIn]);
   const paying = event?.items.find((balance) => keyOf(balance) === payment.subject);
 
   if (event?.ownSales && event.items[0]) {
@@ -71,20 +64,12 @@ const SettlementScreen = ({ navigation, route }) => {
               <EventStateNote event={event} />
               <Totals event={event} isLive={query.isLive} />
               <TermsRow event={event} />
-              {event.items.length >= SEARCH_FROM && (
-                <SearchBox
-                  label={t('Search by name or email')}
-                  value={search}
-                  onChange={setSearch}
-                />
-              )}
+              {searchBox}
             </>
           )
         }
         empty={
-          search ? (
-            <NobodyMatches />
-          ) : (
+          noMatch || (
             <EmptyState
               icon="hand-coin"
               title={t('No sellers on this event')}

@@ -1,6 +1,7 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t, worded } from '@event-sales/core/language';
 
-import { Columns, EmptyState, SectionHead, Text, salesAreOver } from '../../../components';
+import { Columns, EmptyState, SectionHead, Text } from '../../../components';
 import Buyers from './Buyers';
 import Comparison from './Comparison';
 import SalesBars from './SalesBars';

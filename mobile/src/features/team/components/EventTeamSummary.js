@@ -1,7 +1,8 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, ProgressBar, Row, RowGroup, salesAreOver, Text } from '../../../components';
+import { Button, Card, ProgressBar, Row, RowGroup, Text } from '../../../components';
 import { useOffline } from '../../../sync';
 import { space } from '../../../theme';
 import { TermsRow, useSettlement } from '../../settlement';

@@ -1,8 +1,9 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { formatDateTime } from '@event-sales/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Card, EventStatePill, Icon, Row, salesAreOver, Touchable } from '../../../components';
+import { Card, EventStatePill, Icon, Row, Touchable } from '../../../components';
 import { colors, inline, size, space } from '../../../theme';
 import { describeBalance } from '../../settlement';
 import Figures from './Figures';

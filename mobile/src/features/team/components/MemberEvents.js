@@ -1,3 +1,4 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { useState } from 'react';
 import { itemsOf } from '../../../api/paging';
@@ -8,7 +9,6 @@ import {
   IconButton,
   PagedList,
   Pill,
-  salesAreOver,
   useSheet,
 } from '../../../components';
 import { useOffline, usePolling } from '../../../sync';

@@ -1,21 +1,19 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
-import { namesakesAmong } from '@event-sales/core/people';
-import { useCallback, useMemo, useState } from 'react';
+
 import {
   attempt,
   EmptyState,
   EventStateNote,
   IconButton,
-  NobodyMatches,
   PagedList,
-  salesAreOver,
   Screen,
-  SearchBox,
   SectionHead,
+  usePeopleSearch,
   useSheet,
 } from '../../../components';
 import { useOffline, usePolling } from '../../../sync';
-import { markOf, nameOf, peopleMatching, SEARCH_FROM } from '../../../utils/people';
+import { markOf, nameOf } from '../../../utils/people';
 import EventTeamSummary from '../components/EventTeamSummary';
 import PlaceSheet from '../components/PlaceSheet';
 import QuotaSheet from '../components/QuotaSheet';
@@ -53,9 +51,7 @@ const EventTeamScreen = ({ navigation, route }) => {
   const offline = useOffline();
   const { change, toggle } = useEventTeamChanges(event);
   const place = useSheet();
-  const [search, setSearch] = useState('');
-  const itemsIn = useCallback((data) => peopleMatching(data?.items ?? [], search), [search]);
-  const isNamesake = useMemo(() => namesakesAmong(event?.items ?? []), [event?.items]);
+  const { isNamesake, matchesIn, searchBox, noMatch } = usePeopleSearch(event);
 
   const sells = !!event && !salesAreOver(event);
   const invite = sells && {
@@ -92,7 +88,7 @@ const EventTeamScreen = ({ navigation, route }) => {
       <PagedList
         ruled
         query={query}
-        itemsIn={itemsIn}
+        itemsIn={matchesIn}
         renderItem={renderPerson}
         skeleton={[140, 112, 56, 56]}
         header={
@@ -105,20 +101,12 @@ const EventTeamScreen = ({ navigation, route }) => {
                 onEditPlaces={place.open}
               />
               {event.items.length > 0 && <SectionHead title={t('Who is on it')} />}
-              {event.items.length >= SEARCH_FROM && (
-                <SearchBox
-                  label={t('Search by name or email')}
-                  value={search}
-                  onChange={setSearch}
-                />
-              )}
+              {searchBox}
             </>
           )
         }
         empty={
-          search ? (
-            <NobodyMatches />
-          ) : (
+          noMatch || (
             <EmptyState
               icon="account-group"
               title={t('No sellers yet')}

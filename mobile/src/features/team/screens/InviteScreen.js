@@ -1,6 +1,7 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t } from '@event-sales/core/language';
 import { useState } from 'react';
-import { Button, EventStateNote, FormScreen, QueryView, salesAreOver } from '../../../components';
+import { Button, EventStateNote, FormScreen, QueryView } from '../../../components';
 import InviteForm from '../components/InviteForm';
 import InviteResults from '../components/InviteResults';
 import { getsInvited } from '../invitations';

@@ -1,3 +1,4 @@
+import { salesAreOver } from '@event-sales/core/availability';
 import { t, worded } from '@event-sales/core/language';
 import { limits } from '@event-sales/core/limits';
 import { formatMoney } from '@event-sales/core/money';
@@ -7,7 +8,6 @@ import {
   ChoiceField,
   Notice,
   Row,
-  salesAreOver,
   Segment,
   SubmitButton,
   Text,
