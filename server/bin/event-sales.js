@@ -16,6 +16,7 @@ program
     `\nSettings are environment variables, described in docs/operating.md:\n  ${settingNames.join('\n  ')}`,
   );
 
+// Every run loads all of these, so each imports the server or the database only when it acts.
 for (const file of readdirSync(commands).filter((name) => name.endsWith('.js'))) {
   const { default: addCommand } = await import(new URL(file, commands));
   addCommand(program);

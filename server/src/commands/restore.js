@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { restoreBackup } from '../database/backup/restore.js';
 import { showProgress } from '../progress.js';
 import { loadSettings } from '../settings.js';
 
@@ -11,6 +10,7 @@ Passwords, roles and deactivations are as they were in the backup, so ask organi
 async function restore(file, { keepAccess }) {
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   const settings = loadSettings(process.env);
+  const { restoreBackup } = await import('../database/backup/restore.js');
   const { rowCount, createdAt } = await restoreBackup(file, settings, {
     keepAccess,
     onChecking: showProgress('Checking rows'),

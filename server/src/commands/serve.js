@@ -1,8 +1,8 @@
-import { closeOnSignal, startServer } from '../serve.js';
 import { loadSettings } from '../settings.js';
 
 async function serve() {
   const settings = loadSettings(process.env);
+  const { closeOnSignal, startServer } = await import('../serve.js');
   const { app, address, close } = await startServer(settings);
   closeOnSignal(close);
 
