@@ -5,13 +5,14 @@ export default {
     '.': {
       entry: [
         '{server,e2e,scripts}/**/*.test.js',
+        'scripts/test-worker.js',
         'server/src/commands/*.js',
         'server/src/features/*/*routes.js',
       ],
       project: ['{bench,e2e,scripts,server}/**/*.{js,cjs}'],
-      // .ci/run calls the first, and the second is read as files. Fastify uses the third, which is
-      // listed to hold it at its last release for Node 20.
-      ignoreDependencies: ['concurrently', 'tree-sitter-wasms', 'light-my-request'],
+      // The first is read as files. Fastify uses the second, which is listed to hold it at its last
+      // release for Node 20.
+      ignoreDependencies: ['tree-sitter-wasms', 'light-my-request'],
     },
     core: { entry: ['test/*.test.js'], includeEntryExports: true },
     mobile: {

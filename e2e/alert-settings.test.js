@@ -5,7 +5,7 @@ import { until } from '../server/test/support/until.js';
 import { createOrganization, fromNow } from '../server/test/support/world.js';
 import { useApp } from './support/app.js';
 
-const { server, openPhone } = useApp();
+const { server, openPhone } = useApp({ light: false });
 
 async function following() {
   const organization = await createOrganization(server);

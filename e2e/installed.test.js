@@ -5,10 +5,11 @@ import { scratchDeployment } from '../server/test/support/deployment.js';
 import { until } from '../server/test/support/until.js';
 import { createOrganization } from '../server/test/support/world.js';
 import { overPlainHttp, useApp } from './support/app.js';
+import { countDownloads } from './support/downloads.js';
 import { storePosters } from './support/images.js';
 import { upgradable } from './support/releases.js';
 
-const { server, openPhone } = useApp();
+const { server, openPhone } = useApp({ light: false });
 
 const OFFER = 'A new version is available.';
 
@@ -127,6 +128,20 @@ test('on plain HTTP, screens never opened open offline, and a new release is off
   proxy.upgrade();
   await phone.setOffline(false);
   await acceptOffer(phone);
+});
+
+test('an empty cache needs under 400 KB to show the Events list', async () => {
+  const { organizer, createEvent } = await createOrganization(server);
+  await createEvent();
+  const phone = await openPhone(null, { path: '/health' });
+  await phone.page.route('**/later-*.js', (route) => route.abort());
+  const downloads = await countDownloads(phone.page);
+  await phone.open();
+  await phone.signIn(organizer);
+  await phone.sees('Noche Eléctrica');
+  const files = await downloads.askedBefore(Infinity);
+  const bytes = files.reduce((sum, file) => sum + file.bytes, 0);
+  assert.ok(bytes > 100_000 && bytes < 400_000, `${bytes} bytes`);
 });
 
 test('screens that failed to download come with another try', async () => {

@@ -119,7 +119,7 @@ test('an event that a colleague creates joins an organizer’s open list', async
 });
 
 test('after the server is killed in mid-rush, the screen ends equal to the database', async (t) => {
-  const deployment = await scratchDeployment(t);
+  const deployment = await scratchDeployment(t, { migrated: true });
   const first = await deployment.start();
   const organization = await createOrganization(first);
   const event = await organization.createEvent({ capacity: 100_000 });

@@ -17,6 +17,8 @@ const UNCOMPILED = [
 
 const projectFor = (platform, folder) => ({
   displayName: platform,
+  // Names the folder of compiled files, which the two share.
+  id: 'event-sales',
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: 'react-native-worklets/jest/resolver',
@@ -24,7 +26,7 @@ const projectFor = (platform, folder) => ({
   testMatch: [`<rootDir>/${folder}/**/*.test.js`],
   modulePaths: ['<rootDir>/node_modules'],
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.[jt]sx?$': '<rootDir>/test/support/transform.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
@@ -37,7 +39,9 @@ module.exports = {
   collectCoverageFrom: ['src/**/*.js', '!**/*.web.js'],
   coverageDirectory: '../coverage/app',
   coverageReporters: ['text-summary', 'html'],
+  // With more, each would compile the same libraries at the same time.
+  maxWorkers: 2,
   testTimeout: 120_000,
-  // The query cache keeps a one-minute timer for each reply that a test loaded.
+  // A test's store is never closed, and may still be waiting to save.
   forceExit: true,
 };

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
 /** Runs Node in the checkout with its output shown, and throws if it fails. */
-export function node(args, options) {
+function node(args, options) {
   const { status } = spawnSync(process.execPath, args, { cwd: root, stdio: 'inherit', ...options });
   if (status !== 0) throw new Error(`Failed: ${args.slice(0, 3).join(' ')}`);
 }

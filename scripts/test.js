@@ -1,59 +1,51 @@
-// Runs one suite of node:test files. Node 20's runner takes no patterns, so they are listed here.
-import { readdirSync, readFileSync } from 'node:fs';
+// Runs one suite of node:test files, or those of it whose path matches a pattern.
+import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { node, root } from './run.js';
+import { runTests } from './run-tests.js';
+import { root } from './run.js';
 
-const testsIn = (folder) =>
-  readdirSync(path.join(root, folder), { recursive: true })
-    .filter((file) => file.endsWith('.test.js'))
-    .map((file) => path.join(folder, file))
-    .sort();
+// These start first, so that no process is left working alone at the end.
+const SLOWEST = /every-screen|spanish|bundles|access\/routes|odd-input|upgrade|commands|faults/;
+// The embedded database differs in how it starts, is copied, plans and announces, and in having one
+// connection. The tests of access call every route, so all SQL meets it there.
+const DIFFERS_EMBEDDED =
+  /\/(access|commands|database|faults|live|released)\/|rows-read|large-batches/;
 
-const needsPostgres = (file) => file.split(path.sep).includes('postgres');
+const testsIn = (...folders) =>
+  folders.flatMap((folder) =>
+    readdirSync(folder, { recursive: true })
+      .filter((file) => file.endsWith('.test.js'))
+      .map((file) => [folder, ...file.split(path.sep)].join('/'))
+      .sort(),
+  );
 
-// The two databases differ when calls run side by side, in their plans, and in how they are started,
-// migrated and copied. The tests of access call every route, so all SQL meets PostgreSQL 15 there.
-const CAN_DIFFER = /Promise\.all|rows-read|scratchDeployment|scratchDatabase|onEmptyDatabase/;
-function runsOnPostgres(file) {
-  const folders = file.split(path.sep);
-  if (folders.includes('embedded')) return false;
-  if (folders.includes('postgres') || folders.includes('access')) return true;
-  return CAN_DIFFER.test(readFileSync(path.join(root, file), 'utf8'));
-}
-
-function runTests(files, { env, atOnce = Math.min(availableParallelism(), 4) } = {}) {
-  const flags = ['--test-reporter=spec', `--test-concurrency=${atOnce}`, '--test-timeout=1800000'];
-  node(['--test', ...flags, ...files], { env: { ...process.env, ...env } });
+function serverTests() {
+  const ofOtherDatabase = process.env.TEST_DATABASE_URL ? '/embedded/' : '/postgres/';
+  return testsIn('server/test').filter((file) => !file.includes(ofOtherDatabase));
 }
 
 const suites = {
-  node: () =>
-    runTests(
-      ['core/test', 'server/test', 'scripts/test']
-        .flatMap(testsIn)
-        .filter((file) => !needsPostgres(file)),
-    ),
-  async postgres() {
-    const { scratchCluster } = await import('../server/test/support/cluster.js');
-    const cluster = await scratchCluster();
-    // Ctrl-C ends the tests, and this process stays to remove the cluster.
-    process.on('SIGINT', () => {});
-    try {
-      runTests(testsIn('server/test').filter(runsOnPostgres), {
-        env: { TEST_DATABASE_URL: cluster.url },
-      });
-    } finally {
-      await cluster.remove();
-    }
+  // Core's come last, because they take the choice of language away from the server.
+  node: () => [...serverTests(), ...testsIn('core/test', 'scripts/test')],
+  server: serverTests,
+  embedded() {
+    delete process.env.TEST_DATABASE_URL;
+    return serverTests().filter((file) => DIFFERS_EMBEDDED.test(file));
   },
-  browser: () => runTests(testsIn('e2e'), { atOnce: 2 }),
-  native: () => runTests(testsIn('mobile/native-checks'), { atOnce: 2 }),
-  package: () => runTests(['scripts/package.test.js']),
+  browser: () => testsIn('e2e'),
+  native: () => testsIn('mobile/native-checks'),
+  package: () => ['scripts/package.test.js'],
 };
 
 try {
-  await suites[process.argv[2]]();
+  process.chdir(root);
+  const [suite, pattern = ''] = process.argv.slice(2);
+  const files = suites[suite]()
+    .filter((file) => file.match(pattern))
+    .sort((a, b) => SLOWEST.test(b) - SLOWEST.test(a));
+  if (files.length === 0) throw new Error(`No test file matches ${pattern}.`);
+  await runTests(files, Math.min(files.length, availableParallelism(), 4));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { availability } from '../src/availability.js';
 import spanish from '../src/catalogues/es/core.js';
-import { createLocale, languageAmong, t, takeLocaleFrom, worded } from '../src/language.js';
+import {
+  createLocale,
+  ENGLISH,
+  languageAmong,
+  t,
+  takeLocaleFrom,
+  worded,
+} from '../src/language.js';
 import { formatMoney, formatRate, formatTickets, formatTyped, parsePrice } from '../src/money.js';
 import { periodLabel } from '../src/periods.js';
 import { formatChange } from '../src/shares.js';
@@ -18,6 +25,7 @@ function speak(language, region) {
   const locale = createLocale({ language, region, catalogue: language === 'es' ? spanish : {} });
   takeLocaleFrom(() => locale);
 }
+after(() => takeLocaleFrom(() => ENGLISH));
 
 test('money follows the region, whatever the language, and is never rounded', () => {
   speak('es', 'es-MX');

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { after, afterEach, before } from 'node:test';
 import { chromium } from 'playwright-core';
 import { startTestServer } from '../../server/test/support/server.js';
@@ -39,10 +39,17 @@ const UNUSED_FEATURES = [
   ],
 ];
 
-export const launchBrowser = () =>
+const onPath = (name) => spawnSync('which', [name], { encoding: 'utf8' }).stdout.trim();
+
+/**
+ * A `light` browser costs a third less: it optimizes no script, and is Chromium's headless shell if
+ * that is installed. The shell has no notifications and installs no apps.
+ */
+export const launchBrowser = ({ light } = {}) =>
   chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    executablePath: (light && onPath('chromium-headless-shell')) || onPath('chromium'),
     args: [
+      ...(light ? ['--js-flags=--no-maglev --no-turbofan'] : []),
       `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`,
       '--no-proxy-server',
       '--disable-gpu',
@@ -65,14 +72,14 @@ export async function newPhone(browser, serverUrl, options) {
  * that resolves to them. `openPhone(person?, {path, url, …browser options})` opens the app, signed
  * in if given a person. Phones close after each test, which fails if a page threw.
  */
-export function useApp({ env, setUp } = {}) {
+export function useApp({ env, setUp, light = true } = {}) {
   const server = {};
   const phones = [];
   let browser;
 
   before(async () => {
     Object.assign(server, await startTestServer(typeof env === 'function' ? await env() : env));
-    browser = await launchBrowser();
+    browser = await launchBrowser({ light });
     await setUp?.(server);
   });
   afterEach(async () => {
@@ -92,7 +99,8 @@ export function useApp({ env, setUp } = {}) {
       await phone.open();
       await phone.signIn(person);
     }
-    if (path || !person) await phone.open(path);
+    if (!person) await phone.open(path);
+    else if (path) await phone.goTo(path);
     return phone;
   }
 

@@ -6,12 +6,19 @@ import { PASSWORD } from '../../server/test/support/world.js';
 
 const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
+// Runs in the page.
+function goTo(address) {
+  window.history.replaceState(window.history.state, '', address);
+  window.dispatchEvent(new PopStateEvent('popstate'));
+}
+
 /** Ways to act on a page as a person would. They match only what is showing, by its exact name. */
 export function phoneOn(page, serverUrl) {
   const showing = (locator) => locator.filter({ visible: true });
   const role = (kind, name) => showing(page.getByRole(kind, { name, exact: true }));
   const text = (words) => showing(page.getByText(words, { exact: true }));
   const field = (label) => showing(page.getByLabel(label, { exact: true }));
+  const urlOf = (address) => new URL(address, `${serverUrl}/app/`).href;
 
   const phone = {
     page,
@@ -19,7 +26,9 @@ export function phoneOn(page, serverUrl) {
     text,
     field,
     /** A screen's path under /app/, or a whole link. */
-    open: (address = '') => page.goto(new URL(address, `${serverUrl}/app/`).href),
+    open: (address = '') => page.goto(urlOf(address)),
+    /** The same with no reload, as the browser's Back does it. */
+    goTo: (address) => page.evaluate(goTo, urlOf(address)),
     /** Of two buttons with one name, the later is the one in the dialog or sheet on top. */
     tap: (name, kind = 'button') => role(kind, name).last().click(),
     tab: (name) => phone.tap(name, 'tab'),

@@ -66,11 +66,10 @@ export async function createTour(server, states = STATES) {
 }
 
 // These two run in the page.
-function goTo(address) {
-  if (window.location.href.endsWith(`/app/${address}`)) return;
+function leaveFor(address) {
+  if (window.location.href.endsWith(`/app/${address}`)) return false;
   window.leftScreen = document.querySelector('[aria-level="1"]');
-  window.history.replaceState(window.history.state, '', `/app/${address}`);
-  window.dispatchEvent(new PopStateEvent('popstate'));
+  return true;
 }
 
 async function readScreen() {
@@ -93,14 +92,14 @@ async function readScreen() {
  * Gives `visit(address)`, which opens a screen as the browser's Back would, with no reload. Once
  * nothing is loading, it resolves to the screen's `title`, `text` and enabled buttons (`offers`).
  */
-export function visitorOn({ page }) {
+export function visitorOn({ page, goTo }) {
   const unanswered = new Set();
   page.on('request', (request) => unanswered.add(request));
   page.on('requestfinished', (request) => unanswered.delete(request));
   page.on('requestfailed', (request) => unanswered.delete(request));
   return async (address) => {
     await page.locator('[aria-level="1"]').first().waitFor({ state: 'attached' });
-    await page.evaluate(goTo, address);
+    if (await page.evaluate(leaveFor, address)) await goTo(address);
     return until(async () => {
       const shown = unanswered.size === 0 && (await page.evaluate(readScreen));
       return unanswered.size === 0 && shown;

@@ -45,7 +45,7 @@ for (const platform of ['android', 'ios']) {
       ]);
 
       const bytecode = `${bundle.file}.hbc`;
-      await run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle.file]);
+      await run(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle.file]);
       assert.equal(readFileSync(bytecode).toString('hex', 0, 8), HERMES_MAGIC);
     });
 

@@ -3,9 +3,12 @@ import path from 'node:path';
 import { filesIn, run, scratchFolder } from './app.js';
 
 const scratch = scratchFolder();
+// These runs are too short for Java's optimizing compiler to pay for itself.
+const QUICK_START = ['-XX:TieredStopAtLevel=1', '-XX:+UseSerialGC'];
 const jar = path.join(scratch, 'feed.jar');
 
 await run('kotlinc', [
+  ...QUICK_START.map((option) => `-J${option}`),
   ...filesIn('android/app/src/main/java/app/eventsales/widget/feed', '.kt'),
   'native-checks/kotlin/FeedDriver.kt',
   // The language version that React Native's Gradle plugin builds with.
@@ -17,7 +20,14 @@ export function kotlinWidget() {
   const phone = mkdtempSync(path.join(scratch, 'phone-'));
   const [folder, access] = ['widget', 'access'].map((name) => path.join(phone, name));
   const drive = async (action) => {
-    const shown = await run('java', ['-Duser.language=de', '-jar', jar, phone, action]);
+    const shown = await run('java', [
+      ...QUICK_START,
+      '-Duser.language=de',
+      '-jar',
+      jar,
+      phone,
+      action,
+    ]);
     return shown ? shown.split('\n') : null;
   };
   return {

@@ -64,6 +64,12 @@ NativeModules.RNCNetInfo = RNCNetInfo;
 global.fetch = throughNetwork(global.fetch);
 global.WebSocket = PhoneWebSocket;
 
+// The query cache keeps a one-minute timer for each reply, which would outlive the test's file.
+const timers = [];
+const { setTimeout: startTimer } = global;
+global.setTimeout = (...details) => timers[timers.push(startTimer(...details)) - 1];
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {

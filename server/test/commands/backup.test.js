@@ -16,7 +16,7 @@ async function restored(t, file) {
 }
 
 test('a backup restores every row exactly, and is private and never overwritten', async (t) => {
-  const source = await scratchDeployment(t);
+  const source = await scratchDeployment(t, { migrated: true });
   const server = await source.start();
   await tradingOrganization(server);
   const file = path.join(source.env.DATA_DIR, 'all.backup');
@@ -44,7 +44,7 @@ test('a backup restores every row exactly, and is private and never overwritten'
 });
 
 test('a backup taken in a rush holds one instant, and the rush goes on', async (t) => {
-  const source = await scratchDeployment(t);
+  const source = await scratchDeployment(t, { migrated: true });
   const server = await source.start();
   const organization = await createOrganization(server);
   const event = await organization.createEvent({ capacity: 10_000_000 });

@@ -25,7 +25,7 @@ async function assertRefused(target, bytes, reason) {
 }
 
 test('a restore that should not happen is refused and loses nothing', async (t) => {
-  const source = await scratchDeployment(t);
+  const source = await scratchDeployment(t, { migrated: true });
   const server = await source.start();
   await tradingOrganization(server);
   const file = path.join(source.env.DATA_DIR, 'good.backup');

@@ -5,7 +5,7 @@ import { createRush, FAULT_SEED, faultPoints, headline } from '../support/rush.j
 import { createOrganization } from '../support/world.js';
 
 test(`kill -9 in a rush loses no acknowledged sale and doubles none (seed ${FAULT_SEED})`, async (t) => {
-  const deployment = await scratchDeployment(t);
+  const deployment = await scratchDeployment(t, { migrated: true });
   let server = await deployment.start();
   const organization = await createOrganization(server);
   const event = await organization.createEvent({ capacity: 10_000_000 });

@@ -11,15 +11,15 @@ import { createOrganization, fromNow } from '../support/world.js';
 import { assertStartRefused } from './support.js';
 
 test('a second start on the same folder is refused, and the first carries on', async (t) => {
-  const deployment = await scratchDeployment(t, { serverUrl: null });
+  const deployment = await scratchDeployment(t, { migrated: true, serverUrl: null });
   const first = await deployment.start();
   await assertStartRefused(deployment.env, /^Another Event Sales process is using .+ DATA_DIR/);
   await first.anonymous.ok.get('/health');
 });
 
 test('a start that cannot work says why', async (t) => {
-  const { url } = await (await scratchDeployment(t)).start();
-  const { env } = await scratchDeployment(t);
+  const { url } = await (await scratchDeployment(t, { migrated: true })).start();
+  const { env } = await scratchDeployment(t, { migrated: true });
   const nowhere = `postgres://sales:hunter2@127.0.0.1:${await freePort()}/sales`;
 
   await assertStartRefused({ ...env, PORT: new URL(url).port }, /^Port \d+ is in use/);
@@ -31,7 +31,7 @@ test('a start that cannot work says why', async (t) => {
 });
 
 test('SIGTERM lets a sale in flight finish, closes sockets and exits cleanly', async (t) => {
-  const deployment = await scratchDeployment(t);
+  const deployment = await scratchDeployment(t, { migrated: true });
   const server = await deployment.start();
   const organization = await createOrganization(server);
   const event = await organization.createEvent();
@@ -65,7 +65,7 @@ test('SIGTERM lets a sale in flight finish, closes sockets and exits cleanly', a
 });
 
 test('a price that falls due while the server is down holds from the first request', async (t) => {
-  const deployment = await scratchDeployment(t);
+  const deployment = await scratchDeployment(t, { migrated: true });
   const before = await deployment.start();
   const { organizer, shop, createEvent } = await createOrganization(before);
   const event = await createEvent();

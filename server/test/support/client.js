@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { request } from 'undici';
 
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 const byMethod = (make) => Object.fromEntries(METHODS.map((name) => [name, make(name)]));
@@ -11,7 +12,7 @@ export function createClient(url, token) {
   async function send(method, path, body, headers) {
     const isFile = Buffer.isBuffer(body);
     const type = isFile ? 'application/octet-stream' : 'application/json';
-    const response = await fetch(url + path, {
+    const response = await request(url + path, {
       method: method.toUpperCase(),
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
@@ -20,11 +21,11 @@ export function createClient(url, token) {
       },
       body: isFile ? body : JSON.stringify(body),
     });
-    const isJson = response.headers.get('content-type')?.startsWith('application/json');
+    const isJson = response.headers['content-type']?.startsWith('application/json');
     return {
-      status: response.status,
-      headers: response.headers,
-      body: await (isJson ? response.json() : response.text()),
+      status: response.statusCode,
+      headers: new Headers(response.headers),
+      body: await (isJson ? response.body.json() : response.body.text()),
     };
   }
 

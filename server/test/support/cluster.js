@@ -33,7 +33,7 @@ export async function freePort() {
 }
 
 /** A running PostgreSQL server of the caller's own, as `{url, stop, start, remove}`. */
-export async function scratchCluster() {
+export async function scratchCluster({ durable = true } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'event-sales-cluster-'));
   const { uid, gid } = await account();
   await chown(folder, uid, gid);
@@ -41,7 +41,7 @@ export async function scratchCluster() {
     run(program(name), ['-D', folder, ...args], { uid, gid, cwd: folder });
 
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable}`;
   const start = () => call('pg_ctl', 'start', '-l', 'server.log', '-o', options);
   const stop = (mode) => call('pg_ctl', 'stop', '-m', mode);
 

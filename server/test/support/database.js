@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, open, readdir, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -10,7 +10,7 @@ import { openEngine } from '../../src/database/engine.js';
 import { migrate, migrationNames } from '../../src/database/migrate.js';
 import { createPool } from '../../src/database/pool.js';
 import { loadZoneRules } from '../../src/database/zone-rules.js';
-import './wasm.js';
+import { keepPgliteCompiled } from './wasm.js';
 
 const cache = fileURLToPath(new URL('../../../node_modules/.cache/event-sales', import.meta.url));
 
@@ -49,8 +49,13 @@ async function inTurn(name, work) {
 }
 
 const removeFolder = (folder) => rm(folder, { recursive: true, force: true });
+// Half of the files are PostgreSQL's two templates, which the embedded database never opens.
+const isUsed = (file) => !/base.[14]$/.test(file);
 const copyEmbedded = (from, to) =>
-  cp(path.join(from, 'database'), path.join(to, 'database'), { recursive: true });
+  cpSync(path.join(from, 'database'), path.join(to, 'database'), {
+    recursive: true,
+    filter: isUsed,
+  });
 
 // Creating and migrating a database takes seconds, and copying one does not.
 async function embeddedTemplate(migrated) {
@@ -61,7 +66,7 @@ async function embeddedTemplate(migrated) {
     const outdated = (await readdir(cache)).filter((name) => name.startsWith(`${kind}-`));
     await Promise.all(outdated.map((name) => removeFolder(path.join(cache, name))));
     const DATA_DIR = `${folder}.new`;
-    if (migrated) await copyEmbedded(await embeddedTemplate(false), DATA_DIR);
+    if (migrated) copyEmbedded(await embeddedTemplate(false), DATA_DIR);
     await withOwner({ DATA_DIR }, (connection) => migrated && prepare(connection));
     await rename(DATA_DIR, folder);
   });
@@ -101,7 +106,8 @@ export async function scratchDatabase({
 } = {}) {
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'event-sales-'));
   if (!serverUrl) {
-    await copyEmbedded(await embeddedTemplate(migrated), DATA_DIR);
+    await keepPgliteCompiled();
+    copyEmbedded(await embeddedTemplate(migrated), DATA_DIR);
     return { env: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };
   }
 

@@ -28,7 +28,7 @@ after(() => cluster.remove());
 const administer = (sql) => runSql(cluster.url, sql);
 
 async function newDeployment(t) {
-  const deployment = await scratchDeployment(t, { serverUrl: cluster.url });
+  const deployment = await scratchDeployment(t, { migrated: true, serverUrl: cluster.url });
   const url = deployment.env.DATABASE_URL;
   return { ...deployment, url, name: new URL(url).pathname.slice(1) };
 }

@@ -14,7 +14,7 @@ before(async () => (cluster = await scratchCluster()));
 after(() => cluster.remove());
 
 async function busyNight(t) {
-  const deployment = await scratchDeployment(t, { serverUrl: cluster.url });
+  const deployment = await scratchDeployment(t, { migrated: true, serverUrl: cluster.url });
   const server = await deployment.start();
   const organization = await createOrganization(server);
   const event = await organization.createEvent({ capacity: 10_000_000 });
