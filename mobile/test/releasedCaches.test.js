@@ -40,6 +40,18 @@ const TOURS = {
   ],
 };
 
+const SINCE_0_3 = {
+  organizer: [
+    ['Events', 'Settlement', null, ['Ana Gil', '€3.50']],
+    ['Events', 'EventTeam', null, ['Ana Gil']],
+    ['Profile', 'YourWork', null, ['Noche Eléctrica']],
+  ],
+  seller: [
+    ['Events', 'Settlement', null, ['€9.50', '€3.50']],
+    ['Profile', 'YourWork', null, ['Noche Eléctrica', '€95.00']],
+  ],
+};
+
 const paramsOf = (storage, name) => {
   const entries = Object.values(JSON.parse(JSON.parse(storage['persist:api']).queries));
   const entry = (endpoint) => entries.find(({ endpointName }) => endpointName === endpoint);
@@ -47,7 +59,7 @@ const paramsOf = (storage, name) => {
   if (name === 'Statement') return { statementId: entry('statement').originalArgs };
   if (name === 'Organization') return { membershipId: entry('profile').data.memberships[0].id };
   if (name === 'Channel') return entry('liveChannel').originalArgs;
-  return { eventId: entry('liveDashboard').originalArgs };
+  return { eventId: entry('liveChannel').originalArgs.eventId };
 };
 
 const setClockAfter = (storage) => {
@@ -57,7 +69,7 @@ const setClockAfter = (storage) => {
 };
 afterEach(() => Date.now.mockRestore());
 
-describe.each(['0.1.0', '0.2.0'])('with no network, the cache of %s', (release) => {
+describe.each(['0.1.0', '0.2.0', '0.3.0'])('with no network, the cache of %s', (release) => {
   test.each(Object.keys(TOURS))('opens whole on the %s’s phone', async (role) => {
     const storage = require(`./released/storage-${release}.json`)[role];
     setClockAfter(storage);
@@ -67,7 +79,8 @@ describe.each(['0.1.0', '0.2.0'])('with no network, the cache of %s', (release) 
     await launch();
     await screen.findByRole('tab', { name: 'Profile' });
 
-    for (const [tab, name, control, phrases] of TOURS[role]) {
+    const stops = [...(release >= '0.3.0' ? SINCE_0_3[role] : []), ...TOURS[role]];
+    for (const [tab, name, control, phrases] of stops) {
       await act(async () => openInTab(tab, name, paramsOf(storage, name)));
       if (control) await tap(...control);
       for (const words of phrases) {

@@ -12,7 +12,7 @@ import { runCommand, spawnCommand } from '../support/process.js';
 import { until } from '../support/until.js';
 import { unpackFolder } from './folders.js';
 
-const RELEASES = ['0.1.0', '0.2.0'];
+const RELEASES = ['0.1.0', '0.2.0', '0.3.0'];
 const SHOP_KEY = 'sample-shop-key';
 
 const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
