@@ -21,13 +21,15 @@ export default {
         'web/{main,later,standIns}.js',
         'web/public/*.js',
         'native-checks/*.test.js',
+        'native-checks/support/*.cjs',
         'assets/*.mjs',
       ],
       vite: false,
-      // The font is read as files, Jest brings babel-jest, and core imports the other two.
+      // The font is read as files, Jest and Metro bring their transformers, and core imports the other two.
       ignoreDependencies: [
         '@fontsource-variable/outfit',
         'babel-jest',
+        'metro-transform-worker',
         'intl-messageformat',
         'moment',
       ],

@@ -62,6 +62,15 @@ test('a browser that allows notifications alerts from a hidden tab, and a tap op
     serviceWorkers: 'allow',
   });
   await phone.sees('0/100 · €0.00');
+  // The tray is read only once a notification is in it, so that the two cannot race.
+  await phone.page.evaluate(() => {
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    window.shown = 0;
+    ServiceWorkerRegistration.prototype.showNotification = function (...details) {
+      return showNotification.apply(this, details).then(() => (window.shown += 1));
+    };
+  });
+  const hasShown = (count) => until(() => phone.page.evaluate((n) => window.shown >= n, count));
   await setHidden(phone, true);
   // Only an open socket can show a rename.
   await organizer.ok.patch(`/events/${event.id}`, { name: 'Noche Solar' });
@@ -78,6 +87,7 @@ test('a browser that allows notifications alerts from a hidden tab, and a tap op
     worker.evaluate(async () =>
       (await self.registration.getNotifications()).map(({ title, body }) => [title, body]),
     );
+  await hasShown(1);
   await until(async () => (await tray()).length > 0);
   assert.deepEqual(await tray(), [['Noche Solar', 'New sale: 2 × General — €30.00']]);
 
@@ -89,6 +99,7 @@ test('a browser that allows notifications alerts from a hidden tab, and a tap op
   await phone.page.waitForURL(`**/events/${event.id}`);
 
   await event.sell();
+  await hasShown(2);
   await until(async () => (await tray()).length === 1);
   await phone.tab('Profile');
   await phone.tapRow('Sign out');

@@ -58,7 +58,7 @@ test('offline, each screen gives the time of its own figures', async () => {
 
   await phone.page.clock.setFixedTime(noon + 3 * HOUR);
   await event.sell({ quantity: 50 });
-  await phone.sees('€780.00');
+  await phone.role('group', /^Last 7 days, all events: .*€780\.00/).waitFor();
   await phone.setOffline(true);
   await phone.sees(`Offline — showing data from ${await clockAt(noon + 3 * HOUR)}`);
 

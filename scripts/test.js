@@ -10,7 +10,7 @@ const SLOWEST = /every-screen|spanish|bundles|access\/routes|odd-input|upgrade|c
 // The embedded database differs in how it starts, is copied, plans and announces, and in having one
 // connection. The tests of access call every route, so all SQL meets it there.
 const DIFFERS_EMBEDDED =
-  /\/(access|commands|database|faults|live|released)\/|rows-read|large-batches/;
+  /\/(access|database|faults|live|released)\/|backup|restore\.|verify|rows-read|large-batches/;
 
 const testsIn = (...folders) =>
   folders.flatMap((folder) =>

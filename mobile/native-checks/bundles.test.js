@@ -8,12 +8,14 @@ import { boot } from './support/boot.js';
 const HERMES_MAGIC = 'c61fbc03c103191f';
 const compilerFolder = { darwin: 'osx-bin', linux: 'linux64-bin' }[process.platform];
 const hermesc = inApp('node_modules/hermes-compiler/hermesc', compilerFolder, 'hermesc');
+process.env.COMPILED_FOLDER = scratchFolder();
 
 async function buildRelease(platform) {
   const output = scratchFolder();
   const [file, map] = ['app.js', 'app.map'].map((name) => path.join(output, name));
   await runTool('react-native', [
     ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--max-workers', '2'],
+    ...['--config', inApp('native-checks/support/metro.config.cjs')],
     // As Gradle and Xcode do: Hermes minifies for itself.
     ...['--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', file, '--sourcemap-output', map, '--assets-dest', output],

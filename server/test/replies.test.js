@@ -13,9 +13,11 @@ test('a long reply is compressed only for a caller that asks', async () => {
     ['gzip, br', 'gzip'],
     ['identity', null],
   ]) {
-    const reply = await organizer.get('/events', undefined, { 'accept-encoding': asked });
+    const reply = await fetch(`${server.url}/events`, {
+      headers: { authorization: `Bearer ${organizer.token}`, 'accept-encoding': asked },
+    });
     assert.equal(reply.headers.get('content-encoding'), given);
-    assert.equal(reply.body.items.length, 4);
+    assert.equal((await reply.json()).items.length, 4);
   }
 });
 

@@ -35,8 +35,10 @@ let readOnlyFixture;
 for (const [route, [allowed]] of Object.entries(rights)) {
   test(`${route} opens to ${allowed.join(', ')} only`, async () => {
     const [method, pattern] = route.split(' ');
+    const shared = await (readOnlyFixture ??= createFixture(server));
+    const stranger = allowed.includes('stranger') ? undefined : shared.callers.stranger;
     const newFixture = () =>
-      method === 'get' ? (readOnlyFixture ??= createFixture(server)) : createFixture(server);
+      method === 'get' ? shared : createFixture(server, { pattern, stranger });
     const call = async (name, fixture) =>
       fixture.callers[name][method](
         fillPath(pattern, fixture) + queryFor(route, fixture),

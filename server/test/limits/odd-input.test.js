@@ -98,7 +98,9 @@ test('every route takes odd input, or refuses it properly', { concurrency: 4 }, 
 
   async function check(method, pattern, inputs) {
     const route = `${method} ${pattern}`;
-    const fixture = NEEDS_OWN_FIXTURE.test(route) ? await createFixture(server) : sharedFixture;
+    const fixture = NEEDS_OWN_FIXTURE.test(route)
+      ? await createFixture(server, { pattern })
+      : sharedFixture;
     await tryOddValues(route, inputs, fixture);
   }
 
