@@ -80,7 +80,10 @@ export function formatShortMonth(text) {
 }
 
 /** "2026-10-24" */
-export const localDate = (instant, zone) => inZone(instant, zone).format('YYYY-MM-DD');
+export function localDate(instant, zone) {
+  const time = new Date(instant).getTime();
+  return new Date(time - moment.tz.zone(zone).utcOffset(time) * MINUTE).toISOString().slice(0, 10);
+}
 
 /** "23:30" today, "15 Jan, 23:30" on any other day. */
 export function formatRecent(instant, zone, now = Date.now()) {

@@ -87,10 +87,13 @@ export function createPool(config, { setUp, outage, watch, onFault } = {}) {
 
   /** Runs `work` between the `begin` statements and a commit, or rolls back if it throws. */
   function inTransaction(begin, work, lane) {
-    async function transact(connection) {
+    const readOnly = begin.includes('READ ONLY');
+    async function transact(connection, answer) {
       try {
         await connection.query(begin);
         const result = await work(connection);
+        // A read has nothing to lose, so its reply does not wait for the commit.
+        if (readOnly) answer(result);
         const { command } = await connection.query('COMMIT');
         if (command !== 'COMMIT') throw new Error('A failed statement undid this transaction.');
         return result;
@@ -99,7 +102,12 @@ export function createPool(config, { setUp, outage, watch, onFault } = {}) {
         throw error;
       }
     }
-    return withConnection(transact, { lane, readOnly: begin.includes('READ ONLY') });
+    return new Promise((resolve, reject) => {
+      withConnection((connection) => transact(connection, resolve), { lane, readOnly }).then(
+        resolve,
+        reject,
+      );
+    });
   }
 
   return { withConnection, inTransaction, unusedForMs: queue.unusedForMs, close: () => pool.end() };
