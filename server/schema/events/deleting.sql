@@ -12,20 +12,24 @@ end $$;
 -- The caller holds the event's lock.
 create function private.discard_ticket_type(event uuid, type_id uuid) returns boolean
 language plpgsql as $$
+declare
+  ever_sold constant uuid[] := array(
+    select ticket_type_id from app.sales_totals where event_id = event and audience = app.whole_event());
 begin
-  if exists (
+  if type_id = any(ever_sold) and exists (
     select from app.sales where event_id = event and ticket_type_id = type_id and withdrawn_at is null
   ) then
     return false;
   end if;
   delete from app.scheduled_price_changes where event_id = event and ticket_type_id = type_id;
-  begin
+  -- To delete it, the foreign key would read all of the event's sales while holding up the next.
+  if cardinality(ever_sold) = 0 then
     delete from app.ticket_types where event_id = event and id = type_id;
-  exception when foreign_key_violation then
+  else
     update app.ticket_types set discarded = true, active = false, capacity = null where id = type_id;
     delete from app.milestones where event_id = event and ticket_type_id = type_id;
     delete from app.price_edits where event_id = event and ticket_type_id = type_id;
-  end;
+  end if;
   return true;
 end $$;
 

@@ -133,7 +133,11 @@ language plpgsql security definer set search_path = '' as $$
 declare
   member uuid;
 begin
-  for member in select distinct membership_id from removed loop
+  for member in
+    select distinct membership_id from removed
+    where membership_id in (select sender_id from private.invitations)
+      or event_id in (select event_id from private.invited_assignments)
+  loop
     perform private.drop_void_invitations(member);
     delete from private.invited_assignments
     where invitation_id = any(array(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { fillPath } from '../access/fixture.js';
 import { assertSoundBooks, storeWithoutTickets } from '../support/books.js';
 import { useTestServer } from '../support/server.js';
 import { HEADER, lines, manyOrders } from './files.js';
@@ -104,12 +105,10 @@ test('no report, statement, export or invoice holds part of an import', async (t
   await event.sell({ createdAt: LONG_AGO });
   const statements = `/organizations/${id}/statements`;
   const [statement] = (await organizer.ok.get(statements)).items;
-  const paths = [
-    ...['report', 'report.csv', 'sales.csv', 'settlement.csv', 'door-list.csv'].map(
-      (book) => `/events/${event.id}/${book}`,
-    ),
-    ...[statements, `/statements/${statement.id}`, `/statements/${statement.id}/lines.csv`],
-  ];
+  const files = Object.keys((await organizer.ok.get('/openapi.json')).paths)
+    .filter((pattern) => pattern.endsWith('.csv'))
+    .map((pattern) => fillPath(pattern, { ids: { events: event.id, statements: statement.id } }));
+  const paths = [...files, `/events/${event.id}/report`, statements, `/statements/${statement.id}`];
   const ask = () =>
     Promise.all([
       server.operator.patch(`/operator/statements/${statement.id}`, { status: 'invoiced' }),

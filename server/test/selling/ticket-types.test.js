@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#core/time';
 import { assertRefused } from '../support/client.js';
+import { countRowsRead } from '../support/rows-read.js';
 import { useTestServer } from '../support/server.js';
 import { createOrganization, fromNow } from '../support/world.js';
 
@@ -122,6 +123,19 @@ test('an unsold type is deleted with its price changes, and one that ever sold i
   await organizer.ok.delete(typePath('VIP'));
   assert.deepEqual(await names(), ['General']);
   assertRefused(await event.trySell({ type: 'VIP' }), 404);
+});
+
+test('deleting an unsold type reads none of its event’s sales, and frees its name', async () => {
+  const { event, addType, names } = await withEvent();
+  await Promise.all([1, 2, 3].map(() => event.sell()));
+  const rowsRead = await server.database.asOwner(({ query }) =>
+    countRowsRead(query, '^sales($|_event)', () =>
+      query('select private.discard_ticket_type($1, $2)', [event.id, event.types.VIP.id]),
+    ),
+  );
+  assert.deepEqual([rowsRead, await names()], [0, ['General']]);
+  await addType({ name: 'VIP' });
+  assert.deepEqual(await names(), ['General', 'VIP']);
 });
 
 test('types take the order given, and one that it leaves out goes last', async () => {
