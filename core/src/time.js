@@ -82,7 +82,8 @@ export function formatShortMonth(text) {
 /** "2026-10-24" */
 export function localDate(instant, zone) {
   const time = new Date(instant).getTime();
-  return new Date(time - moment.tz.zone(zone).utcOffset(time) * MINUTE).toISOString().slice(0, 10);
+  const offset = moment.tz.zone(zone)?.utcOffset(time) ?? 0;
+  return new Date(time - offset * MINUTE).toISOString().slice(0, 10);
 }
 
 /** "23:30" today, "15 Jan, 23:30" on any other day. */

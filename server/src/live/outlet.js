@@ -1,5 +1,5 @@
 import { translateRefusal } from '../language/translate.js';
-import { framed } from './frames.js';
+import { framed, prepared } from './frames.js';
 
 const MOST_UNREAD_BYTES = 1024 * 1024;
 
@@ -27,9 +27,8 @@ export class Outlet {
   }
 
   send(messages) {
-    const textOf = (one) =>
-      JSON.stringify(one.type === 'error' ? translateRefusal(this.#locale, one) : one);
-    if (messages.length > 0) this.write(framed(messages.map(textOf)));
+    const worded = (one) => (one.type === 'error' ? translateRefusal(this.#locale, one) : one);
+    if (messages.length > 0) this.write(framed(messages.map(worded).map(prepared)));
   }
 
   /** Writes, in one go, all that its topics have for it. A rush calls this 100,000 times a second. */

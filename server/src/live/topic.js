@@ -1,3 +1,5 @@
+import { prepared } from './frames.js';
+
 /**
  * One audience of one event. Writing to thousands of sockets takes a while, so each has its own
  * place in the messages, and the last to be written to gets all that has come up to that moment.
@@ -5,7 +7,7 @@
 export class Topic {
   /** Outlet → how many of this topic's messages it has taken. */
   outlets = new Map();
-  #texts = [];
+  #messages = [];
   #count = 0;
   /** A way of framing → the parcel that was last made in it. */
   #parcels = new Map();
@@ -19,7 +21,7 @@ export class Topic {
   }
 
   add(message) {
-    this.#texts.push(JSON.stringify(message));
+    this.#messages.push(prepared(message));
     this.#count += 1;
   }
 
@@ -31,7 +33,7 @@ export class Topic {
     // Neighbouring outlets are at the same place, and share one buffer.
     const last = this.#parcels.get(outlet.frame);
     if (last?.from === from && last.to === this.#count) return last;
-    const bytes = outlet.frame(this.#texts.slice(from - this.#count));
+    const bytes = outlet.frame(this.#messages.slice(from - this.#count));
     const parcel = { topic: this, from, to: this.#count, bytes };
     this.#parcels.set(outlet.frame, parcel);
     return parcel;
@@ -39,7 +41,7 @@ export class Topic {
 
   /** Drops the first `count` messages ever added, once every outlet has had them. */
   forget(count) {
-    this.#texts.splice(0, this.#texts.length - (this.#count - count));
+    this.#messages.splice(0, this.#messages.length - (this.#count - count));
     this.#parcels.clear();
   }
 }

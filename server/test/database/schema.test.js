@@ -23,9 +23,9 @@ test('the migrations and server/schema give the same database', () =>
   }));
 
 test('released migrations never change', () => {
-  const released = migrationNames().filter((name) => name < '0075');
+  const released = migrationNames().filter((name) => name < '0211');
   const digest = createHash('md5').update(released.map((name) => name + sqlOf(name)).join(''));
-  assert.equal(digest.digest('hex'), '41a1fb3d71a95ad512959a20f49690e9');
+  assert.equal(digest.digest('hex'), '0eb339d7af134159373c23d25a87ab0d');
 });
 
 test('no migration drops with CASCADE', () => {
