@@ -10,6 +10,7 @@ const CLOSE_SERVER_ERROR = 1011;
 const CLOSE_TRY_LATER = 1013;
 const MOST_MESSAGES_A_BEAT = 5000;
 const WARNING_MS = 60_000;
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 const INVALID_MESSAGE = {
   type: 'error',
@@ -38,7 +39,6 @@ export class Connection {
   #follows;
   #token;
   #sessionId;
-  #expiresAt;
   #deadline;
   #heartbeat;
   /** The types of message to send once the token has been checked. Any at all call for a check. */
@@ -75,7 +75,6 @@ export class Connection {
     this.#messagesThisBeat = 0;
     if (performance.now() - this.#heardAt > socketRules.silenceMs) return this.#socket.terminate();
     this.#socket.ping();
-    if (!this.#deadline) this.#warnThenExpire();
     if (this.#sessionId) this.#outlet.send([{ type: 'heartbeat', spreadMs: this.#hub.spreadMs }]);
   }
 
@@ -136,20 +135,17 @@ export class Connection {
 
     this.#hub.identify(this, session.userId);
     this.#sessionId = session.id;
-    this.#expiresAt = session.expiresAt.getTime();
-    this.#warnThenExpire();
+    this.#warnThenExpire(session.expiresAt);
     await this.#follows.recheck(session.id);
     this.#outlet.send(messages);
   }
 
   /** A client that renews its token when warned keeps its connection, and misses no sale. */
-  #warnThenExpire() {
-    const left = this.#expiresAt - Date.now();
-    // A timer is a tenth of a socket's memory, so a later heartbeat sets it.
-    if (left > 2 * WARNING_MS + socketRules.heartbeatMs) return this.#clearDeadline();
+  #warnThenExpire(expiresAt) {
+    const left = expiresAt - Date.now();
     this.#setDeadline(left - Math.min(WARNING_MS, left / 2), () => {
       this.#outlet.send([{ type: 'expiring' }]);
-      this.#expireIn(this.#expiresAt - Date.now());
+      this.#expireIn(expiresAt - Date.now());
     });
   }
 
@@ -158,13 +154,8 @@ export class Connection {
   }
 
   #setDeadline(ms, action) {
-    this.#clearDeadline();
-    this.#deadline = setTimeout(action, ms);
-  }
-
-  #clearDeadline() {
     clearTimeout(this.#deadline);
-    this.#deadline = undefined;
+    this.#deadline = setTimeout(action, Math.min(ms, LONGEST_TIMER_MS));
   }
 
   close(code, reason) {
@@ -175,7 +166,7 @@ export class Connection {
   #end() {
     this.#isOver = true;
     clearInterval(this.#heartbeat);
-    this.#clearDeadline();
+    clearTimeout(this.#deadline);
     this.#follows.clear();
     this.#hub.forget(this);
   }
