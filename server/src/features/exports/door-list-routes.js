@@ -27,8 +27,11 @@ const rowOf = (order) => ({
 });
 
 async function readDoorList(request) {
-  const event = await request.asMember(({ query }) => findEvent(query, request.params.id));
-  await request.sql('select app.require_whole_event($1)', [event.id]);
+  const event = await request.asMember(async ({ query }) => {
+    const found = await findEvent(query, request.params.id);
+    await query('select app.require_whole_event($1)', [found.id]);
+    return found;
+  });
   const sorted = await ordersByName(request, event.id);
 
   async function* rows() {
